@@ -1,0 +1,27 @@
+import type { LatLng, Leg, MapInfo, Place } from '@hantar/core';
+
+/** Why a point cannot be a stop. `no_road` is only ever said of a full pack. */
+export type Unserved = 'sea' | 'abroad' | 'no_road';
+
+export interface Trip {
+  /** Indexes into the entered points, in driving order. Starts at 0, the pickup. */
+  order: number[];
+  /** One leg between each pair of consecutive stops, in driving order. */
+  legs: Leg[];
+  metres: number;
+  seconds: number;
+  /** The length in the order entered, which `metres` never exceeds. */
+  enteredMetres: number;
+}
+
+/** A loaded map pack. */
+export interface Geo {
+  readonly info: MapInfo;
+  /** The best matches for typed text, best first. */
+  search(text: string): Place[];
+  /** Names a pin by its nearest address, and keeps the pin's own position. */
+  nearest(point: LatLng): Place;
+  whyUnserved(point: LatLng): Unserved | null;
+  /** The fastest roads through served points. Long work yields to the event loop. */
+  plan(points: readonly LatLng[], options: { optimise: boolean }): Promise<Trip>;
+}

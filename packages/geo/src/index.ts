@@ -1,0 +1,1 @@
+export type { Geo, Trip, Unserved } from './geo.ts';
