@@ -1,0 +1,12 @@
+export {
+  darkColors,
+  fixedColors,
+  lightColors,
+  type Colors,
+  type MapColors,
+  type Tone,
+} from './colors.ts';
+export { makeStyles } from './make-styles.ts';
+export { iconSize, motion, opacity, radius, shadows, sizes, space, type Space } from './metrics.ts';
+export { typography, type TextVariant } from './typography.ts';
+export { OnDarkContext, useTheme, type Theme } from './use-theme.ts';
