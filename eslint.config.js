@@ -1,0 +1,169 @@
+import { builtinModules } from 'node:module';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const APP = 'apps/customer/src';
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
+const TEST_SUPPORT = ['**/testing/**', '**/__mocks__/**', '**/jest*', '**/jest*/**'];
+
+const ICON_BARREL = {
+  regex: '^lucide-react-native(/icons)?$',
+  allowTypeImports: true,
+  message: "The barrel bundles every icon. Import one: 'lucide-react-native/icons/truck'.",
+};
+
+const OUTSIDE_WORLD = {
+  group: [
+    'axios',
+    '@react-native-async-storage/*',
+    'expo-secure-store',
+    'react-native-maps',
+    'leaflet',
+    'expo-location',
+    '@sentry/*',
+  ],
+  message: 'Only src/services talks to the network, storage, maps, location and Sentry.',
+};
+
+const NODE = {
+  regex: `^(node:|(${builtinModules.join('|')})$)`,
+  message: 'This code also runs on phones and in browsers, where Node is absent.',
+};
+
+const REACT = {
+  regex: '^(react|expo)($|[-/])',
+  message: 'React and Expo belong to the app.',
+};
+
+const otherWorkspaces = (...names) => ({
+  regex: `^@hantar/(${names.join('|')})($|/)`,
+  message: 'Workspaces depend one way: stand-ins → server → geo → core, and customer → core.',
+});
+
+const forbidImports = (files, patterns, ignores = []) => ({
+  files: [files],
+  ignores: [...TESTS, ...TEST_SUPPORT, ...ignores],
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+const APP_IMPORTS = [ICON_BARREL, NODE, otherWorkspaces('geo', 'server', 'stand-ins')];
+
+/** For each folder of the app, the folders that it must not import. */
+const LAYERS_ABOVE = {
+  features: ['app'],
+  components: ['app', 'features'],
+  services: ['app', 'features', 'components'],
+  ui: ['app', 'features', 'components'],
+  theme: ['app', 'features', 'components', 'ui'],
+};
+
+const layerZones = Object.entries(LAYERS_ABOVE).flatMap(([layer, above]) =>
+  above.map((higher) => ({
+    target: `${APP}/${layer}`,
+    from: `${APP}/${higher}`,
+    // Screens need the route types to navigate, and that file imports no screen.
+    except: higher === 'app' ? ['routes.ts'] : [],
+    message: 'Imports run one way: app → features → components → ui → theme.',
+  })),
+);
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.cache/',
+    'apps/customer/{ios,android}/',
+    'data/',
+    'test-results/',
+    'playwright-report/',
+  ]),
+
+  js.configs.recommended,
+  {
+    files: ['apps/customer/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    // TypeScript makes these checks, and far faster.
+    rules: {
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
+  tseslint.configs.strict,
+  {
+    plugins: importPlugin.flatConfigs.recommended.plugins,
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: {
+      'import/extensions': ['.ts', '.tsx', '.mjs'],
+      'import/ignore': ['node_modules'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/resolver': { node: { extensions: ['.ts', '.tsx'] } },
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      'import/no-relative-packages': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+
+  {
+    name: 'source',
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
+    ignores: [...TESTS, ...TEST_SUPPORT],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      // React Native ignores what a handler returns, so an async `onPress` is fine.
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+  {
+    name: 'tests',
+    files: [...TESTS, ...TEST_SUPPORT],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      // Jest's mock factories are hoisted above imports, so they have to `require`.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    name: 'CommonJS',
+    files: ['apps/customer/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+
+  forbidImports('packages/core/**', [NODE, REACT, otherWorkspaces('geo', 'server', 'stand-ins')]),
+  forbidImports('packages/geo/**', [REACT, otherWorkspaces('server', 'stand-ins')]),
+  forbidImports('apps/server/**', [REACT, otherWorkspaces('stand-ins')]),
+  forbidImports(`${APP}/services/**`, APP_IMPORTS),
+  forbidImports(`${APP}/**`, [...APP_IMPORTS, OUTSIDE_WORLD], [`${APP}/services/**`]),
+  {
+    files: [`${APP}/**`],
+    ignores: [...TESTS, ...TEST_SUPPORT],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
+    },
+  },
+);

@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    setupFiles: ['./vitest.setup.ts'],
+    // No test asserts on time, so these only have to catch a hang on a slow, busy machine.
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 30_000 } },
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['packages/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'server', include: ['apps/{server,stand-ins}/**/*.test.ts'] },
+      },
+    ],
+  },
+});
