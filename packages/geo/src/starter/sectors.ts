@@ -1,0 +1,84 @@
+/** The first two digits of a postal code, their middle, and the area they cover. 74 is unused. */
+export const SECTORS = `
+01 | 2810,8560 | Marina Bay
+02 | 2830,8640 | Marina South
+03 | 2925,8585 | Marina Centre
+04 | 2835,8510 | Raffles Place
+05 | 2850,8450 | Chinatown
+06 | 2800,8480 | Cecil Street
+07 | 2760,8450 | Anson
+08 | 2780,8410 | Tanjong Pagar
+09 | 2600,8280 | HarbourFront and Sentosa
+10 | 2760,8120 | Telok Blangah
+11 | 2840,7860 | Pasir Panjang
+12 | 3140,7630 | Clementi
+13 | 3030,7880 | Dover
+14 | 2970,8030 | Queenstown
+15 | 2860,8170 | Bukit Merah
+16 | 2850,8300 | Tiong Bahru
+17 | 2920,8500 | City Hall
+18 | 2995,8540 | Middle Road
+19 | 3020,8600 | Kampong Glam
+20 | 3090,8570 | Jalan Besar
+21 | 3120,8530 | Farrer Park
+22 | 3080,8380 | Cairnhill
+23 | 2980,8370 | Orchard and River Valley
+24 | 2990,8240 | Tanglin
+25 | 3140,8230 | Nassim
+26 | 3200,8050 | Farrer Road
+27 | 3170,7900 | Holland
+28 | 3310,8040 | Dunearn
+29 | 3270,8320 | Mount Pleasant
+30 | 3190,8400 | Novena
+31 | 3350,8500 | Toa Payoh
+32 | 3240,8540 | Balestier
+33 | 3170,8650 | Boon Keng
+34 | 3310,8740 | MacPherson
+35 | 3420,8680 | Potong Pasir and Braddell
+36 | 3340,8800 | Aljunied
+37 | 3260,8860 | Circuit Road
+38 | 3150,8820 | Geylang
+39 | 3100,8850 | Guillemard
+40 | 3240,8980 | Ubi
+41 | 3260,9100 | Kembangan
+42 | 3110,9050 | Joo Chiat
+43 | 3040,8930 | Tanjong Katong
+44 | 3050,9130 | Marine Parade
+45 | 3160,9230 | Siglap
+46 | 3240,9370 | Bedok
+47 | 3350,9220 | Bedok Reservoir
+48 | 3330,9530 | Upper Changi
+49 | 3550,9720 | Changi North
+50 | 3660,9720 | Loyang
+51 | 3730,9490 | Pasir Ris
+52 | 3520,9460 | Tampines
+53 | 3620,8870 | Hougang
+54 | 3840,8900 | Sengkang
+55 | 3600,8680 | Serangoon
+56 | 3700,8470 | Ang Mo Kio
+57 | 3540,8380 | Bishan
+58 | 3400,7740 | Upper Bukit Timah
+59 | 3350,7760 | Clementi Park
+60 | 3340,7400 | Jurong East
+61 | 3290,7190 | Taman Jurong
+62 | 3170,6900 | Pioneer
+63 | 3210,6450 | Tuas
+64 | 3460,7060 | Jurong West
+65 | 3520,7500 | Bukit Batok
+66 | 3600,7630 | Hillview
+67 | 3790,7680 | Bukit Panjang
+68 | 3880,7460 | Choa Chu Kang
+69 | 3750,7100 | Tengah
+70 | 3900,6950 | Western Water Catchment
+71 | 4250,7130 | Lim Chu Kang
+72 | 4140,7540 | Sungei Kadut
+73 | 4370,7900 | Woodlands
+75 | 4490,8200 | Sembawang
+76 | 4270,8370 | Yishun
+77 | 4020,8200 | Springleaf
+78 | 3880,8300 | Lentor
+79 | 3960,8730 | Fernvale
+80 | 3860,8660 | Seletar Hills
+81 | 3580,9880 | Changi Airport
+82 | 4020,9080 | Punggol
+`;
