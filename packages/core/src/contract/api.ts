@@ -1,0 +1,17 @@
+import { authApi, meApi } from './accounts.ts';
+import { estimatesApi } from './estimates.ts';
+import { metaApi } from './meta.ts';
+import { ordersApi } from './orders.ts';
+import { placesApi } from './places.ts';
+import { quotesApi } from './quotes.ts';
+
+/** Every call that the customer's app makes, by subject. */
+export const api = {
+  auth: authApi,
+  estimates: estimatesApi,
+  me: meApi,
+  meta: metaApi,
+  orders: ordersApi,
+  places: placesApi,
+  quotes: quotesApi,
+};

@@ -1,0 +1,30 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsedField } from './text.ts';
+
+/** A Singapore number, however it is spaced or prefixed, in E.164; or null. */
+export function parsePhone(text: string): string | null {
+  const digits = text.normalize('NFKC').replace(/[\p{Cf}\p{Pd}\s().']/gu, '');
+  const phone = parsePhoneNumberFromString(digits, { defaultCountry: 'SG', extract: false });
+  const isLocal = phone?.country === 'SG' && phone.nationalNumber.length === 8;
+  return isLocal && phone.isValid() ? phone.number : null;
+}
+
+export function parseMobile(text: string): string | null {
+  const phone = parsePhone(text);
+  return phone !== null && /^\+65[89]/.test(phone) ? phone : null;
+}
+
+/** "+6581234501" as "8123 4501". */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+65(\d{4})(\d{4})$/, '$1 $2');
+}
+
+export const phoneField = parsedField(
+  parsePhone,
+  'Enter a Singapore phone number with 8 digits, such as 8123 4567.',
+);
+
+export const mobileField = parsedField(
+  parseMobile,
+  'Enter a Singapore mobile number: 8 digits that start with 8 or 9.',
+);

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+/** Control characters and halves of surrogate pairs: nobody types them, and PostgreSQL refuses some. */
+const UNPRINTABLE = /[^\P{Cc}\s]|\p{Cs}/gu;
+
+function limited(label: string, max: number, tidy: (text: string) => string): z.ZodString {
+  return z
+    .string(`Enter ${label}.`)
+    .overwrite((text) => tidy(text.replace(UNPRINTABLE, '')).trim())
+    .max(max, `Keep ${label} to ${max} characters.`);
+}
+
+/** Text that may be empty and may hold line breaks. `label` reads as in "Enter a note." */
+export function paragraphField(label: string, max: number): z.ZodString {
+  return limited(label, max, (text) => text);
+}
+
+/** One line of text that must be filled in. */
+export function lineField(label: string, max: number): z.ZodString {
+  return limited(label, max, (text) => text.replace(/\s+/g, ' ')).min(1, `Enter ${label}.`);
+}
+
+/** A field that `parse` normalises, or refuses with `message` by returning null. */
+export function parsedField<T>(
+  parse: (text: string) => T | null,
+  message: string,
+): z.ZodType<T, string> {
+  return z
+    .string(message)
+    .max(300, message)
+    .transform((text, context) => {
+      const value = parse(text);
+      if (value !== null) return value;
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    });
+}
+
+/** Lets a field be left out, null or blank, all of which give `undefined`. */
+export function optionalField<T>(
+  field: z.ZodType<T, string>,
+): z.ZodOptional<z.ZodType<T | undefined, string | null>> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => (text?.trim() ? text : undefined))
+    .pipe(field.optional())
+    .optional();
+}

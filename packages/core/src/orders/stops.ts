@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { phoneField } from '../fields/phone.ts';
+import { lineField, optionalField, paragraphField } from '../fields/text.ts';
+import { unitField } from '../fields/unit.ts';
+import { isSamePoint, latLngSchema, type LatLng } from '../geometry.ts';
+
+export const MAX_DROPS = 24;
+export const TOO_MANY_DROPS = `A booking takes at most ${MAX_DROPS} drop-offs.`;
+
+/** Who to meet at a stop, and where in the building. */
+export const contactFields = z.object({
+  contactName: lineField('a contact name', 80),
+  contactPhone: phoneField,
+  unit: optionalField(unitField),
+});
+export type Contact = z.output<typeof contactFields>;
+
+export const stopFields = latLngSchema.extend({
+  ...contactFields.shape,
+  line: lineField('an address', 200),
+  postalCode: optionalField(z.string().regex(/^\d{6}$/, 'A postal code has six digits.')),
+  note: optionalField(paragraphField('the note', 500)),
+  /** The other recipients at a stop that was merged from several at one place. */
+  mergedContacts: z.array(contactFields).max(MAX_DROPS).optional(),
+});
+export type StopDetails = z.output<typeof stopFields>;
+
+/** A stop's details once checked, as replies carry them. */
+export const stopDetailsSchema = latLngSchema.extend({
+  line: z.string(),
+  postalCode: z.string().optional(),
+  unit: z.string().optional(),
+  contactName: z.string(),
+  contactPhone: z.string(),
+  note: z.string().optional(),
+  mergedContacts: z
+    .array(
+      z.object({ contactName: z.string(), contactPhone: z.string(), unit: z.string().optional() }),
+    )
+    .optional(),
+}) satisfies z.ZodType<StopDetails>;
+
+/** "Pickup", "Drop-off 3" */
+export function stopName(seq: number): string {
+  return seq === 0 ? 'Pickup' : `Drop-off ${seq}`;
+}
+
+/** The indexes of the stops that are at the same point as the one before. */
+export function repeatedStops(stops: readonly LatLng[]): number[] {
+  return stops.flatMap((stop, index) => {
+    const previous = stops[index - 1];
+    return previous && isSamePoint(previous, stop) ? [index] : [];
+  });
+}
+
+/** A pickup followed by 1 to 24 drop-offs, none at the same point as the one before. */
+export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> {
+  return z
+    .array(stop)
+    .min(2, 'A booking needs a pickup and at least one drop-off.')
+    .max(MAX_DROPS + 1, TOO_MANY_DROPS)
+    .superRefine((stops, context) => {
+      for (const index of repeatedStops(stops)) {
+        const message = `${stopName(index)} is at the same place as the stop before it.`;
+        context.addIssue({ code: 'custom', message, path: [index] });
+      }
+    });
+}
