@@ -1,0 +1,32 @@
+/** Packages that ship ES modules or Flow, and so go through Babel like our own code. */
+const UNTRANSPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/native-mocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    // The Node builds, so that tests can reach a real server.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+    '^lucide-react-native/icons/(.*)$': require
+      .resolve('lucide-react-native/icons/truck')
+      .replace(/truck\.js$/, '$1.js'),
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

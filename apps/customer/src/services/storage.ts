@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+
+const NAMESPACE = 'hantar/';
+
+/** A copy of everything stored, so that reads are synchronous and no screen renders half restored. */
+const texts = new Map<string, string>();
+
+/** A full or unavailable disk must not stop the app: it carries on from memory. */
+export function warnOfStorageFailure(error: unknown): void {
+  console.warn('The device storage could not be used.', error);
+}
+
+export async function loadStorage(): Promise<void> {
+  texts.clear();
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));
+  for (const [key, text] of await AsyncStorage.multiGet(keys)) {
+    if (text !== null) texts.set(key.slice(NAMESPACE.length), text);
+  }
+}
+
+/** The stored value, or undefined if there is none or it no longer fits the schema. */
+export function readStored<T>(key: string, schema: z.ZodType<T>): T | undefined {
+  const text = texts.get(key);
+  if (text === undefined) return undefined;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+export function writeStored(key: string, value: unknown): void {
+  const text = JSON.stringify(value);
+  if (text === texts.get(key)) return;
+  texts.set(key, text);
+  AsyncStorage.setItem(NAMESPACE + key, text).catch(warnOfStorageFailure);
+}
+
+export function removeStored(matches: (key: string) => boolean): void {
+  for (const key of [...texts.keys()].filter(matches)) {
+    texts.delete(key);
+    AsyncStorage.removeItem(NAMESPACE + key).catch(warnOfStorageFailure);
+  }
+}

@@ -1,0 +1,71 @@
+// Stand-ins for the modules whose native halves do not exist under Node.
+
+global.WebSocket = require('ws');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(80),
+  };
+});
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MapView extends Component {
+    animateCamera() {}
+    animateToRegion() {}
+    fitToCoordinates() {}
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Circle: 'Circle',
+    Marker: 'Marker',
+    Polyline: 'Polyline',
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-linking', () => ({ createURL: (path) => `hantar://${path.replace(/^\//, '')}` }));
+
+jest.mock('expo-network', () => require('./network.js'));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
