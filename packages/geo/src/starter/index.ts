@@ -2,15 +2,19 @@ import type { NamedPlace, PackSource, Road } from '../pack/source.ts';
 import { NEIGHBOURHOODS, TOWNS } from './areas.ts';
 import { joinLines } from './junctions.ts';
 import { ISLANDS } from './outline.ts';
-import { LANDMARKS, MALLS } from './places.ts';
+import { CAMPUSES, HOSPITALS, LANDMARKS, MALLS } from './places.ts';
 import { ROAD_TABLES } from './roads.ts';
 import { SECTORS } from './sectors.ts';
+import { STATIONS } from './stations.ts';
 import { readLine, readPoint, readRows } from './table.ts';
 
 const PLACE_TABLES: [NamedPlace['kind'], string][] = [
   ['town', TOWNS],
   ['neighbourhood', NEIGHBOURHOODS],
+  ['station', STATIONS],
   ['mall', MALLS],
+  ['hospital', HOSPITALS],
+  ['campus', CAMPUSES],
   ['other', LANDMARKS],
 ];
 
@@ -44,7 +48,7 @@ function starterRoads(): Road[] {
 function starterPlaces(): NamedPlace[] {
   return PLACE_TABLES.flatMap(([kind, table]) =>
     readRows(table).map(([name = '', point, address, postalCode]) => ({
-      name,
+      name: kind === 'station' ? `${name} MRT` : name,
       kind,
       ...readPoint(point),
       address,
