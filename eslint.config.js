@@ -8,7 +8,7 @@ import tseslint from 'typescript-eslint';
 
 const APP = 'apps/customer/src';
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
-const TEST_SUPPORT = ['**/testing/**', '**/__mocks__/**', '**/jest*', '**/jest*/**'];
+const TEST_SUPPORT = ['**/testing/**', 'apps/customer/test/**'];
 
 const ICON_BARREL = {
   regex: '^lucide-react-native(/icons)?$',
