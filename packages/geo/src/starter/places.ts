@@ -101,7 +101,7 @@ Maxwell Food Centre | 2803,8447 | 1 Kadayanallur Street | 069184
 The Fullerton Hotel | 2862,8531 | 1 Fullerton Square | 049178
 Raffles Hotel | 2949,8545 | 1 Beach Road | 189673
 Esplanade Theatres on the Bay | 2898,8558 | 1 Esplanade Drive | 038981
-National Gallery Singapore | 2903,8519 | 1 St Andrew's Road | 178957
+National Gallery Singapore | 2903,8519 | 1 Saint Andrew's Road | 178957
 National Museum of Singapore | 2967,8485 | 93 Stamford Road | 178897
 National Library | 2976,8543 | 100 Victoria Street | 188064
 Singapore Flyer | 2893,8631 | 30 Raffles Avenue | 039803

@@ -1,7 +1,7 @@
 /** The first two digits of a postal code, their middle, and the area they cover. 74 is unused. */
 export const SECTORS = `
 01 | 2810,8560 | Marina Bay
-02 | 2830,8640 | Marina South
+02 | 2880,8760 | Marina East
 03 | 2925,8585 | Marina Centre
 04 | 2835,8510 | Raffles Place
 05 | 2850,8450 | Chinatown
@@ -53,7 +53,7 @@ export const SECTORS = `
 51 | 3730,9490 | Pasir Ris
 52 | 3520,9460 | Tampines
 53 | 3620,8870 | Hougang
-54 | 3840,8900 | Sengkang
+54 | 3880,8930 | Sengkang
 55 | 3600,8680 | Serangoon
 56 | 3700,8470 | Ang Mo Kio
 57 | 3540,8380 | Bishan
@@ -81,4 +81,5 @@ export const SECTORS = `
 80 | 3860,8660 | Seletar Hills
 81 | 3580,9880 | Changi Airport
 82 | 4020,9080 | Punggol
+91 | 3650,9920 | Changi Airport post office boxes
 `;
