@@ -13,6 +13,7 @@ describe('whyOffLand', () => {
     ['Jurong Island', 1.268, 103.695, null],
     ['the water off East Coast Park', 1.285, 103.93, 'sea'],
     ['the water off Pasir Panjang', 1.245, 103.77, 'sea'],
+    ['the Singapore Strait', 1.2, 103.9, 'sea'],
     ['Johor Bahru', 1.4615, 103.7645, 'abroad'],
     ['the Johor end of the Causeway', 1.457, 103.768, 'abroad'],
     ['Forest City', 1.335, 103.59, 'abroad'],

@@ -6,18 +6,19 @@ import { readLine } from './starter/table.ts';
 const COAST_TOLERANCE_METRES = 500;
 
 /**
- * Roughly Singapore's waters, clockwise from the Causeway. It follows the middle of the Johor
- * Strait, where the other shore can be nearer than the coastal tolerance.
+ * Singapore and the sea around it, clockwise from the Causeway. It follows the middle of the Johor
+ * Strait, where the other shore can be nearer than the coastal tolerance, and in the south takes in
+ * the open water short of the Riau Islands.
  */
-const BORDER = readLine(`
+const HOME_WATERS = readLine(`
 4525,7690 4600,7830 4700,7980 4770,8130 4740,8300 4660,8450 4560,8600 4380,8740 4280,8920
 4290,9150 4300,9400 4270,9700 4260,9950 4400,10200 4480,10450 4420,10700 4200,10900 3900,10950
-3550,10850 3100,10900 2700,10400 2400,9400 2000,8600 1400,7500 1800,6700 1900,5800 2600,5900
+3550,10850 3100,11000 2250,11000 2000,10000 1750,8800 1500,7500 1650,6500 1800,5500 2600,5600
 3100,6100 3500,6250 3850,6500 4250,6680 4450,6950 4580,7180 4540,7380 4480,7560`);
 
 /** Why nothing can be collected from or delivered to a point, or null if it is on our land. */
 export function whyOffLand(land: LatLng[][], point: LatLng): 'sea' | 'abroad' | null {
-  if (!encloses(BORDER, point)) return 'abroad';
+  if (!encloses(HOME_WATERS, point)) return 'abroad';
   const isAshore =
     land.some((island) => encloses(island, point)) ||
     land.some((island) => isNearCoast(island, point));
