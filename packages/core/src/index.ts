@@ -11,6 +11,7 @@ export * from './contract/payments.ts';
 export * from './contract/places.ts';
 export * from './contract/quotes.ts';
 export * from './contract/socket.ts';
+export * from './contract/stop-lists.ts';
 export * from './contract/tracking.ts';
 export * from './fields/birthday.ts';
 export * from './fields/email.ts';

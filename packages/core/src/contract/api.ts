@@ -4,6 +4,7 @@ import { metaApi } from './meta.ts';
 import { ordersApi } from './orders.ts';
 import { placesApi } from './places.ts';
 import { quotesApi } from './quotes.ts';
+import { stopListsApi } from './stop-lists.ts';
 
 /** Every call that the customer's app makes, by subject. */
 export const api = {
@@ -14,4 +15,5 @@ export const api = {
   orders: ordersApi,
   places: placesApi,
   quotes: quotesApi,
+  stopLists: stopListsApi,
 };
