@@ -14,6 +14,14 @@ export interface Trip {
   enteredMetres: number;
 }
 
+/** The one place that a written address names, or why there is none and what it might be. */
+export type Located =
+  | { outcome: 'found'; place: Place }
+  | {
+      outcome: 'address_not_found' | 'ambiguous' | 'unknown_postal_code' | 'postal_code_mismatch';
+      candidates: Place[];
+    };
+
 /** A loaded map pack. */
 export interface Geo {
   readonly info: MapInfo;

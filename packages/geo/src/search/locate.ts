@@ -1,0 +1,66 @@
+import type { Place } from '@hantar/core';
+import type { Located } from '../geo.ts';
+import type { Match } from './match.ts';
+import type { Query } from './query.ts';
+import { isNumber } from './words.ts';
+
+const MAX_CANDIDATES = 4;
+/** A match that leads the next by less than this is not clearly the one meant. */
+const CLEAR_LEAD = 0.04;
+
+type Described = Match & { place: Place };
+
+/** What a query's words and its postal code each point to. */
+export interface Findings {
+  query: Query;
+  matches: Described[];
+  /** Not trusted when a full pack lacks the code. */
+  byCode?: { place: Place; isTrusted: boolean };
+}
+
+/** Decides whether the findings name one place, where no person is picking from a list. */
+export function locate({ query, matches, byCode }: Findings): Located {
+  const sure = sureMatches(matches);
+  const placesOf = (some: Described[]): Place[] =>
+    some.slice(0, MAX_CANDIDATES).map((match) => match.place);
+
+  if (byCode?.isTrusted) {
+    const { place } = byCode;
+    const agrees = matches.some(
+      (match) => match.isComplete && match.place.postalCode === place.postalCode,
+    );
+    const rivals = sure.filter((match) => match.place.postalCode && isRival(match, place));
+    if (agrees || rivals.length === 0) return { outcome: 'found', place };
+    return { outcome: 'postal_code_mismatch', candidates: [...placesOf(rivals), place] };
+  }
+  if (query.postalDigits) {
+    const known = placesOf(sure.length > 0 ? sure : matches);
+    const candidates = byCode ? [...known, byCode.place] : known;
+    return { outcome: 'unknown_postal_code', candidates };
+  }
+
+  const [best] = matches;
+  const [only, ...others] = sure;
+  if (only && others.length === 0) return { outcome: 'found', place: only.place };
+  if (only) return { outcome: 'ambiguous', candidates: placesOf(sure) };
+  if (best?.isGuess && query.words.some(isNumber)) return { outcome: 'found', place: best.place };
+  const fitting = matches.filter((match) => match.unexplained.length === 0);
+  const outcome = fitting.length > 0 ? 'ambiguous' : 'address_not_found';
+  return { outcome, candidates: placesOf(matches) };
+}
+
+/** The leading matches, if they are exact places whose whole name or address was typed. */
+function sureMatches(matches: Described[]): Described[] {
+  const lead = (matches[0]?.score ?? 0) - CLEAR_LEAD;
+  const leaders = matches.filter((match) => match.score > lead);
+  const isSure = ({ place, isComplete, address, unexplained }: Described): boolean =>
+    !place.approximate &&
+    isComplete &&
+    (address ? !unexplained.some(isNumber) : unexplained.length === 0);
+  return leaders[0] && isSure(leaders[0]) ? leaders.filter(isSure) : [];
+}
+
+/** A chain's name fits many postal codes, but a block on a road fits one. */
+function isRival(match: Described, place: Place): boolean {
+  return match.place.postalCode !== place.postalCode && match.entry.kind !== 'other';
+}

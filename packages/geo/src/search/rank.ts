@@ -1,0 +1,71 @@
+import { isArea, prominenceOf, type Entry } from './entries.ts';
+import { matchesOf, type ContextOf, type Match, type TypedWord } from './match.ts';
+import { readingsOf } from './query.ts';
+import type { Surroundings } from './surroundings.ts';
+import { createWordIndex } from './word-index.ts';
+import { wordsOf } from './words.ts';
+
+const SHORTLIST = 100;
+/** Only the leaders are scored against their surroundings, which costs a look at the map each. */
+const LEADERS = 30;
+/** A match must explain this share of the query. */
+const MIN_EXPLAINED = 0.45;
+/** Matches further than this behind the best are noise. */
+const MAX_LAG = 0.45;
+
+/** Gives the matches for a query's words, best first, with at most one guess among them. */
+export type Ranker = (words: string[]) => Match[];
+
+export function createRanker(entries: Entry[], around: Surroundings): Ranker {
+  const tieBreak = (entry: Entry): number =>
+    0.05 * prominenceOf(entry) + 0.04 / (entry.words.length || 1);
+  const index = createWordIndex(entries, tieBreak);
+
+  const contextOf: ContextOf = ({ entry, address }) => {
+    if (address) {
+      const place = around.placeAt(address);
+      return wordsOf(`${address.building ?? ''} ${address.road} ${place?.name ?? ''}`);
+    }
+    if (isArea(entry)) return [];
+    const street = entry.addresses[0] ?? around.addressOf(entry);
+    const [neighbour] = around.addresses(entry, 1, 150);
+    const [area] = around.areas(entry, 1, 1500);
+    const names = [street?.block, street?.road, neighbour?.road, neighbour?.building, area?.name];
+    return wordsOf(names.join(' '));
+  };
+
+  function matchReading(typed: TypedWord[]): Match[] {
+    const named = typed.filter((token) => !token.isBlock).map((token) => token.meanings);
+    // Roads and areas get a shortlist of their own, so that shops named after them cannot fill it.
+    return index
+      .shortlists(named, SHORTLIST, isArea)
+      .map((entry) => ({
+        entry,
+        score: Math.max(...matchesOf(entry, typed).map((match) => match.score)),
+      }))
+      .sort((a, b) => b.score - a.score)
+      .slice(0, LEADERS)
+      .flatMap(({ entry }) => matchesOf(entry, typed, contextOf));
+  }
+
+  return (words) => {
+    const matches = readingsOf(words, index.has)
+      .flatMap((tokens) =>
+        matchReading(
+          tokens.map((token, at) => ({
+            ...token,
+            meanings: index.meaningsOf(token.word, { isLast: at === tokens.length - 1 }),
+          })),
+        ),
+      )
+      .filter((match) => match.isGuess || match.explained >= MIN_EXPLAINED)
+      .sort((a, b) => b.score - a.score);
+    const [best] = matches;
+    if (!best) return [];
+    const isFound = best.address !== undefined && best.isComplete && best.unexplained.length === 0;
+    const guess = isFound ? undefined : matches.find((match) => match.isGuess);
+    return matches.filter((match) =>
+      match.isGuess ? match === guess : match.score >= best.score - MAX_LAG,
+    );
+  };
+}
