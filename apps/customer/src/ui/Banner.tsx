@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, sizes, space, useTheme } from '../theme/index.ts';
+import type { Action } from './action.ts';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { Row } from './Row.tsx';
+import { Stack } from './Stack.tsx';
+import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
+import { useAnnouncement } from './use-announcement.ts';
+
+const KINDS = {
+  error: { tone: 'red', icon: CircleAlert },
+  warning: { tone: 'amber', icon: TriangleAlert },
+  info: { tone: 'blue', icon: Info },
+  success: { tone: 'green', icon: CircleCheck },
+} as const;
+
+interface BannerProps {
+  kind: keyof typeof KINDS;
+  title?: string;
+  message: string;
+  icon?: IconComponent;
+  action?: Action;
+  testID?: string;
+}
+
+export function Banner({ kind, title, message, icon, action, testID }: BannerProps): ReactElement {
+  const { tint, onTint, border } = useTheme().colors[KINDS[kind].tone];
+  const urgent = kind === 'error';
+  useAnnouncement(urgent ? message : undefined);
+  return (
+    <Row
+      role={urgent ? 'alert' : 'status'}
+      aria-live={urgent ? 'assertive' : 'polite'}
+      testID={testID}
+      style={[styles.banner, { backgroundColor: tint, borderColor: border }]}
+    >
+      <Icon icon={icon ?? KINDS[kind].icon} color={onTint} />
+      <Stack grow gap="none" style={styles.text}>
+        {title ? (
+          <Text variant="label" color={onTint}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" color={onTint}>
+          {message}
+        </Text>
+      </Stack>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color={onTint} align="center" style={styles.link}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.banner },
+  text: { paddingVertical: space.md },
+  action: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
+  link: { textDecorationLine: 'underline' },
+});

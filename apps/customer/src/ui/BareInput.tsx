@@ -1,0 +1,34 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { makeStyles, radius, sizes, space, useTheme } from '../theme/index.ts';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** Themed text entry with no box of its own. Whatever wraps it must show the focus. */
+export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      {...rest}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    padding: space.md,
+    color: colors.text,
+    borderRadius: radius.card,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

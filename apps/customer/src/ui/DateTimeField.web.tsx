@@ -1,0 +1,55 @@
+import { useId, useState, type CSSProperties, type ReactElement } from 'react';
+import { space, useTheme } from '../theme/index.ts';
+import type { DateTimeFieldProps } from './date-time-field-props.ts';
+import { FieldFrame } from './FieldFrame.tsx';
+
+const SINGAPORE_OFFSET_MS = 8 * 60 * 60 * 1000;
+
+// The input has no time zone: it holds a wall-clock time, which `valueAsNumber` reads as UTC.
+function toWallClock(time: number): string {
+  return new Date(time + SINGAPORE_OFFSET_MS).toISOString().replace(/:[\d.]+Z$/, '');
+}
+
+function fromWallClock(wallClock: number): number | null {
+  return Number.isNaN(wallClock) ? null : wallClock - SINGAPORE_OFFSET_MS;
+}
+
+export function DateTimeField({
+  value,
+  onChange,
+  min,
+  max,
+  ...text
+}: DateTimeFieldProps): ReactElement {
+  const { colors, dark } = useTheme();
+  const messageId = useId();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...text} messageId={messageId} focused={focused}>
+      <input
+        type="datetime-local"
+        aria-label={text.label}
+        aria-invalid={Boolean(text.error)}
+        aria-describedby={text.error || text.hint ? messageId : undefined}
+        value={value === null ? '' : toWallClock(value)}
+        min={toWallClock(min)}
+        max={toWallClock(max)}
+        onChange={(event) => onChange(fromWallClock(event.target.valueAsNumber))}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{ ...inputStyle, color: colors.text, colorScheme: dark ? 'dark' : 'light' }}
+      />
+    </FieldFrame>
+  );
+}
+
+const inputStyle: CSSProperties = {
+  ...typography.input,
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  flex: 1,
+  minWidth: 0,
+  padding: space.md,
+  border: 0,
+  outline: 0,
+  background: 'none',
+};

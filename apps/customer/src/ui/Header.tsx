@@ -1,0 +1,67 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../theme/index.ts';
+import { Pill } from './Pill.tsx';
+import { Progress } from './Progress.tsx';
+import { RoundButton } from './RoundButton.tsx';
+import { Row } from './Row.tsx';
+import { Stack } from './Stack.tsx';
+import { Text } from './Text.tsx';
+
+interface HeaderProps {
+  title?: string;
+  caption?: string;
+  onBack?: () => void;
+  /** For a screen that slides up over another. */
+  onClose?: () => void;
+  step?: { current: number; total: number };
+  /** One or two RoundButtons, or a Pill. */
+  actions?: ReactNode;
+}
+
+export function Header({
+  title,
+  caption,
+  onBack,
+  onClose,
+  step,
+  actions,
+}: HeaderProps): ReactElement {
+  return (
+    <Stack style={styles.header}>
+      <Row style={styles.bar}>
+        {onBack && <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+        <Stack grow gap="none">
+          {title ? (
+            <Text
+              variant={onBack || onClose ? 'title' : 'pageTitle'}
+              heading={1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </Stack>
+        <Row gap="sm">
+          {step && <Pill label={`${step.current} of ${step.total}`} />}
+          {actions}
+          {onClose && <RoundButton icon={X} label="Close" onPress={onClose} />}
+        </Row>
+      </Row>
+      {step && (
+        <Progress
+          label={`Step ${step.current} of ${step.total}`}
+          value={step.current / step.total}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  bar: { minHeight: sizes.target },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space, useTheme, type Space } from '../theme/index.ts';
+import { column } from './column.ts';
+
+interface ScreenProps {
+  /** Stays at the top: a Header, and anything else that should not scroll. */
+  header?: ReactNode;
+  /** A Footer, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** Turn it off when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  gutter?: Space | 'none';
+  /** The room between children. */
+  gap?: Space;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  gutter = 'lg',
+  gap = 'md',
+  onRefresh,
+  refreshing = false,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const spacing = { gap: space[gap], paddingHorizontal: gutter === 'none' ? 0 : space[gutter] };
+  const paddingBottom = footer ? space.lg : space.xxxl + insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[
+        styles.page,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {header ? <View style={column}>{header}</View> : null}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[column, styles.content, spacing, { paddingBottom }]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.red.text}
+                colors={[colors.red.fill]}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill, spacing]}>{children}</View>
+      )}
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1, outlineOffset: -2 },
+  content: { flexGrow: 1, paddingTop: space.xs },
+}));

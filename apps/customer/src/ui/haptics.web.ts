@@ -1,0 +1,2 @@
+/** Browsers stay silent. */
+export function haptic(): void {}
