@@ -1,0 +1,41 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Chromium logs these itself, whether or not the app handles the failure. */
+const NETWORK_LOG = [
+  /^Failed to load resource: the server responded with a status of 4\d\d/,
+  /^Failed to load resource: net::ERR_INTERNET_DISCONNECTED$/,
+  /^WebSocket connection to .* net::ERR_INTERNET_DISCONNECTED$/,
+];
+
+const API_CALLS = ['fetch', 'xhr'];
+
+/** Collects the console errors, uncaught exceptions and missing assets of one test's pages. */
+export class PageErrors {
+  private readonly seen: string[] = [];
+  private readonly allowed = [...NETWORK_LOG];
+
+  watch(context: BrowserContext): void {
+    context.on('weberror', (webError) => {
+      const error = webError.error();
+      this.seen.push(`Uncaught ${error.stack || error.message}`);
+    });
+    context.on('console', (message) => {
+      if (message.type() === 'error') this.seen.push(message.text());
+    });
+    // The API refuses with a 4xx by design, but a script or an image should never get one.
+    context.on('response', (response) => {
+      if (response.status() >= 400 && !API_CALLS.includes(response.request().resourceType())) {
+        this.seen.push(`${response.status()} for ${response.url()}`);
+      }
+    });
+  }
+
+  /** For a test that causes an error on purpose, such as a reply with status 503. */
+  allow(pattern: RegExp): void {
+    this.allowed.push(pattern);
+  }
+
+  unexpected(): string[] {
+    return this.seen.filter((text) => !this.allowed.some((pattern) => pattern.test(text)));
+  }
+}
