@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { makeStyles, radius, sizes, space, useTheme } from '../theme/index.ts';
+import { makeStyles, radius, sizes, space, typography, useTheme } from '../theme/index.ts';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

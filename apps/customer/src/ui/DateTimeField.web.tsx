@@ -1,5 +1,5 @@
 import { useId, useState, type CSSProperties, type ReactElement } from 'react';
-import { space, useTheme } from '../theme/index.ts';
+import { space, typography, useTheme } from '../theme/index.ts';
 import type { DateTimeFieldProps } from './date-time-field-props.ts';
 import { FieldFrame } from './FieldFrame.tsx';
 
