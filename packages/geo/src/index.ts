@@ -1,1 +1,5 @@
 export type { Geo, Trip, Unserved } from './geo.ts';
+export { loadGeo } from './load.ts';
+export { MapError } from './map-error.ts';
+export { bestDropOrder } from './ordering/best-drop-order.ts';
+export { hasPack } from './pack/store.ts';

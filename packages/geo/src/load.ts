@@ -1,0 +1,44 @@
+import { metresBetween } from '@hantar/core';
+import { whyOffLand } from './coverage.ts';
+import type { Geo } from './geo.ts';
+import { buildPack } from './pack/build.ts';
+import type { Pack } from './pack/pack.ts';
+import { readPack } from './pack/store.ts';
+import { planTrip } from './routing/plan.ts';
+import { Router } from './routing/router.ts';
+import { starterSource } from './starter/index.ts';
+
+const MAX_METRES_FROM_ROAD = 500;
+
+/** Loads the pack that the importer wrote to `dir` or, without one, the starter map. */
+export async function loadGeo(dir?: string): Promise<Geo> {
+  return createGeo(dir === undefined ? buildPack(starterSource()) : await readPack(dir));
+}
+
+export function createGeo(pack: Pack): Geo {
+  const { info, land } = pack;
+  const router = new Router(pack);
+  const places = pack.places.map(({ name, lat, lng }) => ({
+    line: name,
+    lat,
+    lng,
+    approximate: false,
+  }));
+
+  return {
+    info,
+    search: (text) =>
+      places.filter(({ line }) => line.toLowerCase().includes(text.toLowerCase())).slice(0, 8),
+    nearest: (point) => ({
+      ...places.reduce((a, b) => (metresBetween(b, point) < metresBetween(a, point) ? b : a)),
+      ...point,
+    }),
+    whyUnserved(point) {
+      const offLand = whyOffLand(land, point);
+      // The starter map has main roads only, so distance from them says nothing.
+      if (offLand || info.kind === 'starter') return offLand;
+      return router.metresToRoad(point) > MAX_METRES_FROM_ROAD ? 'no_road' : null;
+    },
+    plan: (points, { optimise }) => planTrip(router, points, optimise),
+  };
+}

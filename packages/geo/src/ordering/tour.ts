@@ -1,0 +1,159 @@
+/** Gains smaller than this are rounding noise, and chasing them could go round in circles. */
+const MIN_GAIN = 1e-6;
+
+/**
+ * An order of stops that can be changed in place. It is held as a round trip whose return to
+ * stop 0 is free, so the last stop needs no special case. Stop 0 stays in place 0.
+ */
+export class Tour {
+  readonly size: number;
+  /** The stop in each place. One more place holds stop 0 again. */
+  private readonly stops: Int32Array;
+  private readonly places: Int32Array;
+  private readonly between: Float64Array;
+  /** For each stop, a row of all the others, nearest first. */
+  private readonly nearest: Int32Array;
+  /** Stops whose neighbours changed since they were last tried. */
+  private readonly unsettled: Uint8Array;
+
+  constructor(metres: number[][]) {
+    const all = [...metres.keys()];
+    this.size = all.length;
+    this.stops = Int32Array.from([...all, 0]);
+    this.places = Int32Array.from(all);
+    this.between = Float64Array.from(metres.flatMap((row) => row.with(0, 0)));
+    this.nearest = Int32Array.from(
+      all.flatMap((from) =>
+        all.filter((to) => to !== from).sort((a, b) => this.way(from, a) - this.way(from, b)),
+      ),
+    );
+    this.unsettled = new Uint8Array(this.size).fill(1);
+  }
+
+  length(): number {
+    let length = 0;
+    for (let place = 1; place < this.size; place++) length += this.hop(place - 1, place);
+    return length;
+  }
+
+  saveTo(order: Int32Array): void {
+    for (let place = 0; place < this.size; place++) order[place] = this.stopAt(place);
+  }
+
+  restore(order: Int32Array): void {
+    for (let place = 0; place < this.size; place++) this.put(order[place] ?? 0, place);
+  }
+
+  /** Drives the places after `before`, up to `last`, the other way round. */
+  reverse(before: number, last: number): void {
+    for (let low = before + 1, high = last; low < high; low++, high--) {
+      const stop = this.stopAt(low);
+      this.put(this.stopAt(high), low);
+      this.put(stop, high);
+    }
+    this.unsettle(before);
+    this.unsettle(last);
+  }
+
+  /** Cuts after three places, given in any order, and swaps the two runs between the cuts. */
+  swapRuns(a: number, b: number, c: number): void {
+    const first = Math.min(a, b, c);
+    const last = Math.max(a, b, c);
+    const middle = a + b + c - first - last;
+    this.reverse(first, middle);
+    this.reverse(middle, last);
+    this.reverse(first, last);
+  }
+
+  /** Makes shortening moves until none is left, or `maxPasses` are used. */
+  improve(maxPasses: number): void {
+    for (let pass = 0; pass < maxPasses; pass++) {
+      let swapped = false;
+      for (let stop = 0; stop < this.size; stop++) {
+        if (!this.unsettled[stop]) continue;
+        this.unsettled[stop] = 0;
+        if (this.swapRunsAfter(stop)) swapped = true;
+      }
+      if (!swapped && !this.reverseBestRun()) return;
+    }
+  }
+
+  /**
+   * Or-3opt, which keeps every run's direction. A move that gains must gain at each of its steps
+   * when started from the right cut, so only the few nearer stops are tried.
+   */
+  private swapRunsAfter(a: number): boolean {
+    const { size } = this;
+    const aPlace = this.places[a] ?? 0;
+    const afterA = this.stopAt(aPlace + 1);
+    for (let i = 0; i < size - 1; i++) {
+      const afterB = this.nearest[a * (size - 1) + i] ?? 0;
+      const firstGain = this.way(a, afterA) - this.way(a, afterB);
+      if (firstGain <= 0) break;
+      const bPlace = this.placeBefore(afterB);
+      const b = this.stopAt(bPlace);
+      for (let j = 0; j < size - 1; j++) {
+        const afterC = this.nearest[b * (size - 1) + j] ?? 0;
+        const secondGain = firstGain + this.way(b, afterB) - this.way(b, afterC);
+        if (secondGain <= 0) break;
+        const cPlace = this.placeBefore(afterC);
+        const c = this.stopAt(cPlace);
+        if (!isInTurn(aPlace, bPlace, cPlace)) continue;
+        if (secondGain + this.way(c, afterC) - this.way(c, afterA) < MIN_GAIN) continue;
+        this.swapRuns(aPlace, bPlace, cPlace);
+        return true;
+      }
+    }
+    return false;
+  }
+
+  /** 2-opt, counting that a reversed run has a length of its own. */
+  private reverseBestRun(): boolean {
+    let [bestGain, bestBefore, bestLast] = [MIN_GAIN, 0, 0];
+    for (let before = 0; before < this.size - 2; before++) {
+      let inside = this.hop(before, before + 1);
+      for (let last = before + 2; last < this.size; last++) {
+        inside += this.hop(last - 1, last) - this.hop(last, last - 1);
+        const ends =
+          this.hop(last, last + 1) - this.hop(before, last) - this.hop(before + 1, last + 1);
+        if (inside + ends <= bestGain) continue;
+        bestGain = inside + ends;
+        bestBefore = before;
+        bestLast = last;
+      }
+    }
+    if (bestLast > 0) this.reverse(bestBefore, bestLast);
+    return bestLast > 0;
+  }
+
+  private way(from: number, to: number): number {
+    return this.between[from * this.size + to] ?? 0;
+  }
+
+  private hop(fromPlace: number, toPlace: number): number {
+    return this.way(this.stopAt(fromPlace), this.stopAt(toPlace));
+  }
+
+  private stopAt(place: number): number {
+    return this.stops[place] ?? 0;
+  }
+
+  private placeBefore(stop: number): number {
+    return (stop === 0 ? this.size : (this.places[stop] ?? 0)) - 1;
+  }
+
+  private put(stop: number, place: number): void {
+    this.stops[place] = stop;
+    this.places[stop] = place;
+  }
+
+  private unsettle(cut: number): void {
+    this.unsettled[this.stopAt(cut)] = 1;
+    this.unsettled[this.stopAt(cut + 1)] = 1;
+  }
+}
+
+/** Whether going round the tour from `a` meets `b` before `c`. */
+function isInTurn(a: number, b: number, c: number): boolean {
+  return (a < b && b < c) || (b < c && c < a) || (c < a && a < b);
+}

@@ -1,0 +1,139 @@
+import { isSamePoint, metresBetween, type LatLng } from '@hantar/core';
+import type { Pack } from '../pack/pack.ts';
+import { pointAt } from '../pack/roads.ts';
+import { ACCESS_RULES, type AccessRules } from './access.ts';
+import { arcsBelow, climb, summit, type Climb, type Cost, type Seed } from './climb.ts';
+import { unpack } from './hierarchy.ts';
+import { linkAt, secondsToDrive } from './network.ts';
+import { createSnapper, type Snap, type Snapper } from './snap.ts';
+
+/** A way between a stop and a junction at one end of a link that the stop is joined to. */
+interface Gate extends Seed {
+  snap: Snap;
+  end: 'from' | 'to';
+}
+
+/** A stop with its searches done. The route between any two then costs next to nothing. */
+export interface Waypoint {
+  point: LatLng;
+  snaps: Snap[];
+  outward: Climb<Gate>;
+  inward: Climb<Gate>;
+}
+
+export interface Route extends Cost {
+  /** The points between the two stops. Worked out on demand: a matrix needs few of its lines. */
+  via(): LatLng[];
+}
+
+/** Finds the fastest routes on a pack's roads. */
+export class Router {
+  private readonly pack: Pack;
+  private readonly rules: AccessRules;
+  private readonly snap: Snapper;
+
+  constructor(pack: Pack) {
+    this.pack = pack;
+    this.rules = ACCESS_RULES[pack.info.kind];
+    this.snap = createSnapper(pack, this.rules);
+  }
+
+  metresToRoad(point: LatLng): number {
+    return this.snap(point)[0]?.gapMetres ?? Infinity;
+  }
+
+  waypoint(point: LatLng): Waypoint {
+    const { leaving, arriving } = this.pack.hierarchy;
+    const snaps = this.snap(point);
+    const gates = snaps.flatMap((snap) => [this.gate(snap, 'from'), this.gate(snap, 'to')]);
+    const exits = gates.filter(({ snap, end }) => end === 'to' || !snap.link.oneWay);
+    const entries = gates.filter(({ snap, end }) => end === 'from' || !snap.link.oneWay);
+    return {
+      point,
+      snaps,
+      outward: climb(exits, leaving, arriving),
+      inward: climb(entries, arriving, leaving),
+    };
+  }
+
+  route(from: Waypoint, to: Waypoint): Route {
+    if (isSamePoint(from.point, to.point)) return { seconds: 0, metres: 0, via: () => [] };
+    return [
+      this.throughJunctions(from, to),
+      ...from.snaps.flatMap((start) => to.snaps.flatMap((end) => this.alongLink(start, end))),
+      ...this.direct(from.point, to.point),
+    ].reduce((a, b) => (b.seconds < a.seconds ? b : a));
+  }
+
+  private throughJunctions(from: Waypoint, to: Waypoint): Route {
+    const top = summit(from.outward, to.inward);
+    if (!top) throw new Error('Two junctions of one network cannot reach each other.');
+    const [up, down] = top;
+    const via = (): LatLng[] => {
+      const points = this.pointsToJunction(up.seed);
+      const arcs = [...arcsBelow(up).reverse(), ...arcsBelow(down)];
+      for (const { link, backwards } of unpack(this.pack.hierarchy, arcs)) {
+        const { firstPoint, lastPoint } = linkAt(this.pack.network, link);
+        const run = this.pointsOf(firstPoint, lastPoint);
+        points.pop();
+        points.push(...(backwards ? run.reverse() : run));
+      }
+      points.pop();
+      return points.concat(this.pointsToJunction(down.seed).reverse());
+    };
+    return { ...total(up, down), via };
+  }
+
+  private alongLink(start: Snap, end: Snap): Route[] {
+    const { link } = start;
+    const share = end.share - start.share;
+    if (link.firstPoint !== end.link.firstPoint || (link.oneWay && share < 0)) return [];
+    const via = (): LatLng[] => [
+      start.point,
+      ...this.pointsOf(start.afterPoint + 1, end.afterPoint),
+      ...this.pointsOf(end.afterPoint + 1, start.afterPoint).reverse(),
+      end.point,
+    ];
+    const access = this.offRoad(start.gapMetres + end.gapMetres);
+    return [{ ...total(access, portion(link, Math.abs(share))), via }];
+  }
+
+  private direct(from: LatLng, to: LatLng): Route[] {
+    const metres = metresBetween(from, to);
+    return metres > this.rules.directMetres ? [] : [{ ...this.offRoad(metres), via: () => [] }];
+  }
+
+  private gate(snap: Snap, end: Gate['end']): Gate {
+    const onLink = portion(snap.link, end === 'from' ? snap.share : 1 - snap.share);
+    const { seconds, metres } = total(this.offRoad(snap.gapMetres), onLink);
+    return { junction: snap.link[end], seconds, metres, snap, end };
+  }
+
+  private offRoad(straightMetres: number): Cost {
+    const metres = straightMetres * this.rules.detour;
+    return { seconds: secondsToDrive(metres, this.rules.kmh), metres };
+  }
+
+  private pointsToJunction({ snap, end }: Gate): LatLng[] {
+    const onward =
+      end === 'to'
+        ? this.pointsOf(snap.afterPoint + 1, snap.link.lastPoint)
+        : this.pointsOf(snap.link.firstPoint, snap.afterPoint).reverse();
+    return [snap.point, ...onward];
+  }
+
+  /** Empty when `last` comes before `first`. */
+  private pointsOf(first: number, last: number): LatLng[] {
+    const points: LatLng[] = [];
+    for (let point = first; point <= last; point++) points.push(pointAt(this.pack.roads, point));
+    return points;
+  }
+}
+
+function total(a: Cost, b: Cost): Cost {
+  return { seconds: a.seconds + b.seconds, metres: a.metres + b.metres };
+}
+
+function portion({ seconds, metres }: Cost, share: number): Cost {
+  return { seconds: seconds * share, metres: metres * share };
+}
