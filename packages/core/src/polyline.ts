@@ -1,11 +1,11 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import polyline from 'google-polyline';
 import type { LatLng } from './geometry.ts';
 
 /** Route lines travel and rest as encoded polylines with five decimals. */
 export function encodeLine(points: readonly LatLng[]): string {
-  return encode([...points]);
+  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
 }
 
 export function decodeLine(line: string): LatLng[] {
-  return decode(line).map(([lat, lng]) => ({ lat, lng }));
+  return polyline.decode(line).map(([lat, lng]) => ({ lat, lng }));
 }
