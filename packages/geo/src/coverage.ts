@@ -16,6 +16,11 @@ const HOME_WATERS = readLine(`
 3550,10850 3100,11000 2250,11000 2000,10000 1750,8800 1500,7500 1650,6500 1800,5500 2600,5600
 3100,6100 3500,6250 3850,6500 4250,6680 4450,6950 4580,7180 4540,7380 4480,7560`);
 
+/** Whether a point is on our side of the border, ashore or not. */
+export function isInSingapore(point: LatLng): boolean {
+  return encloses(BORDER, point);
+}
+
 /** Why nothing can be collected from or delivered to a point, or null if it is on our land. */
 export function whyOffLand(land: LatLng[][], point: LatLng): 'sea' | 'abroad' | null {
   if (!encloses(HOME_WATERS, point)) return 'abroad';
