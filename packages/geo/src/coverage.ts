@@ -18,12 +18,12 @@ const HOME_WATERS = readLine(`
 
 /** Whether a point is on our side of the border, ashore or not. */
 export function isInSingapore(point: LatLng): boolean {
-  return encloses(BORDER, point);
+  return encloses(HOME_WATERS, point);
 }
 
 /** Why nothing can be collected from or delivered to a point, or null if it is on our land. */
 export function whyOffLand(land: LatLng[][], point: LatLng): 'sea' | 'abroad' | null {
-  if (!encloses(HOME_WATERS, point)) return 'abroad';
+  if (!isInSingapore(point)) return 'abroad';
   const isAshore =
     land.some((island) => encloses(island, point)) ||
     land.some((island) => isNearCoast(island, point));

@@ -17,7 +17,7 @@ export interface OsmExtract {
 /** The roads, addresses and named places of a PBF file that lie within a region. */
 export async function readOsm(input: Input, region: Region): Promise<OsmExtract> {
   const reader = new OsmReader(region);
-  await readPbf(input, (element) => reader.add(element));
+  for await (const block of readPbf(input)) for (const element of block) reader.add(element);
   return reader.extract;
 }
 

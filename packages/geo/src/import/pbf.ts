@@ -1,5 +1,4 @@
 import { Readable, type TransformCallback } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { MapError } from '../map-error.ts';
 import type { Input } from './input.ts';
@@ -33,19 +32,17 @@ class Parser extends OSMTransform {
   }
 }
 
-/** Visits a PBF file's nodes, then its ways, then its relations. */
-export async function readPbf(input: Input, visit: (element: OsmElement) => void): Promise<void> {
+/** A PBF file's blocks in order: those of nodes, then of ways, then of relations. */
+export async function* readPbf(input: Input): AsyncGenerator<OsmElement[]> {
   if (!input.bytes.subarray(0, 32).includes('OSMHeader')) {
     throw new MapError(`${input.name} is not an OpenStreetMap PBF file (.osm.pbf).`);
   }
+  const blocks: AsyncIterable<OsmElement[]> = Readable.from(chunksOf(input.bytes)).pipe(
+    new Parser(),
+  );
   try {
-    await pipeline(
-      Readable.from(chunksOf(input.bytes)),
-      new Parser(),
-      async (blocks: AsyncIterable<(OsmElement | { type?: undefined })[]>) => {
-        for await (const block of blocks) for (const item of block) if (item.type) visit(item);
-      },
-    );
+    // The file's header comes as an element with no type.
+    for await (const block of blocks) yield block.filter((element) => element.type);
   } catch (cause) {
     throw MapError.from(`${input.name} is truncated or damaged`, cause);
   }
