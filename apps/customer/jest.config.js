@@ -11,10 +11,10 @@ const UNTRANSPILED = [
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/test'],
+  roots: ['<rootDir>/src', '<rootDir>/testing'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/native-mocks.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/native-mocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -9,7 +9,7 @@ import {
 } from './storage.ts';
 import { deleteToken, readToken, saveToken } from './token';
 
-interface Session {
+interface SessionState {
   /** False until what the device remembers has been read. */
   restored: boolean;
   userId: string | null;
@@ -21,7 +21,7 @@ interface Session {
 const USER_ID_KEY = 'user-id';
 const USER_PREFIX = 'user/';
 
-export const useSession = create<Session>(() => ({
+export const useSession = create<SessionState>(() => ({
   restored: false,
   userId: null,
   token: null,
@@ -80,7 +80,7 @@ export function expireSession(refusedToken: string): void {
   if (refusedToken === useSession.getState().token) forgetToken({ expired: true });
 }
 
-function forgetToken({ expired }: Pick<Session, 'expired'>): void {
+function forgetToken({ expired }: Pick<SessionState, 'expired'>): void {
   removeStored((key) => key === USER_ID_KEY);
   deleteToken().catch(warnOfStorageFailure);
   useSession.setState({ userId: null, token: null, expired });

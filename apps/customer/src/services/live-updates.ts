@@ -1,0 +1,31 @@
+import type { Topic } from '@hantar/core';
+import { refreshEverything, refreshPaths } from './cache.ts';
+import { noteServerTime } from './clock.ts';
+import { storeOrder } from './orders.ts';
+import { onEvent } from './socket.ts';
+
+/** The paths, with all that lies under them, to fetch again when the server calls a topic stale. */
+const TOPIC_PATHS: Record<Topic, string[]> = {
+  me: ['/me'],
+  orders: ['/orders'],
+  payments: ['/payments'],
+  rewards: ['/me', '/rewards', '/points', '/vouchers'],
+  notifications: ['/notifications'],
+  chat: ['/threads'],
+};
+
+/** Keeps the cache and the clock in step with what the socket reports. */
+export function applyLiveUpdates(): () => void {
+  const stops = [
+    onEvent('ready', ({ now }) => {
+      noteServerTime(now);
+      // Events sent while there was no socket are not replayed.
+      refreshEverything();
+    }),
+    onEvent('pong', ({ now }) => noteServerTime(now)),
+    onEvent('order:status', ({ order }) => storeOrder(order)),
+    onEvent('notification', () => refreshPaths(TOPIC_PATHS.notifications)),
+    onEvent('stale', ({ topics }) => refreshPaths(topics.flatMap((topic) => TOPIC_PATHS[topic]))),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,29 @@
+import { api } from '@hantar/core';
+import { onlineManager } from '@tanstack/react-query';
+import { call } from './api.ts';
+import { isOnline, onOnlineChange, watchConnection } from './connection.ts';
+import { applyLiveUpdates } from './live-updates.ts';
+import { keepCachePerUser } from './offline-cache.ts';
+import { restoreSession } from './session.ts';
+import { keepSocketOpen } from './socket.ts';
+
+/** Any call records whether the server answers, so the outcome itself is of no interest. */
+function probeServer(): void {
+  call(api.meta.get).catch(() => undefined);
+}
+
+/** Starts all that runs behind the screens, and returns the function that stops it. */
+export function startServices(): () => void {
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(isOnline());
+    return onOnlineChange(setOnline);
+  });
+  const stops = [
+    watchConnection(probeServer),
+    keepCachePerUser(),
+    applyLiveUpdates(),
+    keepSocketOpen(probeServer),
+  ];
+  void restoreSession();
+  return () => stops.forEach((stop) => stop());
+}
