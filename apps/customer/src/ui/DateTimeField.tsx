@@ -1,3 +1,4 @@
+import { formatDateTime } from '@hantar/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
@@ -10,16 +11,6 @@ import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
-const TIME_ZONE = 'Asia/Singapore';
-const format = new Intl.DateTimeFormat('en-SG', {
-  timeZone: TIME_ZONE,
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-});
-
 export function DateTimeField({
   value,
   onChange,
@@ -29,12 +20,12 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactElement {
   const { dark } = useTheme();
   const [wheelShown, setWheelShown] = useState(false);
-  const shown = value === null ? 'Choose a date and time' : format.format(value);
+  const shown = value === null ? 'Choose a date and time' : formatDateTime(value);
   const picker = {
     value: new Date(value ?? min),
     minimumDate: new Date(min),
     maximumDate: new Date(max),
-    timeZoneName: TIME_ZONE,
+    timeZoneName: 'Asia/Singapore',
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
   };
 

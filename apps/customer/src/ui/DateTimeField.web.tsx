@@ -1,17 +1,17 @@
+import { inSingapore } from '@hantar/core';
 import { useId, useState, type CSSProperties, type ReactElement } from 'react';
 import { space, typography, useTheme } from '../theme/index.ts';
 import type { DateTimeFieldProps } from './date-time-field-props.ts';
 import { FieldFrame } from './FieldFrame.tsx';
 
-const SINGAPORE_OFFSET_MS = 8 * 60 * 60 * 1000;
-
-// The input has no time zone: it holds a wall-clock time, which `valueAsNumber` reads as UTC.
+// The input has no time zone of its own: it holds a wall-clock time.
 function toWallClock(time: number): string {
-  return new Date(time + SINGAPORE_OFFSET_MS).toISOString().replace(/:[\d.]+Z$/, '');
+  return inSingapore(time).format('YYYY-MM-DDTHH:mm');
 }
 
-function fromWallClock(wallClock: number): number | null {
-  return Number.isNaN(wallClock) ? null : wallClock - SINGAPORE_OFFSET_MS;
+function fromWallClock(wallClock: string): number | null {
+  const time = Date.parse(`${wallClock}+08:00`);
+  return Number.isNaN(time) ? null : time;
 }
 
 export function DateTimeField({
@@ -34,7 +34,7 @@ export function DateTimeField({
         value={value === null ? '' : toWallClock(value)}
         min={toWallClock(min)}
         max={toWallClock(max)}
-        onChange={(event) => onChange(fromWallClock(event.target.valueAsNumber))}
+        onChange={(event) => onChange(fromWallClock(event.target.value))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{ ...inputStyle, color: colors.text, colorScheme: dark ? 'dark' : 'light' }}

@@ -12,6 +12,9 @@ interface QrCodeProps {
   testID?: string;
 }
 
+// The renderer's default padding leaves hairlines between the squares.
+const SEAMLESS = { ...plainRenderer, options: { padding: 0 } };
+
 /** Black squares on white with a quiet margin in both schemes, since scanners need that. */
 export function QrCode({ value, label, size = 200, testID }: QrCodeProps): ReactElement {
   return (
@@ -19,7 +22,7 @@ export function QrCode({ value, label, size = 200, testID }: QrCodeProps): React
       <QrCodeSvg
         value={value}
         frameSize={size}
-        renderer={plainRenderer}
+        renderer={SEAMLESS}
         dotColor={fixedColors.black}
         backgroundColor={fixedColors.white}
       />

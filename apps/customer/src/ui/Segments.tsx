@@ -57,8 +57,7 @@ export function Segments<Value extends string>({
 const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.soft },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: sizes.control,
     padding: space.xs,
     borderRadius: radius.pill,
