@@ -27,6 +27,8 @@ export interface Geo {
   readonly info: MapInfo;
   /** The best matches for typed text, best first. */
   search(text: string): Place[];
+  /** The place that a written address names, where no person is picking from a list. */
+  locate(text: string): Located;
   /** Names a pin by its nearest address, and keeps the pin's own position. */
   nearest(point: LatLng): Place;
   whyUnserved(point: LatLng): Unserved | null;

@@ -1,5 +1,6 @@
-export type { Geo, Trip, Unserved } from './geo.ts';
+export type { Geo, Located, Trip, Unserved } from './geo.ts';
 export { loadGeo } from './load.ts';
 export { MapError } from './map-error.ts';
 export { bestDropOrder } from './ordering/best-drop-order.ts';
 export { hasPack } from './pack/store.ts';
+export { liftPostalCode, liftUnit, looksLikeStreet } from './search/address-parts.ts';

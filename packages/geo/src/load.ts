@@ -1,4 +1,3 @@
-import { metresBetween } from '@hantar/core';
 import { whyOffLand } from './coverage.ts';
 import type { Geo } from './geo.ts';
 import { buildPack } from './pack/build.ts';
@@ -6,6 +5,7 @@ import type { Pack } from './pack/pack.ts';
 import { readPack } from './pack/store.ts';
 import { planTrip } from './routing/plan.ts';
 import { Router } from './routing/router.ts';
+import { createGazetteer } from './search/index.ts';
 import { starterSource } from './starter/index.ts';
 
 const MAX_METRES_FROM_ROAD = 500;
@@ -18,21 +18,10 @@ export async function loadGeo(dir?: string): Promise<Geo> {
 export function createGeo(pack: Pack): Geo {
   const { info, land } = pack;
   const router = new Router(pack);
-  const places = pack.places.map(({ name, lat, lng }) => ({
-    line: name,
-    lat,
-    lng,
-    approximate: false,
-  }));
 
   return {
     info,
-    search: (text) =>
-      places.filter(({ line }) => line.toLowerCase().includes(text.toLowerCase())).slice(0, 8),
-    nearest: (point) => ({
-      ...places.reduce((a, b) => (metresBetween(b, point) < metresBetween(a, point) ? b : a)),
-      ...point,
-    }),
+    ...createGazetteer({ ...pack, kind: info.kind }),
     whyUnserved(point) {
       const offLand = whyOffLand(land, point);
       // The starter map has main roads only, so distance from them says nothing.

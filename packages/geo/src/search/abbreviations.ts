@@ -98,3 +98,5 @@ for (const line of [...STREET_TYPES, ...OTHER_WORDS]) {
 }
 
 export const STREET_TYPE_WORDS = new Set(STREET_TYPES.flatMap((line) => line.split(' ')));
+
+export const BLOCK_MARKERS = new Set(['blk', 'block', 'blok', 'bk', 'no', 'apt']);

@@ -1,8 +1,11 @@
 import { parseUnit } from '@hantar/core';
+import { STREET_TYPE_WORDS } from './abbreviations.ts';
+import { wordsOf } from './words.ts';
 
-/** A part lifted out of an address, and the text without it. */
+/** A part lifted out of an address. */
 export interface Lifted {
   value: string | undefined;
+  /** The text, with a tab where the part was. */
   rest: string;
 }
 
@@ -23,7 +26,7 @@ const POSTAL_CODE = new RegExp(
 const SPACED_POSTAL_CODE = /(^|\b(?:singapore|sg|s) ?\(?)(\d{3}) (\d{3})(?=\)?$)/i;
 
 function without(text: string, match: RegExpExecArray): string {
-  return `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}`;
+  return `${text.slice(0, match.index)}\t${text.slice(match.index + match[0].length)}`;
 }
 
 /** Finds a unit anywhere in an address, and gives it as "#05-67". */
@@ -39,4 +42,10 @@ export function liftPostalCode(text: string): Lifted {
   const matches = [...joined.matchAll(POSTAL_CODE)];
   const match = matches.findLast((found) => found[1]?.length === 6) ?? matches.at(-1);
   return { value: match?.[1], rest: match ? without(joined, match) : text };
+}
+
+/** Whether the text has a word such as "Road", "Ave" or "Blk". */
+export function looksLikeStreet(text: string): boolean {
+  const words = wordsOf(text.replace(/\d/g, ' '));
+  return words.some((word) => STREET_TYPE_WORDS.has(word) || word === 'blk' || word === 'block');
 }

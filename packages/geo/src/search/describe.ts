@@ -27,7 +27,8 @@ export function describeMatch(match: Match, query: Query, around: Surroundings):
 
   const line = titleCase(entry.name);
   if (isArea(entry) || entry.addresses.length > 1) {
-    const detail = entry.kind === 'road' ? nearArea(entry, around) : undefined;
+    const near = entry.place ? undefined : nearArea(entry, around);
+    const detail = near === `Near ${line}` ? undefined : near;
     return { ...pointOf(entry), line, detail, approximate: true };
   }
   const street = entry.addresses[0] ?? around.addressOf(entry);

@@ -1,5 +1,5 @@
-import { metresBetween, type LatLng, type Place } from '@hantar/core';
-import type { Located } from '../geo.ts';
+import { metresBetween, type Place } from '@hantar/core';
+import type { Geo } from '../geo.ts';
 import type { PackSource, StreetAddress } from '../pack/source.ts';
 import { describeAddress, describeMatch, describePin, nearArea } from './describe.ts';
 import {
@@ -28,11 +28,7 @@ export interface GazetteerSource extends Pick<
   roadNames: NamedPoint[];
 }
 
-export interface Gazetteer {
-  search(text: string): Place[];
-  locate(text: string): Located;
-  nearest(point: LatLng): Place;
-}
+export type Gazetteer = Pick<Geo, 'search' | 'locate' | 'nearest'>;
 
 export function createGazetteer(source: GazetteerSource): Gazetteer {
   const { addresses, guess } = createPostalPoints(
@@ -49,10 +45,10 @@ export function createGazetteer(source: GazetteerSource): Gazetteer {
   const around = createSurroundings(addresses, places, roads, byPostalCode);
   const rank = createRanker([...roads, ...places, ...buildingEntries(addresses)], around);
 
-  function find(text: string): Findings {
+  function find(text: string, options: { isTyping: boolean }): Findings {
     const query = parseQuery(text);
     const withUnit = (place: Place): Place => (query.unit ? { ...place, unit: query.unit } : place);
-    const matches = rank(query.words)
+    const matches = rank(query.words, options)
       .slice(0, 3 * MAX_RESULTS)
       .map((match) => ({ ...match, place: withUnit(describeMatch(match, query, around)) }))
       .filter(({ place }, at, all) => !all.slice(0, at).some((one) => isRepeat(one.place, place)));
@@ -85,7 +81,7 @@ export function createGazetteer(source: GazetteerSource): Gazetteer {
   }
 
   function search(text: string): Place[] {
-    const findings = find(text);
+    const findings = find(text, { isTyping: true });
     const { query, byCode } = findings;
     // A road's name places an address no better than its postal code does, and would lose the code.
     const byWords = findings.matches
@@ -101,7 +97,7 @@ export function createGazetteer(source: GazetteerSource): Gazetteer {
 
   return {
     search,
-    locate: (text) => locate(find(text)),
+    locate: (text) => locate(find(text, { isTyping: false })),
     nearest: (point) => describePin(point, around),
   };
 }

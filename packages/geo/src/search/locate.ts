@@ -2,6 +2,7 @@ import type { Place } from '@hantar/core';
 import type { Located } from '../geo.ts';
 import type { Match } from './match.ts';
 import type { Query } from './query.ts';
+import { LIKENESS } from './word-index.ts';
 import { isNumber } from './words.ts';
 
 const MAX_CANDIDATES = 4;
@@ -18,7 +19,6 @@ export interface Findings {
   byCode?: { place: Place; isTrusted: boolean };
 }
 
-/** Decides whether the findings name one place, where no person is picking from a list. */
 export function locate({ query, matches, byCode }: Findings): Located {
   const sure = sureMatches(matches);
   const placesOf = (some: Described[]): Place[] =>
@@ -53,10 +53,12 @@ export function locate({ query, matches, byCode }: Findings): Located {
 function sureMatches(matches: Described[]): Described[] {
   const lead = (matches[0]?.score ?? 0) - CLEAR_LEAD;
   const leaders = matches.filter((match) => match.score > lead);
-  const isSure = ({ place, isComplete, address, unexplained }: Described): boolean =>
+  const isSure = ({ place, isComplete, address, explained, unexplained }: Described): boolean =>
     !place.approximate &&
     isComplete &&
-    (address ? !unexplained.some(isNumber) : unexplained.length === 0);
+    (address
+      ? !unexplained.some(isNumber)
+      : unexplained.length === 0 && explained >= LIKENESS.typo);
   return leaders[0] && isSure(leaders[0]) ? leaders.filter(isSure) : [];
 }
 

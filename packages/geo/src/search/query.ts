@@ -1,10 +1,9 @@
-import { INITIALS } from './abbreviations.ts';
+import { BLOCK_MARKERS, INITIALS } from './abbreviations.ts';
 import { liftPostalCode, liftUnit } from './address-parts.ts';
 import { isNumber, wordsOf } from './words.ts';
 
 /** No address is longer, and the work grows with each word. */
 const MAX_WORDS = 24;
-const BLOCK_MARKERS = new Set(['blk', 'block', 'blok', 'bk', 'no', 'apt']);
 
 export interface Token {
   word: string;
@@ -31,7 +30,7 @@ export function parseQuery(text: string): Query {
     .replace(/(\d)(?!(?:st|nd|rd|th)\b)([a-z]{2})/gi, '$1 $2');
   return {
     line: unit.rest
-      .replace(/ +/g, ' ')
+      .replace(/\s+/g, ' ')
       .replace(/(?: ?,)+/g, ',')
       .replace(/^[ ,]+|[ ,]+$/g, ''),
     unit: unit.value,
@@ -46,7 +45,9 @@ export function parseQuery(text: string): Query {
  */
 export function readingsOf(words: string[], isKnown: (word: string) => boolean): Token[][] {
   const spelledOut = words.flatMap((word) => INITIALS.get(word) ?? word);
-  const split = spelledOut.flatMap((word) => splitWord(word, isKnown, 3) ?? word);
+  const split = spelledOut.flatMap(
+    (word) => (word.length >= 6 && splitWord(word, isKnown, 3)) || word,
+  );
   const joined = spelledOut.slice(1).flatMap((word, index) => {
     const whole = `${spelledOut[index]}${word}`;
     const joins = isNumber(whole) ? /^\d+[a-z]$/.test(whole) : isKnown(whole);

@@ -5,16 +5,21 @@ import type { Surroundings } from './surroundings.ts';
 import { createWordIndex } from './word-index.ts';
 import { wordsOf } from './words.ts';
 
-const SHORTLIST = 100;
-/** Only the leaders are scored against their surroundings, which costs a look at the map each. */
+const SHORTLIST = 200;
+/**
+ * Scoring a match against its surroundings costs a look at the map, so it is done for this many
+ * leaders, and for whole names ("starbucks orchard"), of which a chain has many.
+ */
 const LEADERS = 30;
+/** Settles a tie in favour of a place that is a building, over a part of one. */
+const OWN_ADDRESS = 0.01;
 /** A match must explain this share of the query. */
 const MIN_EXPLAINED = 0.45;
 /** Matches further than this behind the best are noise. */
 const MAX_LAG = 0.45;
 
 /** Gives the matches for a query's words, best first, with at most one guess among them. */
-export type Ranker = (words: string[]) => Match[];
+export type Ranker = (words: string[], options: { isTyping: boolean }) => Match[];
 
 export function createRanker(entries: Entry[], around: Surroundings): Ranker {
   const tieBreak = (entry: Entry): number =>
@@ -39,22 +44,26 @@ export function createRanker(entries: Entry[], around: Surroundings): Ranker {
     // Roads and areas get a shortlist of their own, so that shops named after them cannot fill it.
     return index
       .shortlists(named, SHORTLIST, isArea)
-      .map((entry) => ({
-        entry,
-        score: Math.max(...matchesOf(entry, typed).map((match) => match.score)),
-      }))
+      .map((entry) => matchesOf(entry, typed).reduce((a, b) => (b.score > a.score ? b : a)))
       .sort((a, b) => b.score - a.score)
-      .slice(0, LEADERS)
-      .flatMap(({ entry }) => matchesOf(entry, typed, contextOf));
+      .filter((match, position) => position < LEADERS || match.isComplete)
+      .flatMap(({ entry }) => matchesOf(entry, typed, contextOf))
+      .map((match) =>
+        match.entry.place && !isArea(match.entry) && around.addressOf(match.entry)
+          ? { ...match, score: match.score + OWN_ADDRESS }
+          : match,
+      );
   }
 
-  return (words) => {
+  return (words, { isTyping }) => {
     const matches = readingsOf(words, index.has)
       .flatMap((tokens) =>
         matchReading(
           tokens.map((token, at) => ({
             ...token,
-            meanings: index.meaningsOf(token.word, { isLast: at === tokens.length - 1 }),
+            meanings: index.meaningsOf(token.word, {
+              mayBeUnfinished: isTyping && at === tokens.length - 1,
+            }),
           })),
         ),
       )

@@ -17,7 +17,7 @@ export type Meanings = Map<string, number>;
 
 export interface WordIndex<Item> {
   has(word: string): boolean;
-  meaningsOf(word: string, options: { isLast: boolean }): Meanings;
+  meaningsOf(word: string, options: { mayBeUnfinished: boolean }): Meanings;
   /** The items that hold the most of the typed words: up to `limit` on each side of `divide`. */
   shortlists(typed: Meanings[], limit: number, divide: (item: Item) => boolean): Item[];
 }
@@ -36,7 +36,7 @@ export function createWordIndex<Item extends { words: string[] }>(
   const vocabulary = SearchableMap.from<number[]>(holders);
   const ranks = Float32Array.from(items, rank);
 
-  function meaningsOf(typed: string, { isLast }: { isLast: boolean }): Meanings {
+  function meaningsOf(typed: string, { mayBeUnfinished }: { mayBeUnfinished: boolean }): Meanings {
     const meanings: Meanings = new Map();
     const add = (words: Iterable<string>, likeness: number): void => {
       for (const word of words) meanings.set(word, Math.max(likeness, meanings.get(word) ?? 0));
@@ -44,8 +44,11 @@ export function createWordIndex<Item extends { words: string[] }>(
     add(SPELLINGS.get(typed) ?? [typed], LIKENESS.same);
     // A number one digit off is another address, not a typo.
     if (isNumber(typed)) return meanings;
-    if (isLast || typed.length >= 3) {
-      add(vocabulary.atPrefix(typed).keys(), isLast ? LIKENESS.unfinished : LIKENESS.shortened);
+    if (mayBeUnfinished || typed.length >= 3) {
+      add(
+        vocabulary.atPrefix(typed).keys(),
+        mayBeUnfinished ? LIKENESS.unfinished : LIKENESS.shortened,
+      );
     }
     if (typed.length >= 2) {
       const slips = [...vocabulary.fuzzyGet(typed, 1).keys(), ...swapsOf(typed)];
