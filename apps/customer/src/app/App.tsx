@@ -1,6 +1,32 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '../services/cache.ts';
+import { useSession } from '../services/session.ts';
+import { startServices } from '../services/start.ts';
+import { ToastHost } from '../ui/index.ts';
+import { Navigation } from './Navigation.tsx';
 
-export function App(): ReactElement {
-  return <Text>Hantar</Text>;
+// The splash stays until the navigator has its first screen.
+void preventAutoHideAsync();
+
+export function App(): ReactElement | null {
+  const restored = useSession((session) => session.restored);
+  useEffect(() => startServices(), []);
+  if (!restored) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <Navigation />
+          <ToastHost />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen } from '@testing-library/react-native';
+import { setNetwork } from '../../testing/network.js';
+import { continueAfterSignIn } from '../services/after-sign-in.ts';
+import { beginSession, expireSession, useSession } from '../services/session.ts';
+import { App } from './App.tsx';
+
+async function startOffline() {
+  render(<App />);
+  act(() => setNetwork(false));
+  await screen.findAllByRole('heading');
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+test('a start without a network stays signed in, until the token is refused', async () => {
+  beginSession('aisha', 'secret');
+  await startOffline();
+  expect(await screen.findByTestId('tab-orders')).toBeOnTheScreen();
+  expect(screen.getByTestId('offline-banner')).toBeOnTheScreen();
+
+  await act(async () => expireSession('secret'));
+  expect(screen.queryByTestId('tab-orders', { includeHiddenElements: true })).toBeNull();
+});
+
+test('signing in continues to where the visitor was going', async () => {
+  await startOffline();
+  const prepare = jest.fn(() => useSession.getState().userId);
+  continueAfterSignIn('/orders', prepare);
+
+  await act(async () => beginSession('aisha', 'secret'));
+  expect(await screen.findByTestId('tab-orders')).toBeSelected();
+  expect(prepare).toHaveReturnedWith('aisha');
+});

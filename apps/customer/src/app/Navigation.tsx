@@ -1,0 +1,83 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type DocumentTitleOptions,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { takeDestination } from '../services/after-sign-in.ts';
+import { useSession } from '../services/session.ts';
+import { useTheme, type Theme } from '../theme/index.ts';
+import { linkingFor, stackFor } from './links.ts';
+import { Overlays } from './Overlays.tsx';
+import type { Routes } from './routes.ts';
+import { screenNames, screens, type Audience } from './screens.ts';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · Hantar`,
+};
+
+function navigationThemeOf({ colors, dark }: Theme): NavigationTheme {
+  const base = dark ? DarkTheme : DefaultTheme;
+  return { ...base, colors: { ...base.colors, background: colors.page, card: colors.page } };
+}
+
+function screensFor(audience: Audience): ReactElement[] {
+  return screenNames
+    .filter((name) => screens[name].audience === audience)
+    .map((name) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        // The table's own type has already matched each component to its route.
+        component={screens[name].component as ComponentType}
+        options={{ title: screens[name].title }}
+      />
+    ));
+}
+
+export function Navigation(): ReactElement {
+  const theme = useTheme();
+  const container = useNavigationContainerRef<Routes>();
+  const userId = useSession((session) => session.userId);
+  const expired = useSession((session) => session.expired);
+  const signedIn = userId !== null;
+  const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
+  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+
+  useEffect(() => {
+    const destination = userId === null ? undefined : takeDestination();
+    if (!destination) return;
+    destination.prepare?.();
+    container.resetRoot(stackFor(destination.path, true));
+  }, [container, userId]);
+
+  useEffect(() => {
+    if (expired && container.isReady()) container.resetRoot(stackFor(screens.SignIn.path, false));
+  }, [container, expired]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={hideSplash}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        {/* The key drops every open screen, public ones too, when the user changes. */}
+        <Stack.Group navigationKey={userId ?? 'visitor'}>
+          {screensFor(signedIn ? 'signedIn' : 'signedOut')}
+          {screensFor('anyone')}
+        </Stack.Group>
+      </Stack.Navigator>
+      {signedIn && <Overlays key={userId} />}
+    </NavigationContainer>
+  );
+}

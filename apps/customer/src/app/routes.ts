@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Orders: undefined;
+  Rewards: undefined;
+  Profile: undefined;
+};
+
+/** Every screen of the stack, with its params. Params travel in links, so they are strings. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Auth
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: { token: string };
+
+  // Calculator
+  Calculator: undefined;
+
+  // Booking
+  Stops: undefined;
+  Vehicle: undefined;
+  Quote: undefined;
+
+  // Payment
+  Payment: { quoteId?: string; orderId?: string };
+  PaymentMethods: undefined;
+
+  // Tracking
+  Tracking: { orderId: string };
+
+  // Chat
+  /** The support thread's id is `support`. */
+  Chat: { threadId: string };
+
+  // Orders
+  OrderDetail: { orderId: string };
+  Receipt: { orderId: string };
+
+  // Notifications
+  Notifications: undefined;
+
+  // Rewards
+  Invite: undefined;
+  InviteLanding: { code: string };
+  Birthday: undefined;
+  PointsHistory: undefined;
+  ScratchCard: { cardId: string };
+
+  // Profile
+  Addresses: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,96 @@
+import type { ComponentType } from 'react';
+import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen.tsx';
+import { SignInScreen } from '../features/auth/SignInScreen.tsx';
+import { SignUpScreen } from '../features/auth/SignUpScreen.tsx';
+import { WelcomeScreen } from '../features/auth/WelcomeScreen.tsx';
+import { QuoteScreen } from '../features/booking/QuoteScreen.tsx';
+import { StopsScreen } from '../features/booking/StopsScreen.tsx';
+import { VehicleScreen } from '../features/booking/VehicleScreen.tsx';
+import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
+import { ChatScreen } from '../features/chat/ChatScreen.tsx';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen.tsx';
+import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
+import { ReceiptScreen } from '../features/orders/ReceiptScreen.tsx';
+import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
+import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
+import { AddressesScreen } from '../features/profile/AddressesScreen.tsx';
+import { BirthdayScreen } from '../features/rewards/BirthdayScreen.tsx';
+import { InviteLandingScreen } from '../features/rewards/InviteLandingScreen.tsx';
+import { InviteScreen } from '../features/rewards/InviteScreen.tsx';
+import { PointsHistoryScreen } from '../features/rewards/PointsHistoryScreen.tsx';
+import { ScratchCardScreen } from '../features/rewards/ScratchCardScreen.tsx';
+import { TrackingScreen } from '../features/tracking/TrackingScreen.tsx';
+import type { Routes, ScreenProps } from './routes.ts';
+import { Tabs } from './Tabs.tsx';
+
+export type Audience = 'signedIn' | 'signedOut' | 'anyone';
+
+interface Screen<Props> {
+  audience: Audience;
+  path: string;
+  /** For the browser's tab and history. */
+  title: string;
+  component: ComponentType<Props>;
+}
+
+type Declare = <Props>(
+  path: string,
+  title: string,
+  component: ComponentType<Props>,
+) => Screen<Props>;
+
+function screenFor(audience: Audience): Declare {
+  return (path, title, component) => ({ audience, path, title, component });
+}
+
+const signedIn = screenFor('signedIn');
+const signedOut = screenFor('signedOut');
+const anyone = screenFor('anyone');
+
+/** An audience starts on the first of its screens. */
+export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
+  Tabs: signedIn('', 'Home', Tabs),
+
+  // Auth
+  Welcome: signedOut('welcome', 'Welcome', WelcomeScreen),
+  SignIn: signedOut('sign-in', 'Sign in', SignInScreen),
+  SignUp: signedOut('sign-up', 'Create an account', SignUpScreen),
+  ResetPassword: anyone('reset-password', 'Reset password', ResetPasswordScreen),
+
+  // Calculator
+  Calculator: anyone('calculator', 'Price calculator', CalculatorScreen),
+
+  // Booking
+  Stops: signedIn('book', 'Stops', StopsScreen),
+  Vehicle: signedIn('book/vehicle', 'Vehicle and time', VehicleScreen),
+  Quote: signedIn('book/quote', 'Your quote', QuoteScreen),
+
+  // Payment
+  Payment: signedIn('pay', 'Payment', PaymentScreen),
+  PaymentMethods: signedIn('profile/cards', 'Payment methods', PaymentMethodsScreen),
+
+  // Tracking
+  Tracking: signedIn('track/:orderId', 'Tracking', TrackingScreen),
+
+  // Chat
+  Chat: signedIn('chat/:threadId', 'Chat', ChatScreen),
+
+  // Orders
+  OrderDetail: signedIn('orders/:orderId', 'Order', OrderDetailScreen),
+  Receipt: signedIn('orders/:orderId/receipt', 'Receipt', ReceiptScreen),
+
+  // Notifications
+  Notifications: signedIn('notifications', 'Notifications', NotificationsScreen),
+
+  // Rewards
+  Invite: signedIn('rewards/invite', 'Invite friends', InviteScreen),
+  InviteLanding: anyone('invite/:code', 'Invitation', InviteLandingScreen),
+  Birthday: signedIn('rewards/birthday', 'Birthday bonus', BirthdayScreen),
+  PointsHistory: signedIn('rewards/history', 'Points history', PointsHistoryScreen),
+  ScratchCard: signedIn('rewards/cards/:cardId', 'Scratch card', ScratchCardScreen),
+
+  // Profile
+  Addresses: signedIn('profile/addresses', 'Addresses', AddressesScreen),
+};
+
+export const screenNames = Object.keys(screens) as (keyof Routes)[];

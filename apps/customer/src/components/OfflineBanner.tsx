@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../services/connection.ts';
+import { space } from '../theme/index.ts';
+import { Banner } from '../ui/index.ts';
+
+interface OfflineBannerProps {
+  /** What being offline means on this screen. */
+  note?: string;
+}
+
+/** Shows only on the screen in front, so that a screen reader announces it once. */
+export function OfflineBanner({
+  note = 'What you see may be out of date.',
+}: OfflineBannerProps): ReactElement | null {
+  const online = useOnline();
+  const focused = useIsFocused();
+  if (online || !focused) return null;
+  return (
+    <View style={styles.frame}>
+      <Banner
+        kind="warning"
+        icon={WifiOff}
+        message={`You are offline. ${note}`}
+        testID="offline-banner"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

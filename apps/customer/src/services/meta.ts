@@ -1,0 +1,14 @@
+import { api, type Meta } from '@hantar/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApi } from './queries.ts';
+
+/** It changes only when the server restarts, and every new socket fetches it again. */
+const FRESH_MS = 10 * 60_000;
+
+export function useMeta(): UseQueryResult<Meta> {
+  return useApi(api.meta.get, {}, { staleTime: FRESH_MS });
+}
+
+export function useIsDemo(): boolean {
+  return useMeta().data?.mode === 'demo';
+}
