@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'sg.hantar.customer';
 const BRAND_RED = '#D62828';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
 export default {
   name: 'Hantar',
@@ -14,7 +16,11 @@ export default {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: { package: APP_ID },
   web: { bundler: 'metro', output: 'single' },
+  extra: {
+    googleMaps: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     'expo-secure-store',
     ['expo-splash-screen', { backgroundColor: BRAND_RED }],
     [

@@ -33,8 +33,10 @@ jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');
   class MapView extends Component {
     animateCamera() {}
-    animateToRegion() {}
-    fitToCoordinates() {}
+    setCamera() {}
+    async getCamera() {
+      return this.props.initialCamera;
+    }
     render() {
       return createElement('MapView', this.props);
     }
@@ -42,7 +44,6 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     default: MapView,
-    Circle: 'Circle',
     Marker: 'Marker',
     Polyline: 'Polyline',
     PROVIDER_GOOGLE: 'google',

@@ -1,4 +1,4 @@
-import type { LatLng, Leg, MapInfo, Place } from '@hantar/core';
+import type { LatLng, Leg, MapInfo, MapTile, Place, TileAddress } from '@hantar/core';
 
 /** Why a point cannot be a stop. `no_road` is only ever said of a full pack. */
 export type Unserved = 'sea' | 'abroad' | 'no_road';
@@ -34,4 +34,6 @@ export interface Geo {
   whyUnserved(point: LatLng): Unserved | null;
   /** The fastest roads through served points. Long work yields to the event loop. */
   plan(points: readonly LatLng[], options: { optimise: boolean }): Promise<Trip>;
+  /** One square of the map, to draw. Long work yields to the event loop. */
+  tile(address: TileAddress): Promise<MapTile>;
 }

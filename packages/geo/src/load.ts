@@ -7,6 +7,7 @@ import { planTrip } from './routing/plan.ts';
 import { Router } from './routing/router.ts';
 import { createGazetteer } from './search/index.ts';
 import { starterSource } from './starter/index.ts';
+import { cutTile } from './view/tile.ts';
 
 const MAX_METRES_FROM_ROAD = 500;
 
@@ -29,5 +30,6 @@ export function createGeo(pack: Pack): Geo {
       return router.metresToRoad(point) > MAX_METRES_FROM_ROAD ? 'no_road' : null;
     },
     plan: (points, { optimise }) => planTrip(router, points, optimise),
+    tile: (address) => cutTile(pack, address),
   };
 }

@@ -1,5 +1,6 @@
 import { authApi, meApi } from './accounts.ts';
 import { estimatesApi } from './estimates.ts';
+import { mapApi } from './map.ts';
 import { metaApi } from './meta.ts';
 import { ordersApi } from './orders.ts';
 import { placesApi } from './places.ts';
@@ -10,6 +11,7 @@ import { stopListsApi } from './stop-lists.ts';
 export const api = {
   auth: authApi,
   estimates: estimatesApi,
+  map: mapApi,
   me: meApi,
   meta: metaApi,
   orders: ordersApi,

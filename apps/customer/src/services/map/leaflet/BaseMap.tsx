@@ -1,0 +1,45 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTheme } from '../../../theme/index.ts';
+import { onOnlineChange } from '../../connection.ts';
+import type { Viewport } from '../camera.ts';
+import { LABEL_FONTS, placeLabels } from '../labels.ts';
+import { useTilesInView } from '../tiles.ts';
+import { useLeaflet } from './context.ts';
+import { cameraOf } from './create-map.ts';
+import { Marker } from './Marker.tsx';
+import { PackLayer } from './tile-layer.ts';
+
+/** The pack's land and roads, and over them its names, which are laid out for the whole view. */
+export function BaseMap({ pack, viewport }: { pack: string; viewport: Viewport }): ReactElement[] {
+  const { map } = useLeaflet();
+  const colors = useTheme().colors.map;
+  const [camera, setCamera] = useState(() => cameraOf(map));
+
+  useEffect(() => {
+    const layer = new PackLayer(pack, colors).addTo(map);
+    let incomplete = false;
+    layer.on('tileerror', () => (incomplete = true));
+    const stopWatching = onOnlineChange((online) => {
+      if (!online || !incomplete) return;
+      incomplete = false;
+      layer.redraw();
+    });
+    return () => {
+      stopWatching();
+      layer.remove();
+    };
+  }, [map, pack, colors]);
+
+  useEffect(() => {
+    const settle = (): void => setCamera(cameraOf(map));
+    map.on('moveend', settle);
+    return () => void map.off('moveend', settle);
+  }, [map]);
+
+  const labels = useTilesInView(pack, camera, viewport).flatMap(({ tile }) => tile.labels);
+  return placeLabels(labels, camera, viewport).map(({ key, name, kind, angle, lat, lng }) => (
+    <Marker key={key} at={{ lat, lng }} rotation={angle} width={0} height={0} layer={0}>
+      <span className="hantar-map-label" data-name={name} style={LABEL_FONTS[kind]} />
+    </Marker>
+  ));
+}

@@ -1,0 +1,69 @@
+import { TILE_UNITS, type MapTile } from '@hantar/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { useTheme } from '../../../theme/index.ts';
+import type { Camera, Viewport } from '../camera.ts';
+import { LABEL_FONTS, placeLabels } from '../labels.ts';
+import { roadStrokes } from '../tile-style.ts';
+import { useTilesInView } from '../tiles.ts';
+
+interface BaseMapProps {
+  pack: string;
+  camera: Camera;
+  viewport: Viewport;
+}
+
+/** The pack's land, roads and names. */
+export const BaseMap = memo(function BaseMap({ pack, camera, viewport }: BaseMapProps) {
+  const { colors } = useTheme();
+  const tiles = useTilesInView(pack, camera, viewport);
+  const labels = tiles.flatMap(({ tile }) => tile.labels);
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {tiles.map(({ key, address, tile, x, y, size }) => (
+        <View key={key} testID="map-tile" style={{ position: 'absolute', left: x, top: y }}>
+          {/* The extra point hides the seam. */}
+          <Tile tile={tile} zoom={address.z} size={size + 1} />
+        </View>
+      ))}
+      <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
+        {placeLabels(labels, camera, viewport).map(({ key, name, kind, angle, x, y }) => (
+          <Text
+            key={key}
+            transform={`translate(${x} ${y}) rotate(${angle})`}
+            textAnchor="middle"
+            alignmentBaseline="middle"
+            fontFamily="sans-serif"
+            fill={colors.textSecondary}
+            {...LABEL_FONTS[kind]}
+          >
+            {name}
+          </Text>
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+function Tile({ tile, zoom, size }: { tile: MapTile; zoom: number; size: number }): ReactElement {
+  const colors = useTheme().colors.map;
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${TILE_UNITS} ${TILE_UNITS}`}>
+      <Rect width={TILE_UNITS} height={TILE_UNITS} fill={colors.water} />
+      <Path d={tile.land} fill={colors.land} />
+      {roadStrokes(tile, zoom, colors).map(({ path, color, width }, index) => (
+        <Path
+          key={index}
+          d={path}
+          fill="none"
+          stroke={color}
+          strokeWidth={width}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+    </Svg>
+  );
+}
