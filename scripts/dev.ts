@@ -16,7 +16,7 @@ function reachableAddress(): string {
 const address = reachableAddress();
 const isLoopback = ['127.0.0.1', 'localhost'].includes(address);
 
-const succeeded = await Promise.race([
+const programs = [
   // Expo alone reads the keyboard.
   run('tsx', ['watch', '--clear-screen=false', 'apps/stand-ins/src/main.ts'], { stdin: 'ignore' }),
   run('expo', ['start', isLoopback ? '--localhost' : '--lan', ...process.argv.slice(2)], {
@@ -24,8 +24,17 @@ const succeeded = await Promise.race([
     env: {
       EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://${address}:${PORT}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: address,
+      // Without a terminal nobody can open the debugger, so Expo need not download it.
+      EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY),
     },
   }),
-]);
-// Exiting ends whichever of the two is still running.
-process.exit(succeeded ? 0 : 1);
+];
+
+// Ctrl-C reaches both programs, and a second signal from us would cut the server's shutdown short.
+let interrupted = false;
+process.once('SIGINT', () => (interrupted = true));
+
+const succeeded = await Promise.race(programs);
+if (interrupted) await Promise.all(programs);
+// Exiting ends whichever is still running.
+process.exit(succeeded || interrupted ? 0 : 1);

@@ -53,7 +53,22 @@ function installMissing() {
   }
 }
 
+/**
+ * A signal sent to npm alone ends the shell between us and goes no further, which would leave a
+ * server holding its port and its data.
+ * @returns {void}
+ */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
 requireSupportedNode();
+stopWithParent();
 installMissing();
 
 const [file = '', ...args] = process.argv.slice(2);

@@ -15,7 +15,7 @@ const NOT_SOURCES = [
   '**/node_modules/**',
   '**/*.test.{ts,tsx}',
   '**/*.tsbuildinfo',
-  'apps/customer/{dist,.expo,ios,android}/**',
+  'apps/customer/{dist,.expo,ios,android,test}/**',
 ];
 
 const ENCODINGS = { br: promisify(brotliCompress), gz: promisify(gzip) };
