@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../services/cache.ts';
 import { useSession } from '../services/session.ts';
 import { startServices } from '../services/start.ts';
 import { ToastHost } from '../ui/index.ts';
+import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation.tsx';
 
 // The splash stays until the navigator has its first screen.
@@ -19,7 +19,7 @@ export function App(): ReactElement | null {
   if (!restored) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
@@ -27,6 +27,6 @@ export function App(): ReactElement | null {
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

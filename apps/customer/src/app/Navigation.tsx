@@ -12,7 +12,7 @@ import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react
 import { takeDestination } from '../services/after-sign-in.ts';
 import { useSession } from '../services/session.ts';
 import { useTheme, type Theme } from '../theme/index.ts';
-import { linkingFor, stackFor } from './links.ts';
+import { linkingFor, signInStack, stackFor } from './links.ts';
 import { Overlays } from './Overlays.tsx';
 import type { Routes } from './routes.ts';
 import { screenNames, screens, type Audience } from './screens.ts';
@@ -20,7 +20,7 @@ import { screenNames, screens, type Audience } from './screens.ts';
 const Stack = createNativeStackNavigator<Routes>();
 
 const DOCUMENT_TITLE: DocumentTitleOptions = {
-  formatter: (options, route) => `${options?.title ?? route?.name} · Hantar`,
+  formatter: (options) => (options?.title ? `${options.title} · Hantar` : 'Hantar'),
 };
 
 function navigationThemeOf({ colors, dark }: Theme): NavigationTheme {
@@ -59,7 +59,7 @@ export function Navigation(): ReactElement {
   }, [container, userId]);
 
   useEffect(() => {
-    if (expired && container.isReady()) container.resetRoot(stackFor(screens.SignIn.path, false));
+    if (expired && container.isReady()) container.resetRoot(signInStack());
   }, [container, expired]);
 
   return (

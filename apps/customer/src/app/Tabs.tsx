@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { HomeScreen } from '../features/home/HomeScreen.tsx';
 import { OrdersScreen } from '../features/orders/OrdersScreen.tsx';
 import { ProfileScreen } from '../features/profile/ProfileScreen.tsx';
@@ -14,6 +15,9 @@ import { RewardsScreen } from '../features/rewards/RewardsScreen.tsx';
 import { iconSize, sizes, space, typography, useTheme } from '../theme/index.ts';
 import { haptic } from '../ui/index.ts';
 import type { TabRoutes } from './routes.ts';
+
+// Off by default in a browser, where the keyboard would then reach the tabs that are behind.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -39,12 +43,13 @@ export function Tabs(): ReactElement {
         const Icon = ICONS[route.name];
         return {
           headerShown: false,
+          title: route.name,
           tabBarIcon: ({ color }) => <Icon color={color} size={iconSize.tab} aria-hidden />,
           tabBarButtonTestID: `tab-${route.name.toLowerCase()}`,
           tabBarActiveTintColor: colors.red.text,
           tabBarInactiveTintColor: colors.textSecondary,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: typography.tab,
+          tabBarLabelStyle: { ...typography.tab, fontFamily: 'System' },
           tabBarStyle: {
             height: BAR_HEIGHT + bottom,
             paddingTop: space.xs,

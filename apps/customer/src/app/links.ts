@@ -43,7 +43,11 @@ export function stackFor(path: string, signedIn: boolean): PartialState<Navigati
   if (audience !== 'signedIn' || signedIn) return linked;
   if (target?.state?.routes[0]?.name === 'Home') return start;
   continueAfterSignIn(path);
-  return stackFor(screens.SignIn.path, false);
+  return signInStack();
+}
+
+export function signInStack(): PartialState<NavigationState> {
+  return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 }
 
 export function linkingFor(signedIn: boolean): LinkingOptions<Routes> {
