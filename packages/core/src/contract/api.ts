@@ -6,6 +6,7 @@ import { ordersApi } from './orders.ts';
 import { placesApi } from './places.ts';
 import { quotesApi } from './quotes.ts';
 import { stopListsApi } from './stop-lists.ts';
+import { vouchersApi } from './vouchers.ts';
 
 /** Every call that the customer's app makes, by subject. */
 export const api = {
@@ -18,4 +19,5 @@ export const api = {
   places: placesApi,
   quotes: quotesApi,
   stopLists: stopListsApi,
+  vouchers: vouchersApi,
 };

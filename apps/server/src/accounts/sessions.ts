@@ -1,0 +1,44 @@
+import { DAY } from '@hantar/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { hashToken, newToken } from '../platform/secrets.ts';
+import type { Authenticate, Services } from '../platform/services.ts';
+import type { Work } from '../platform/work.ts';
+import { sessions } from './tables.ts';
+
+/** Long enough for someone who sends one parcel a year. */
+const IDLE_LIMIT = 400 * DAY;
+
+/** Returns the token, which is stored only as a hash. */
+export async function startSession(work: Work, userId: string): Promise<string> {
+  const token = newToken();
+  await work.db.insert(sessions).values({ userId, tokenHash: hashToken(token), usedAt: work.now });
+  return token;
+}
+
+/** Ends one session, or all of the customer's, and closes their sockets. */
+export async function endSessions(work: Work, userId: string, sessionId?: string): Promise<void> {
+  const ended = await work.db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), sessionId ? eq(sessions.id, sessionId) : undefined))
+    .returning({ id: sessions.id });
+  for (const { id } of ended) work.signals.push({ kind: 'revoked', userId, sessionId: id });
+}
+
+export function authenticator({ db, clock }: Services): Authenticate {
+  const find = db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
+
+  return async (token) => {
+    const [session] = await find.execute({ tokenHash: hashToken(token) });
+    if (!session) return null;
+    const now = clock.now();
+    const idle = now.getTime() - session.usedAt.getTime();
+    if (idle > IDLE_LIMIT) return null;
+    if (idle > DAY)
+      await db.update(sessions).set({ usedAt: now }).where(eq(sessions.id, session.id));
+    return { userId: session.userId, sessionId: session.id };
+  };
+}

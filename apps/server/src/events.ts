@@ -1,0 +1,22 @@
+import type { OrderMove } from '@hantar/core';
+import type { UserRow } from './accounts/tables.ts';
+import type { OrderRow } from './orders/tables.ts';
+
+/**
+ * What one subject tells the others. Reactions run inside the transaction that raised the event, so
+ * they commit with it, and one that throws a refusal undoes it.
+ */
+export interface DomainEvents {
+  'account.created': { user: UserRow; referralCode: string | undefined };
+  /** The customer proved a new phone number, or set or changed the birthday. */
+  'account.changed': { user: UserRow; before: UserRow };
+  /** Each subject erases what it holds of the person, or refuses. `user` is still whole. */
+  'account.deleting': { user: UserRow };
+  'order.created': { order: OrderRow };
+  /** `order` is as the move left it. */
+  'order.moved': { order: OrderRow; move: OrderMove };
+  /** An unpaid order has reached its deadline. */
+  'order.deleting': { order: OrderRow };
+  /** Money that paid for the order is being returned. `refundedCents` is the total so far. */
+  'order.refunded': { order: OrderRow; refundedCents: number };
+}

@@ -1,0 +1,21 @@
+import type { Notification } from '@hantar/core';
+import { onlyRow } from '../platform/database/database.ts';
+import type { Work } from '../platform/work.ts';
+import { notifications, type NotificationRow } from './tables.ts';
+
+export type News = Pick<Notification, 'title' | 'body' | 'link'> & { orderId?: string };
+
+export function presentNotification({ position, ...row }: NotificationRow): Notification {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+/** Stores a notification with the change that it reports, and shows it after the commit. */
+export async function notify(work: Work, userId: string, news: News): Promise<Notification> {
+  const rows = await work.db
+    .insert(notifications)
+    .values({ ...news, userId, createdAt: work.now })
+    .returning();
+  const notification = presentNotification(onlyRow(rows));
+  work.tell(userId, { type: 'notification', notification });
+  return notification;
+}

@@ -1,0 +1,64 @@
+import { Refusal, type Leg } from '@hantar/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { onlyRow, type Db } from '../platform/database/database.ts';
+import type { Work } from '../platform/work.ts';
+import { orders, stops, type OrderRow } from './tables.ts';
+
+/** With a `userId`, another customer's order is as absent as one that never existed. */
+export interface OrderKey {
+  id: string;
+  userId?: string;
+}
+
+/** `lock` holds the order to the end of the transaction, which is what decides every race. */
+export async function findOrder(
+  db: Db,
+  { id, userId }: OrderKey,
+  lock?: 'lock',
+): Promise<OrderRow | undefined> {
+  const query = db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.id, id), userId === undefined ? undefined : eq(orders.userId, userId)));
+  const [order] = await (lock ? query.for('no key update') : query);
+  return order;
+}
+
+export async function getOrder(db: Db, key: OrderKey, lock?: 'lock'): Promise<OrderRow> {
+  const order = await findOrder(db, key, lock);
+  if (!order) throw new Refusal('not_found', 'There is no such order.');
+  return order;
+}
+
+export async function getLegs(db: Db, orderId: string): Promise<Leg[]> {
+  const rows = await db
+    .select({ leg: stops.leg })
+    .from(stops)
+    .where(eq(stops.orderId, orderId))
+    .orderBy(stops.seq);
+  return rows.flatMap(({ leg }) => leg ?? []);
+}
+
+/** Sends the order to its customer's sockets after the commit, once however often it changed. */
+export function announceOrder(work: Work, { id: orderId, userId }: OrderRow): void {
+  if (work.signals.some((signal) => signal.kind === 'order' && signal.orderId === orderId)) return;
+  work.signals.push({ kind: 'order', userId, orderId });
+}
+
+export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'position' | 'version'>>;
+
+/** Saves and announces a change. Call it with none after changing an order's stops or refunds. */
+export async function saveOrder(
+  work: Work,
+  id: string,
+  changes: OrderChanges = {},
+): Promise<OrderRow> {
+  const rows = await work.db
+    .update(orders)
+    .set({ ...changes, version: sql`${orders.version} + 1` })
+    .where(eq(orders.id, id))
+    .returning();
+  const order = onlyRow(rows);
+  announceOrder(work, order);
+  return order;
+}

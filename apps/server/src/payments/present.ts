@@ -1,0 +1,33 @@
+import type { Order, Payment, Refund } from '@hantar/core';
+import { eq, inArray } from 'drizzle-orm';
+import type { Db } from '../platform/database/database.ts';
+import { payments, refunds, type PaymentRow, type RefundRow } from './tables.ts';
+
+export function presentPayment({ id, orderId, method, status, amountCents }: PaymentRow): Payment {
+  return { id, orderId, method, status, amountCents };
+}
+
+export function presentRefund(row: RefundRow): Refund {
+  const { id, paymentId, status, amountCents, createdAt } = row;
+  return { id, paymentId, status, amountCents, createdAt: createdAt.toISOString() };
+}
+
+type Money = Pick<Order, 'payment' | 'refunds'>;
+
+/** Each payment with its refunds, by the payment's id. */
+export async function loadPayments(db: Db, ids: string[]): Promise<Map<string, Money>> {
+  const found = new Map<string, Money>();
+  if (ids.length === 0) return found;
+  const rows = await db
+    .select()
+    .from(payments)
+    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(inArray(payments.id, ids))
+    .orderBy(refunds.createdAt);
+  for (const { payments: payment, refunds: refund } of rows) {
+    const money = found.get(payment.id) ?? { payment: presentPayment(payment), refunds: [] };
+    if (refund) money.refunds.push(presentRefund(refund));
+    found.set(payment.id, money);
+  }
+  return found;
+}

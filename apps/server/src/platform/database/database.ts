@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** A database or a transaction, on either engine. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  transaction<T>(run: (tx: Db) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+export const MIGRATIONS = {
+  migrationsFolder: fileURLToPath(new URL('../../../migrations', import.meta.url)),
+};
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** The row of a query that always returns one, such as an insert. */
+export function onlyRow<T>([row]: T[]): T {
+  if (row === undefined) throw new Error('The query returned no row.');
+  return row;
+}

@@ -1,0 +1,99 @@
+import {
+  Refusal,
+  refusalSchema,
+  type Access,
+  type Endpoint,
+  type ParsedInputOf,
+  type ReplyOf,
+} from '@hantar/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Config } from '../config.ts';
+import { isSameSecret } from '../secrets.ts';
+import type { Authenticate, Caller } from '../services.ts';
+import { addressLimit } from './rate-limit.ts';
+import type { ChatHandler } from './socket-route.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+  interface FastifyContextConfig {
+    /** Set on the contract's routes. */
+    access?: Access;
+  }
+}
+
+type Call<E extends Endpoint> = ParsedInputOf<E> & { request: FastifyRequest } & (E extends {
+    access: 'customer';
+  }
+    ? Caller
+    : unknown);
+
+interface RouteOptions {
+  /** A limit of its own for each address, in place of the general one. */
+  perMinute?: number;
+  bodyLimit?: number;
+}
+
+function bearerToken(request: FastifyRequest): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+/** Turns the contract's endpoints into routes, each behind the check that its `access` names. */
+export class Router {
+  /** For what the contract cannot describe: pages, images and signed webhooks. */
+  readonly app: FastifyInstance;
+  onChatMessage: ChatHandler | undefined;
+  readonly #config: Config;
+  readonly #authenticate: Authenticate;
+
+  constructor(app: FastifyInstance, config: Config, authenticate: Authenticate) {
+    this.app = app.decorateRequest('caller', null);
+    this.#config = config;
+    this.#authenticate = authenticate;
+  }
+
+  /** Refuses a request that lacks the token or key for `access`. */
+  async admit(request: FastifyRequest, access: Exclude<Access, 'public'>): Promise<void> {
+    const token = bearerToken(request);
+    if (access === 'customer') {
+      request.caller = token ? await this.#authenticate(token) : null;
+      if (!request.caller) throw new Refusal('signed_out', 'Please sign in again.');
+    } else if (!isSameSecret(token, this.#config.partnerKeys[access])) {
+      throw new Refusal('bad_key', `This call needs the ${access} key.`);
+    }
+  }
+
+  handle<E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+    { perMinute, bodyLimit }: RouteOptions = {},
+  ): void {
+    const { method, path, access, summary, params, query, body, reply } = endpoint;
+    const isPartner = access === 'driver' || access === 'support';
+    const ownLimit = perMinute === undefined ? undefined : addressLimit(perMinute, this.#config);
+
+    this.app.route({
+      method,
+      url: path,
+      bodyLimit,
+      // A partner speaks for a whole fleet from one address.
+      config: { access, rateLimit: isPartner ? false : ownLimit },
+      schema: {
+        summary,
+        tags: [path.split('/')[1] ?? ''],
+        security: access === 'public' ? [] : [{ [access]: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { 200: reply, '4xx': refusalSchema },
+      },
+      preParsing: access === 'public' ? [] : async (request) => this.admit(request, access),
+      // The cast stands on Fastify having run the endpoint's own schemas over each part.
+      handler: async (request) => {
+        const { params, query, body, caller } = request;
+        return handler({ params, query, body, request, ...caller } as unknown as Call<E>);
+      },
+    });
+  }
+}

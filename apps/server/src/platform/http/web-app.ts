@@ -1,0 +1,28 @@
+import { sep } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** Serves the exported web app. */
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      const isFingerprinted = path.includes(`${sep}_expo${sep}`);
+      response.setHeader(
+        'cache-control',
+        isFingerprinted ? 'max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+
+  // A screen's path may also be a call's, as /orders is. A browser that navigates gets the app.
+  app.addHook('onRequest', (request, reply, done) => {
+    const { config, url } = request.routeOptions;
+    const isNavigation = request.method === 'GET' && request.headers.accept?.includes('text/html');
+    const isPage = config.access === undefined && url !== '/*';
+    if (isNavigation && !isPage) void reply.sendFile('index.html');
+    else done();
+  });
+}

@@ -1,0 +1,41 @@
+import type { Geo } from '@hantar/geo';
+import type { Bus } from './bus.ts';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import type { Db } from './database/database.ts';
+import type { Router } from './http/router.ts';
+import type { Log } from './log.ts';
+import type { Sockets } from './sockets.ts';
+import type { Timer } from './timers.ts';
+import type { Reactions, Work } from './work.ts';
+
+/** What routes and timers work with. */
+export interface Services {
+  config: Config;
+  clock: Clock;
+  log: Log;
+  /** For reads, and for a lone write that nobody needs to hear of. */
+  db: Db;
+  geo: Geo;
+  bus: Bus;
+  sockets: Sockets;
+  /** The base of links that leave the app. */
+  publicUrl(): string;
+  transact<T>(run: (work: Work) => Promise<T>): Promise<T>;
+}
+
+/** One folder's share of the server. */
+export interface Subject {
+  /** Adds its routes, socket handlers and bus listeners. */
+  mount?(router: Router, services: Services): void;
+  timers?: Timer[];
+  reactions?: Reactions;
+}
+
+/** The customer behind a token. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export type Authenticate = (token: string) => Promise<Caller | null>;

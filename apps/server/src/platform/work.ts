@@ -1,0 +1,51 @@
+import type { ServerEvent, Topic } from '@hantar/core';
+import type { DomainEvents } from '../events.ts';
+import type { Signal } from '../signals.ts';
+import type { Db } from './database/database.ts';
+import type { Services } from './services.ts';
+import { setTimer, type Timer } from './timers.ts';
+
+export type Reactions = {
+  [E in keyof DomainEvents]?: (work: Work, event: DomainEvents[E]) => Promise<void>;
+};
+
+/**
+ * One transaction, with everything that must commit or vanish with it. Inside one, never use
+ * `services.db`, call an outside service or hash a password: each holds up or deadlocks the rest.
+ */
+export class Work {
+  readonly db: Db;
+  readonly now: Date;
+  readonly config: Services['config'];
+  /** Published once the transaction has committed. */
+  readonly signals: Signal[] = [];
+  hasDueTimer = false;
+  readonly #reactions: readonly Reactions[];
+
+  constructor(db: Db, now: Date, config: Services['config'], reactions: readonly Reactions[]) {
+    this.db = db;
+    this.now = now;
+    this.config = config;
+    this.#reactions = reactions;
+  }
+
+  async raise<E extends keyof DomainEvents>(name: E, event: DomainEvents[E]): Promise<void> {
+    for (const reactions of this.#reactions) await reactions[name]?.(this, event);
+  }
+
+  /** Sets a timer, or moves it if one of this kind and key is already set. */
+  async schedule(timer: Timer, key: string, dueAt: Date = this.now): Promise<void> {
+    await setTimer(this.db, timer, key, dueAt);
+    this.hasDueTimer ||= dueAt <= this.now;
+  }
+
+  /** Sends an event to a customer's sockets after the commit. */
+  tell(userId: string, event: ServerEvent): void {
+    this.signals.push({ kind: 'event', userId, event });
+  }
+
+  /** Has a customer's open apps fetch these topics again after the commit. */
+  markStale(userId: string, ...topics: Topic[]): void {
+    this.tell(userId, { type: 'stale', topics });
+  }
+}

@@ -1,0 +1,15 @@
+import { accountsSubject } from './accounts/index.ts';
+import { metaSubject } from './meta/index.ts';
+import { ordersSubject } from './orders/index.ts';
+import { placesSubject } from './places/index.ts';
+import type { Subject } from './platform/services.ts';
+import { quotesSubject } from './quotes/index.ts';
+
+/** Reactions to an event run in this order. */
+export const SUBJECTS: readonly Subject[] = [
+  metaSubject,
+  placesSubject,
+  accountsSubject,
+  quotesSubject,
+  ordersSubject,
+];

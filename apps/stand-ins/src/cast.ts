@@ -1,0 +1,4 @@
+import type { StartStandIn } from './stand-in.ts';
+
+/** Every outside party that the demo plays. */
+export const CAST: readonly StartStandIn[] = [];

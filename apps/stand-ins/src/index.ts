@@ -1,0 +1,2 @@
+export { createClient, type Call } from './client.ts';
+export { startDemo, type Demo, type DemoOptions } from './demo.ts';

@@ -1,0 +1,44 @@
+import { Refusal, type Endpoint, type ParsedInputOf, type ReplyOf } from '@hantar/core';
+import type { Server } from '@hantar/server';
+import type { FastifyRequest } from 'fastify';
+
+const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.\d+\.\d+\.\d+)$/;
+const LOOPBACK_NAME = /^(localhost|\[::1\]|127\.\d+\.\d+\.\d+)$/;
+const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip)$/;
+
+/** Not through a proxy, nor from another site's page, nor by a name that was rebound to loopback. */
+function isDirectLoopback({ socket, headers, hostname }: FastifyRequest): boolean {
+  return (
+    LOOPBACK_ADDRESS.test(socket.remoteAddress ?? '') &&
+    LOOPBACK_NAME.test(hostname) &&
+    !Object.keys(headers).some((name) => PROXY_HEADER.test(name)) &&
+    (headers.origin === undefined || headers.origin === `http://${headers.host}`) &&
+    headers['sec-fetch-site'] !== 'cross-site'
+  );
+}
+
+/** The `/sandbox` routes: open to direct loopback callers only, and answered once all has settled. */
+export class Sandbox {
+  readonly #server: Server;
+  readonly #settle: () => Promise<void>;
+
+  constructor(server: Server, settle: () => Promise<void>) {
+    this.#server = server;
+    this.#settle = settle;
+  }
+
+  handle<E extends Endpoint>(
+    endpoint: E,
+    act: (input: ParsedInputOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+  ): void {
+    this.#server.router.handle(endpoint, async (call) => {
+      if (!isDirectLoopback(call.request)) {
+        throw new Refusal('forbidden', 'The sandbox answers only direct callers on this machine.');
+      }
+      await this.#settle();
+      const reply = await act(call);
+      await this.#settle();
+      return reply;
+    });
+  }
+}

@@ -1,0 +1,29 @@
+import type { Clock, Config, Log } from '@hantar/server';
+import type { Sandbox } from './sandbox.ts';
+
+/** What a stand-in is told when it starts. It reaches the server by URL only, as the real one would. */
+export interface StandInContext {
+  config: Config;
+  clock: Clock;
+  log: Log;
+  /** The folder for what must survive a restart. */
+  dataDir: string;
+  /** Nothing happens unless `/sandbox` says so. */
+  isManual: boolean;
+}
+
+/** An outside party that the demo plays. */
+export interface StandIn {
+  /** Settings that tell the server how to reach it. */
+  settings?: Record<string, string>;
+  /** Adds its `/sandbox` controls. */
+  mount?(sandbox: Sandbox): void;
+  /** Called once the server is listening. What it returns is closed before the server is. */
+  connect?(serverUrl: string): Promise<{ close(): Promise<void> } | undefined>;
+  /** Finishes what it has pending, such as webhooks. True if there was any. */
+  settle?(): Promise<boolean>;
+  /** Called after the server has closed. */
+  close(): Promise<void>;
+}
+
+export type StartStandIn = (context: StandInContext) => StandIn | Promise<StandIn>;

@@ -1,0 +1,4 @@
+export * from './customer.ts';
+export * from './socket.ts';
+export * from './test-demo.ts';
+export * from './trips.ts';

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { serverEventSchema, SOCKET_PATH, type ServerEvent } from '@hantar/core';
+import { WebSocket } from 'ws';
+
+type EventOf<T extends ServerEvent['type']> = Extract<ServerEvent, { type: T }>;
+
+/** A customer's socket, which keeps all that it receives. */
+export class TestSocket {
+  readonly events: ServerEvent[] = [];
+  /** Resolves to the close code. */
+  readonly closed: Promise<number>;
+  readonly raw: WebSocket;
+
+  constructor(serverUrl: string) {
+    this.raw = new WebSocket(serverUrl.replace('http', 'ws') + SOCKET_PATH);
+    this.raw.on('message', (data) =>
+      this.events.push(serverEventSchema.parse(JSON.parse(String(data)))),
+    );
+    this.closed = new Promise((resolve) => this.raw.once('close', resolve));
+  }
+
+  static async open(serverUrl: string, token: string): Promise<TestSocket> {
+    const socket = new TestSocket(serverUrl);
+    await once(socket.raw, 'open');
+    socket.send({ type: 'auth', token });
+    await socket.waitFor('ready');
+    return socket;
+  }
+
+  send(event: object): void {
+    this.raw.send(JSON.stringify(event));
+  }
+
+  received<T extends ServerEvent['type']>(type: T): EventOf<T>[] {
+    return this.events.filter((event): event is EventOf<T> => event.type === type);
+  }
+
+  /** The first matching event, whether it has come already or is yet to come. */
+  async waitFor<T extends ServerEvent['type']>(
+    type: T,
+    matches: (event: EventOf<T>) => boolean = () => true,
+  ): Promise<EventOf<T>> {
+    const signal = AbortSignal.timeout(30_000);
+    for (;;) {
+      const event = this.received(type).find(matches);
+      if (event) return event;
+      await once(this.raw, 'message', { signal });
+    }
+  }
+
+  /** A round trip, after which everything that the server sent before it has arrived. */
+  async flush(): Promise<void> {
+    const seen = new Set(this.received('pong'));
+    this.send({ type: 'ping' });
+    await this.waitFor('pong', (pong) => !seen.has(pong));
+  }
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { api, epochOf, sandboxApi, type InputOf, type Instant } from '@hantar/core';
+import { loadGeo, type Geo } from '@hantar/geo';
+import type { Environment, Log } from '@hantar/server';
+import { openTestDatabase } from '@hantar/server/testing';
+import { createClient, type Call } from '../client.ts';
+import { startDemo, type Demo } from '../demo.ts';
+import { TestCustomer } from './customer.ts';
+
+/** Wednesday 6 January 2027, 10 am in Singapore. */
+export const TEST_START = '2027-01-06T02:00:00.000Z';
+export const TEST_PASSWORD = 'parcels on the move';
+
+export interface TestDemoOptions {
+  /** Settings on top of the defaults, such as `{ STAND_INS: 'auto' }` or `GEO_PACK`. */
+  environment?: Environment;
+  /** The clock stands still unless it is moved, for tests of exact limits. */
+  frozenClock?: boolean;
+  webRoot?: string;
+  log?: Log;
+}
+
+export interface TestDemo extends Demo {
+  /** Calls with no token, as a visitor or `/sandbox` caller does. */
+  call: Call;
+  signUp(details?: Partial<InputOf<typeof api.auth.signUp>['body']>): Promise<TestCustomer>;
+  /** Moves the clock, and runs what fell due. */
+  jumpTo(instant: Instant): Promise<void>;
+  advance(milliseconds: number): Promise<void>;
+  /** Stops the server and the stand-ins, and starts them again on the same data and port. */
+  restart(): Promise<void>;
+}
+
+const packs = new Map<string | undefined, Promise<Geo>>();
+
+function sharedGeo(folder: string | undefined): Promise<Geo> {
+  const geo = packs.get(folder) ?? loadGeo(folder);
+  packs.set(folder, geo);
+  return geo;
+}
+
+/** The whole demo in this process, on a free port and a fresh database, with manual stand-ins. */
+export async function startTestDemo(options: TestDemoOptions = {}): Promise<TestDemo> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'hantar-'));
+  const database = await openTestDatabase();
+  const environment: Environment = {
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL: database.url,
+    STAND_INS: 'manual',
+    RATE_LIMIT_SCALE: '1000',
+    ...options.environment,
+  };
+  const geo = await sharedGeo(environment.GEO_PACK);
+  const lead = epochOf(TEST_START) - Date.now();
+  const realTime = (): number => (options.frozenClock ? epochOf(TEST_START) : Date.now() + lead);
+  const { webRoot, log } = options;
+  const start = (): Promise<Demo> =>
+    startDemo({ environment, database, geo, realTime, webRoot, log });
+
+  let demo = await start();
+  const { url } = demo;
+  environment.PORT = new URL(url).port;
+  const call = createClient(url);
+
+  async function jumpTo(instant: Instant): Promise<void> {
+    await call(sandboxApi.clock, { body: { now: new Date(instant).toISOString() } });
+  }
+
+  return {
+    url,
+    call,
+    get server() {
+      return demo.server;
+    },
+    get clock() {
+      return demo.clock;
+    },
+    async signUp(details) {
+      const email = `${randomUUID()}@example.com`;
+      const body = { name: 'Test Customer', email, password: TEST_PASSWORD, ...details };
+      return new TestCustomer(url, await call(api.auth.signUp, { body }));
+    },
+    jumpTo,
+    advance: (milliseconds) => jumpTo(demo.clock.now().getTime() + milliseconds),
+    async restart() {
+      await demo.close();
+      demo = await start();
+    },
+    async close() {
+      await demo.close();
+      await database.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
