@@ -1,7 +1,7 @@
 import type { LatLng } from '@hantar/core';
 import { MapError } from '../map-error.ts';
 import type { NamedPlace, StreetAddress } from '../pack/source.ts';
-import { placeKind, readDegrees, readPostalCode } from './fields.ts';
+import { placeKind, readDegrees, readPostalCode, splitAddress } from './fields.ts';
 import type { Input } from './input.ts';
 import type { Region } from './region.ts';
 import { Skipped } from './skipped.ts';
@@ -34,29 +34,23 @@ export function readAddresses(input: Input, region: Region): Listing<StreetAddre
       'houseno',
       'number',
     ],
-    road: [
-      'road',
-      'roadname',
-      'street',
-      'streetname',
-      'addrstreet',
-      'address',
-      'place',
-      'placename',
-    ],
+    road: ['road', 'roadname', 'street', 'streetname', 'addrstreet', 'place', 'placename'],
+    address: ['address', 'streetaddress', 'fulladdress'],
     building: ['building', 'buildingname', 'bldg', 'bldgname'],
   };
   return readListing(
     input,
     region,
-    { titles, required: [['lat'], ['lng'], ['road']] },
+    { titles, required: [['lat'], ['lng'], ['road', 'address']] },
     (row, point) => {
-      const road = row.cell('road');
+      const whole = splitAddress(row.cell('address'));
+      const road = row.cell('road') || whole.road;
       if (!road) return 'with no road';
-      const postalCode = readPostalCode(row.cell('postalCode'));
-      if (row.cell('postalCode') && !postalCode) return 'whose postal code is not six digits';
+      const typedCode = row.cell('postalCode') || whole.postalCode;
+      const postalCode = readPostalCode(typedCode);
+      if (typedCode && !postalCode) return 'whose postal code is not six digits';
       const building = row.cell('building') || undefined;
-      return { block: row.cell('block'), road, building, postalCode, ...point };
+      return { block: row.cell('block') || whole.block, road, building, postalCode, ...point };
     },
   );
 }

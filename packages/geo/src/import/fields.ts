@@ -5,6 +5,15 @@ export function readPostalCode(text = ''): string | undefined {
   return /^(?:s|singapore)?[ (']*(\d{5,6})(?:[.,]0+)?\)?$/i.exec(text)?.[1]?.padStart(6, '0');
 }
 
+/** The parts of "Blk 7A Some Road, Singapore 570007". Those that it lacks are empty. */
+export function splitAddress(text: string): { block: string; road: string; postalCode: string } {
+  const [, block = '', road = '', postalCode = ''] =
+    /^(?:(?:blk |block )?(\d+[a-z]?),? )?(.*?)(?:,? (?:singapore |s)?\(?(\d{6})\)?)?$/i.exec(
+      text,
+    ) ?? [];
+  return { block, road, postalCode };
+}
+
 /** Decimal degrees, with a point or a comma. No position needs a thousands separator. */
 export function readDegrees(text: string): number | undefined {
   const digits = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?) ?°? ?[NE]?$/i.exec(text)?.[1];

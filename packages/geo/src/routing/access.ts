@@ -5,7 +5,6 @@ export interface AccessRules {
   /** A stop may use this many links, among those at most `slackMetres` beyond the nearest. */
   maxLinks: number;
   slackMetres: number;
-  joinsExpressways: boolean;
   /** The way to the road is this many times the straight line, at this speed. */
   detour: number;
   kmh: number;
@@ -17,8 +16,7 @@ export const ACCESS_RULES: Record<MapInfo['kind'], AccessRules> = {
   // The last few metres are walked, which keeps a stop on the side of the road where it stands.
   full: {
     maxLinks: 6,
-    slackMetres: 20,
-    joinsExpressways: false,
+    slackMetres: 15,
     detour: 1,
     kmh: 3,
     directMetres: 0,
@@ -27,7 +25,6 @@ export const ACCESS_RULES: Record<MapInfo['kind'], AccessRules> = {
   starter: {
     maxLinks: 8,
     slackMetres: 1000,
-    joinsExpressways: false,
     detour: 1.4,
     kmh: 22,
     directMetres: 3000,

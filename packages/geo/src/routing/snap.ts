@@ -26,8 +26,9 @@ const METRES_PER_DEGREE = 111_000;
 
 export function createSnapper({ roads, network }: Pack, rules: AccessRules): Snapper {
   const all = [...network.road.keys()];
+  // Nobody can stop on an expressway or a slip road.
   const streets = all.filter((link) => !isExpressway(roads, network.road[link] ?? 0));
-  const joinable = rules.joinsExpressways || streets.length === 0 ? all : streets;
+  const joinable = streets.length > 0 ? streets : all;
   const index = new Flatbush(joinable.length);
   for (const link of joinable) index.add(...boundsOf(roads, linkAt(network, link)));
   index.finish();

@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { orderCases } from '../testing/order-cases.ts';
+import { bestDropOrder, pathMetres } from './best-drop-order.ts';
+import { exactOrder } from './exact.ts';
+
+function matrices(min: number, max: number, metres = fc.nat(50_000)) {
+  return fc.integer({ min, max }).chain((size) => {
+    const exactly = { minLength: size, maxLength: size };
+    return fc.array(fc.array(metres, exactly), exactly);
+  });
+}
+
+function shortestByTryingAll(metres: number[][], from: number, left: number[]): number {
+  if (left.length === 0) return 0;
+  const via = (next: number) =>
+    metres[from]![next]! +
+    shortestByTryingAll(
+      metres,
+      next,
+      left.filter((drop) => drop !== next),
+    );
+  return Math.min(...left.map(via));
+}
+
+describe('bestDropOrder', () => {
+  it('is optimal up to 8 drops', () => {
+    fc.assert(
+      fc.property(matrices(1, 9), (metres) => {
+        const drops = [...metres.keys()].slice(1);
+        expect(pathMetres(metres, bestDropOrder(metres))).toBe(
+          shortestByTryingAll(metres, 0, drops),
+        );
+      }),
+    );
+  });
+
+  it('matches the exact method on sizes that it searches', () => {
+    fc.assert(
+      fc.property(matrices(14, 16), (metres) => {
+        expect(pathMetres(metres, bestDropOrder(metres))).toBe(
+          pathMetres(metres, exactOrder(metres)),
+        );
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  it('visits each stop once from the pickup, repeatably, and never by a longer way', () => {
+    const withTies = fc.oneof(fc.nat(2), fc.double({ min: 0, max: 1e9, noNaN: true }));
+    fc.assert(
+      fc.property(matrices(1, 30, withTies), (metres) => {
+        const entered = [...metres.keys()];
+        const order = bestDropOrder(metres);
+        expect(order[0]).toBe(0);
+        expect(order.toSorted((a, b) => a - b)).toEqual(entered);
+        expect(bestDropOrder(metres)).toEqual(order);
+        expect(pathMetres(metres, order)).toBeLessThanOrEqual(pathMetres(metres, entered));
+      }),
+      { numRuns: 40 },
+    );
+  });
+
+  it.each([0, 5, 25])('keeps the entered order of %i stops when no other is shorter', (length) => {
+    const metres = Array.from({ length }, () => Array.from({ length }, () => 700));
+    expect(bestDropOrder(metres)).toEqual([...metres.keys()]);
+  });
+
+  it('refuses a matrix that is ragged or has gaps', () => {
+    expect(() => bestDropOrder([[0, 1], [1]])).toThrow('square matrix');
+    expect(() =>
+      bestDropOrder([
+        [0, NaN],
+        [1, 0],
+      ]),
+    ).toThrow('finite numbers');
+  });
+
+  const cases = [...orderCases('cases.json'), ...orderCases('tsplib.json')];
+  it.skipIf(cases.length === 0)(
+    'finds 95% of proven optima (skipped unless ROUTE_CASES names their folder)',
+    () => {
+      const solved = cases.filter(
+        ({ matrix, optimum }) => pathMetres(matrix, bestDropOrder(matrix)) === optimum,
+      );
+      expect(solved.length / cases.length).toBeGreaterThanOrEqual(0.95);
+    },
+  );
+});
