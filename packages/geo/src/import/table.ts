@@ -107,6 +107,6 @@ function isBlank(cells: string[]): boolean {
 }
 
 function tidy(cell: string): string {
-  const text = cell.normalize().replace(/\s+/g, ' ').trim();
+  const text = cell.normalize('NFKC').replace(/\s+/g, ' ').trim();
   return NO_VALUE.test(text) ? '' : text;
 }

@@ -1,7 +1,7 @@
 import { Tour } from './tour.ts';
 
-const STARTS = 12;
-const KICKS_PER_START = 70;
+const STARTS = 6;
+const KICKS_PER_START = 35;
 const MAX_PASSES = 100;
 
 /**
