@@ -4,7 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { isSameCamera, ISLAND_CENTRE, MapView, type Camera } from '../services/map/index.ts';
+import {
+  isSameCamera,
+  ISLAND_CENTRE,
+  MapView,
+  useMapPack,
+  type Camera,
+} from '../services/map/index.ts';
 import { useTheme } from '../theme/index.ts';
 import { RoundButton } from '../ui/index.ts';
 import { MapBox } from './map/MapBox.tsx';
@@ -21,12 +27,14 @@ interface PinMapProps {
 }
 
 const ISLAND: Camera = { centre: ISLAND_CENTRE, zoom: 11 };
-const STREET_ZOOM = 16;
+/** The starter map has main roads only, so a closer view of it would show nothing. */
+const STREET_ZOOM = { full: 17, starter: 14.5 };
 const PIN = { width: 36, height: 46 };
 
 /** A pin fixed at the centre, under which a person moves the map. */
 export function PinMap({ point, onChange, style, testID = 'pin-map' }: PinMapProps): ReactElement {
-  const [camera, setCamera] = useState(point ? { centre: point, zoom: STREET_ZOOM } : ISLAND);
+  const streetZoom = STREET_ZOOM[useMapPack()?.kind ?? 'starter'];
+  const [camera, setCamera] = useState(point ? { centre: point, zoom: streetZoom } : ISLAND);
   const [givenPoint, setGivenPoint] = useState(point);
   const [handled, setHandled] = useState(false);
   // An engine may report a gesture and its end before React renders again.
@@ -37,7 +45,7 @@ export function PinMap({ point, onChange, style, testID = 'pin-map' }: PinMapPro
   if (point?.lat !== givenPoint?.lat || point?.lng !== givenPoint?.lng) {
     setGivenPoint(point);
     if (point && !isAtPin(point)) {
-      setCamera({ centre: point, zoom: Math.max(camera.zoom, STREET_ZOOM) });
+      setCamera({ centre: point, zoom: Math.max(camera.zoom, streetZoom) });
     }
   }
 
@@ -62,6 +70,7 @@ export function PinMap({ point, onChange, style, testID = 'pin-map' }: PinMapPro
             mode="pick"
             viewport={viewport}
             camera={camera}
+            keepClear={[camera.centre]}
             free={handled}
             onGesture={() => {
               gestured.current = true;

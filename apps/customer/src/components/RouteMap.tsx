@@ -78,6 +78,7 @@ function SizedRouteMap({
         mode={interactive ? 'explore' : 'still'}
         viewport={viewport}
         camera={camera}
+        keepClear={route.footprint}
         free={framing === 'free'}
         onGesture={() => setFraming('free')}
       >

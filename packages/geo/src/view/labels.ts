@@ -2,13 +2,17 @@ import { type LatLng, type MapLabel, type Pixel } from '@hantar/core';
 import simplify from 'simplify-js';
 import type { Pack } from '../pack/pack.ts';
 import type { NamedPlace } from '../pack/source.ts';
+import { TOWNS } from '../starter/areas.ts';
+import { readRows } from '../starter/table.ts';
 import { UNITS_PER_PIXEL, type TileFrame } from './frame.ts';
 
-const PLACE_LABELS: Record<
-  NamedPlace['kind'],
-  { kind: MapLabel['kind']; zooms: [number, number] }
-> = {
-  town: { kind: 'town', zooms: [10, 14] },
+interface Labelling {
+  kind: MapLabel['kind'];
+  zooms: [first: number, last: number];
+}
+
+const PLACE_LABELS: Record<NamedPlace['kind'], Labelling> = {
+  town: { kind: 'town', zooms: [9, 14] },
   neighbourhood: { kind: 'neighbourhood', zooms: [13, 16] },
   station: { kind: 'landmark', zooms: [14, 18] },
   mall: { kind: 'landmark', zooms: [15, 18] },
@@ -16,9 +20,11 @@ const PLACE_LABELS: Record<
   campus: { kind: 'landmark', zooms: [16, 18] },
   other: { kind: 'landmark', zooms: [18, 18] },
 };
+/** Imported data calls hundreds of areas towns. These are the ones that people steer by. */
+const MAIN_TOWNS = new Set(readRows(TOWNS).map(([name]) => name));
 const BLOCKS_FROM_ZOOM = 17;
 /** More than a tile has room to show. */
-const MAX_OF_EACH = 30;
+const MAX_OF_EACH = 40;
 const MAX_NAME_LENGTH = 30;
 
 /** A road counts as straight where it strays less than this from a name laid along it. */
@@ -32,13 +38,13 @@ export function pointLabels(
 ): MapLabel[] {
   const places = pack.places
     .filter((place) => {
-      const [first, last] = PLACE_LABELS[place.kind].zooms;
+      const [first, last] = labellingOf(place).zooms;
       return frame.zoom >= first && frame.zoom <= last && frame.owns(place);
     })
     .filter(({ name }) => name.length <= MAX_NAME_LENGTH)
-    .sort((a, b) => PLACE_LABELS[a.kind].zooms[0] - PLACE_LABELS[b.kind].zooms[0])
+    .sort((a, b) => labellingOf(a).zooms[0] - labellingOf(b).zooms[0])
     .slice(0, MAX_OF_EACH)
-    .map((place) => labelAt(place, place.name, PLACE_LABELS[place.kind].kind));
+    .map((place) => labelAt(place, place.name, labellingOf(place).kind));
 
   const blocks = (frame.zoom >= BLOCKS_FROM_ZOOM ? pack.addresses : [])
     .filter((address) => frame.owns(address) && address.block !== '')
@@ -46,6 +52,10 @@ export function pointLabels(
     .map((address) => labelAt(address, address.block, 'block'));
 
   return [...places, ...blocks];
+}
+
+function labellingOf({ kind, name }: NamedPlace): Labelling {
+  return PLACE_LABELS[kind === 'town' && !MAIN_TOWNS.has(name) ? 'neighbourhood' : kind];
 }
 
 /** Finds the longest straight stretch of each named road in a tile, to lay its name along. */

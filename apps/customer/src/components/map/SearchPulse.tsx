@@ -1,5 +1,6 @@
 import type { LatLng } from '@hantar/core';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -43,11 +44,19 @@ export function SearchPulse({ at }: { at: LatLng }): ReactElement {
       animated={!still}
       testID="search-pulse"
     >
+      <View style={[styles.ring, styles.halo]} />
       <Animated.View style={[styles.ring, ring]} />
     </MapMarker>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  ring: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.orange.fill },
+  ring: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.orange.fill,
+  },
+  halo: { opacity: 0.3, transform: [{ scale: 0.36 }] },
 }));

@@ -2,6 +2,7 @@ import {
   decodeLine,
   encodeLine,
   measureLine,
+  pointAlong,
   type LatLng,
   type Leg,
   type MeasuredLine,
@@ -19,7 +20,11 @@ export interface RouteShape {
   leg: MeasuredLine | null;
   /** The road beyond the next stop. */
   beyond: LatLng[];
+  /** The stops, and evenly spaced points on the road. */
+  footprint: LatLng[];
 }
+
+const FOOTPRINT_POINTS = 200;
 
 /** The route's geometry. It keeps its identity while the positions and the next stop are equal. */
 export function useRoute(
@@ -35,12 +40,22 @@ export function useRoute(
     const points = decodeLine(encodedStops);
     const roads = encodedLegs.split(' ').map(decodeLine);
     const road = roads[next - 1] ?? [];
+    const line = roads.flat();
     return {
       stops: points,
-      line: roads.flat(),
+      line,
+      footprint: [...points, ...spreadAlong(line)],
       nextStop: points[next],
       leg: road.length > 0 ? measureLine(road) : null,
       beyond: next < 0 ? [] : roads.slice(next).flat(),
     };
   }, [encodedStops, encodedLegs, next]);
+}
+
+function spreadAlong(points: LatLng[]): LatLng[] {
+  if (points.length === 0) return [];
+  const line = measureLine(points);
+  return Array.from({ length: FOOTPRINT_POINTS }, (_, index) =>
+    pointAlong(line, (line.metres * index) / FOOTPRINT_POINTS),
+  );
 }

@@ -14,7 +14,7 @@ import type { Camera, Viewport } from './camera.ts';
 import type { LineProps, MapEngine, MarkerProps, SurfaceHandle, SurfaceProps } from './engine.ts';
 import { useMapEngine } from './use-map-engine';
 
-interface MapViewProps extends Pick<SurfaceProps, 'label' | 'mode'> {
+interface MapViewProps extends Pick<SurfaceProps, 'label' | 'mode' | 'keepClear'> {
   viewport: Viewport;
   /** The map moves here whenever this is a new object, unless it is `free`. */
   camera: Camera;
@@ -56,6 +56,7 @@ export function MapView(props: MapViewProps): ReactElement | null {
         label={props.label}
         mode={props.mode}
         viewport={props.viewport}
+        keepClear={props.keepClear}
         initialCamera={camera}
         onGesture={() => props.onGesture?.()}
         onTap={(point) => props.onTap?.(point)}

@@ -13,6 +13,8 @@ export interface SurfaceProps {
   initialCamera: Camera;
   /** `pick` is `explore` with zooming held to the centre, where the pin is. */
   mode: 'still' | 'explore' | 'pick';
+  /** Points that the names on our own map must not cover. */
+  keepClear: readonly LatLng[];
   /** A person has begun to pan or zoom. */
   onGesture(): void;
   /** The camera has come to rest, whoever moved it. */

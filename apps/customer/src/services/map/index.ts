@@ -14,3 +14,4 @@ export {
   type DriverTrack,
 } from './driver-track.ts';
 export { MapLine, MapMarker, MapView, useMapZoom } from './MapView.tsx';
+export { useMapPack } from './tiles.ts';

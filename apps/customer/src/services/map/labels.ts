@@ -1,10 +1,10 @@
-import { LABEL_KINDS, type MapLabel, type Pixel } from '@hantar/core';
+import { LABEL_KINDS, type LatLng, type MapLabel, type Pixel } from '@hantar/core';
 import { toScreen, type Camera, type Viewport } from './camera.ts';
 
 export const LABEL_FONTS = {
-  town: { fontSize: 12, fontWeight: '600' },
-  neighbourhood: { fontSize: 11, fontWeight: '500' },
-  landmark: { fontSize: 11, fontWeight: '500' },
+  town: { fontSize: 11, fontWeight: '500' },
+  neighbourhood: { fontSize: 10, fontWeight: '500' },
+  landmark: { fontSize: 10, fontWeight: '500' },
   road: { fontSize: 10, fontWeight: '400' },
   block: { fontSize: 10, fontWeight: '400' },
 } as const;
@@ -20,14 +20,22 @@ interface Box extends PlacedLabel {
 
 /** A generous mean letter width for the system fonts, as a share of their size. */
 const LETTER_WIDTH = 0.6;
-const CLEARANCE = 14;
+/** Half a marker's width, and also the gap between names. */
+const CLEARANCE = 15;
+const EDGE = { side: 6, credits: 16 };
 const SAME_NAME_GAP = 260;
 
-/** Chooses the names to show: whole, apart from each other, and the more important first. */
-export function placeLabels(labels: MapLabel[], camera: Camera, viewport: Viewport): PlacedLabel[] {
+/** Chooses the names to show: whole, clear of `keepClear` and of each other, the more important first. */
+export function placeLabels(
+  labels: readonly MapLabel[],
+  keepClear: readonly LatLng[],
+  camera: Camera,
+  viewport: Viewport,
+): PlacedLabel[] {
+  const obstacles = keepClear.map((point) => toScreen(point, camera, viewport));
   const boxes = labels
     .map((label) => boxOf(label, toScreen(label, camera, viewport)))
-    .filter((box) => isWithin(box, viewport))
+    .filter((box) => isWithin(box, viewport) && !obstacles.some((at) => isNear(box, at, 0, 0)))
     .sort((a, b) => rankOf(a) - rankOf(b) || (a.key < b.key ? -1 : 1));
 
   const placed: Box[] = [];
@@ -55,15 +63,22 @@ function boxOf(label: MapLabel, at: Pixel): Box {
   };
 }
 
-function isWithin({ x, y, halfWidth, halfHeight }: Box, { width, height }: Viewport): boolean {
-  return Math.min(x, width - x) >= halfWidth && Math.min(y, height - y) >= halfHeight;
+function isWithin({ x, y, halfWidth, halfHeight }: Box, viewport: Viewport): boolean {
+  const floor = viewport.height - viewport.bottom - EDGE.credits;
+  return (
+    Math.min(x, viewport.width - x) >= halfWidth + EDGE.side &&
+    Math.min(y - EDGE.side, floor - y) >= halfHeight
+  );
 }
 
 function crowds(a: Box, b: Box): boolean {
-  const across = Math.abs(a.x - b.x);
-  const down = Math.abs(a.y - b.y);
-  if (a.name === b.name && Math.hypot(across, down) < SAME_NAME_GAP) return true;
+  const repeats = a.name === b.name && Math.hypot(a.x - b.x, a.y - b.y) < SAME_NAME_GAP;
+  return repeats || isNear(a, b, b.halfWidth, b.halfHeight);
+}
+
+function isNear(box: Box, at: Pixel, halfWidth: number, halfHeight: number): boolean {
   return (
-    across < a.halfWidth + b.halfWidth + CLEARANCE && down < a.halfHeight + b.halfHeight + CLEARANCE
+    Math.abs(box.x - at.x) < box.halfWidth + halfWidth + CLEARANCE &&
+    Math.abs(box.y - at.y) < box.halfHeight + halfHeight + CLEARANCE
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/index.ts';
 import { onOnlineChange } from '../../connection.ts';
-import type { Viewport } from '../camera.ts';
+import type { SurfaceProps } from '../engine.ts';
 import { LABEL_FONTS, placeLabels } from '../labels.ts';
 import { useTilesInView } from '../tiles.ts';
 import { useLeaflet } from './context.ts';
@@ -9,23 +9,24 @@ import { cameraOf } from './create-map.ts';
 import { Marker } from './Marker.tsx';
 import { PackLayer } from './tile-layer.ts';
 
+interface BaseMapProps extends Pick<SurfaceProps, 'viewport' | 'keepClear'> {
+  pack: string;
+}
+
 /** The pack's land and roads, and over them its names, which are laid out for the whole view. */
-export function BaseMap({ pack, viewport }: { pack: string; viewport: Viewport }): ReactElement[] {
+export function BaseMap({ pack, viewport, keepClear }: BaseMapProps): ReactElement[] {
   const { map } = useLeaflet();
   const colors = useTheme().colors.map;
   const [camera, setCamera] = useState(() => cameraOf(map));
 
   useEffect(() => {
     const layer = new PackLayer(pack, colors).addTo(map);
-    let incomplete = false;
-    layer.on('tileerror', () => (incomplete = true));
-    const stopWatching = onOnlineChange((online) => {
-      if (!online || !incomplete) return;
-      incomplete = false;
-      layer.redraw();
-    });
+    const mend = (): void => layer.mend();
+    map.on('moveend', mend);
+    const stopWatching = onOnlineChange((online) => online && mend());
     return () => {
       stopWatching();
+      map.off('moveend', mend);
       layer.remove();
     };
   }, [map, pack, colors]);
@@ -37,9 +38,11 @@ export function BaseMap({ pack, viewport }: { pack: string; viewport: Viewport }
   }, [map]);
 
   const labels = useTilesInView(pack, camera, viewport).flatMap(({ tile }) => tile.labels);
-  return placeLabels(labels, camera, viewport).map(({ key, name, kind, angle, lat, lng }) => (
-    <Marker key={key} at={{ lat, lng }} rotation={angle} width={0} height={0} layer={0}>
-      <span className="hantar-map-label" data-name={name} style={LABEL_FONTS[kind]} />
-    </Marker>
-  ));
+  return placeLabels(labels, keepClear, camera, viewport).map(
+    ({ key, name, kind, angle, lat, lng }) => (
+      <Marker key={key} at={{ lat, lng }} rotation={angle} width={0} height={0} layer={0}>
+        <span className="hantar-map-label" data-name={name} style={LABEL_FONTS[kind]} />
+      </Marker>
+    ),
+  );
 }

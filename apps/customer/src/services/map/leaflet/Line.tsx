@@ -6,7 +6,8 @@ import { useLeaflet } from './context.ts';
 export function Line({ points, color, width, layer }: LineProps): null {
   const leaflet = useLeaflet();
   const line = useMemo(
-    () => polyline([], { interactive: false, renderer: leaflet.rendererFor(layer) }),
+    () =>
+      polyline([], { interactive: false, smoothFactor: 0.4, renderer: leaflet.rendererFor(layer) }),
     [leaflet, layer],
   );
 

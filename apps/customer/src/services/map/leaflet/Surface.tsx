@@ -5,6 +5,7 @@ import {
   useLayoutEffect,
   useRef,
   useState,
+  type CSSProperties,
   type ReactElement,
 } from 'react';
 import { useTheme } from '../../../theme/index.ts';
@@ -43,9 +44,7 @@ export function Surface({ ref, label, mode, viewport, ...props }: SurfaceProps):
     moveTo: (camera, animated) => leaflet?.moveTo(camera, animated),
   }));
 
-  const style = {
-    borderRadius: 'inherit',
-    outline: 'none',
+  const style: CSSProperties & Record<`--${string}`, string> = {
     '--focus': colors.focus,
     '--label': colors.textSecondary,
     '--land': colors.map.land,
@@ -55,7 +54,7 @@ export function Surface({ ref, label, mode, viewport, ...props }: SurfaceProps):
       <div ref={element} className="hantar-map" role="group" aria-label={label} style={style} />
       {leaflet && (
         <LeafletContext value={leaflet}>
-          {pack && <BaseMap pack={pack.id} viewport={viewport} />}
+          {pack && <BaseMap pack={pack.id} viewport={viewport} keepClear={props.keepClear} />}
           {props.children}
         </LeafletContext>
       )}

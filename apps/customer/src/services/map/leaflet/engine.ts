@@ -1,4 +1,3 @@
-import 'leaflet/dist/leaflet.css';
 import './leaflet.css';
 import type { MapEngine } from '../engine.ts';
 import { Line } from './Line.tsx';

@@ -1,9 +1,42 @@
-.leaflet-container.hantar-map {
+/* Stands in for Leaflet's own sheet, which is mostly for controls and names images that cannot be bundled. */
+
+.hantar-map {
   position: absolute;
   inset: 0;
   z-index: 0;
-  background: none;
+  overflow: hidden;
+  border-radius: inherit;
+  outline: none;
   font-family: system-ui, sans-serif;
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.leaflet-touch-drag {
+  cursor: grab;
+  touch-action: none;
+}
+
+.leaflet-pane,
+.leaflet-pane > svg,
+.leaflet-layer,
+.leaflet-tile-container,
+.leaflet-tile,
+.leaflet-marker-icon {
+  position: absolute;
+  top: 0;
+  left: 0;
+  transform-origin: 0 0;
+  pointer-events: none;
+}
+
+.leaflet-tile-pane {
+  z-index: 200;
+}
+
+.leaflet-marker-pane {
+  z-index: 600;
 }
 
 /* The map's own layers would cover an outline. */
@@ -18,7 +51,7 @@
 }
 
 /* Tiles overlap by a pixel, or hairlines show between them at a fractional zoom. */
-.hantar-map canvas.leaflet-tile {
+.leaflet-tile {
   width: 257px !important;
   height: 257px !important;
 }

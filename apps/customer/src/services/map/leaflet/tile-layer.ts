@@ -12,11 +12,22 @@ const MAX_DENSITY = 3;
 export class PackLayer extends GridLayer {
   readonly #pack: string;
   readonly #colors: MapColors;
+  #hasGaps = false;
 
   constructor(pack: string, colors: MapColors) {
     super({ updateWhenZooming: false, updateWhenIdle: false, keepBuffer: 1 });
     this.#pack = pack;
     this.#colors = colors;
+    this.on('tileerror', () => (this.#hasGaps = true));
+  }
+
+  /** Tries again for any tiles that failed to load. */
+  mend(): void {
+    if (!this.#hasGaps) return;
+    this.#hasGaps = false;
+    // Leaflet's own `redraw` asks for tiles at a fractional zoom.
+    const map = this._map;
+    this.remove().addTo(map);
   }
 
   protected override createTile(coords: Coords, done: DoneCallback): HTMLElement {

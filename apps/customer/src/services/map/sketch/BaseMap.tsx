@@ -3,19 +3,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '../../../theme/index.ts';
-import type { Camera, Viewport } from '../camera.ts';
+import type { Camera } from '../camera.ts';
+import type { SurfaceProps } from '../engine.ts';
 import { LABEL_FONTS, placeLabels } from '../labels.ts';
 import { roadStrokes } from '../tile-style.ts';
 import { useTilesInView } from '../tiles.ts';
 
-interface BaseMapProps {
+interface BaseMapProps extends Pick<SurfaceProps, 'viewport' | 'keepClear'> {
   pack: string;
   camera: Camera;
-  viewport: Viewport;
 }
 
 /** The pack's land, roads and names. */
-export const BaseMap = memo(function BaseMap({ pack, camera, viewport }: BaseMapProps) {
+export const BaseMap = memo(function BaseMap({ pack, camera, viewport, keepClear }: BaseMapProps) {
   const { colors } = useTheme();
   const tiles = useTilesInView(pack, camera, viewport);
   const labels = tiles.flatMap(({ tile }) => tile.labels);
@@ -29,19 +29,21 @@ export const BaseMap = memo(function BaseMap({ pack, camera, viewport }: BaseMap
         </View>
       ))}
       <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-        {placeLabels(labels, camera, viewport).map(({ key, name, kind, angle, x, y }) => (
-          <Text
-            key={key}
-            transform={`translate(${x} ${y}) rotate(${angle})`}
-            textAnchor="middle"
-            alignmentBaseline="middle"
-            fontFamily="sans-serif"
-            fill={colors.textSecondary}
-            {...LABEL_FONTS[kind]}
-          >
-            {name}
-          </Text>
-        ))}
+        {placeLabels(labels, keepClear, camera, viewport).map(
+          ({ key, name, kind, angle, x, y }) => (
+            <Text
+              key={key}
+              transform={`translate(${x} ${y}) rotate(${angle})`}
+              textAnchor="middle"
+              alignmentBaseline="middle"
+              fontFamily="sans-serif"
+              fill={colors.textSecondary}
+              {...LABEL_FONTS[kind]}
+            >
+              {name}
+            </Text>
+          ),
+        )}
       </Svg>
     </View>
   );

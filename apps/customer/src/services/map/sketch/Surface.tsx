@@ -77,7 +77,7 @@ export function Surface({ ref, viewport, mode, ...props }: SurfaceProps): ReactE
       onResponderTerminate={() => setDrag(null)}
     >
       <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none', transform: slide }]}>
-        {pack && <BaseMap pack={pack.id} {...view} />}
+        {pack && <BaseMap pack={pack.id} keepClear={props.keepClear} {...view} />}
         <SketchContext value={view}>{props.children}</SketchContext>
       </View>
       {pack && <Credits pack={pack} bottom={viewport.bottom} />}
