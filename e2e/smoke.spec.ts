@@ -7,3 +7,10 @@ test('the app loads for a visitor', async ({ page }) => {
   await expect(page.locator('#root')).toContainText(/\w/);
   await expectAccessible(page);
 });
+
+test('a customer is still signed in after a reload', async ({ customer: { page } }) => {
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Orders' })).toBeVisible();
+  await expectAccessible(page);
+});

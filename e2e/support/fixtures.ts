@@ -1,21 +1,25 @@
-import { startTestDemo } from '@hantar/stand-ins/testing';
+import {
+  startTestDemo,
+  type TestCustomer,
+  type TestDemo,
+  type TestDemoOptions,
+} from '@hantar/stand-ins/testing';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { WEB_ROOT } from '../../scripts/lib/web-build.ts';
 import { PageErrors } from './page-errors.ts';
 
-type Demo = Awaited<ReturnType<typeof startTestDemo>>;
-type SignUpDetails = Parameters<Demo['signUp']>[0];
-type Account = Awaited<ReturnType<Demo['signUp']>>;
+type SignUpDetails = Parameters<TestDemo['signUp']>[0];
 
 /** An account, and the page on which it is signed in. */
-export type Customer = Account & { page: Page };
+export type Customer = TestCustomer & { page: Page };
 
 interface Fixtures {
   /** For `test.use`: how to start the demo. */
-  demoOptions: Parameters<typeof startTestDemo>[0];
+  demoOptions: TestDemoOptions;
   /** For `test.use`: what `customer` signs up with. */
   customerDetails: SignUpDetails;
   /** This test's own server, stand-ins, database and clock. */
-  demo: Demo;
+  demo: TestDemo;
   /** A new account, with `page` open on Home. */
   customer: Customer;
   /** Opens a blank page on another device, with nothing stored. */
@@ -27,7 +31,7 @@ interface Fixtures {
 }
 
 /** Stores what the app's session and token services store, once, so that Sign out still works. */
-async function openSignedIn(page: Page, demo: Demo, account: Account): Promise<Customer> {
+async function openSignedIn(page: Page, demo: TestDemo, account: TestCustomer): Promise<Customer> {
   const localStorage = [
     { name: 'hantar.token', value: account.token },
     { name: 'hantar/user-id', value: JSON.stringify(account.user.id) },
@@ -45,7 +49,7 @@ export const test = base.extend<Fixtures>({
   customerDetails: [{}, { option: true }],
 
   demo: async ({ demoOptions }, use) => {
-    const demo = await startTestDemo(demoOptions);
+    const demo = await startTestDemo({ webRoot: WEB_ROOT, ...demoOptions });
     await use(demo);
     await demo.close();
   },

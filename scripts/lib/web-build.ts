@@ -6,7 +6,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { APP, fail, ROOT, run } from './run.ts';
 
-const DIST = path.join(APP, 'dist');
+export const WEB_ROOT = path.join(APP, 'dist');
 const UNFINISHED = path.join(APP, '.expo/web');
 const FINGERPRINT_FILE = '.fingerprint';
 
@@ -34,20 +34,20 @@ async function fingerprint(): Promise<string> {
 /** Brings apps/customer/dist up to date. A failed or interrupted build leaves the last one there. */
 export async function exportWeb(): Promise<void> {
   const wanted = await fingerprint();
-  const record = path.join(DIST, FINGERPRINT_FILE);
+  const record = path.join(WEB_ROOT, FINGERPRINT_FILE);
   if (existsSync(record) && readFileSync(record, 'utf8') === wanted) return;
 
   console.log('Building the web app (a minute or two the first time, then seconds)…');
   const args = ['export', '--platform', 'web', '--output-dir', UNFINISHED];
   if (!(await run('expo', args, { cwd: APP }))) fail('The web app did not build: see above.');
   writeFileSync(path.join(UNFINISHED, FINGERPRINT_FILE), wanted);
-  rmSync(DIST, { recursive: true, force: true });
-  renameSync(UNFINISHED, DIST);
+  rmSync(WEB_ROOT, { recursive: true, force: true });
+  renameSync(UNFINISHED, WEB_ROOT);
 }
 
 /** Writes the .br and .gz twins that the server sends in place of each text file. */
 async function compressAssets(): Promise<void> {
-  const assets = await glob('**/*.{js,css,html,svg,json,ttf}', { cwd: DIST, absolute: true });
+  const assets = await glob('**/*.{js,css,html,svg,json,ttf}', { cwd: WEB_ROOT, absolute: true });
   const missing = Object.entries(ENCODINGS)
     .flatMap(([ending, encode]) =>
       assets.map((asset) => ({ asset, twin: `${asset}.${ending}`, encode })),
