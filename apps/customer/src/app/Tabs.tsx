@@ -7,7 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { HomeScreen } from '../features/home/HomeScreen.tsx';
 import { OrdersScreen } from '../features/orders/OrdersScreen.tsx';
 import { ProfileScreen } from '../features/profile/ProfileScreen.tsx';
@@ -17,7 +17,7 @@ import { haptic } from '../ui/index.ts';
 import type { TabRoutes } from './routes.ts';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are behind.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
