@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest';
+import { emailField } from './email.ts';
+import { parseMobile, parsePhone } from './phone.ts';
+import { lineField, optionalField, paragraphField } from './text.ts';
+import { parseUnit, unitField } from './unit.ts';
+
+describe('a phone number', () => {
+  it.each([
+    '8123 4501',
+    '+6581234501',
+    '65-8123-4501',
+    '(65) 8123 4501',
+    '6581234501',
+    '8123.4501',
+    '\u202a+65 8123\u20114501\u202c',
+    '８１２３４５０１',
+  ])('is the same number when typed as %j', (text) => expect(parsePhone(text)).toBe('+6581234501'));
+
+  it.each(['', '8123 450', '1234 5678', '+60 12 345 6789', 'call 81234501'])(
+    'is refused as %j',
+    (text) => expect(parsePhone(text)).toBeNull(),
+  );
+
+  it('may be a landline for a contact, even one that starts with 65, but not for a code', () => {
+    expect([parsePhone('6581 2345'), parseMobile('6581 2345')]).toEqual(['+6565812345', null]);
+  });
+});
+
+describe('a unit', () => {
+  it.each([
+    ['#05-67', '#05-67'],
+    ['5-67', '#05-67'],
+    ['unit b2 – 15', '#B2-15'],
+    ['# 12 345a', '#12-345A'],
+    ['#01-05/06', '#01-05/06'],
+  ])('reads %j as %s', (text, unit) => expect(parseUnit(text)).toBe(unit));
+
+  it('needs both a floor and a unit', () => expect(parseUnit('#12')).toBeNull());
+});
+
+describe('text', () => {
+  it('loses what cannot be printed, and keeps emoji', () => {
+    expect(lineField('a name', 20).parse(' Mei\u0000 \n Lin\ud800 🎂 ')).toBe('Mei Lin 🎂');
+    expect(paragraphField('a note', 20).parse('Gate B\nRing\u0007')).toBe('Gate B\nRing');
+  });
+
+  it('counts as absent when an optional field is blank', () => {
+    const field = optionalField(unitField);
+    expect([' ', null, undefined].map((text) => field.parse(text))).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
+  });
+
+  it('is trimmed and lower-cased in an email address', () => {
+    expect(emailField.parse(' Mei.Lin+cakes@Example.COM ')).toBe('mei.lin+cakes@example.com');
+  });
+});
