@@ -13,11 +13,11 @@ export interface NamedPoint extends LatLng {
 export interface Entry extends NamedPoint {
   kind: 'road' | 'building' | NamedPlace['kind'];
   words: string[];
+  /** Their blocks are in capitals. */
   addresses: StreetAddress[];
   place?: NamedPlace;
 }
 
-/** Roads come first, and lead among equal names. */
 const PROMINENCE: Record<Entry['kind'], number> = {
   town: 1,
   mall: 0.9,
@@ -88,7 +88,8 @@ function groupAddresses(addresses: StreetAddress[], by: 'road' | 'building'): Ma
       byWords.set(key, entry);
       bySpelling.set(name, entry);
     }
-    entry.addresses.push(address);
+    const block = address.block.toUpperCase();
+    entry.addresses.push(block === address.block ? address : { ...address, block });
   }
   for (const entry of byWords.values()) {
     const { lat, lng } = entry.addresses[Math.floor(entry.addresses.length / 2)] ?? entry;

@@ -3,7 +3,7 @@ import type { Located } from '../geo.ts';
 import type { Match } from './match.ts';
 import type { Query } from './query.ts';
 import { LIKENESS } from './word-index.ts';
-import { isNumber } from './words.ts';
+import { isNumber, weightOf, wordsOf } from './words.ts';
 
 const MAX_CANDIDATES = 4;
 /** A match that leads the next by less than this is not clearly the one meant. */
@@ -24,12 +24,16 @@ export function locate({ query, matches, byCode }: Findings): Located {
   const placesOf = (some: Described[]): Place[] =>
     some.slice(0, MAX_CANDIDATES).map((match) => match.place);
 
+  const [best] = matches;
+
   if (byCode?.isTrusted) {
     const { place } = byCode;
     const agrees = matches.some(
       (match) => match.isComplete && match.place.postalCode === place.postalCode,
     );
-    const rivals = sure.filter((match) => match.place.postalCode && isRival(match, place));
+    // A chain's name fits many postal codes, so it contradicts none.
+    const rivals = sure.filter((match) => match.place.postalCode && match.entry.kind !== 'other');
+    if (best?.isGuess && !place.approximate && !sharesName(best, place)) rivals.push(best);
     if (agrees || rivals.length === 0) return { outcome: 'found', place };
     return { outcome: 'postal_code_mismatch', candidates: [...placesOf(rivals), place] };
   }
@@ -39,30 +43,29 @@ export function locate({ query, matches, byCode }: Findings): Located {
     return { outcome: 'unknown_postal_code', candidates };
   }
 
-  const [best] = matches;
   const [only, ...others] = sure;
   if (only && others.length === 0) return { outcome: 'found', place: only.place };
   if (only) return { outcome: 'ambiguous', candidates: placesOf(sure) };
   if (best?.isGuess && query.words.some(isNumber)) return { outcome: 'found', place: best.place };
-  const fitting = matches.filter((match) => match.unexplained.length === 0);
-  const outcome = fitting.length > 0 ? 'ambiguous' : 'address_not_found';
+  const mayBeMeant = matches.some(
+    (match) => match.address || (!match.isGuess && match.unexplained.length === 0),
+  );
+  const outcome = mayBeMeant ? 'ambiguous' : 'address_not_found';
   return { outcome, candidates: placesOf(matches) };
 }
 
-/** The leading matches, if they are exact places whose whole name or address was typed. */
+/** The leading matches, if they are exact places that were typed whole and with nothing to spare. */
 function sureMatches(matches: Described[]): Described[] {
   const lead = (matches[0]?.score ?? 0) - CLEAR_LEAD;
   const leaders = matches.filter((match) => match.score > lead);
-  const isSure = ({ place, isComplete, address, explained, unexplained }: Described): boolean =>
-    !place.approximate &&
-    isComplete &&
-    (address
-      ? !unexplained.some(isNumber)
-      : unexplained.length === 0 && explained >= LIKENESS.typo);
+  const isSure = ({ place, isComplete, explained, unexplained }: Described): boolean =>
+    !place.approximate && isComplete && unexplained.length === 0 && explained >= LIKENESS.typo;
   return leaders[0] && isSure(leaders[0]) ? leaders.filter(isSure) : [];
 }
 
-/** A chain's name fits many postal codes, but a block on a road fits one. */
-function isRival(match: Described, place: Place): boolean {
-  return match.place.postalCode !== place.postalCode && match.entry.kind !== 'other';
+function sharesName({ entry }: Match, { line, detail = '' }: Place): boolean {
+  const words = wordsOf(`${line} ${detail}`);
+  return entry.words.some(
+    (word) => weightOf(word) === 1 && !isNumber(word) && words.includes(word),
+  );
 }

@@ -6,7 +6,7 @@ import { LIKENESS, type Meanings } from './word-index.ts';
 import { isFiller, isNumber, weightOf } from './words.ts';
 
 /** What each quality adds to a score, beside the share of the query that a match explains. */
-const POINTS = { name: 0.3, order: 0.15, prominence: 0.27, block: 0.35 };
+const POINTS = { name: 0.3, order: 0.15, prominence: 0.27, onRoad: 0.35, inBuilding: 0.29 };
 /** How far a guess explains the block and street that it could not find. */
 const GUESSED = 0.45;
 const MAX_BLOCKS = 4;
@@ -50,7 +50,7 @@ export function matchesOf(entry: Entry, typed: TypedWord[], contextOf?: ContextO
   const alignment = align(entry, typed);
   const { likeness } = alignment;
   const spare = typed.flatMap((token, at) => (likeness[at] ? [] : [{ ...token, at }]));
-  const numbers = spare.filter(({ word }) => isNumber(word));
+  const numbers = spare.filter(({ word }) => /\d/.test(word));
 
   function scored(explains: number[], found: Partial<Match>, bonus: number): Match {
     const match = matchFrom(entry, typed, alignment, explains, found, bonus);
@@ -69,7 +69,11 @@ export function matchesOf(entry: Entry, typed: TypedWord[], contextOf?: ContextO
     const { addresses, isExact } = blocksLike(word, entry, at === typed.length - 1);
     const explains = likeness.with(at, isExact ? LIKENESS.same : LIKENESS.loose);
     return addresses.map((address) => {
-      const match = scored(explains, { address }, POINTS.block);
+      const match = scored(
+        explains,
+        { address },
+        entry.kind === 'road' ? POINTS.onRoad : POINTS.inBuilding,
+      );
       return { ...match, isComplete: match.isComplete && isExact };
     });
   });
@@ -164,9 +168,7 @@ function blocksLike(
   isUnfinished: boolean,
 ): { addresses: StreetAddress[]; isExact: boolean } {
   const block = typed.toUpperCase();
-  const starting = entry.addresses.filter((address) =>
-    address.block.toUpperCase().startsWith(block),
-  );
+  const starting = entry.addresses.filter((address) => address.block.startsWith(block));
   const exact = starting.filter((address) => address.block.length === block.length);
   const similar = starting.filter(
     (address) => isUnfinished || !isNumber(address.block.slice(block.length)),

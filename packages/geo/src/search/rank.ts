@@ -5,12 +5,11 @@ import type { Surroundings } from './surroundings.ts';
 import { createWordIndex } from './word-index.ts';
 import { wordsOf } from './words.ts';
 
-const SHORTLIST = 200;
 /**
  * Scoring a match against its surroundings costs a look at the map, so it is done for this many
  * leaders, and for whole names ("starbucks orchard"), of which a chain has many.
  */
-const LEADERS = 30;
+const LEADERS = 20;
 /** Settles a tie in favour of a place that is a building, over a part of one. */
 const OWN_ADDRESS = 0.01;
 /** A match must explain this share of the query. */
@@ -24,12 +23,13 @@ export type Ranker = (words: string[], options: { isTyping: boolean }) => Match[
 export function createRanker(entries: Entry[], around: Surroundings): Ranker {
   const tieBreak = (entry: Entry): number =>
     0.05 * prominenceOf(entry) + 0.04 / (entry.words.length || 1);
-  const index = createWordIndex(entries, tieBreak);
+  // Roads and areas compete apart, so that the shops named after them cannot crowd them out.
+  const index = createWordIndex(entries, tieBreak, isArea);
 
   const contextOf: ContextOf = ({ entry, address }) => {
     if (address) {
-      const place = around.placeAt(address);
-      return wordsOf(`${address.building ?? ''} ${address.road} ${place?.name ?? ''}`);
+      // Not its road: "43 Windsor Park Road" is not 43 Jupiter Road in the Windsor Park estate.
+      return wordsOf([address.building, around.placeAt(address)?.name].join(' '));
     }
     if (isArea(entry)) return [];
     const street = entry.addresses[0] ?? around.addressOf(entry);
@@ -41,12 +41,13 @@ export function createRanker(entries: Entry[], around: Surroundings): Ranker {
 
   function matchReading(typed: TypedWord[]): Match[] {
     const named = typed.filter((token) => !token.isBlock).map((token) => token.meanings);
-    // Roads and areas get a shortlist of their own, so that shops named after them cannot fill it.
-    return index
-      .shortlists(named, SHORTLIST, isArea)
+    const rough = index
+      .shortlist(named)
       .map((entry) => matchesOf(entry, typed).reduce((a, b) => (b.score > a.score ? b : a)))
-      .sort((a, b) => b.score - a.score)
-      .filter((match, position) => position < LEADERS || match.isComplete)
+      .sort((a, b) => b.score - a.score);
+    const isSettled = rough[0]?.unexplained.length === 0;
+    return rough
+      .filter((match, position) => position < LEADERS || (match.isComplete && !isSettled))
       .flatMap(({ entry }) => matchesOf(entry, typed, contextOf))
       .map((match) =>
         match.entry.place && !isArea(match.entry) && around.addressOf(match.entry)

@@ -3,6 +3,11 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { SPELLINGS } from './abbreviations.ts';
 import { isNumber, weightOf } from './words.ts';
 
+const MIN_SHORTLIST = 25;
+const MAX_SHORTLIST = 200;
+/** Past the minimum, an item is listed only if it is within about one word of the best. */
+const MAX_LAG = 1.2;
+
 /** How surely a typed word means an indexed one. */
 export const LIKENESS = {
   same: 1,
@@ -18,14 +23,18 @@ export type Meanings = Map<string, number>;
 export interface WordIndex<Item> {
   has(word: string): boolean;
   meaningsOf(word: string, options: { mayBeUnfinished: boolean }): Meanings;
-  /** The items that hold the most of the typed words: up to `limit` on each side of `divide`. */
-  shortlists(typed: Meanings[], limit: number, divide: (item: Item) => boolean): Item[];
+  /** The items that hold the most of the typed words, for closer scoring. */
+  shortlist(typed: Meanings[]): Item[];
 }
 
-/** `rank` orders items that hold the same typed words, and stays under 0.1. */
+/**
+ * `rank` orders items that hold the same typed words, and stays under 0.1. The items that
+ * `competesApart` picks have their own places on a shortlist, which the others cannot take.
+ */
 export function createWordIndex<Item extends { words: string[] }>(
   items: Item[],
   rank: (item: Item) => number,
+  competesApart: (item: Item) => boolean,
 ): WordIndex<Item> {
   const holders = new Map<string, number[]>([...SPELLINGS.keys()].map((word) => [word, []]));
   items.forEach((item, id) => {
@@ -35,6 +44,7 @@ export function createWordIndex<Item extends { words: string[] }>(
   });
   const vocabulary = SearchableMap.from<number[]>(holders);
   const ranks = Float32Array.from(items, rank);
+  const isApart = items.map(competesApart);
 
   function meaningsOf(typed: string, { mayBeUnfinished }: { mayBeUnfinished: boolean }): Meanings {
     const meanings: Meanings = new Map();
@@ -65,33 +75,38 @@ export function createWordIndex<Item extends { words: string[] }>(
     return meanings;
   }
 
-  function shortlists(typed: Meanings[], limit: number, divide: (item: Item) => boolean): Item[] {
+  function shortlist(typed: Meanings[]): Item[] {
     const totals = new Float32Array(items.length);
+    const found: number[] = [];
+    let top = 0;
     for (const meanings of typed) {
-      const best = new Float32Array(items.length);
+      const earned = new Float32Array(items.length);
       for (const [word, likeness] of meanings) {
         const points = likeness * weightOf(word);
         for (const id of holders.get(word) ?? []) {
-          const gain = Math.max(0, points - (best[id] ?? 0));
-          best[id] = (best[id] ?? 0) + gain;
-          totals[id] = (totals[id] || (ranks[id] ?? 0)) + gain;
+          const gain = points - (earned[id] ?? 0);
+          if (gain <= 0) continue;
+          if (totals[id] === 0) found.push(id);
+          const total = (totals[id] || (ranks[id] ?? 0)) + gain;
+          earned[id] = points;
+          totals[id] = total;
+          top = Math.max(top, total);
         }
       }
     }
-    const sides = [new FlatQueue<Item>(), new FlatQueue<Item>()] as const;
-    totals.forEach((total, id) => {
-      const item = total > 0 && items[id];
-      if (!item) return;
-      const side = sides[divide(item) ? 0 : 1];
-      side.push(item, total);
-      if (side.length > limit) side.pop();
-    });
-    return sides.flatMap((side) =>
-      Array.from({ length: side.length }, () => side.pop() ?? []).flat(),
+    const groups = [new FlatQueue<number>(), new FlatQueue<number>()] as const;
+    for (const id of found) {
+      const group = groups[isApart[id] ? 1 : 0];
+      group.push(id, totals[id] ?? 0);
+      const isWeak = (group.peekValue() ?? 0) < top - MAX_LAG;
+      if (group.length > (isWeak ? MIN_SHORTLIST : MAX_SHORTLIST)) group.pop();
+    }
+    return groups.flatMap((group) =>
+      Array.from({ length: group.length }).flatMap(() => items[group.pop() ?? -1] ?? []),
     );
   }
 
-  return { has: (word) => holders.has(word), meaningsOf, shortlists };
+  return { has: (word) => holders.has(word), meaningsOf, shortlist };
 }
 
 /** The word with each pair of neighbouring letters swapped, which edit distance counts twice. */
