@@ -4,11 +4,13 @@ import { ordersSubject } from './orders/index.ts';
 import { placesSubject } from './places/index.ts';
 import type { Subject } from './platform/services.ts';
 import { quotesSubject } from './quotes/index.ts';
+import { stopListsSubject } from './stop-lists/index.ts';
 
 /** Reactions to an event run in this order. */
 export const SUBJECTS: readonly Subject[] = [
   metaSubject,
   placesSubject,
+  stopListsSubject,
   accountsSubject,
   quotesSubject,
   ordersSubject,
