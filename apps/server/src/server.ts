@@ -1,5 +1,5 @@
 import { Refusal } from '@hantar/core';
-import { loadGeo, type Geo } from '@hantar/geo';
+import { loadGeo, MapError, type Geo } from '@hantar/geo';
 import type { FastifyInstance } from 'fastify';
 import { authenticator } from './accounts/sessions.ts';
 import { createLocalBus } from './platform/bus.ts';
@@ -82,7 +82,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     clock,
     log: parts.log ?? createLog(config),
     db: database.db,
-    geo: parts.geo ?? (await loadGeo(config.geoPack)),
+    geo: parts.geo ?? (await openMap(config)),
     bus,
     sockets: new Sockets(bus),
     publicUrl: () => config.publicUrl ?? address,
@@ -121,4 +121,12 @@ export async function createServer(parts: ServerParts): Promise<Server> {
       await bus.close();
     },
   };
+}
+
+async function openMap({ geoPack }: Config): Promise<Geo> {
+  try {
+    return await loadGeo(geoPack);
+  } catch (error) {
+    throw error instanceof MapError ? new StartupError(error.message) : error;
+  }
 }

@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { SAMPLE_RATE_CARD, type RateCard } from '@hantar/core';
+import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
 import { newToken } from './secrets.ts';
 import { StartupError } from './startup-error.ts';
@@ -54,7 +54,7 @@ export function readConfig(environment: Environment): Config {
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, ''),
     dataDir,
     databaseUrl: settings.DATABASE_URL,
-    geoPack: settings.GEO_PACK ?? (existsSync(importedPack) ? importedPack : undefined),
+    geoPack: settings.GEO_PACK ?? (hasPack(importedPack) ? importedPack : undefined),
     rateCard: SAMPLE_RATE_CARD,
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     logLevel: settings.LOG_LEVEL,
