@@ -1,4 +1,5 @@
 import { accountsSubject } from './accounts/index.ts';
+import { mapSubject } from './map/index.ts';
 import { metaSubject } from './meta/index.ts';
 import { ordersSubject } from './orders/index.ts';
 import { placesSubject } from './places/index.ts';
@@ -11,6 +12,7 @@ export const SUBJECTS: readonly Subject[] = [
   metaSubject,
   placesSubject,
   stopListsSubject,
+  mapSubject,
   accountsSubject,
   quotesSubject,
   ordersSubject,

@@ -13,7 +13,7 @@ export const ROAD_GRADES = ['lane', 'street', 'collector', 'main', 'ramp', 'expr
 export type RoadGrade = (typeof ROAD_GRADES)[number];
 
 /** From the most important to the least, which is the order to find room for them in. */
-export const LABEL_KINDS = ['town', 'neighbourhood', 'landmark', 'road', 'block'] as const;
+export const LABEL_KINDS = ['town', 'neighbourhood', 'landmark', 'road', 'block', 'shop'] as const;
 
 const mapLabelSchema = latLngSchema.extend({
   name: z.string(),

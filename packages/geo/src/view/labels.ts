@@ -18,7 +18,7 @@ const PLACE_LABELS: Record<NamedPlace['kind'], Labelling> = {
   mall: { kind: 'landmark', zooms: [15, 18] },
   hospital: { kind: 'landmark', zooms: [15, 18] },
   campus: { kind: 'landmark', zooms: [16, 18] },
-  other: { kind: 'landmark', zooms: [18, 18] },
+  other: { kind: 'shop', zooms: [18, 18] },
 };
 /** Imported data calls hundreds of areas towns. These are the ones that people steer by. */
 const MAIN_TOWNS = new Set(readRows(TOWNS).map(([name]) => name));

@@ -6,6 +6,7 @@ export const LABEL_FONTS = {
   neighbourhood: { fontSize: 10, fontWeight: '500' },
   landmark: { fontSize: 10, fontWeight: '500' },
   road: { fontSize: 10, fontWeight: '400' },
+  shop: { fontSize: 10, fontWeight: '400' },
   block: { fontSize: 10, fontWeight: '400' },
 } as const;
 
