@@ -3,7 +3,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import {
   createDriverTrack,
@@ -12,7 +11,7 @@ import {
   type Insets,
   type Viewport,
 } from '../services/map/index.ts';
-import { RoundButton } from '../ui/index.ts';
+import { RoundButton, useReducedMotion } from '../ui/index.ts';
 import { DriverMarker } from './map/DriverMarker.tsx';
 import { MapBox } from './map/MapBox.tsx';
 import { MapButtons } from './map/MapButtons.tsx';

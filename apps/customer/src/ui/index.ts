@@ -47,3 +47,4 @@ export { showToast } from './toast.ts';
 export { ToastHost } from './ToastHost.tsx';
 export { Touchable } from './Touchable.tsx';
 export { useAnimatedNumber } from './use-animated-number.ts';
+export { useReducedMotion } from './use-reduced-motion.ts';

@@ -1,40 +1,23 @@
 import type { LatLng } from '@hantar/core';
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Easing, Platform, View } from 'react-native';
 import { MapMarker } from '../../services/map/index.ts';
 import { makeStyles, radius } from '../../theme/index.ts';
+import { useReducedMotion } from '../../ui/index.ts';
 import { MARKER_LAYERS } from './layers.ts';
 
 const SIZE = 140;
-const PULSE = { duration: 1800, easing: Easing.out(Easing.quad) };
-/** With reduced motion, the ring rests this far through its growth. */
-const RESTING_SHARE = 0.5;
+const PULSE = {
+  toValue: 1,
+  duration: 1800,
+  easing: Easing.out(Easing.quad),
+  useNativeDriver: Platform.OS !== 'web',
+  isInteraction: false,
+};
 
 export function SearchPulse({ at }: { at: LatLng }): ReactElement {
   const styles = useStyles();
   const still = useReducedMotion();
-  const share = useSharedValue(still ? RESTING_SHARE : 0);
-
-  useEffect(() => {
-    if (still) return;
-    share.set(withRepeat(withTiming(1, PULSE), -1));
-    return () => cancelAnimation(share);
-  }, [share, still]);
-
-  const ring = useAnimatedStyle(() => ({
-    opacity: 0.6 * (1 - share.get()),
-    transform: [{ scale: 0.15 + 0.85 * share.get() }],
-  }));
-
   return (
     <MapMarker
       at={at}
@@ -45,9 +28,23 @@ export function SearchPulse({ at }: { at: LatLng }): ReactElement {
       testID="search-pulse"
     >
       <View style={[styles.ring, styles.halo]} />
-      <Animated.View style={[styles.ring, ring]} />
+      {!still && <SpreadingRing />}
     </MapMarker>
   );
+}
+
+function SpreadingRing(): ReactElement {
+  const styles = useStyles();
+  const [share] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const pulse = Animated.loop(Animated.timing(share, PULSE));
+    pulse.start();
+    return () => pulse.stop();
+  }, [share]);
+
+  const opacity = share.interpolate({ inputRange: [0, 1], outputRange: [0.6, 0] });
+  return <Animated.View style={[styles.ring, { opacity, transform: [{ scale: share }] }]} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../ui/index.ts';
 import type { Camera, Viewport } from './camera.ts';
 import type { LineProps, MapEngine, MarkerProps, SurfaceHandle, SurfaceProps } from './engine.ts';
 import { useMapEngine } from './use-map-engine';
