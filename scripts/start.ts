@@ -1,4 +1,4 @@
 import { buildWeb } from './lib/web-build.ts';
 
 await buildWeb();
-await import('../apps/stand-ins/src/main.ts');
+await import('@hantar/stand-ins/main');
