@@ -149,6 +149,11 @@ export default defineConfig(
     },
   },
   {
+    name: 'benchmarks, which measure internals',
+    files: ['bench/**'],
+    rules: { 'import/no-relative-packages': 'off' },
+  },
+  {
     name: 'CommonJS',
     files: ['apps/customer/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
