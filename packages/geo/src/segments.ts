@@ -8,10 +8,7 @@ export type Segment = [from: LatLng, to: LatLng];
 const SLACK = 1e-6;
 
 export function segmentsOf(line: LatLng[]): Segment[] {
-  return line.flatMap((to, index): Segment[] => {
-    const from = line[index - 1];
-    return from ? [[from, to]] : [];
-  });
+  return line.slice(1).map((to, index) => [line[index] ?? to, to]);
 }
 
 export function nearestOnSegment(point: LatLng, [from, to]: Segment): LatLng {

@@ -13,52 +13,73 @@ export interface Seed extends Cost {
 /** A junction that a climb reached, and the way back down to the seed it came from. */
 export interface Step<S> extends Seed {
   seed: S;
-  below: { arc: number; step: Step<S> } | null;
+  /** The arc that leads here from `below`. */
+  arc: number;
+  below: Step<S> | null;
 }
 
 /** The steps of one climb, by junction. */
 export type Climb<S> = Map<number, Step<S>>;
 
-/** Dijkstra along the arcs of `upward`. `opposite` is the hierarchy's other table. */
-export function climb<S extends Seed>(seeds: S[], upward: ArcTable, opposite: ArcTable): Climb<S> {
-  const best: Climb<S> = new Map();
-  const settled: Climb<S> = new Map();
-  const queue = new FlatQueue<Step<S>>();
-  const improves = (junction: number, seconds: number): boolean =>
-    seconds < (best.get(junction)?.seconds ?? Infinity);
-  const offer = (step: Step<S>): void => {
-    best.set(step.junction, step);
-    queue.push(step, step.seconds);
-  };
+/** Dijkstra along the arcs of one of a hierarchy's two tables. */
+export class Climber {
+  private readonly upward: ArcTable;
+  private readonly opposite: ArcTable;
+  /** The best time to each junction. It is all infinity between climbs. */
+  private readonly best: Float64Array;
 
-  for (const seed of seeds) {
-    const { junction, seconds, metres } = seed;
-    if (improves(junction, seconds)) offer({ junction, seconds, metres, seed, below: null });
+  constructor(upward: ArcTable, opposite: ArcTable) {
+    this.upward = upward;
+    this.opposite = opposite;
+    this.best = new Float64Array(upward.start.length - 1).fill(Infinity);
   }
-  for (let step = queue.pop(); step; step = queue.pop()) {
-    if (best.get(step.junction) !== step || isFasterFromAbove(step, best, opposite)) continue;
-    settled.set(step.junction, step);
-    const end = upward.start[step.junction + 1] ?? 0;
-    for (let row = upward.start[step.junction] ?? 0; row < end; row++) {
-      const junction = upward.higher[row] ?? 0;
-      const seconds = step.seconds + (upward.seconds[row] ?? 0);
-      if (!improves(junction, seconds)) continue;
-      const metres = step.metres + (upward.metres[row] ?? 0);
-      const below = { arc: upward.arc[row] ?? 0, step };
-      offer({ junction, seconds, metres, seed: step.seed, below });
+
+  climb<S extends Seed>(seeds: readonly S[]): Climb<S> {
+    const { upward, best } = this;
+    const settled: Climb<S> = new Map();
+    const queue = new FlatQueue<Step<S>>();
+    const reached: number[] = [];
+
+    for (const seed of seeds) {
+      const { junction, seconds, metres } = seed;
+      if (!this.improve(junction, seconds)) continue;
+      queue.push({ junction, seconds, metres, seed, arc: -1, below: null }, seconds);
     }
+    for (let step = queue.pop(); step; step = queue.pop()) {
+      if (best[step.junction] !== step.seconds) continue;
+      reached.push(step.junction);
+      if (this.isFasterFromAbove(step)) continue;
+      settled.set(step.junction, step);
+      const end = upward.start[step.junction + 1] ?? 0;
+      for (let row = upward.start[step.junction] ?? 0; row < end; row++) {
+        const junction = upward.higher[row] ?? 0;
+        const seconds = step.seconds + (upward.seconds[row] ?? 0);
+        if (!this.improve(junction, seconds)) continue;
+        const metres = step.metres + (upward.metres[row] ?? 0);
+        const arc = upward.arc[row] ?? 0;
+        queue.push({ junction, seconds, metres, seed: step.seed, arc, below: step }, seconds);
+      }
+    }
+    for (const junction of reached) best[junction] = Infinity;
+    return settled;
   }
-  return settled;
-}
 
-/** Such a step is on no fastest route, so the climb need not go on from it. */
-function isFasterFromAbove<S>(step: Step<S>, best: Climb<S>, opposite: ArcTable): boolean {
-  const end = opposite.start[step.junction + 1] ?? 0;
-  for (let row = opposite.start[step.junction] ?? 0; row < end; row++) {
-    const above = best.get(opposite.higher[row] ?? 0);
-    if (above && above.seconds + (opposite.seconds[row] ?? 0) < step.seconds) return true;
+  private improve(junction: number, seconds: number): boolean {
+    const isBetter = seconds < (this.best[junction] ?? 0);
+    if (isBetter) this.best[junction] = seconds;
+    return isBetter;
   }
-  return false;
+
+  /** Such a step is on no fastest route, so the climb need not go on from it. */
+  private isFasterFromAbove({ junction, seconds }: Seed): boolean {
+    const { opposite, best } = this;
+    const end = opposite.start[junction + 1] ?? 0;
+    for (let row = opposite.start[junction] ?? 0; row < end; row++) {
+      const above = best[opposite.higher[row] ?? 0] ?? Infinity;
+      if (above + (opposite.seconds[row] ?? 0) < seconds) return true;
+    }
+    return false;
+  }
 }
 
 /** The two steps at the top of the fastest route, from a climb at each of its ends. */
@@ -77,6 +98,6 @@ export function summit<S>(outward: Climb<S>, inward: Climb<S>): [Step<S>, Step<S
 /** The arcs from a step down to its seed. */
 export function arcsBelow<S>(step: Step<S>): number[] {
   const arcs: number[] = [];
-  for (let below = step.below; below; below = below.step.below) arcs.push(below.arc);
+  for (let here = step; here.below; here = here.below) arcs.push(here.arc);
   return arcs;
 }

@@ -2,7 +2,7 @@ import { isSamePoint, metresBetween, type LatLng } from '@hantar/core';
 import type { Pack } from '../pack/pack.ts';
 import { pointAt } from '../pack/roads.ts';
 import { ACCESS_RULES, type AccessRules } from './access.ts';
-import { arcsBelow, climb, summit, type Climb, type Cost, type Seed } from './climb.ts';
+import { arcsBelow, Climber, summit, type Climb, type Cost, type Seed } from './climb.ts';
 import { unpack } from './hierarchy.ts';
 import { linkAt, secondsToDrive } from './network.ts';
 import { createSnapper, type Snap, type Snapper } from './snap.ts';
@@ -31,11 +31,16 @@ export class Router {
   private readonly pack: Pack;
   private readonly rules: AccessRules;
   private readonly snap: Snapper;
+  private readonly outward: Climber;
+  private readonly inward: Climber;
 
   constructor(pack: Pack) {
     this.pack = pack;
     this.rules = ACCESS_RULES[pack.info.kind];
     this.snap = createSnapper(pack, this.rules);
+    const { leaving, arriving } = pack.hierarchy;
+    this.outward = new Climber(leaving, arriving);
+    this.inward = new Climber(arriving, leaving);
   }
 
   metresToRoad(point: LatLng): number {
@@ -43,7 +48,6 @@ export class Router {
   }
 
   waypoint(point: LatLng): Waypoint {
-    const { leaving, arriving } = this.pack.hierarchy;
     const snaps = this.snap(point);
     const gates = snaps.flatMap((snap) => [this.gate(snap, 'from'), this.gate(snap, 'to')]);
     const exits = gates.filter(({ snap, end }) => end === 'to' || !snap.link.oneWay);
@@ -51,18 +55,20 @@ export class Router {
     return {
       point,
       snaps,
-      outward: climb(exits, leaving, arriving),
-      inward: climb(entries, arriving, leaving),
+      outward: this.outward.climb(exits),
+      inward: this.inward.climb(entries),
     };
   }
 
   route(from: Waypoint, to: Waypoint): Route {
     if (isSamePoint(from.point, to.point)) return { seconds: 0, metres: 0, via: () => [] };
-    return [
-      this.throughJunctions(from, to),
-      ...from.snaps.flatMap((start) => to.snaps.flatMap((end) => this.alongLink(start, end))),
-      ...this.direct(from.point, to.point),
-    ].reduce((a, b) => (b.seconds < a.seconds ? b : a));
+    const routes = [this.throughJunctions(from, to), ...this.direct(from.point, to.point)];
+    for (const start of from.snaps) {
+      for (const end of to.snaps) {
+        if (isOnward(start, end)) routes.push(this.alongLink(start, end));
+      }
+    }
+    return routes.reduce((a, b) => (b.seconds < a.seconds ? b : a));
   }
 
   private throughJunctions(from: Waypoint, to: Waypoint): Route {
@@ -84,10 +90,7 @@ export class Router {
     return { ...total(up, down), via };
   }
 
-  private alongLink(start: Snap, end: Snap): Route[] {
-    const { link } = start;
-    const share = end.share - start.share;
-    if (link.firstPoint !== end.link.firstPoint || (link.oneWay && share < 0)) return [];
+  private alongLink(start: Snap, end: Snap): Route {
     const via = (): LatLng[] => [
       start.point,
       ...this.pointsOf(start.afterPoint + 1, end.afterPoint),
@@ -95,7 +98,7 @@ export class Router {
       end.point,
     ];
     const access = this.offRoad(start.gapMetres + end.gapMetres);
-    return [{ ...total(access, portion(link, Math.abs(share))), via }];
+    return { ...total(access, portion(start.link, Math.abs(end.share - start.share))), via };
   }
 
   private direct(from: LatLng, to: LatLng): Route[] {
@@ -128,6 +131,12 @@ export class Router {
     for (let point = first; point <= last; point++) points.push(pointAt(this.pack.roads, point));
     return points;
   }
+}
+
+/** Whether one can be driven to the other without passing a junction. */
+function isOnward(start: Snap, end: Snap): boolean {
+  const isSameLink = start.link.firstPoint === end.link.firstPoint;
+  return isSameLink && (!start.link.oneWay || start.share <= end.share);
 }
 
 function total(a: Cost, b: Cost): Cost {

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createGeo, loadGeo } from '../load.ts';
 import { ROAD_CLASSES, type Road } from '../pack/source.ts';
 import { at, packOf, street } from '../testing/grid.ts';
-import { climb, summit } from './climb.ts';
+import { Climber, summit } from './climb.ts';
 import { linkAt } from './network.ts';
 
 const geoOf = (...roads: Road[]) => createGeo(packOf(roads));
@@ -23,8 +23,7 @@ async function metresOn(roads: Road[], from: LatLng, to: LatLng) {
 
 const near = (metres: number) => expect.closeTo(metres, -1);
 
-// prettier-ignore
-const SQUARE: [number, number][] = [[0, 0], [1000, 0], [1000, 1000], [0, 1000], [0, 0]];
+const SQUARE = '0,0 1000,0 1000,1000 0,1000 0,0';
 
 describe('a route', () => {
   it('starts and ends partway along a street, and counts the way to it', async () => {
@@ -40,64 +39,23 @@ describe('a route', () => {
 
   it('takes the faster road over the shorter one', async () => {
     const roads = [
-      street(
-        [
-          [0, 0],
-          [1000, 0],
-        ],
-        { class: 'service' },
-      ),
-      street(
-        [
-          [0, 0],
-          [0, 1000],
-          [1000, 1000],
-          [1000, 0],
-        ],
-        { class: 'trunk' },
-      ),
+      street('0,0 1000,0', { class: 'service' }),
+      street('0,0 0,1000 1000,1000 1000,0', { class: 'trunk' }),
     ];
     expect(await metresOn(roads, at(0, 0), at(1000, 0))).toEqual(near(3000));
   });
 
   it.each([{ class: 'motorway' }, { ramp: true }] as const)('never stops on %o', async (rules) => {
-    const roads = [
-      street([
-        [0, 0],
-        [1000, 0],
-      ]),
-      street(
-        [
-          [1000, 0],
-          [0, 100],
-        ],
-        rules,
-      ),
-    ];
+    const roads = [street('0,0 1000,0'), street('1000,0 0,100', rules)];
     expect(await metresOn(roads, at(0, 100), at(100, 0))).toEqual(near(200));
   });
 
   it('ignores streets that cannot be both entered and left', async () => {
     const roads = [
-      street([
-        [400, 200],
-        [600, 200],
-      ]),
-      street(
-        [
-          [0, 0],
-          [500, 190],
-        ],
-        { oneWay: true },
-      ),
-      street([
-        [0, 0],
-        [1000, 0],
-      ]),
-      street([
-        [1000, 0],
-        [2000, 0],
-      ]),
+      street('400,200 600,200'),
+      street('0,0 500,190', { oneWay: true }),
+      street('0,0 1000,0'),
+      street('1000,0 2000,0'),
     ];
     expect(await metresOn(roads, at(500, 200), at(2000, 0))).toEqual(near(1700));
   });
@@ -119,11 +77,8 @@ describe('on random street grids', () => {
     packOf(
       all.map(({ flip, ...rest }, i) => {
         const [east, north] = [((i >> 1) % SIDE) * 300, Math.floor(i / 2 / SIDE) * 200];
-        const ends: [number, number][] = [
-          [east, north],
-          i % 2 ? [east + 300, north] : [east, north + 200],
-        ];
-        return street(flip ? ends.reverse() : ends, rest);
+        const ends = [[east, north], i % 2 ? [east + 300, north] : [east, north + 200]];
+        return street((flip ? ends.reverse() : ends).join(' '), rest);
       }),
     ),
   );
@@ -146,13 +101,12 @@ describe('on random street grids', () => {
             for (const b of junctions)
               best[a]![b] = Math.min(best[a]![b]!, best[a]![via]! + best[via]![b]!);
 
+        const outward = new Climber(leaving, arriving);
+        const inward = new Climber(arriving, leaving);
         const seed = (junction: number) => [{ junction, seconds: 0, metres: 0 }];
         const wrong = junctions.flatMap((a) =>
           junctions.filter((b) => {
-            const [up, down] = summit(
-              climb(seed(a), leaving, arriving),
-              climb(seed(b), arriving, leaving),
-            )!;
+            const [up, down] = summit(outward.climb(seed(a)), inward.climb(seed(b)))!;
             return Math.abs(up.seconds + down.seconds - best[a]![b]!) > 1e-6;
           }),
         );
@@ -186,12 +140,7 @@ describe('on random street grids', () => {
 });
 
 describe('planning a trip', () => {
-  const geo = geoOf(
-    street([
-      [0, 0],
-      [4000, 0],
-    ]),
-  );
+  const geo = geoOf(street('0,0 4000,0'));
   const zigzag = [0, 3000, 1000, 4000, 2000].map((east) => at(east, 0));
 
   it('reorders the drops only when asked, and tells what that saved', async () => {

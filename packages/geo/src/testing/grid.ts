@@ -11,9 +11,12 @@ export function at(east: number, north: number): LatLng {
   return { lat: 1.35 + north * DEGREES_PER_METRE, lng: 103.84 + east * DEGREES_PER_METRE };
 }
 
-/** A two-way street through `[east, north]` corners. Streets meet where they share one. */
-export function street(corners: [number, number][], rules: Partial<Road> = {}): Road {
-  const points = corners.map(([east, north]) => ({ ...at(east, north), node: east * 1e5 + north }));
+/** A two-way street through corners such as '0,0 100,0'. Streets meet where they share one. */
+export function street(corners: string, rules: Partial<Road> = {}): Road {
+  const points = corners.split(' ').map((corner) => {
+    const [east = 0, north = 0] = corner.split(',').map(Number);
+    return { ...at(east, north), node: east * 1e5 + north };
+  });
   return { class: 'minor', ramp: false, oneWay: false, points, ...rules };
 }
 
