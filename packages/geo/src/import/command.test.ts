@@ -21,7 +21,7 @@ const ABROAD = osmFile({
   nodes: { 1: { lat: 43.7, lng: 7.4 }, 2: { lat: 43.71, lng: 7.4 }, 3: { lat: 43.7, lng: 7.41 } },
   ways: WAYS,
 });
-const ADDRESSES = 'postal,block,road,lat,lng\n570007,7,Test Circus,1.35,103.841\n';
+const ADDRESSES = 'POSTAL,BLK_NO,ROAD_NAME,LATITUDE,LONGITUDE\n570007,7,Test Circus,1.35,103.841\n';
 const PLACES = 'name,lat,lng\nQuokka Mall,1.351,103.84\n';
 
 let home: string;
@@ -93,6 +93,15 @@ describe('geo:import', () => {
     expect(id).not.toBe(before);
     expect(credits).toContain('Surveyor');
     expect(await readdir(inHome('pack'))).toEqual(['hantar.pack', 'notes.txt']);
+  });
+
+  it.each([
+    ['country_code,zipcode,place,latitude,longitude', [expect.stringContaining('GeoNames')]],
+    ['country,postal,road,lat,lng', []],
+  ])('credits only the publisher whose columns are %s', async (header, credits) => {
+    await writeFile(inHome('list.csv'), `${header}\nSG,570007,Test Circus,1.35,103.841\n`);
+    await run('--osm map.pbf --addresses list.csv --out pack');
+    expect((await loadGeo(inHome('pack'))).info.credits.slice(1)).toEqual(credits);
   });
 
   it('downloads a URL', async () => {

@@ -3,6 +3,7 @@ import { buildPack } from '../pack/build.ts';
 import type { Pack } from '../pack/pack.ts';
 import { checkPackFolder, writePack } from '../pack/store.ts';
 import { starterSource } from '../starter/index.ts';
+import { OSM_CREDIT, publisherCredits } from './credits.ts';
 import { readAddresses, readPlaces, type Listing } from './csv.ts';
 import { readInput, type Input } from './input.ts';
 import { locateSectors, mergeAddresses, mergePlaces } from './merge.ts';
@@ -16,7 +17,7 @@ export interface ImportOptions {
   addresses?: string;
   places?: string;
   out: string;
-  /** Credits for the two lists. Without any, an address list is taken to be OneMap's. */
+  /** Shown beside those of the publishers that the importer knows. */
   credits?: string[];
   /** Takes an extract with no road in Singapore whole. Nothing can be booked on such a pack. */
   allowAbroad?: boolean;
@@ -24,13 +25,11 @@ export interface ImportOptions {
 
 type Log = (line: string) => void;
 
-const OSM_CREDIT = '© OpenStreetMap contributors';
-const ONEMAP_CREDIT = '© OneMap, Singapore Land Authority';
-
 /** Writes a full pack. Nothing in `out` changes until every file has been read and routed. */
 export async function importMap(options: ImportOptions, log: Log): Promise<Pack> {
   await checkPackFolder(options.out);
   const { osm, region } = await readRoadMap(options, log);
+  const credits = new Set([OSM_CREDIT, ...(options.credits ?? [])]);
 
   async function readList<Item>(
     what: string,
@@ -39,16 +38,21 @@ export async function importMap(options: ImportOptions, log: Log): Promise<Pack>
   ): Promise<Item[]> {
     if (location === undefined) return [];
     log(`Reading the ${what}…`);
-    const { items, skipped } = read(await readInput(location), region);
+    const input = await readInput(location);
+    const { items, skipped } = read(input, region);
+    for (const credit of publisherCredits(input)) credits.add(credit);
     logReading(log, `${counted(items.length)} ${what}`, skipped);
     return items;
   }
-  const listed = await readList('addresses', options.addresses, readAddresses);
-  const addresses = mergeAddresses(listed, osm.addresses);
-  const places = mergePlaces([
-    ...(await readList('places', options.places, readPlaces)),
-    ...osm.places,
-  ]);
+  const listedAddresses = await readList('addresses', options.addresses, readAddresses);
+  const listedPlaces = await readList('places', options.places, readPlaces);
+  const addresses = mergeAddresses(listedAddresses, osm.addresses);
+  const places = mergePlaces([...listedPlaces, ...osm.places]);
+  const repeatedAddresses = listedAddresses.length + osm.addresses.length - addresses.length;
+  const repeatedPlaces = listedPlaces.length + osm.places.length - places.length;
+  log(
+    `Merged ${counted(repeatedAddresses)} repeated addresses and ${counted(repeatedPlaces)} repeated places`,
+  );
 
   log('Preparing routes…');
   // A road file has no coastline, and a bare one has no towns or postal sectors either.
@@ -56,7 +60,7 @@ export async function importMap(options: ImportOptions, log: Log): Promise<Pack>
   const hasTowns = places.some((place) => place.kind === 'town');
   const pack = buildPack({
     kind: 'full',
-    credits: [OSM_CREDIT, ...(options.credits ?? (options.addresses ? [ONEMAP_CREDIT] : []))],
+    credits: [...credits],
     land: starter.land,
     roads: osm.roads,
     addresses,

@@ -11,7 +11,7 @@ const USAGE = `Usage: npm run geo:import -- --osm FILE [--addresses FILE] [--pla
   --addresses FILE  A CSV with road, latitude and longitude, and any of postal code, block, building.
   --places FILE     A CSV with name, latitude and longitude, and any of category, address, postal code.
   --out DIR         Where to write the pack. The server finds the default, DATA_DIR/map, by itself.
-  --credit TEXT     The credit shown for the CSV files, in place of OneMap's. May be repeated.
+  --credit TEXT     A further credit for the app to show. May be repeated.
 
 Each FILE is a path or a URL, and may be gzipped.`;
 
