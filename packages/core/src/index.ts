@@ -31,6 +31,7 @@ export * from './orders/stops.ts';
 export * from './orders/tabs.ts';
 export * from './polyline.ts';
 export * from './pricing/distance.ts';
+export * from './pricing/parcel.ts';
 export * from './pricing/price-lines.ts';
 export * from './pricing/price.ts';
 export * from './pricing/rate-card.ts';

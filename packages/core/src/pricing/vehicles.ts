@@ -11,3 +11,8 @@ export const VEHICLE_NAMES: Record<Vehicle, string> = {
   van: 'Van',
   lorry: 'Lorry',
 };
+
+/** "car", "MPV": the name as it reads inside a sentence. */
+export function vehicleNoun(vehicle: Vehicle): string {
+  return vehicle === 'mpv' ? VEHICLE_NAMES.mpv : vehicle;
+}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MapMarker, useMapZoom } from '../../services/map/index.ts';
 import { makeStyles, radius, useTheme, type Tone } from '../../theme/index.ts';
 import { Text } from '../../ui/index.ts';
+import { stopLook } from '../stop-look.ts';
 import { MARKER_LAYERS } from './layers.ts';
 import { groupStops, isFinished, type MapStop, type StopGroup } from './stop-groups.ts';
 
@@ -39,13 +40,12 @@ function StopMarker({ group }: { group: StopGroup }): ReactElement {
 }
 
 function toneOf({ seq, stop }: StopGroup): Tone {
-  if (stop.status === 'failed') return 'amber';
-  return seq === 0 || stop.status === 'done' ? 'green' : 'red';
+  return stopLook(seq, stop.status).tone;
 }
 
-/** "P", "3", "3!" for a failed stop, and "3 +2" for one that covers two more. */
+/** "3 +2" for a stop that covers two more. */
 function textOf({ seq, stop, others }: StopGroup): string {
-  const own = `${seq === 0 ? 'P' : seq}${stop.status === 'failed' ? '!' : ''}`;
+  const own = stopLook(seq, stop.status).text;
   return others > 0 ? `${own} +${others}` : own;
 }
 

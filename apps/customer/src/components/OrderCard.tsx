@@ -1,0 +1,46 @@
+import { countOf, formatMoney, VEHICLE_NAMES, type Order } from '@hantar/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement, ReactNode } from 'react';
+import { iconSize } from '../theme/index.ts';
+import { Card, Divider, Icon, Row, Text } from '../ui/index.ts';
+import { OrderStatusPill } from './OrderStatusPill.tsx';
+
+interface OrderCardProps {
+  order: Order;
+  onPress: () => void;
+  /** What matters now, beside the price: an arrival time, a deadline or a date. */
+  children?: ReactNode;
+}
+
+/** "Car, 3 drop-offs" */
+export function orderTitle({ vehicle, stops }: Order): string {
+  return `${VEHICLE_NAMES[vehicle]}, ${countOf(stops.length - 1, 'drop-off')}`;
+}
+
+export function OrderCard({ order, onPress, children }: OrderCardProps): ReactElement {
+  return (
+    <Card onPress={onPress} testID={`order-${order.id}`}>
+      <Row justify="space-between">
+        <Text variant="cardTitle">{orderTitle(order)}</Text>
+        <OrderStatusPill order={order} />
+      </Row>
+      <Row gap="xs">
+        <Icon icon={MapPin} size={iconSize.inline} tone="red" />
+        <Text variant="caption" numberOfLines={2}>
+          {order.stops[0]?.line} → {order.stops.at(-1)?.line}
+        </Text>
+      </Row>
+      <Divider />
+      <Row gap="sm">
+        <Text variant="price" tabular>
+          {formatMoney(order.totalCents)}
+        </Text>
+        <Row grow justify="flex-end">
+          {children}
+        </Row>
+        <Icon icon={ChevronRight} size={iconSize.inline} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  formatLimits,
+  formatMoney,
+  VEHICLE_NAMES,
+  type Vehicle,
+  type VehicleLimits,
+} from '@hantar/core';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme/index.ts';
+import { Card, Divider, IconBadge, Pill, Row, Stack, Text, Touchable } from '../ui/index.ts';
+import { VEHICLE_ICONS } from './vehicle-icons.ts';
+
+interface VehicleRowProps {
+  vehicle: Vehicle;
+  /** The vehicle's entry on the rate card. */
+  limits: VehicleLimits;
+  /** Left out while the price is not known. */
+  totalCents?: number;
+  /** The price is the least that the vehicle can cost, since the trip is not known yet. */
+  isStartingPrice?: boolean;
+  selected: boolean;
+  onPress: () => void;
+  /** A recommendation, such as "Cheapest fit". */
+  badge?: string;
+  /** Why the vehicle does not suit, shown in place of its limits. */
+  problem?: string;
+  /** What the row opens to while selected, such as a PriceBreakdown. */
+  children?: ReactNode;
+}
+
+/** One vehicle to choose. Put the five in a ChoiceGroup. */
+export function VehicleRow({
+  vehicle,
+  limits,
+  totalCents,
+  isStartingPrice,
+  selected,
+  onPress,
+  badge,
+  problem,
+  children,
+}: VehicleRowProps): ReactElement {
+  const name = VEHICLE_NAMES[vehicle];
+  const caption = problem ?? formatLimits(limits);
+  const price = totalCents === undefined ? undefined : formatMoney(totalCents);
+  const spokenPrice = price && isStartingPrice ? `from ${price}` : price;
+  const ink = problem && !selected ? 'secondary' : 'neutral';
+  return (
+    <Card padding="none" selected={selected} selectedTone="red" testID={`vehicle-${vehicle}`}>
+      <Touchable
+        role="radio"
+        aria-checked={selected}
+        aria-label={[name, spokenPrice, badge, caption].filter(Boolean).join(', ')}
+        feedback="selection"
+        onPress={onPress}
+      >
+        <Row style={styles.summary}>
+          <IconBadge
+            icon={VEHICLE_ICONS[vehicle]}
+            tone={selected ? 'red' : 'neutral'}
+            filled={selected}
+          />
+          <Stack grow gap="none">
+            <Row gap="sm" wrap>
+              <Text variant="control" tone={ink}>
+                {name}
+              </Text>
+              {badge ? <Pill label={badge} tone="green" /> : null}
+            </Row>
+            <Text variant="small" tone={problem ? 'amber' : 'secondary'}>
+              {caption}
+            </Text>
+          </Stack>
+          <Stack gap="none" align="flex-end">
+            {isStartingPrice && <Text variant="small">from</Text>}
+            <Text variant="price" tone={isStartingPrice ? 'secondary' : ink} tabular>
+              {price ?? '–'}
+            </Text>
+          </Stack>
+        </Row>
+      </Touchable>
+      {selected && children ? (
+        <Stack style={styles.details}>
+          <Divider />
+          {children}
+        </Stack>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.md },
+  // The card's own gap is taken back, so that the divider sits evenly between the two parts.
+  details: { marginTop: -space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+});
