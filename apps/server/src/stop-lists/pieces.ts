@@ -72,7 +72,7 @@ export function piecesOfCells(cells: string[], isPlace: IsPlace): Piece[] {
 
 function labelledStretches(line: string): { field?: Field; text: string }[] {
   // A label opens the line or follows a separator; elsewhere only its last word is taken for it.
-  const labels = /(?:^|[\t,;|])\s*([a-z][a-z ./#]{0,30}?) ?(?::| [-–=] )|\s([a-z/]{2,12}) ?:/gi;
+  const labels = /(?:^|[\t,;|]) {0,8}([a-z][a-z ./#]{0,30}?) ?(?::| [-–=] )|\s([a-z/]{2,12}) ?:/gi;
   const stretches: { field?: Field; text: string }[] = [];
   let field: Field | undefined;
   let start = 0;

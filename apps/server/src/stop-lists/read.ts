@@ -7,7 +7,7 @@ import { passagesOf } from './lines.ts';
 import { piecesOfCells, piecesOfLine, type IsPlace } from './pieces.ts';
 import { columnsOf, draftOfRow, plainNumber, rowsOf, type Columns, type Row } from './table.ts';
 
-/** Sorts pasted spreadsheet rows, lines or chat messages into stops. Refuses too long a list. */
+/** Sorts pasted spreadsheet rows, lines or chat messages into stops. Refuses none or too many. */
 export function readList(pasted: string, isPlace: IsPlace): Reading {
   const text = plainText(pasted);
   const messages = messagesOf(text);
@@ -17,6 +17,7 @@ export function readList(pasted: string, isPlace: IsPlace): Reading {
     : readMessages(messages ?? paragraphsOf(text), isPlace);
   if (drafts.length > MAX_STOP_LIST_ROWS)
     throw new Refusal('too_large', STOP_LIST_TOO_LONG, 'text');
+  if (drafts.length === 0) throw new Refusal('invalid', 'There are no stops in that text.', 'text');
   return { drafts, headings };
 }
 

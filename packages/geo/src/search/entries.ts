@@ -18,6 +18,9 @@ export interface Entry extends NamedPoint {
   place?: NamedPlace;
 }
 
+/** Maps also label blocks and the country, and neither tells one place from another. */
+const NOT_A_NAME = /^(?:(?:blk|block)?\W*\d+[a-z]?|singapore)$/i;
+
 const PROMINENCE: Record<Entry['kind'], number> = {
   town: 1,
   mall: 0.9,
@@ -53,7 +56,7 @@ export function addressesOfPlaces(places: NamedPlace[], known: StreetAddress[]):
 
 export function placeEntries(places: NamedPlace[]): Entry[] {
   return places
-    .filter((place) => !/^(?:blk|block)?\W*\d+[a-z]?$/i.test(place.name))
+    .filter((place) => !NOT_A_NAME.test(place.name))
     .map((place) => {
       const isBareStation = place.kind === 'station' && !/\b(mrt|lrt|station)\b/i.test(place.name);
       const name = isBareStation ? `${place.name} Station` : place.name;

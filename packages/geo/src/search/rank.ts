@@ -34,7 +34,7 @@ export function createRanker(entries: Entry[], around: Surroundings): Ranker {
     if (isArea(entry)) return [];
     const street = entry.addresses[0] ?? around.addressOf(entry);
     const [neighbour] = around.addresses(entry, 1, 150);
-    const [area] = around.areas(entry, 1, 1500);
+    const [area] = around.areas(entry, 1, 1000);
     const names = [street?.block, street?.road, neighbour?.road, neighbour?.building, area?.name];
     return wordsOf(names.join(' '));
   };

@@ -5,3 +5,5 @@ export { linkAt, secondsToDrive } from '../routing/network.ts';
 export { fullPackFolder, geoDataFile } from './full-pack.ts';
 export { busLegs, errorsOn, referenceTrips, type KnownTrip } from './references.ts';
 export { orderCases, type OrderCase } from './order-cases.ts';
+export type { StreetAddress } from '../pack/source.ts';
+export { createGazetteer } from '../search/index.ts';
