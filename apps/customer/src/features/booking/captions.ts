@@ -1,0 +1,13 @@
+import { formatPhone, type StopDetails } from '@hantar/core';
+
+/** The parts that are present, as "#B2-15 · Aisha". */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "#B2-15 · Aisha · 8123 4501 · +1 more" */
+export function contactCaption(stop: Partial<StopDetails>): string {
+  const others = stop.mergedContacts?.length ?? 0;
+  const phone = formatPhone(stop.contactPhone ?? '');
+  return joinParts(stop.unit, stop.contactName, phone, others > 0 && `+${others} more`);
+}

@@ -1,0 +1,26 @@
+import { useSession } from '../../../services/session.ts';
+import { createStoredStore } from '../../../services/stored-store.ts';
+import { showToast } from '../../../ui/index.ts';
+import { draftSchema, EMPTY_DRAFT, type Draft } from './draft.ts';
+
+export const useDraft = createStoredStore({
+  name: 'booking-draft',
+  scope: 'user',
+  schema: draftSchema,
+  initial: EMPTY_DRAFT,
+});
+
+/** Says what happened, with a way to take it back that only the same user can use. */
+export function offerUndo(message: string, undo: () => void): void {
+  const { userId } = useSession.getState();
+  const onPress = (): void => {
+    if (useSession.getState().userId === userId) undo();
+  };
+  showToast({ message, action: { label: 'Undo', onPress } });
+}
+
+export function changeDraftWithUndo(message: string, change: (draft: Draft) => Draft): void {
+  const before = useDraft.getState();
+  useDraft.setState(change);
+  offerUndo(message, () => useDraft.setState(before));
+}
