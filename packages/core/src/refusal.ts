@@ -33,6 +33,17 @@ export const REFUSAL_STATUS = {
 
   // Rewards
   voucher_unusable: 409,
+  not_enough_points: 409,
+  out_of_stock: 409,
+  card_expired: 409,
+
+  // Referrals
+  unknown_code: 422,
+  own_code: 422,
+  same_person: 422,
+  referral_loop: 422,
+  already_referred: 409,
+  too_late: 409,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

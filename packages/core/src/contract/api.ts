@@ -1,23 +1,32 @@
 import { authApi, meApi } from './accounts.ts';
+import { birthdayApi } from './birthday.ts';
 import { estimatesApi } from './estimates.ts';
 import { mapApi } from './map.ts';
 import { metaApi } from './meta.ts';
 import { ordersApi } from './orders.ts';
 import { placesApi } from './places.ts';
 import { quotesApi } from './quotes.ts';
+import { referralsApi } from './referrals.ts';
+import { celebrationsApi, pointsApi, rewardsApi, scratchCardsApi } from './rewards.ts';
 import { stopListsApi } from './stop-lists.ts';
 import { vouchersApi } from './vouchers.ts';
 
 /** Every call that the customer's app makes, by subject. */
 export const api = {
   auth: authApi,
+  birthday: birthdayApi,
+  celebrations: celebrationsApi,
   estimates: estimatesApi,
   map: mapApi,
   me: meApi,
   meta: metaApi,
   orders: ordersApi,
   places: placesApi,
+  points: pointsApi,
   quotes: quotesApi,
+  referrals: referralsApi,
+  rewards: rewardsApi,
+  scratchCards: scratchCardsApi,
   stopLists: stopListsApi,
   vouchers: vouchersApi,
 };

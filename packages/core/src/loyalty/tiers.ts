@@ -16,3 +16,24 @@ export function tierOf(lifetimePoints: number): Tier {
 export function pointsFor(paidCents: number, tier: Tier): number {
   return Math.floor((paidCents * TIERS[tier].percent) / 10_000);
 }
+
+/** "× 1.25" */
+export function formatMultiplier(tier: Tier): string {
+  return `× ${TIERS[tier].percent / 100}`;
+}
+
+export interface TierProgress {
+  next: Tier;
+  pointsToGo: number;
+  /** How much of the way from this tier to the next is done, from 0 to 1. */
+  fraction: number;
+}
+
+/** Null at the top tier. */
+export function tierProgress(lifetimePoints: number): TierProgress | null {
+  const tier = tierOf(lifetimePoints);
+  if (tier === 'Gold') return null;
+  const next = tier === 'Bronze' ? 'Silver' : 'Gold';
+  const pointsToGo = TIERS[next].from - lifetimePoints;
+  return { next, pointsToGo, fraction: 1 - pointsToGo / (TIERS[next].from - TIERS[tier].from) };
+}

@@ -1,0 +1,21 @@
+import { api, REFERRAL_POINTS, worthOf } from '@hantar/core';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactElement } from 'react';
+import { useApi } from '../../services/queries.ts';
+import { Card, IconBadge, ListRow } from '../../ui/index.ts';
+
+/** Reminds an invited customer of their reward until it is paid. It shows nothing to anyone else. */
+export function ReferralPromise(): ReactElement | null {
+  const invitation = useApi(api.referrals.status).data?.invitation;
+  if (invitation?.status !== 'waiting') return null;
+  const inviter = invitation.inviterName ?? 'a friend';
+  return (
+    <Card variant="dashed" padding="md" testID="referral-promise">
+      <ListRow
+        leading={<IconBadge icon={Gift} tone="red" round />}
+        title={`${REFERRAL_POINTS} points after your first delivery`}
+        caption={`Worth ${worthOf(REFERRAL_POINTS)}, thanks to ${inviter}.`}
+      />
+    </Card>
+  );
+}

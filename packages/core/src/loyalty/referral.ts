@@ -1,0 +1,34 @@
+import { CODE_ALPHABET, CODE_LENGTH, formatCode } from '../codes.ts';
+
+/** What each side gets. */
+export const REFERRAL_POINTS = 300;
+
+const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
+const CODE_IN_LINK = /invite\/([a-z\d-]+)/i;
+
+/** The code in what someone typed or pasted: the code in any case and spacing, or its link. */
+export function parseReferralCode(text: string): string | null {
+  const tidy = text.normalize('NFKC');
+  const code = (CODE_IN_LINK.exec(tidy)?.[1] ?? tidy).replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+  return CODE.test(code.toUpperCase()) ? code.toUpperCase() : null;
+}
+
+export function inviteLink(publicUrl: string, code: string): string {
+  return `${publicUrl}/invite/${code}`;
+}
+
+/** It carries the code as well as the link, for a friend who installs the app first. */
+export function inviteMessage(publicUrl: string, code: string): string {
+  return (
+    `Send parcels with Hantar. Sign up with my code ${formatCode(code)}, and we each get ` +
+    `${REFERRAL_POINTS} points after your first delivery. ${inviteLink(publicUrl, code)}`
+  );
+}
+
+/** The inbox that an address delivers to, once case, a `+tag` and Gmail's dots are ignored. */
+export function mailboxOf(email: string): string {
+  const [address = '', domain = ''] = email.toLowerCase().split('@');
+  const name = address.replace(/\+.*/, '');
+  const isGmail = domain === 'gmail.com' || domain === 'googlemail.com';
+  return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
+}
