@@ -1,29 +1,18 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { metresBetween } from '@hantar/core';
-import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { loadGeo } from '../load.ts';
-import { geoDataFile } from '../testing/index.ts';
+import { errorsOn, readRows, referenceTrips, straightLineError } from '../testing/references.ts';
 import { starterSource } from './index.ts';
 
 /** Islands that only a boat reaches, which the outline leaves out. */
 const OFFSHORE = /^PULAU |^(KUSU|SAINT JOHN'S) ISLAND$/;
 
-function readCsv(name: string) {
-  const file = geoDataFile(name);
-  if (!file) return [];
-  const bytes = name.endsWith('.gz') ? gunzipSync(readFileSync(file)) : readFileSync(file);
-  const options = { header: true, skipEmptyLines: true };
-  return Papa.parse<Record<string, string>>(bytes.toString(), options).data;
-}
-
 function median(values: number[]) {
   return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
 }
 
-const references = readCsv('reference-distances.csv');
-const addresses = readCsv('singapore-addresses.csv.gz').map((row) => ({
+const references = referenceTrips();
+const addresses = readRows('singapore-addresses.csv.gz').map((row) => ({
   postalCode: String(row.POSTAL).padStart(6, '0'),
   road: String(row.ROAD_NAME),
   lat: Number(row.LATITUDE),
@@ -70,15 +59,8 @@ describe.skipIf(addresses.length === 0 || references.length === 0)(
     });
 
     it('gives truer distances than the straight line × 1.38', async () => {
-      const errors = [];
-      const straightErrors = [];
-      for (const row of references) {
-        const stops = [addressAt(row.from_postal), addressAt(row.to_postal)];
-        const { metres } = await geo.plan(stops, { optimise: false });
-        const fastest = Number(row.fastest_route_m);
-        errors.push(Math.abs(metres / fastest - 1));
-        straightErrors.push(Math.abs((Number(row.straight_m) * 1.38) / fastest - 1));
-      }
+      const errors = (await errorsOn(geo, references)).map(({ percent }) => percent);
+      const straightErrors = references.map(straightLineError);
       expect(median(errors)).toBeLessThan(median(straightErrors));
     });
   },

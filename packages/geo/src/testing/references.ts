@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import type { LatLng } from '@hantar/core';
+import { metresBetween, type LatLng } from '@hantar/core';
 import Papa from 'papaparse';
 import type { Geo } from '../geo.ts';
 import { geoDataFile } from './full-pack.ts';
@@ -50,9 +50,15 @@ export async function errorsOn(
   return errors;
 }
 
-function readRows(name: string): Partial<Record<string, string>>[] {
+/** The percentage by which the best plain guess, 1.38 times the straight line, misses a trip. */
+export function straightLineError({ from, to, metres }: KnownTrip): number {
+  return 100 * Math.abs((1.38 * metresBetween(from, to)) / metres - 1);
+}
+
+/** The rows of a CSV file in GEO_DATA, or none if it is not there. */
+export function readRows(name: string): Partial<Record<string, string>>[] {
   const file = geoDataFile(name);
-  if (!file) throw new Error(`GEO_DATA has no ${name}.`);
+  if (!file) return [];
   const bytes = readFileSync(file);
   const text = (name.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString();
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
