@@ -1,4 +1,4 @@
-import type { ServerEvent } from '@hantar/core';
+import type { DriverLocation, ServerEvent } from '@hantar/core';
 
 /** What server processes tell each other after a commit. Each stays under 8,000 bytes as JSON. */
 export type Signal =
@@ -6,5 +6,11 @@ export type Signal =
   | { kind: 'event'; userId: string; event: ServerEvent }
   /** An order changed. It is too large to send, so whoever holds the customer's sockets loads it. */
   | { kind: 'order'; userId: string; orderId: string }
+  /** A driver's fix, for the sockets of the order's owner and every process's memory. */
+  | { kind: 'position'; userId: string; location: DriverLocation }
+  /** A process has no fix for an order, so any that has one repeats it. */
+  | { kind: 'position_wanted'; orderId: string }
+  /** An order's driver no longer holds it. */
+  | { kind: 'released'; orderId: string }
   /** A session ended, and its sockets must close. */
   | { kind: 'revoked'; userId: string; sessionId: string };

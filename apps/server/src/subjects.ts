@@ -1,10 +1,12 @@
 import { accountsSubject } from './accounts/index.ts';
 import { mapSubject } from './map/index.ts';
+import { dispatchSubject } from './dispatch/index.ts';
 import { metaSubject } from './meta/index.ts';
 import { ordersSubject } from './orders/index.ts';
 import { placesSubject } from './places/index.ts';
 import type { Subject } from './platform/services.ts';
 import { quotesSubject } from './quotes/index.ts';
+import { trackingSubject } from './tracking/index.ts';
 import { stopListsSubject } from './stop-lists/index.ts';
 
 /** Reactions to an event run in this order. */
@@ -16,4 +18,6 @@ export const SUBJECTS: readonly Subject[] = [
   accountsSubject,
   quotesSubject,
   ordersSubject,
+  dispatchSubject,
+  trackingSubject,
 ];

@@ -1,4 +1,5 @@
+import { startFleet } from './fleet/index.ts';
 import type { StartStandIn } from './stand-in.ts';
 
 /** Every outside party that the demo plays. */
-export const CAST: readonly StartStandIn[] = [];
+export const CAST: readonly StartStandIn[] = [startFleet];

@@ -3,6 +3,7 @@ export * from './contract/accounts.ts';
 export * from './contract/api.ts';
 export * from './contract/birthday.ts';
 export * from './contract/chat.ts';
+export * from './contract/dispatch.ts';
 export * from './contract/endpoint.ts';
 export * from './contract/estimates.ts';
 export * from './contract/map.ts';

@@ -24,6 +24,9 @@ export const REFUSAL_STATUS = {
 
   // Orders and dispatch
   wrong_status: 409,
+  job_gone: 409,
+  too_early: 409,
+  proof_needed: 409,
 
   // Payments
   not_payable: 409,

@@ -1,8 +1,8 @@
 import { Refusal, type Leg } from '@hantar/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../platform/database/database.ts';
 import type { Work } from '../platform/work.ts';
-import { orders, stops, type OrderRow } from './tables.ts';
+import { orders, stops, type OrderRow, type StopRow } from './tables.ts';
 
 /** With a `userId`, another customer's order is as absent as one that never existed. */
 export interface OrderKey {
@@ -34,9 +34,13 @@ export async function getLegs(db: Db, orderId: string): Promise<Leg[]> {
   const rows = await db
     .select({ leg: stops.leg })
     .from(stops)
-    .where(eq(stops.orderId, orderId))
+    .where(and(eq(stops.orderId, orderId), gt(stops.seq, 0)))
     .orderBy(stops.seq);
   return rows.flatMap(({ leg }) => leg ?? []);
+}
+
+export async function getStops(db: Db, ...orderIds: string[]): Promise<StopRow[]> {
+  return db.select().from(stops).where(inArray(stops.orderId, orderIds)).orderBy(stops.seq);
 }
 
 /** Sends the order to its customer's sockets after the commit, once however often it changed. */

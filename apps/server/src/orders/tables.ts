@@ -34,6 +34,12 @@ export const orders = pgTable(
     index('orders_unfinished_index')
       .on(table.userId, table.position)
       .where(sql`${table.endedAt} is null`),
+    index('orders_searching_index')
+      .on(table.matchingStartsAt)
+      .where(sql`${table.status} = 'searching'`),
+    index('orders_held_index')
+      .on(table.position)
+      .where(sql`${table.driverId} is not null and ${table.endedAt} is null`),
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;
@@ -48,7 +54,7 @@ export const stops = pgTable(
     seq: integer().notNull(),
     /** A copy, so that editing a saved address never changes an order. */
     details: jsonb().$type<StopDetails>().notNull(),
-    /** The road from the stop before. The pickup has none. */
+    /** The road from the stop before, or the assigned driver's road to the pickup. */
     leg: jsonb().$type<Leg>(),
     status: text().$type<Stop['status']>().notNull().default('pending'),
     finishedAt: instant(),

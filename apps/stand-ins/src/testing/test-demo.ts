@@ -8,6 +8,7 @@ import type { Environment, Log } from '@hantar/server';
 import { openTestDatabase } from '@hantar/server/testing';
 import { createClient, type Call } from '../client.ts';
 import { startDemo, type Demo } from '../demo.ts';
+import type { Milestone } from '../fleet/scenes.ts';
 import { TestCustomer } from './customer.ts';
 
 /** Wednesday 6 January 2027, 10 am in Singapore. */
@@ -30,6 +31,8 @@ export interface TestDemo extends Demo {
   /** Moves the clock, and runs what fell due. */
   jumpTo(instant: Instant): Promise<void>;
   advance(milliseconds: number): Promise<void>;
+  /** Has a driver take a paid order as far as a status. */
+  drive(orderId: string, status: Milestone): Promise<void>;
   /** Stops the server and the stand-ins, and starts them again on the same data and port. */
   restart(): Promise<void>;
 }
@@ -86,6 +89,9 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
     },
     jumpTo,
     advance: (milliseconds) => jumpTo(demo.clock.now().getTime() + milliseconds),
+    async drive(id, status) {
+      await call(sandboxApi.driveOrder, { params: { id }, body: { status } });
+    },
     async restart() {
       await demo.close();
       demo = await start();

@@ -9,6 +9,7 @@ import { quotesApi } from './quotes.ts';
 import { referralsApi } from './referrals.ts';
 import { celebrationsApi, pointsApi, rewardsApi, scratchCardsApi } from './rewards.ts';
 import { stopListsApi } from './stop-lists.ts';
+import { trackingApi } from './tracking.ts';
 import { vouchersApi } from './vouchers.ts';
 
 /** Every call that the customer's app makes, by subject. */
@@ -28,5 +29,6 @@ export const api = {
   rewards: rewardsApi,
   scratchCards: scratchCardsApi,
   stopLists: stopListsApi,
+  tracking: trackingApi,
   vouchers: vouchersApi,
 };

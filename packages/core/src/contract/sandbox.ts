@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { latLngSchema } from '../geometry.ts';
 import { doneSchema, idParams, instantSchema, type Endpoints } from './endpoint.ts';
+
+const mishapSchema = z.enum(['drop_out', 'no_driver', 'failed_drop', 'vanish', 'write_off']);
+export type Mishap = z.infer<typeof mishapSchema>;
 
 /** The demo's controls. They act through the stand-ins, and production has none of them. */
 export const sandboxApi = {
@@ -45,6 +49,27 @@ export const sandboxApi = {
     summary: 'Have a driver take an order as far as a status',
     params: idParams,
     body: z.object({ status: z.enum(['assigned', 'picked_up', 'completed']) }),
+    reply: doneSchema,
+  },
+  moveDriver: {
+    method: 'POST',
+    path: '/sandbox/orders/:id/position',
+    access: 'public',
+    summary: 'Have an order’s driver report a position: a point, or a share of the current leg',
+    params: idParams,
+    body: z.union([
+      latLngSchema.extend({ heading: z.number().min(0).max(360).default(0) }),
+      z.object({ share: z.number().min(0).max(1) }),
+    ]),
+    reply: doneSchema,
+  },
+  playMishap: {
+    method: 'POST',
+    path: '/sandbox/orders/:id/mishap',
+    access: 'public',
+    summary: 'Have something go wrong with an order',
+    params: idParams,
+    body: z.object({ mishap: mishapSchema }),
     reply: doneSchema,
   },
 } as const satisfies Endpoints;

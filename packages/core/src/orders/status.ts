@@ -56,3 +56,10 @@ export const STATUS_NAMES: Record<OrderStatus, string> = {
   cancelled: 'Cancelled',
   failed: 'Failed',
 };
+
+/** A driver holds the order from assignment to its end, which is when it can be tracked. */
+export const UNDER_WAY = ['assigned', 'picked_up', 'in_transit'] as const;
+
+export function isUnderWay(status: OrderStatus): boolean {
+  return UNDER_WAY.some((each) => each === status);
+}

@@ -66,3 +66,8 @@ export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> 
       }
     });
 }
+
+/** The stop that the driver is at or heading for: stops are done in order. */
+export function nextStop<T extends { finishedAt: unknown }>(stops: readonly T[]): T | undefined {
+  return stops.find((stop) => stop.finishedAt === null);
+}

@@ -1,0 +1,104 @@
+import { EventEmitter, once } from 'node:events';
+import { epochOf, MINUTE, type DriverLocation, type PositionReport } from '@hantar/core';
+import { and, inArray } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { IS_HELD } from '../dispatch/jobs.ts';
+import { orders, type OrderRow } from '../orders/tables.ts';
+import type { Services } from '../platform/services.ts';
+
+/** Far more orders than are ever under way. It bounds memory if the bus loses their endings. */
+const MAX_ORDERS = 50_000;
+/** How long a holder is believed if the bus loses word of a change. */
+const HOLDER_LIFE = MINUTE;
+/** How long to wait, in milliseconds, for another process to repeat a fix. */
+const PEER_WAIT = 250;
+
+type Holder = Pick<OrderRow, 'userId' | 'driverId'>;
+
+interface Fix {
+  userId: string;
+  location: DriverLocation;
+}
+
+/**
+ * Carries drivers' fixes to their orders' owners. Every process hears every fix over the bus and
+ * remembers each order's last. The database is asked only who holds an order, about once a minute.
+ */
+export class Positions {
+  readonly #services: Services;
+  readonly #holders = new LRUCache<string, Holder>({ max: MAX_ORDERS, ttl: HOLDER_LIFE });
+  readonly #fixes = new LRUCache<string, Fix>({ max: MAX_ORDERS });
+  /** Emits an order's id when it gets a fix. */
+  readonly #heard = new EventEmitter().setMaxListeners(0);
+  /** For each lookup under way, the orders released since it began, which it may have misread. */
+  readonly #lookups = new Set<Set<string>>();
+
+  constructor(services: Services) {
+    this.#services = services;
+    const { bus } = services;
+    bus.subscribe('position', (fix) => this.#receive(fix));
+    bus.subscribe('position_wanted', ({ orderId }) => {
+      const fix = this.#fixes.get(orderId);
+      if (fix) bus.publish({ kind: 'position', ...fix });
+    });
+    bus.subscribe('released', ({ orderId }) => {
+      this.#holders.delete(orderId);
+      this.#fixes.delete(orderId);
+      for (const released of this.#lookups) released.add(orderId);
+    });
+  }
+
+  /** Publishes each fix whose driver holds its order, and returns the orders of the rest. */
+  async report(reports: PositionReport[]): Promise<string[]> {
+    const ownerOf = ({ orderId, driverId }: PositionReport): string | undefined => {
+      const holder = this.#holders.get(orderId);
+      return holder?.driverId === driverId ? holder.userId : undefined;
+    };
+    const { bus, clock } = this.#services;
+    const now = clock.now().getTime();
+    const publish = (report: PositionReport): boolean => {
+      const userId = ownerOf(report);
+      if (!userId) return false;
+      const updatedAt = new Date(Math.min(epochOf(report.updatedAt ?? now), now)).toISOString();
+      bus.publish({ kind: 'position', userId, location: { ...report, updatedAt } });
+      return true;
+    };
+
+    const unknown = reports.filter((report) => !publish(report));
+    if (unknown.length > 0) await this.#lookUp(unknown.map(({ orderId }) => orderId));
+    return unknown.filter((report) => !publish(report)).map(({ orderId }) => orderId);
+  }
+
+  /** The last fix of an order's present driver. A process that has just started asks the others. */
+  async lastOf({ id, driverId, endedAt }: OrderRow): Promise<DriverLocation | null> {
+    if (driverId === null || endedAt !== null) return null;
+    if (!this.#fixes.has(id)) {
+      const answer = once(this.#heard, id, { signal: AbortSignal.timeout(PEER_WAIT) });
+      this.#services.bus.publish({ kind: 'position_wanted', orderId: id });
+      // Silence means that the driver has not reported yet.
+      await answer.catch(() => undefined);
+    }
+    const location = this.#fixes.get(id)?.location;
+    return location?.driverId === driverId ? location : null;
+  }
+
+  #receive(fix: Fix): void {
+    const { userId, location } = fix;
+    const last = this.#fixes.get(location.orderId)?.location;
+    if (last?.driverId === location.driverId && last.updatedAt > location.updatedAt) return;
+    this.#fixes.set(location.orderId, fix);
+    this.#heard.emit(location.orderId);
+    this.#services.sockets.send(userId, { type: 'driver:location', ...location });
+  }
+
+  async #lookUp(orderIds: string[]): Promise<void> {
+    const released = new Set<string>();
+    this.#lookups.add(released);
+    const rows = await this.#services.db
+      .select({ id: orders.id, userId: orders.userId, driverId: orders.driverId })
+      .from(orders)
+      .where(and(inArray(orders.id, orderIds), IS_HELD))
+      .finally(() => this.#lookups.delete(released));
+    for (const { id, ...holder } of rows) if (!released.has(id)) this.#holders.set(id, holder);
+  }
+}

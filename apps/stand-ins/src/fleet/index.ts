@@ -1,0 +1,91 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { dispatchApi, Refusal, sandboxApi, SECOND, type Mishap } from '@hantar/core';
+import { createClient, type Call } from '../client.ts';
+import type { StandIn, StandInContext } from '../stand-in.ts';
+import { Autopilot } from './autopilot.ts';
+import { DriverApp, reportOf } from './driver-app.ts';
+import { driveTo, failNextDrop } from './scenes.ts';
+
+/** The fleet's connection to the server. */
+interface Crew {
+  app: DriverApp;
+  autopilot: Autopilot;
+  support: Call;
+}
+
+const MISHAPS: Record<Mishap, (crew: Crew, id: string) => Promise<unknown>> = {
+  drop_out: async ({ app }, id) => app.dropOut(await driveTo(app, id, 'assigned')),
+  async no_driver({ app, autopilot }, id) {
+    const job = await app.job(id);
+    if (job.status !== 'searching') await app.dropOut(job);
+    autopilot.neglected.add(id);
+  },
+  failed_drop: ({ app }, id) => failNextDrop(app, id),
+  async vanish({ app, autopilot }, id) {
+    await driveTo(app, id, 'assigned');
+    autopilot.neglected.add(id);
+  },
+  write_off: ({ support }, id) => support(dispatchApi.failOrder, { params: { id } }),
+};
+
+/** Drivers for all five vehicles, who use the partner API as a real fleet's system would. */
+export function startFleet({ config, clock, log, isManual }: StandInContext): StandIn {
+  let crew: Crew | undefined;
+
+  async function direct(scene: (crew: Crew) => Promise<unknown>): Promise<{ done: true }> {
+    const ready = crew;
+    if (!ready) throw new Refusal('unavailable', 'The drivers are still starting.');
+    await (isManual ? scene(ready) : ready.autopilot.interrupt(() => scene(ready)));
+    return { done: true };
+  }
+
+  async function run(autopilot: Autopilot, signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      const pause = sleep(SECOND, null, { signal }).catch(() => null);
+      await autopilot.tick().catch((err: unknown) => log.warn({ err }, 'The fleet will try again'));
+      await pause;
+    }
+  }
+
+  return {
+    mount(sandbox) {
+      sandbox.handle(sandboxApi.driveOrder, ({ params: { id }, body }) =>
+        direct(async ({ app, autopilot }) => {
+          await driveTo(app, id, body.status);
+          autopilot.neglected.delete(id);
+        }),
+      );
+      sandbox.handle(sandboxApi.moveDriver, ({ params: { id }, body }) =>
+        direct(async ({ app }) => {
+          const job = await driveTo(app, id, 'assigned');
+          await ('share' in body
+            ? app.reportShare(job, body.share)
+            : app.report([reportOf(job, body)]));
+        }),
+      );
+      sandbox.handle(sandboxApi.playMishap, ({ params, body }) =>
+        direct((ready) => MISHAPS[body.mishap](ready, params.id)),
+      );
+    },
+
+    async connect(serverUrl) {
+      const app = new DriverApp(createClient(serverUrl, config.partnerKeys.driver));
+      const support = createClient(serverUrl, config.partnerKeys.support);
+      crew = { app, support, autopilot: new Autopilot(app, clock) };
+      if (isManual) return undefined;
+
+      const stop = new AbortController();
+      const running = run(crew.autopilot, stop.signal);
+      return {
+        async close() {
+          stop.abort();
+          await running;
+        },
+      };
+    },
+
+    async close() {
+      crew = undefined;
+    },
+  };
+}
