@@ -8,6 +8,7 @@ interface HeroProps {
   /** Drawn large and faint behind the content. */
   art?: IconComponent;
   onPress?: () => void;
+  disabled?: boolean;
   /** The spoken name of a pressable hero, where its text would not do. */
   label?: string;
   style?: StyleProp<ViewStyle>;
@@ -18,7 +19,15 @@ interface HeroProps {
 const ART_SIZE = 156;
 
 /** A dark card. Its content takes the dark scheme's colours by itself. */
-export function Hero({ art, onPress, label, style, testID, children }: HeroProps): ReactElement {
+export function Hero({
+  art,
+  onPress,
+  disabled,
+  label,
+  style,
+  testID,
+  children,
+}: HeroProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const card = {
@@ -36,7 +45,13 @@ export function Hero({ art, onPress, label, style, testID, children }: HeroProps
     ),
   };
   return onPress ? (
-    <Touchable {...card} aria-label={label} feedback="medium" onPress={onPress} />
+    <Touchable
+      {...card}
+      aria-label={label}
+      feedback="medium"
+      disabled={disabled}
+      onPress={onPress}
+    />
   ) : (
     <View {...card} />
   );

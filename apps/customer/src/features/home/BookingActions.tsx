@@ -1,0 +1,74 @@
+import { countOf, DAY, MAX_DROPS, SLOT_HORIZON } from '@hantar/core';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Truck from 'lucide-react-native/icons/truck';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useOnline } from '../../services/connection.ts';
+import { useMeta } from '../../services/meta.ts';
+import { iconSize } from '../../theme/index.ts';
+import { ActionTile, Card, Hero, Icon, IconBadge, MenuRow, Row, Text } from '../../ui/index.ts';
+import { joinParts } from '../booking/captions.ts';
+import { useDraft } from '../booking/draft/store.ts';
+import { useStartBooking } from '../booking/start-booking.ts';
+
+/** The ways into a booking. */
+export function BookingActions(): ReactElement {
+  const disabled = !useOnline();
+  const startBooking = useStartBooking();
+  const percent = useMeta().data?.rateCard.emergencyPercent;
+  return (
+    <>
+      <Hero
+        art={Truck}
+        label="Book now"
+        disabled={disabled}
+        onPress={() => startBooking({ type: 'now' })}
+      >
+        <Text variant="overline" tone="strong">
+          Up to {MAX_DROPS} drop-offs
+        </Text>
+        <Text variant="title">{'Send a parcel\nacross Singapore'}</Text>
+        <Row gap="xs">
+          <Text variant="control">Book now</Text>
+          <Icon icon={ArrowRight} size={iconSize.inline} />
+        </Row>
+      </Hero>
+      <Row>
+        <ActionTile
+          icon={CalendarClock}
+          title="Schedule"
+          caption={`Up to ${SLOT_HORIZON / DAY} days ahead`}
+          disabled={disabled}
+          onPress={() => startBooking({ type: 'scheduled' })}
+        />
+        <ActionTile
+          icon={Zap}
+          tone="orange"
+          title="Emergency"
+          caption={percent ? `Matched first, +${percent}%` : 'Matched first'}
+          disabled={disabled}
+          onPress={() => startBooking({ type: 'emergency' })}
+        />
+      </Row>
+      <SavedDraft disabled={disabled} onPress={() => startBooking({})} />
+    </>
+  );
+}
+
+function SavedDraft(control: { disabled: boolean; onPress: () => void }): ReactElement | null {
+  const from = useDraft((draft) => draft.pickup?.line);
+  const drops = useDraft((draft) => draft.drops.length);
+  if (!from && drops === 0) return null;
+  return (
+    <Card padding="none">
+      <MenuRow
+        {...control}
+        leading={<IconBadge icon={PencilLine} />}
+        title="Continue your booking"
+        caption={joinParts(from && `From ${from}`, drops > 0 && countOf(drops, 'drop-off'))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { epochOf, hasEnded, type Order } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { OrderCard } from '../../components/OrderCard.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { Card, IconBadge, ListRow, SectionTitle } from '../../ui/index.ts';
+import { OrderNote } from '../orders/OrderNote.tsx';
+import { useOrders } from '../orders/use-orders.ts';
+
+const MOST_SHOWN = 5;
+
+function slotOf(order: Order): number {
+  return epochOf(order.scheduledAt ?? order.createdAt);
+}
+
+/** The orders under way and those to come or, with none of either, the last one. */
+export function HomeOrders(): ReactElement {
+  const navigation = useNavigation();
+  const active = useOrders('active');
+  const scheduled = [...(useOrders('scheduled').data ?? [])].sort((a, b) => slotOf(a) - slotOf(b));
+  const last = useOrders('past').data?.[0];
+  const current = [
+    ...new Map([...(active.data ?? []), ...scheduled].map((o) => [o.id, o])).values(),
+  ];
+  const showsLast = last && active.data && current.length === 0;
+  const shown = showsLast ? [last] : current.slice(0, MOST_SHOWN);
+
+  function open({ id: orderId, status }: Order): void {
+    if (status === 'pending_payment') navigation.navigate('Payment', { orderId });
+    else navigation.navigate(hasEnded(status) ? 'OrderDetail' : 'Tracking', { orderId });
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={showsLast ? 'Your last order' : 'Active orders'}
+        action={{
+          label: 'See all',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }),
+        }}
+      />
+      <QueryState query={{ ...active, data: active.data && shown }} empty={<NoOrders />}>
+        {(orders) =>
+          orders.map((order) => (
+            <OrderCard key={order.id} order={order} onPress={() => open(order)}>
+              <OrderNote order={order} />
+            </OrderCard>
+          ))
+        }
+      </QueryState>
+    </>
+  );
+}
+
+function NoOrders(): ReactElement {
+  return (
+    <Card variant="inset">
+      <ListRow
+        leading={<IconBadge icon={Package} />}
+        title="Nothing on the way"
+        caption="Book a delivery, and watch it here."
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import {
+  epochOf,
+  formatCountdown,
+  formatDate,
+  formatDateTime,
+  formatTime,
+  hasEnded,
+  MINUTE,
+  SECOND,
+  type Order,
+} from '@hantar/core';
+import type { ReactElement } from 'react';
+import { useNow } from '../../services/clock.ts';
+import { Text } from '../../ui/index.ts';
+
+/** The one thing to know about an order now: its deadline, slot, arrival time or date. */
+export function OrderNote({ order }: { order: Order }): ReactElement {
+  const now = useNow(MINUTE);
+  if (order.status === 'pending_payment') return <PaymentDeadline payBy={order.payBy} />;
+  if (hasEnded(order.status)) {
+    const at = order.endedAt ?? order.createdAt;
+    return <Text variant="caption">{`${formatDate(at, now)}, ${formatTime(at)}`}</Text>;
+  }
+  if (order.scheduledAt && epochOf(order.scheduledAt) > now) {
+    return <Text variant="caption">{formatDateTime(order.scheduledAt)}</Text>;
+  }
+  return <Text variant="caption">Finding a driver</Text>;
+}
+
+function PaymentDeadline({ payBy }: { payBy: string }): ReactElement {
+  const left = epochOf(payBy) - useNow(SECOND);
+  return (
+    <Text variant="label" tone="amber" tabular>
+      {left > 0 ? `Pay within ${formatCountdown(left)}` : 'The time to pay has passed'}
+    </Text>
+  );
+}
