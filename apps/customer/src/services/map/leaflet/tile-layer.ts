@@ -1,12 +1,7 @@
-import { TILE_PIXELS, TILE_UNITS, type MapTile } from '@hantar/core';
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import type { MapColors } from '../../../theme/index.ts';
-import { roadStrokes } from '../tile-style.ts';
 import { loadTile } from '../tiles.ts';
-
-/** One more than a tile, as in leaflet.css. */
-const CANVAS_PIXELS = TILE_PIXELS + 1;
-const MAX_DENSITY = 3;
+import { paintTile } from './paint-tile.ts';
 
 /** Paints a pack's land and roads on a canvas for each tile. */
 export class PackLayer extends GridLayer {
@@ -32,36 +27,15 @@ export class PackLayer extends GridLayer {
 
   protected override createTile(coords: Coords, done: DoneCallback): HTMLElement {
     const canvas = document.createElement('canvas');
-    // Between whole zooms a tile is stretched by up to 1.4, so it needs pixels to spare.
-    canvas.width = canvas.height =
-      CANVAS_PIXELS * Math.min(MAX_DENSITY, Math.ceil(devicePixelRatio * 1.4));
     loadTile(this.#pack, coords).then(
       (tile) => {
         if (!canvas.isConnected) return;
-        paint(canvas, tile, coords.z, this.#colors);
+        // Shown while its roads are still coming: a hidden canvas saves all its work for one frame.
+        void paintTile(canvas, tile, coords.z, this.#colors);
         done(undefined, canvas);
       },
       (error: Error) => canvas.isConnected && done(error, canvas),
     );
     return canvas;
-  }
-}
-
-function paint(canvas: HTMLCanvasElement, tile: MapTile, zoom: number, colors: MapColors): void {
-  const pen = canvas.getContext('2d');
-  if (!pen) return;
-  pen.fillStyle = colors.water;
-  pen.fillRect(0, 0, canvas.width, canvas.height);
-
-  const scale = (canvas.width / CANVAS_PIXELS) * (TILE_PIXELS / TILE_UNITS);
-  pen.scale(scale, scale);
-  pen.fillStyle = colors.land;
-  pen.fill(new Path2D(tile.land));
-
-  pen.lineCap = pen.lineJoin = 'round';
-  for (const { path, color, width } of roadStrokes(tile, zoom, colors)) {
-    pen.strokeStyle = color;
-    pen.lineWidth = width;
-    pen.stroke(new Path2D(path));
   }
 }
