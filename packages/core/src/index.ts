@@ -1,3 +1,4 @@
+export * from './arrivals.ts';
 export * from './codes.ts';
 export * from './contract/accounts.ts';
 export * from './contract/api.ts';

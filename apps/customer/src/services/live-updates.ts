@@ -1,6 +1,7 @@
-import type { Topic } from '@hantar/core';
-import { refreshEverything, refreshPaths } from './cache.ts';
+import { api, type Topic } from '@hantar/core';
+import { refresh, refreshEverything, refreshPaths } from './cache.ts';
 import { noteServerTime } from './clock.ts';
+import { noteDriverLocation } from './driver-locations.ts';
 import { storeOrder } from './orders.ts';
 import { onEvent } from './socket.ts';
 
@@ -23,7 +24,12 @@ export function applyLiveUpdates(): () => void {
       refreshEverything();
     }),
     onEvent('pong', ({ now }) => noteServerTime(now)),
-    onEvent('order:status', ({ order }) => storeOrder(order)),
+    onEvent('order:status', ({ order }) => {
+      storeOrder(order);
+      // A new driver comes by a new road.
+      if (order.status === 'assigned') refresh(api.tracking.snapshot);
+    }),
+    onEvent('driver:location', noteDriverLocation),
     onEvent('notification', () => refreshPaths(TOPIC_PATHS.notifications)),
     onEvent('stale', ({ topics }) => refreshPaths(topics.flatMap((topic) => TOPIC_PATHS[topic]))),
   ];

@@ -12,6 +12,7 @@ const KEPT_OFFLINE: Endpoint[] = [
   api.orders.get,
   api.orders.list,
   api.orders.route,
+  api.tracking.snapshot,
 ];
 
 const NAME = 'cache';

@@ -1,0 +1,38 @@
+import { formatDuration, formatTime, nextStop, SECOND, stopName, type Order } from '@hantar/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { useNow } from '../../services/clock.ts';
+import { Text } from '../../ui/index.ts';
+import { phaseOf } from './phase.ts';
+import { useLiveDriver } from './use-live-driver.ts';
+
+interface NextStopEtaProps extends Omit<ComponentProps<typeof Text>, 'children'> {
+  order: Order;
+}
+
+/** "Drop-off 2 in 6 min" while the driver is on the road, and otherwise the order's phase. */
+export function NextStopEta({ order, ...text }: NextStopEtaProps): ReactElement {
+  const { arrivals, stale } = useLiveDriver(order);
+  const { title } = phaseOf(order, useNow(SECOND));
+  const stop = nextStop(order.stops);
+  const arrival = stop?.status === 'pending' ? arrivals.get(stop.seq) : undefined;
+
+  function wording(): string {
+    if (!stop || !arrival) return title;
+    const name = stopName(stop.seq);
+    return stale
+      ? `${name} was due ${formatTime(arrival.at)}`
+      : `${name} in ${formatDuration(arrival.seconds)}`;
+  }
+
+  return (
+    <Text
+      variant="label"
+      testID="next-stop-eta"
+      tabular
+      {...text}
+      {...(stale && { tone: 'amber' })}
+    >
+      {wording()}
+    </Text>
+  );
+}
