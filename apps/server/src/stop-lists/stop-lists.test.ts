@@ -161,6 +161,11 @@ describe('a pasted list', () => {
     expect(fieldsOf(row)).toEqual(['Ann', '+6591110001', '238839', '#03-04', note]);
   });
 
+  it('finds where a name ends and a street begins, with nothing between them', async () => {
+    const [row] = await rowsOf('Dr Ong 68 Orchard Road 91110001');
+    expect(fieldsOf(row)).toEqual(['Dr Ong', '+6591110001', '238839', null, null]);
+  });
+
   it('keeps names and notes as they were written', async () => {
     const [row] = await rowsOf('陈美玲 👩‍🍳, 9111 0001, 238839, keep under 4 ℃');
     expect(row).toMatchObject({ contactName: '陈美玲 👩‍🍳', note: 'keep under 4 ℃' });

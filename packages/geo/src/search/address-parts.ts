@@ -44,8 +44,8 @@ export function liftPostalCode(text: string): Lifted {
   return { value: match?.[1], rest: match ? without(joined, match) : text };
 }
 
-/** Whether the text has a word such as "Road", "Ave" or "Blk". */
+/** Whether the text has a word such as "Road", "Ave" or "Blk". An opening "Dr" is a doctor. */
 export function looksLikeStreet(text: string): boolean {
-  const words = wordsOf(text.replace(/\d/g, ' '));
+  const words = wordsOf(text.replace(/^dr\b|\d/gi, ' '));
   return words.some((word) => STREET_TYPE_WORDS.has(word) || word === 'blk' || word === 'block');
 }
