@@ -1,7 +1,8 @@
 import { join, resolve } from 'node:path';
-import { SAMPLE_RATE_CARD, type RateCard } from '@hantar/core';
+import type { RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
+import { loadRateCard } from './rate-card-file.ts';
 import { newToken } from './secrets.ts';
 import { StartupError } from './startup-error.ts';
 
@@ -13,6 +14,7 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.string().optional(),
   GEO_PACK: z.string().optional(),
+  RATE_CARD: z.string().optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
   DRIVER_API_KEY: z.string().min(32).optional(),
@@ -55,7 +57,7 @@ export function readConfig(environment: Environment): Config {
     dataDir,
     databaseUrl: settings.DATABASE_URL,
     geoPack: settings.GEO_PACK ?? (hasPack(importedPack) ? importedPack : undefined),
-    rateCard: SAMPLE_RATE_CARD,
+    rateCard: loadRateCard(settings.RATE_CARD),
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     logLevel: settings.LOG_LEVEL,
     partnerKeys: {

@@ -1,12 +1,11 @@
 import {
   billableKm,
-  priceTrip,
+  offersFor,
   Refusal,
-  VEHICLES,
   type api,
   type Estimate,
+  type OpenTrip,
   type ParsedInputOf,
-  type PricedTrip,
   type RateCard,
 } from '@hantar/core';
 import type { Services } from '../platform/services.ts';
@@ -14,16 +13,13 @@ import { planRoute } from './route-plan.ts';
 
 type EstimateRequest = ParsedInputOf<typeof api.estimates.create>['body'];
 
-function priceAll(
-  card: RateCard,
-  { type, distanceKm, drops }: Omit<PricedTrip, 'vehicle'>,
-): Estimate {
+function priceAll(card: RateCard, trip: OpenTrip): Estimate {
   return {
-    distanceKm: billableKm(distanceKm),
+    distanceKm: billableKm(trip.distanceKm),
     rateCardVersion: card.version,
-    items: VEHICLES.map((vehicle) => ({
+    items: offersFor(card, trip).map(({ vehicle, price }) => ({
       vehicle,
-      totalCents: priceTrip(card, { type, vehicle, distanceKm, drops }).totalCents,
+      totalCents: price.totalCents,
     })),
   };
 }
