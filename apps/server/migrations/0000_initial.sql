@@ -24,11 +24,23 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_referral_code_unique" UNIQUE("referral_code")
 );
 --> statement-breakpoint
+CREATE TABLE "next_birthday_bonuses" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"due_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "drivers" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"plate" text NOT NULL,
 	"vehicle" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identity_hashes" (
+	"user_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"kept_until" timestamp (3) with time zone,
+	CONSTRAINT "identity_hashes_user_id_hash_pk" PRIMARY KEY("user_id","hash")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -128,6 +140,73 @@ CREATE TABLE "quotes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "referrals_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"referee_id" uuid NOT NULL,
+	"referrer_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	"mentions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"rewarded_at" timestamp (3) with time zone,
+	CONSTRAINT "referrals_referee_id_unique" UNIQUE("referee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "celebrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "celebrations_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"points" integer NOT NULL,
+	"friend_id" uuid,
+	"due_on" date NOT NULL,
+	"claim" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "points_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "points_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"cause_key" text NOT NULL,
+	"cause" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_entries_cause_unique" UNIQUE("user_id","cause_key")
+);
+--> statement-breakpoint
+CREATE TABLE "scratch_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "scratch_cards_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reward_type" text NOT NULL,
+	"reward_value" integer NOT NULL,
+	"revealed_at" timestamp (3) with time zone,
+	"is_void" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "scratch_cards_order_id_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shipments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"reward_id" text NOT NULL,
+	"title" text NOT NULL,
+	"cost_points" integer NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"address" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"reward_id" text PRIMARY KEY NOT NULL,
+	"remaining" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vouchers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "vouchers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -135,7 +214,8 @@ CREATE TABLE "vouchers" (
 	"reward_id" text,
 	"value_cents" integer NOT NULL,
 	"order_id" uuid,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"was_extended" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "proofs" (
@@ -152,6 +232,8 @@ CREATE TABLE "recipient_links" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_referred_by_users_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "next_birthday_bonuses" ADD CONSTRAINT "next_birthday_bonuses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_hashes" ADD CONSTRAINT "identity_hashes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -160,11 +242,19 @@ ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("o
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_users_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "celebrations" ADD CONSTRAINT "celebrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scratch_cards" ADD CONSTRAINT "scratch_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipient_links" ADD CONSTRAINT "recipient_links_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_referred_by_index" ON "users" USING btree ("referred_by");--> statement-breakpoint
+CREATE INDEX "identity_hashes_hash_index" ON "identity_hashes" USING btree ("hash") WHERE "identity_hashes"."kept_until" is not null;--> statement-breakpoint
+CREATE INDEX "identity_hashes_kept_until_index" ON "identity_hashes" USING btree ("kept_until") WHERE "identity_hashes"."kept_until" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "orders_user_id_position_index" ON "orders" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "orders_unfinished_index" ON "orders" USING btree ("user_id","position") WHERE "orders"."ended_at" is null;--> statement-breakpoint
@@ -175,4 +265,11 @@ CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");
 CREATE INDEX "timers_due_at_index" ON "timers" USING btree ("due_at") WHERE "timers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quotes_expires_at_index" ON "quotes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_position_index" ON "referrals" USING btree ("referrer_id","position");--> statement-breakpoint
+CREATE INDEX "celebrations_user_id_position_index" ON "celebrations" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "points_entries_user_id_position_index" ON "points_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "points_entries_birthday_index" ON "points_entries" USING btree ("user_id") WHERE "points_entries"."reason" = 'birthday';--> statement-breakpoint
+CREATE INDEX "scratch_cards_unscratched_index" ON "scratch_cards" USING btree ("user_id","position") WHERE "scratch_cards"."revealed_at" is null;--> statement-breakpoint
+CREATE INDEX "shipments_user_id_position_index" ON "shipments" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "shipments_pending_index" ON "shipments" USING btree ("position") WHERE "shipments"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "vouchers_user_id_position_index" ON "vouchers" USING btree ("user_id","position");

@@ -1,4 +1,6 @@
 import { accountsSubject } from './accounts/index.ts';
+import { birthdaysSubject } from './birthdays/index.ts';
+import { identitiesSubject } from './identities/index.ts';
 import { mapSubject } from './map/index.ts';
 import { dispatchSubject } from './dispatch/index.ts';
 import { metaSubject } from './meta/index.ts';
@@ -6,6 +8,8 @@ import { ordersSubject } from './orders/index.ts';
 import { placesSubject } from './places/index.ts';
 import type { Subject } from './platform/services.ts';
 import { quotesSubject } from './quotes/index.ts';
+import { referralsSubject } from './referrals/index.ts';
+import { rewardsSubject } from './rewards/index.ts';
 import { trackingSubject } from './tracking/index.ts';
 import { stopListsSubject } from './stop-lists/index.ts';
 
@@ -20,4 +24,8 @@ export const SUBJECTS: readonly Subject[] = [
   ordersSubject,
   dispatchSubject,
   trackingSubject,
+  identitiesSubject,
+  rewardsSubject,
+  referralsSubject,
+  birthdaysSubject,
 ];

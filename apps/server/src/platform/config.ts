@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   RATE_CARD: z.string().optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  SECRET: z.string().min(32).optional(),
   DRIVER_API_KEY: z.string().min(32).optional(),
   SUPPORT_API_KEY: z.string().min(32).optional(),
 });
@@ -34,6 +35,8 @@ export interface Config {
   rateCard: RateCard;
   rateLimitScale: number;
   logLevel: z.infer<typeof settingsSchema>['LOG_LEVEL'];
+  /** Keys the hashes that recognise a person who rejoins. Without it, the demo keeps its own. */
+  secret: string | undefined;
   partnerKeys: { driver: string; support: string };
 }
 
@@ -60,6 +63,7 @@ export function readConfig(environment: Environment): Config {
     rateCard: loadRateCard(settings.RATE_CARD),
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     logLevel: settings.LOG_LEVEL,
+    secret: settings.SECRET,
     partnerKeys: {
       driver: settings.DRIVER_API_KEY ?? newToken(),
       support: settings.SUPPORT_API_KEY ?? newToken(),

@@ -10,6 +10,8 @@ import { MIGRATIONS, type Database } from '../platform/database/database.ts';
 import { databaseOn } from '../platform/database/embedded.ts';
 import { openPostgres } from '../platform/database/postgres.ts';
 
+export * from './rewards.ts';
+
 /** A migrated database loads from a snapshot five times faster than it is made. */
 async function loadSnapshot(): Promise<Blob> {
   const migrations = JSON.stringify(readMigrationFiles(MIGRATIONS));

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { api, epochOf, sandboxApi, type InputOf, type Instant } from '@hantar/core';
+import { api, epochOf, sandboxApi, type InputOf, type Instant, type Voucher } from '@hantar/core';
 import { loadGeo, type Geo } from '@hantar/geo';
 import type { Environment, Log } from '@hantar/server';
-import { openTestDatabase } from '@hantar/server/testing';
+import { givePoints, giveVoucher, openTestDatabase } from '@hantar/server/testing';
 import { createClient, type Call } from '../client.ts';
 import { startDemo, type Demo } from '../demo.ts';
 import type { Milestone } from '../fleet/scenes.ts';
@@ -33,6 +33,9 @@ export interface TestDemo extends Demo {
   advance(milliseconds: number): Promise<void>;
   /** Has a driver take a paid order as far as a status. */
   drive(orderId: string, status: Milestone): Promise<void>;
+  /** Credits points, which count towards the tier. */
+  givePoints(customer: TestCustomer, points: number): Promise<void>;
+  giveVoucher(customer: TestCustomer, valueCents: number): Promise<Voucher>;
   /** Stops the server and the stand-ins, and starts them again on the same data and port. */
   restart(): Promise<void>;
 }
@@ -92,6 +95,8 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
     async drive(id, status) {
       await call(sandboxApi.driveOrder, { params: { id }, body: { status } });
     },
+    givePoints: ({ user }, points) => givePoints(demo.server.services, user.id, points),
+    giveVoucher: ({ user }, valueCents) => giveVoucher(demo.server.services, user.id, valueCents),
     async restart() {
       await demo.close();
       demo = await start();

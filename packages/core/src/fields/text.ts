@@ -47,3 +47,8 @@ export function optionalField<T>(
     .pipe(field.optional())
     .optional();
 }
+
+/** What a greeting uses, and all of a name that other customers may see. */
+export function firstNameOf(name: string): string {
+  return name.replace(/[\s,].*/s, '') || name;
+}
