@@ -1,9 +1,8 @@
-import { formatDuration, formatTime, nextStop, SECOND, stopName, type Order } from '@hantar/core';
+import { formatDuration, formatTime, nextStop, stopName, type Order } from '@hantar/core';
 import type { ComponentProps, ReactElement } from 'react';
-import { useNow } from '../../services/clock.ts';
 import { Text } from '../../ui/index.ts';
-import { phaseOf } from './phase.ts';
 import { useLiveDriver } from './use-live-driver.ts';
+import { usePhase } from './use-phase.ts';
 
 interface NextStopEtaProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   order: Order;
@@ -12,7 +11,7 @@ interface NextStopEtaProps extends Omit<ComponentProps<typeof Text>, 'children'>
 /** "Drop-off 2 in 6 min" while the driver is on the road, and otherwise the order's phase. */
 export function NextStopEta({ order, ...text }: NextStopEtaProps): ReactElement {
   const { arrivals, stale } = useLiveDriver(order);
-  const { title } = phaseOf(order, useNow(SECOND));
+  const { title } = usePhase(order);
   const stop = nextStop(order.stops);
   const arrival = stop?.status === 'pending' ? arrivals.get(stop.seq) : undefined;
 

@@ -1,0 +1,72 @@
+import { formatMoney, formatTime, type Order } from '@hantar/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { useGoBack } from '../../components/use-go-back.ts';
+import { darkColors, makeStyles, radius, shadows, sizes, space } from '../../theme/index.ts';
+import { column, Pill, RoundButton, Row, Stack, Text } from '../../ui/index.ts';
+import type { Phase } from './phase.ts';
+import { useLiveDriver } from './use-live-driver.ts';
+
+/** How much of the map the bar hides, below the status bar. */
+export const TOP_BAR_HEIGHT = space.md + sizes.target;
+
+function LastUpdated({ order }: { order: Order }): ReactElement | null {
+  const { location, stale } = useLiveDriver(order);
+  const styles = useStyles();
+  if (!location || !stale) return null;
+  return (
+    <View role="status" style={styles.stale}>
+      <Pill tone="amber" icon={Clock} label={`Last updated ${formatTime(location.updatedAt)}`} />
+    </View>
+  );
+}
+
+/** What floats over the top of the map. */
+export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactElement {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Stack gap="xs" style={[column, styles.bar, { top: top + space.md }]}>
+      <Row justify="space-between" gap="sm" style={styles.row}>
+        <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
+        <Row gap="sm" role="status" style={styles.capsule}>
+          <View style={[styles.dot, { backgroundColor: darkColors[phase.tone].text }]} />
+          <Text variant="label" color={darkColors.text} testID="tracking-phase">
+            {phase.label}
+          </Text>
+          <View style={styles.divider} />
+          <Text variant="label" color={darkColors.text} tabular style={styles.total}>
+            {formatMoney(order.totalCents)}
+          </Text>
+        </Row>
+        <View style={styles.balance} />
+      </Row>
+      <LastUpdated order={order} />
+      <OfflineBanner note="This is the last that we knew." />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  bar: { position: 'absolute', pointerEvents: 'box-none' },
+  row: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  capsule: {
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: darkColors.page,
+    boxShadow: shadows.floating,
+  },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
+  divider: { width: 1, height: space.lg, backgroundColor: darkColors.fieldBorder },
+  total: { flexShrink: 0 },
+  // As wide as the back button, which centres the capsule, but the first to give way.
+  balance: { width: sizes.target, flexShrink: 100 },
+  stale: { alignSelf: 'center', borderRadius: radius.pill, boxShadow: shadows.floating },
+}));

@@ -1,0 +1,92 @@
+import { formatDateTime, formatDuration, formatTime } from '@hantar/core';
+import { html, type Html } from './html.ts';
+import { LINK_PATH } from './links.ts';
+import { frame } from './map.ts';
+import type { RecipientView, Stage } from './view.ts';
+
+const STEPS = ['Booked', 'Picked up', 'You are next', 'Delivered'];
+
+const STAGES: Record<Stage, { title: string; steps: number; isFinal?: true }> = {
+  booked: { title: 'A parcel is booked for you', steps: 1 },
+  collected: { title: 'Your parcel is on its way', steps: 2 },
+  next: { title: 'You are next', steps: 3 },
+  arrived: { title: 'The driver is here', steps: 3 },
+  done: { title: 'Delivered', steps: 4, isFinal: true },
+  failed: { title: 'Not delivered', steps: 0, isFinal: true },
+  called_off: { title: 'This delivery is not going ahead', steps: 0, isFinal: true },
+};
+
+function detailOf({ stage, finishedAt, arrival, staleSince }: RecipientView): Html | null {
+  if (stage === 'failed' || stage === 'called_off') return html`<p>Please ask the sender.</p>`;
+  if (finishedAt) return html`<p>${formatDateTime(finishedAt)}</p>`;
+  if (!arrival || stage === 'arrived') return null;
+  const due = formatTime(arrival.at);
+  return staleSince
+    ? html`<p class="stale">Was due ${due}. Last updated ${formatTime(staleSince)}.</p>`
+    : html`<p>Arriving in ${formatDuration(arrival.seconds)}, about ${due}</p>`;
+}
+
+function layout(main: Html, footer: string, isFinal: boolean): Html {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>Your delivery · Hantar</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="${LINK_PATH}/page.css" />
+        <script type="module" src="${LINK_PATH}/page.js"></script>
+      </head>
+      <body data-final="${String(isFinal)}">
+        <header>Hantar</header>
+        <main>${main}</main>
+        <footer>${footer}</footer>
+      </body>
+    </html>`;
+}
+
+export function recipientPage(view: RecipientView, token: string, credits: string[]): Html {
+  const { title, steps, isFinal = false } = STAGES[view.stage];
+  const base = `${LINK_PATH}/${token}`;
+  const { zoom, x, y } = frame(view.place, view.driver ?? view.place);
+  const hiddenUnless = (isShown: boolean): string => (isShown ? '' : 'hidden');
+  const stepItems = STEPS.map(
+    (step, index) => html`<li class="${index < steps && 'reached'}">${step}</li>`,
+  );
+
+  const main = html`<p id="offline" class="stale" role="status" hidden>
+      No connection. This may be out of date.
+    </p>
+    <div id="status" data-live role="status">
+      <h1>${title}</h1>
+      ${detailOf(view)}
+      <p>To ${view.address}</p>
+    </div>
+    <ol id="steps" data-live aria-hidden="true" ${hiddenUnless(steps > 0)}>
+      ${stepItems}
+    </ol>
+    <div id="proof" data-live class="picture" ${hiddenUnless(view.hasProof)}>
+      ${view.hasProof && html`<img src="${base}/proof" alt="The driver’s photo of the drop-off" />`}
+    </div>
+    <div class="picture map">
+      <div id="streets" data-live><img src="${base}/map/${zoom}" alt="Map of the address" /></div>
+      <div class="dot"></div>
+      <div
+        id="driver"
+        data-live
+        class="dot"
+        role="img"
+        aria-label="Driver"
+        style="left: ${x.toFixed(1)}%; top: ${y.toFixed(1)}%"
+        ${hiddenUnless(view.driver !== null)}
+      ></div>
+    </div>`;
+  return layout(main, ['Times are Singapore’s', ...credits].join(' · '), isFinal);
+}
+
+export function expiredPage(): Html {
+  const main = html`<h1>This link does not work</h1>
+    <p>A link lasts until 7 days after its delivery. Check that you have all of it.</p>`;
+  return layout(main, '', true);
+}
