@@ -10,7 +10,9 @@ const MAX_STRETCH = 1.4;
 
 // A tile of a whole town holds too much path data to stroke within a frame, so all tiles share a
 // ration for each frame.
-const CHARACTERS_PER_FRAME = 40_000;
+const CHARACTERS_PER_FRAME = 20_000;
+/** Filling a canvas costs about as much as stroking this much. */
+const CHARACTERS_FOR_GROUND = 10_000;
 const LINES_AT_A_TIME = /(?:M[^M]+){1,100}/g;
 let spent = 0;
 
@@ -18,6 +20,11 @@ async function takeRation(characters: number): Promise<void> {
   while (spent >= CHARACTERS_PER_FRAME) await new Promise(requestAnimationFrame);
   if (spent === 0) requestAnimationFrame(() => (spent = 0));
   spent += characters;
+}
+
+/** Resolves in a frame that has room to start one more tile. */
+export function turnToPaint(): Promise<void> {
+  return takeRation(CHARACTERS_FOR_GROUND);
 }
 
 /** Paints the ground at once and the roads over some frames, unless the canvas leaves the page. */

@@ -1,7 +1,7 @@
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import type { MapColors } from '../../../theme/index.ts';
 import { loadTile } from '../tiles.ts';
-import { paintTile } from './paint-tile.ts';
+import { paintTile, turnToPaint } from './paint-tile.ts';
 
 /** Paints a pack's land and roads on a canvas for each tile. */
 export class PackLayer extends GridLayer {
@@ -28,7 +28,8 @@ export class PackLayer extends GridLayer {
   protected override createTile(coords: Coords, done: DoneCallback): HTMLElement {
     const canvas = document.createElement('canvas');
     loadTile(this.#pack, coords).then(
-      (tile) => {
+      async (tile) => {
+        if (canvas.isConnected) await turnToPaint();
         if (!canvas.isConnected) return;
         // Shown while its roads are still coming: a hidden canvas saves all its work for one frame.
         void paintTile(canvas, tile, coords.z, this.#colors);
