@@ -19,7 +19,8 @@ export type Routes = {
   ResetPassword: { token: string };
 
   // Calculator
-  Calculator: undefined;
+  /** A calculation, as `features/calculator/link.ts` writes and checks it. */
+  Calculator: Record<string, string> | undefined;
 
   // Booking
   Stops: undefined;

@@ -47,7 +47,13 @@ export function VehicleRow({
   const spokenPrice = price && isStartingPrice ? `from ${price}` : price;
   const ink = problem && !selected ? 'secondary' : 'neutral';
   return (
-    <Card padding="none" selected={selected} selectedTone="red" testID={`vehicle-${vehicle}`}>
+    <Card
+      padding="none"
+      gap="none"
+      selected={selected}
+      selectedTone="red"
+      testID={`vehicle-${vehicle}`}
+    >
       <Touchable
         role="radio"
         aria-checked={selected}
@@ -92,6 +98,5 @@ export function VehicleRow({
 
 const styles = StyleSheet.create({
   summary: { padding: space.md },
-  // The card's own gap is taken back, so that the divider sits evenly between the two parts.
-  details: { marginTop: -space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+  details: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -17,7 +17,7 @@ interface CardProps {
   /** Tints the whole card. */
   tone?: Tone;
   padding?: Space | 'none';
-  gap?: Space;
+  gap?: Space | 'none';
   /** Makes the whole card one control, so it must hold no other. */
   onPress?: () => void;
   /** With `onPress`, either value makes the card a radio. Put those in a ChoiceGroup. */
@@ -53,7 +53,7 @@ export function Card({
   const look = [
     styles.card,
     styles[variant],
-    { padding: padding === 'none' ? 0 : space[padding], gap: space[gap] },
+    { padding: padding === 'none' ? 0 : space[padding], gap: gap === 'none' ? 0 : space[gap] },
     tone && { backgroundColor: colors[tone].tint, borderColor: colors[tone].border },
     // A shadow thickens the border without moving the content.
     selected && { borderColor: ring, boxShadow: `inset 0 0 0 1px ${ring}` },

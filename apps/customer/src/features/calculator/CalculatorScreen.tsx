@@ -1,6 +1,132 @@
+import { api, ORDER_TYPE_NAMES, ORDER_TYPES } from '@hantar/core';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { useApi } from '../../services/queries.ts';
+import { shareText } from '../../services/share.ts';
+import { Banner, RoundButton, Segments, showToast } from '../../ui/index.ts';
+import { BookFooter } from './BookFooter.tsx';
+import { placesOf } from './calculation.ts';
+import { compare } from './comparison.ts';
+import { DistanceEntry } from './DistanceEntry.tsx';
+import { HowPricesWork } from './HowPricesWork.tsx';
+import { linkTo } from './link.ts';
+import { OptimiseSwitch } from './OptimiseSwitch.tsx';
+import { ParcelEntry } from './ParcelEntry.tsx';
+import { RouteEntry } from './RouteEntry.tsx';
+import { RoutePreview } from './RoutePreview.tsx';
+import { RouteProblem } from './RouteProblem.tsx';
+import { useCalculation } from './use-calculation.ts';
+import { useTrip } from './use-trip.ts';
+import { VehicleOffers } from './VehicleOffers.tsx';
 
-export function CalculatorScreen(): ReactElement {
-  return <Page title="Price calculator" />;
+const MODES = [
+  { value: 'route', label: 'By route' },
+  { value: 'distance', label: 'By distance' },
+] as const;
+
+const TYPES = ORDER_TYPES.map((value) => ({ value, label: ORDER_TYPE_NAMES[value] }));
+
+async function share(link: string): Promise<void> {
+  const outcome = await shareText(link);
+  if (outcome === 'copied') showToast({ message: 'Link copied' });
+  if (outcome === 'failed') showToast({ message: 'The link could not be shared' });
+}
+
+export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElement {
+  // A visitor has no socket to tell of a new rate card, so every opening asks for it.
+  const meta = useApi(api.meta.get, {}, { staleTime: 0 });
+  const { unreadable, ...entry } = useCalculation(screen);
+  const { calculation, onChange } = entry;
+  const { trip, isBlank, route, shortest } = useTrip(calculation);
+  const comparison = meta.data && compare(meta.data.rateCard, calculation, trip);
+  const link = meta.data && linkTo(calculation, meta.data.publicUrl);
+  const byRoute = calculation.mode === 'route';
+  const places = placesOf(calculation);
+
+  return (
+    <Page
+      title="Price calculator"
+      gap="sm"
+      offlineNote={meta.data && 'Prices come from the rate card saved on this device.'}
+      actions={
+        link && (
+          <RoundButton
+            icon={Share2}
+            label="Share this calculation"
+            onPress={() => void share(link)}
+          />
+        )
+      }
+      footer={
+        comparison && (
+          <BookFooter
+            calculation={calculation}
+            offer={comparison.selected}
+            isPriced={Boolean(trip)}
+          />
+        )
+      }
+    >
+      {unreadable.length > 0 && (
+        <Banner
+          kind="warning"
+          title="Part of this link could not be read"
+          message={`Please check ${unreadable.join(', ')}.`}
+        />
+      )}
+      <QueryState query={meta}>
+        {({ rateCard: card }) => (
+          <>
+            <Segments
+              label="Work out the price"
+              options={MODES}
+              value={calculation.mode}
+              onChange={(mode) => onChange({ mode })}
+            />
+            {byRoute ? (
+              <>
+                <RouteEntry {...entry} route={route.data} isLoading={route.isLoading} />
+                <RouteProblem
+                  places={places}
+                  route={route}
+                  onUseDistance={() => onChange({ mode: 'distance' })}
+                />
+              </>
+            ) : (
+              <DistanceEntry {...entry} />
+            )}
+            {byRoute && places.length > 2 && comparison?.selected && (
+              <OptimiseSwitch
+                {...entry}
+                card={card}
+                vehicle={comparison.selected.vehicle}
+                shortest={shortest}
+              />
+            )}
+            <ParcelEntry {...entry} />
+            <Segments
+              label="When"
+              options={TYPES}
+              value={calculation.type}
+              onChange={(type) => onChange({ type })}
+            />
+            {comparison && (
+              <VehicleOffers
+                {...comparison}
+                card={card}
+                trip={trip}
+                isBlank={isBlank}
+                onSelect={(vehicle) => onChange({ vehicle })}
+              />
+            )}
+            {byRoute && !isBlank && <RoutePreview places={places} route={route.data} />}
+            <HowPricesWork card={card} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
 }

@@ -1,0 +1,46 @@
+import { billableKm, formatKm, MAX_DROPS, readDistance } from '@hantar/core';
+import type { ReactElement } from 'react';
+import { makeStyles, radius, space } from '../../theme/index.ts';
+import { Row, Stepper, Text } from '../../ui/index.ts';
+import type { CalculationProps } from './calculation.ts';
+import { MeasureRow, worded, type Measure } from './MeasureRow.tsx';
+
+export function DistanceEntry({ calculation, onChange }: CalculationProps): ReactElement {
+  const styles = useStyles();
+  const distance: Measure = {
+    label: 'Distance, km',
+    placeholder: 'e.g. 12.5',
+    keyboardType: 'decimal-pad',
+    flex: 2,
+    text: calculation.distance,
+    onChangeText: (text) => onChange({ distance: text }),
+    reading: worded(readDistance(calculation.distance), (km) => formatKm(billableKm(km))),
+  };
+  return (
+    <MeasureRow measures={[distance]}>
+      <Row gap="xs" justify="space-between" style={styles.drops}>
+        <Text variant="overline" aria-hidden>
+          Drops
+        </Text>
+        <Stepper
+          label="Drop-offs"
+          value={calculation.dropCount}
+          min={1}
+          max={MAX_DROPS}
+          onChange={(dropCount) => onChange({ dropCount })}
+        />
+      </Row>
+    </MeasureRow>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  drops: {
+    flex: 3,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.card,
+  },
+}));

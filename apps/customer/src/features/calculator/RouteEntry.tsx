@@ -1,0 +1,147 @@
+import {
+  formatDuration,
+  formatKm,
+  MAX_DROPS,
+  stopName,
+  TOO_MANY_DROPS,
+  type PlannedRoute,
+} from '@hantar/core';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { StopBadge } from '../../components/StopBadge.tsx';
+import { sizes, space } from '../../theme/index.ts';
+import { Button, Card, Divider, RoundButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { PlacePicker, type PickedPlace } from '../booking/PlacePicker.tsx';
+import type { CalculationProps } from './calculation.ts';
+
+interface RouteEntryProps extends CalculationProps {
+  route: PlannedRoute | undefined;
+  isLoading: boolean;
+}
+
+/** A row: `entered` is its place in the order entered and `seq` in driving order, the pickup being 0. */
+interface Slot {
+  entered: number;
+  seq: number;
+}
+
+export function RouteEntry({
+  calculation: { pickup, drops },
+  onChange,
+  route,
+  isLoading,
+}: RouteEntryProps): ReactElement {
+  const [picking, setPicking] = useState<Slot | null>(null);
+  const places = [pickup, ...(drops.length > 0 ? drops : [null])];
+  const order = route?.order ?? places.map((_, entered) => entered);
+  const next = { entered: drops.length + 1, seq: drops.length + 1 };
+  const isFull = drops.length >= MAX_DROPS;
+
+  function pick(place: PickedPlace, { entered }: Slot): void {
+    if (entered === 0) onChange({ pickup: place });
+    else onChange({ drops: [...drops.slice(0, entered - 1), place, ...drops.slice(entered)] });
+    // The first drop-off is always wanted next, so its search opens without a tap.
+    setPicking(entered === 0 && drops.length === 0 ? next : null);
+  }
+
+  function remove(entered: number): void {
+    onChange({ drops: drops.filter((_, index) => index !== entered - 1) });
+  }
+
+  return (
+    <Card padding="none" gap="none">
+      {order.map((entered, seq) => (
+        <PlaceLine
+          key={entered}
+          seq={seq}
+          line={places[entered]?.line}
+          onPress={() => setPicking({ entered, seq })}
+          onRemove={seq > 0 && drops.length > 1 ? () => remove(entered) : undefined}
+        />
+      ))}
+      {drops.length > 0 && (
+        <>
+          <Divider />
+          <Row justify="space-between" style={styles.foot}>
+            <Button
+              variant="link"
+              icon={Plus}
+              label="Add a drop-off"
+              disabled={isFull}
+              onPress={() => setPicking(next)}
+            />
+            <Text
+              variant="label"
+              tone="secondary"
+              tabular
+              aria-live="polite"
+              testID="route-summary"
+            >
+              {route && `${formatKm(route.distanceKm)} · ${formatDuration(route.durationSeconds)}`}
+              {isLoading && 'Finding the route…'}
+            </Text>
+          </Row>
+          {isFull && (
+            <Text variant="caption" style={styles.limit}>
+              {TOO_MANY_DROPS}
+            </Text>
+          )}
+        </>
+      )}
+      {picking && (
+        <PlacePicker
+          visible
+          allowApproximate
+          key={picking.entered}
+          title={stopName(picking.seq)}
+          onPick={(place) => pick(place, picking)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface PlaceLineProps {
+  seq: number;
+  line: string | undefined;
+  onPress: () => void;
+  onRemove?: () => void;
+}
+
+function PlaceLine({ seq, line, onPress, onRemove }: PlaceLineProps): ReactElement {
+  const name = stopName(seq);
+  const prompt = seq === 0 ? 'Pick up from' : 'Deliver to';
+  return (
+    <Row gap="none">
+      <Touchable
+        aria-label={line ? `${name}: ${line}` : prompt}
+        onPress={onPress}
+        style={styles.place}
+      >
+        <StopBadge seq={seq} />
+        <Text variant="control" tone={line ? 'neutral' : 'secondary'} numberOfLines={2}>
+          {line ?? `${prompt}…`}
+        </Text>
+      </Touchable>
+      {onRemove && (
+        <RoundButton variant="plain" icon={X} label={`Remove ${line}`} onPress={onRemove} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+  },
+  foot: { paddingHorizontal: space.md },
+  limit: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

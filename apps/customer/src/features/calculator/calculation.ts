@@ -1,0 +1,42 @@
+import type { OrderType, Vehicle } from '@hantar/core';
+import type { PickedPlace } from '../booking/PlacePicker.tsx';
+
+/** All that the customer has entered. Measures stay as typed, and each mode keeps its own entries. */
+export interface Calculation {
+  mode: 'route' | 'distance';
+  pickup: PickedPlace | null;
+  /** In the order entered. */
+  drops: PickedPlace[];
+  optimise: boolean;
+  distance: string;
+  dropCount: number;
+  type: OrderType;
+  weight: string;
+  size: string;
+  /** Until the customer chooses, the cheapest vehicle that fits is selected. */
+  vehicle: Vehicle | null;
+}
+
+/** The props of a part that edits the calculation. */
+export interface CalculationProps {
+  calculation: Calculation;
+  onChange: (changes: Partial<Calculation>) => void;
+}
+
+export const BLANK_CALCULATION: Calculation = {
+  mode: 'route',
+  pickup: null,
+  drops: [],
+  optimise: false,
+  distance: '',
+  dropCount: 1,
+  type: 'now',
+  weight: '',
+  size: '',
+  vehicle: null,
+};
+
+/** The pickup and then the drop-offs, or nothing while there is no pickup to start from. */
+export function placesOf({ pickup, drops }: Calculation): PickedPlace[] {
+  return pickup ? [pickup, ...drops] : [];
+}
