@@ -1,6 +1,65 @@
+import { api, formatCode, formatDate, formatTime, isRefusal, type Order } from '@hantar/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ScreenProps } from '../../app/routes.ts';
+import { orderTitle } from '../../components/OrderCard.tsx';
+import { OrderStatusPill } from '../../components/OrderStatusPill.tsx';
 import { Page } from '../../components/Page.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { RouteMap } from '../../components/RouteMap.tsx';
+import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
+import { useOrder } from '../../services/orders.ts';
+import { useApi } from '../../services/queries.ts';
+import { radius } from '../../theme/index.ts';
+import { Row, SectionTitle, Stack, Text } from '../../ui/index.ts';
+import { DriverCard } from '../tracking/DriverCard.tsx';
+import { StopProgress } from '../tracking/StopProgress.tsx';
+import { Timeline } from '../tracking/Timeline.tsx';
+import { usePhase } from '../tracking/use-phase.ts';
+import { OrderActions } from './OrderActions.tsx';
+import { OrderMoney } from './OrderMoney.tsx';
 
-export function OrderDetailScreen(): ReactElement {
-  return <Page title="Order" />;
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
+  const query = useOrder(route.params.orderId);
+  const pull = usePullToRefresh(query.refetch);
+  // An unpaid order is deleted at its deadline, while a copy may still be cached.
+  const order = isRefusal(query.error, 'not_found') ? undefined : query.data;
+  return (
+    <Page
+      {...pull}
+      title={order ? orderTitle(order) : 'Order'}
+      caption={
+        order &&
+        `${formatCode(order.reference)} · ${formatDate(order.createdAt)}, ${formatTime(order.createdAt)}`
+      }
+      footer={order && <OrderActions order={order} />}
+    >
+      <QueryState query={query}>{(shown) => <OrderDetail order={shown} />}</QueryState>
+    </Page>
+  );
 }
+
+function OrderDetail({ order }: { order: Order }): ReactElement {
+  const phase = usePhase(order);
+  const legs = useApi(api.orders.route, { params: { id: order.id } }).data?.legs;
+  return (
+    <>
+      <Row align="flex-start">
+        <Stack grow gap="none">
+          <Text variant="cardTitle">{phase.title}</Text>
+          <Text variant="caption">{phase.detail}</Text>
+        </Stack>
+        <OrderStatusPill order={order} />
+      </Row>
+      <RouteMap stops={order.stops} legs={legs} style={styles.map} />
+      <StopProgress order={order} />
+      {order.driver && <DriverCard driver={order.driver} />}
+      <SectionTitle title="Price" />
+      <OrderMoney order={order} />
+      {order.timeline.length > 0 && <SectionTitle title="Timeline" />}
+      <Timeline order={order} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 200, borderRadius: radius.map } });

@@ -2,7 +2,6 @@ import {
   epochOf,
   formatCountdown,
   formatDate,
-  formatDateTime,
   formatTime,
   hasEnded,
   MINUTE,
@@ -12,6 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useNow } from '../../services/clock.ts';
 import { Text } from '../../ui/index.ts';
+import { NextStopEta } from '../tracking/NextStopEta.tsx';
 
 /** The one thing to know about an order now: its deadline, slot, arrival time or date. */
 export function OrderNote({ order }: { order: Order }): ReactElement {
@@ -21,10 +21,7 @@ export function OrderNote({ order }: { order: Order }): ReactElement {
     const at = order.endedAt ?? order.createdAt;
     return <Text variant="caption">{`${formatDate(at, now)}, ${formatTime(at)}`}</Text>;
   }
-  if (order.scheduledAt && epochOf(order.scheduledAt) > now) {
-    return <Text variant="caption">{formatDateTime(order.scheduledAt)}</Text>;
-  }
-  return <Text variant="caption">Finding a driver</Text>;
+  return <NextStopEta order={order} variant="caption" align="right" />;
 }
 
 function PaymentDeadline({ payBy }: { payBy: string }): ReactElement {

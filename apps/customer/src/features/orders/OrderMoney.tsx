@@ -1,0 +1,32 @@
+import { countOf, type Order } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { PriceBreakdown } from '../../components/PriceBreakdown.tsx';
+import { Card, MenuGroup, MenuRow } from '../../ui/index.ts';
+
+/** What an order cost, how it was paid and what it earned. */
+export function OrderMoney({ order }: { order: Order }): ReactElement {
+  const navigation = useNavigation();
+  const wasPaid = order.timeline.some(({ move }) => move === 'pay');
+  return (
+    <>
+      <Card>
+        <PriceBreakdown total price={order.price} type={order.type} />
+      </Card>
+      {wasPaid && (
+        <MenuGroup>
+          {order.status === 'completed' && (
+            <MenuRow icon={Sparkles} title={`${countOf(order.pointsEarned, 'point')} earned`} />
+          )}
+          <MenuRow
+            icon={ReceiptText}
+            title="Receipt"
+            onPress={() => navigation.navigate('Receipt', { orderId: order.id })}
+          />
+        </MenuGroup>
+      )}
+    </>
+  );
+}
