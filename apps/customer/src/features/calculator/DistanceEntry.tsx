@@ -1,7 +1,7 @@
 import { billableKm, formatKm, MAX_DROPS, readDistance } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { makeStyles, radius, space } from '../../theme/index.ts';
-import { Row, Stepper, Text } from '../../ui/index.ts';
+import { Row, Stack, Stepper, Text } from '../../ui/index.ts';
 import type { CalculationProps } from './calculation.ts';
 import { MeasureRow, worded, type Measure } from './MeasureRow.tsx';
 
@@ -18,27 +18,28 @@ export function DistanceEntry({ calculation, onChange }: CalculationProps): Reac
   };
   return (
     <MeasureRow measures={[distance]}>
-      <Row gap="xs" justify="space-between" style={styles.drops}>
-        <Text variant="overline" aria-hidden>
-          Drops
-        </Text>
-        <Stepper
-          label="Drop-offs"
-          value={calculation.dropCount}
-          min={1}
-          max={MAX_DROPS}
-          onChange={(dropCount) => onChange({ dropCount })}
-        />
-      </Row>
+      <Stack justify="center" style={styles.tile}>
+        <Row wrap gap="none" justify="space-between" style={styles.drops}>
+          <Text variant="overline" aria-hidden>
+            Drops
+          </Text>
+          <Stepper
+            label="Drop-offs"
+            value={calculation.dropCount}
+            min={1}
+            max={MAX_DROPS}
+            onChange={(dropCount) => onChange({ dropCount })}
+          />
+        </Row>
+      </Stack>
     </MeasureRow>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  drops: {
+  drops: { padding: space.xs, paddingLeft: space.md },
+  tile: {
     flex: 3,
-    paddingLeft: space.md,
-    paddingRight: space.xs,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     borderRadius: radius.card,

@@ -26,7 +26,7 @@ export function MeasureTile({
       gap="none"
       style={[styles.tile, { flex }, focused && styles.focused, invalid && styles.invalid]}
     >
-      <Text variant="overline" aria-hidden numberOfLines={1} style={styles.label}>
+      <Text variant="overline" aria-hidden style={styles.label}>
         {label}
       </Text>
       <BareInput
