@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Celebrations } from '../features/rewards/celebration/Celebrations.tsx';
 
 /**
  * What floats above every screen, or runs beside them, while someone is signed in. It is mounted
@@ -7,7 +8,7 @@ import type { ReactElement } from 'react';
 export function Overlays(): ReactElement {
   return (
     <>
-      {/* Rewards */}
+      <Celebrations />
 
       {/* Chat */}
 

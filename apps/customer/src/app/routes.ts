@@ -50,6 +50,8 @@ export type Routes = {
   InviteLanding: { code: string };
   Birthday: undefined;
   PointsHistory: undefined;
+  Redeemed: undefined;
+  RewardRules: undefined;
   ScratchCard: { cardId: string };
 
   // Profile

@@ -14,11 +14,13 @@ import { ReceiptScreen } from '../features/orders/ReceiptScreen.tsx';
 import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
 import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
 import { AddressesScreen } from '../features/profile/AddressesScreen.tsx';
-import { BirthdayScreen } from '../features/rewards/BirthdayScreen.tsx';
-import { InviteLandingScreen } from '../features/rewards/InviteLandingScreen.tsx';
-import { InviteScreen } from '../features/rewards/InviteScreen.tsx';
+import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
+import { InviteLandingScreen } from '../features/referral/InviteLandingScreen.tsx';
+import { InviteScreen } from '../features/referral/InviteScreen.tsx';
 import { PointsHistoryScreen } from '../features/rewards/PointsHistoryScreen.tsx';
-import { ScratchCardScreen } from '../features/rewards/ScratchCardScreen.tsx';
+import { RedeemedScreen } from '../features/rewards/RedeemedScreen.tsx';
+import { RewardRulesScreen } from '../features/rewards/RewardRulesScreen.tsx';
+import { ScratchCardScreen } from '../features/rewards/scratch/ScratchCardScreen.tsx';
 import { TrackingScreen } from '../features/tracking/TrackingScreen.tsx';
 import type { Routes, ScreenProps } from './routes.ts';
 import { Tabs } from './Tabs.tsx';
@@ -87,6 +89,8 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   InviteLanding: anyone('invite/:code', 'Invitation', InviteLandingScreen),
   Birthday: signedIn('rewards/birthday', 'Birthday bonus', BirthdayScreen),
   PointsHistory: signedIn('rewards/history', 'Points history', PointsHistoryScreen),
+  Redeemed: signedIn('rewards/redeemed', 'Your rewards', RedeemedScreen),
+  RewardRules: anyone('rewards/rules', 'How rewards work', RewardRulesScreen),
   ScratchCard: signedIn('rewards/cards/:cardId', 'Scratch card', ScratchCardScreen),
 
   // Profile

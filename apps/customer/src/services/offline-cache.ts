@@ -7,11 +7,14 @@ import { readStored, removeStored, writeStored } from './storage.ts';
 
 /** The endpoints whose replies are kept on the device, to show on a start without a network. */
 const KEPT_OFFLINE: Endpoint[] = [
+  api.birthday.status,
   api.me.get,
   api.meta.get,
   api.orders.get,
   api.orders.list,
   api.orders.route,
+  api.referrals.status,
+  api.rewards.list,
   api.tracking.snapshot,
 ];
 

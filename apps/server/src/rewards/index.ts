@@ -7,6 +7,7 @@ import { listEntries } from './ledger.ts';
 import { lockMember } from './members.ts';
 import { earnPoints, reversePoints } from './order-points.ts';
 import { redeem } from './redeem.ts';
+import { mountRulesPage } from './rules-page.ts';
 import {
   getCard,
   issueCard,
@@ -70,6 +71,7 @@ export const rewardsSubject: Subject = {
   mount(router, services) {
     mountCustomerRoutes(router, services);
     mountSupportRoutes(router, services);
+    mountRulesPage(router);
   },
 
   reactions: {

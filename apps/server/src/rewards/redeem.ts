@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countOf,
   Refusal,
+  shortfallMessage,
   type Reward,
   type Shipment,
   type Shipping,
@@ -58,17 +58,13 @@ export async function redeem(work: Work, request: RedeemRequest): Promise<Redemp
     throw new Refusal('invalid', 'That key has been used for another reward.', 'key');
   }
 
-  const { title, costPoints } = reward;
-  if (pointsBalance < costPoints) {
-    const shortfall = countOf(costPoints - pointsBalance, 'more point');
-    const message = `This costs ${countOf(costPoints, 'point')}. You need ${shortfall}.`;
-    throw new Refusal('not_enough_points', message);
-  }
+  const shortfall = shortfallMessage(reward, pointsBalance);
+  if (shortfall) throw new Refusal('not_enough_points', shortfall);
   await takeStock(work.db, reward);
   const redemption = await hand(work, reward, request);
   await postPoints(work, userId, {
-    delta: -costPoints,
-    cause: { kind: 'redeem', key, redemptionId: redemption.id, title },
+    delta: -reward.costPoints,
+    cause: { kind: 'redeem', key, redemptionId: redemption.id, title: reward.title },
   });
   return redemption;
 }

@@ -28,6 +28,13 @@ export const CATALOGUE: readonly Reward[] = [
   merchandise('parcel-scale', 'Digital parcel scale', 3500, 20),
 ];
 
+/** Why a balance cannot buy a reward, if it cannot. */
+export function shortfallMessage({ costPoints }: Reward, balance: number): string | undefined {
+  if (balance >= costPoints) return undefined;
+  const shortfall = countOf(costPoints - balance, 'more point');
+  return `Not enough points. This costs ${countOf(costPoints, 'point')}, so you need ${shortfall}.`;
+}
+
 /** "enough for S$5 off a delivery", or "100 more points to a S$3 voucher". */
 export function whatPointsBuy(balance: number): string {
   const affordable = VOUCHER_COSTS.filter((cost) => cost <= balance).at(-1);

@@ -1,0 +1,102 @@
+import {
+  api,
+  BIRTHDAY_POINTS,
+  formatPlainDate,
+  isLeapDay,
+  worthOf,
+  yearOf,
+  type BirthdayStatus,
+} from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import Cake from 'lucide-react-native/icons/cake';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { Page } from '../../components/Page.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { useApi } from '../../services/queries.ts';
+import { Banner, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { Spotlight } from '../rewards/Spotlight.tsx';
+import { Terms } from '../rewards/Terms.tsx';
+import { AddBirthday } from './AddBirthday.tsx';
+import { countdownTo, useToday, wasPaidToday } from './countdown.ts';
+
+const TERMS = [
+  {
+    topic: 'It arrives by itself',
+    text: 'The points are added at midnight, Singapore time, even if you do not open the app. A birthday saved on the day pays at once.',
+  },
+  {
+    topic: 'Once a year',
+    text: 'A birthday that passed before you saved it pays from next year. If you delete your account and rejoin, the next bonus is at least 365 days after the last.',
+  },
+];
+
+export function BirthdayScreen(): ReactElement {
+  return (
+    <Page title="Birthday bonus" gap="lg">
+      <QueryState query={useApi(api.birthday.status)}>
+        {({ birthday, nextBonusOn, bonuses }) => (
+          <>
+            {birthday && nextBonusOn ? (
+              <Countdown status={{ birthday, nextBonusOn, bonuses }} />
+            ) : (
+              <AddBirthday />
+            )}
+            <Terms title="How it works" terms={TERMS} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+type Settled = BirthdayStatus & { birthday: string; nextBonusOn: string };
+
+function Countdown({ status }: { status: Settled }): ReactElement {
+  const { birthday, nextBonusOn, bonuses } = status;
+  const navigation = useNavigation();
+  const today = useToday();
+  const next = `next bonus, worth ${worthOf(BIRTHDAY_POINTS)}, arrives on ${formatPlainDate(nextBonusOn)}.`;
+  const headline = wasPaidToday(status, today)
+    ? { title: 'Happy birthday!', message: `Today’s points are in your balance. The ${next}` }
+    : {
+        title: `${BIRTHDAY_POINTS} points ${countdownTo(nextBonusOn, today)}`,
+        message: `Your ${next}`,
+      };
+
+  return (
+    <>
+      <Spotlight icon={Cake} tone="orange" {...headline} />
+      {isLeapDay(birthday) && (
+        <Banner
+          kind="info"
+          icon={CalendarDays}
+          title="A leap-day birthday"
+          message="You never miss out. In a year with no 29 February, your bonus arrives on the 28th."
+        />
+      )}
+      <MenuGroup title="Your birthday">
+        <MenuRow icon={Lock} title={formatPlainDate(birthday)} />
+        <MenuRow
+          icon={MessageCircle}
+          title="Wrong date? Ask support"
+          onPress={() => navigation.navigate('Chat', { threadId: 'support' })}
+        />
+      </MenuGroup>
+      {bonuses.length > 0 && (
+        <MenuGroup title="Past bonuses">
+          {bonuses.map(({ dueOn, points }) => (
+            <MenuRow
+              key={dueOn}
+              title={`${yearOf(dueOn)} bonus`}
+              caption={formatPlainDate(dueOn)}
+              trailing={<Pill dot tone="green" label={`+${points}`} />}
+            />
+          ))}
+        </MenuGroup>
+      )}
+    </>
+  );
+}

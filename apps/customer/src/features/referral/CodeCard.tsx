@@ -1,0 +1,61 @@
+import { formatCode, inviteLink } from '@hantar/core';
+import Copy from 'lucide-react-native/icons/copy';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { copyText } from '../../services/clipboard.ts';
+import { space } from '../../theme/index.ts';
+import {
+  Card,
+  haptic,
+  QrCode,
+  RoundButton,
+  Row,
+  Sheet,
+  showToast,
+  Stack,
+  Text,
+} from '../../ui/index.ts';
+import { usePublicUrl } from './use-share-invite.ts';
+
+/** The customer's code, to copy or to show as a QR code. */
+export function CodeCard({ code }: { code: string }): ReactElement {
+  const link = inviteLink(usePublicUrl(), code);
+  const [showsQr, setShowsQr] = useState(false);
+
+  async function copy(): Promise<void> {
+    haptic('light');
+    const isCopied = await copyText(code);
+    showToast({ message: isCopied ? 'Code copied.' : 'The code could not be copied.' });
+  }
+
+  return (
+    <Card variant="dashed" padding="sm">
+      <Row gap="none">
+        <Stack grow style={styles.code}>
+          <Text variant="code" selectable testID="referral-code">
+            {formatCode(code)}
+          </Text>
+        </Stack>
+        <RoundButton variant="plain" icon={Copy} label="Copy code" onPress={() => void copy()} />
+        <RoundButton
+          variant="plain"
+          icon={QrCodeIcon}
+          label="Show QR code"
+          onPress={() => setShowsQr(true)}
+        />
+      </Row>
+      <Sheet visible={showsQr} title="Scan to join" onClose={() => setShowsQr(false)}>
+        <QrCode value={link} label="QR code of your invitation link" />
+        <Text variant="code" align="center">
+          {formatCode(code)}
+        </Text>
+        <Text variant="caption" align="center" selectable>
+          {link}
+        </Text>
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ code: { paddingLeft: space.sm } });

@@ -1,0 +1,74 @@
+import { api, formatDate, formatRoundMoney, type Shipment, type Voucher } from '@hantar/core';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { Page } from '../../components/Page.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { usePagedApi } from '../../services/queries.ts';
+import { EmptyState, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { iconOf } from './catalogue/reward-icons.ts';
+import { ShowMore } from './ShowMore.tsx';
+
+const STATUS_PILLS = {
+  active: { label: 'Ready to use', tone: 'green' },
+  used: { label: 'Used', tone: 'neutral' },
+  expired: { label: 'Expired', tone: 'neutral' },
+  pending: { label: 'Being packed', tone: 'amber' },
+  sent: { label: 'Sent', tone: 'green' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+} as const;
+
+export function RedeemedScreen(): ReactElement {
+  const vouchers = usePagedApi(api.vouchers.list, { query: {} });
+  const shipments = usePagedApi(api.rewards.shipments, { query: {} });
+  const merchandise = shipments.data ?? [];
+  return (
+    <Page title="Your rewards" gap="xl">
+      {merchandise.length > 0 && (
+        <MenuGroup title="Merchandise">{merchandise.map(shipmentRow)}</MenuGroup>
+      )}
+      <ShowMore list={shipments} />
+      <QueryState
+        query={vouchers}
+        empty={
+          <EmptyState
+            icon={Ticket}
+            title="No vouchers yet"
+            message="Redeem points for one in Rewards, then choose it on your quote."
+          />
+        }
+      >
+        {(items) => <MenuGroup title="Vouchers">{items.map(voucherRow)}</MenuGroup>}
+      </QueryState>
+      <ShowMore list={vouchers} />
+    </Page>
+  );
+}
+
+function voucherRow({ id, valueCents, status, expiresAt }: Voucher): ReactElement {
+  const captions = {
+    active: `Expires ${formatDate(expiresAt)}`,
+    used: 'Spent on an order',
+    expired: `Expired ${formatDate(expiresAt)}`,
+  };
+  return (
+    <MenuRow
+      key={id}
+      icon={Ticket}
+      title={`${formatRoundMoney(valueCents)} off`}
+      caption={captions[status]}
+      trailing={<Pill dot {...STATUS_PILLS[status]} />}
+    />
+  );
+}
+
+function shipmentRow({ id, rewardId, title, status, address, createdAt }: Shipment): ReactElement {
+  return (
+    <MenuRow
+      key={id}
+      icon={iconOf(rewardId)}
+      title={title}
+      caption={[formatDate(createdAt), address?.line].filter(Boolean).join(' · ')}
+      trailing={<Pill dot {...STATUS_PILLS[status]} />}
+    />
+  );
+}

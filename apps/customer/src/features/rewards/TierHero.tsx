@@ -1,0 +1,28 @@
+import { countOf, formatMultiplier, tierProgress, type User } from '@hantar/core';
+import type { ReactElement } from 'react';
+import { Hero, Progress, Text } from '../../ui/index.ts';
+import { nextTierLine } from './tier-words.ts';
+
+export function TierHero({ me }: { me: User }): ReactElement {
+  const progress = tierProgress(me.lifetimePoints);
+  return (
+    <Hero testID="tier-hero">
+      <Text variant="overline" tone="strong">
+        {me.tier} · points {formatMultiplier(me.tier)}
+      </Text>
+      <Text variant="pageTitle" tabular aria-live="polite">
+        {countOf(me.pointsBalance, 'point')}
+      </Text>
+      {progress && <Progress label={`Progress to ${progress.next}`} value={progress.fraction} />}
+      <Text variant="caption" tone="strong">
+        {nextTierLine(me.lifetimePoints)}
+      </Text>
+      {me.pointsBalance < 0 && (
+        <Text variant="caption" tone="amber">
+          A refund took back points that you had spent. You owe nothing, and new points make up the
+          difference.
+        </Text>
+      )}
+    </Hero>
+  );
+}

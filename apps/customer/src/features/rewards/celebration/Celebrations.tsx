@@ -1,0 +1,68 @@
+import { api, type Celebration } from '@hantar/core';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useMe } from '../../../services/account.ts';
+import { refresh } from '../../../services/cache.ts';
+import { newId } from '../../../services/ids.ts';
+import { useApi } from '../../../services/queries.ts';
+import { CelebrationSheet } from './CelebrationSheet.tsx';
+
+/** Whether someone is looking at the app, and is not in the middle of paying. */
+function useIsGoodMoment(): boolean {
+  const container = use(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    (onChange) => {
+      const foreground = AppState.addEventListener('change', onChange);
+      const stopFollowingRoute = container?.addListener('state', onChange);
+      return () => {
+        foreground.remove();
+        stopFollowingRoute?.();
+      };
+    },
+    () =>
+      AppState.currentState !== 'background' &&
+      !(container?.isReady() && container.getCurrentRoute()?.name === 'Payment'),
+  );
+}
+
+/** Shows each bonus once, on the first of the customer's devices that is ready for it. */
+export function Celebrations(): ReactElement | null {
+  const next = useApi(api.celebrations.next).data?.celebration;
+  const isGoodMoment = useIsGoodMoment();
+  const [current, setCurrent] = useState<Celebration>();
+  const [lastId, setLastId] = useState<string>();
+  if (!current && next && next.id !== lastId && isGoodMoment) {
+    setCurrent(next);
+    setLastId(next.id);
+  }
+
+  function finish(): void {
+    setCurrent(undefined);
+    refresh(api.celebrations.next);
+  }
+
+  return current ? <Claimed key={current.id} celebration={current} onDone={finish} /> : null;
+}
+
+interface ClaimedProps {
+  celebration: Celebration;
+  onDone: () => void;
+}
+
+function Claimed({ celebration, onDone }: ClaimedProps): ReactElement | null {
+  const [key] = useState(newId);
+  const me = useMe().data;
+  const claim = useApi(
+    api.celebrations.claim,
+    { params: { id: celebration.id }, body: { key } },
+    { staleTime: 'static' },
+  );
+  const isLost = claim.isError || claim.data?.granted === false;
+  useEffect(() => {
+    if (isLost) onDone();
+  }, [isLost, onDone]);
+
+  if (!claim.data?.granted || !me) return null;
+  return <CelebrationSheet celebration={celebration} me={me} onClose={onDone} />;
+}

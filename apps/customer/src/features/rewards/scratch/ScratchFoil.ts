@@ -1,0 +1,1 @@
+export { GestureFoil as ScratchFoil } from './GestureFoil.tsx';
