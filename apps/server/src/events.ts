@@ -8,8 +8,8 @@ import type { OrderRow } from './orders/tables.ts';
  */
 export interface DomainEvents {
   'account.created': { user: UserRow; referralCode: string | undefined };
-  /** The customer proved a new phone number, or set or changed the birthday. */
-  'account.changed': { user: UserRow; before: UserRow };
+  /** The name, phone number or birthday changed, or the customer gave a referral code. */
+  'account.changed': { user: UserRow; before: UserRow; referralCode?: string };
   /** Each subject erases what it holds of the person, or refuses. `user` is still whole. */
   'account.deleting': { user: UserRow };
   'order.created': { order: OrderRow };

@@ -16,6 +16,7 @@ export const REFUSAL_STATUS = {
   // Accounts
   wrong_credentials: 400,
   email_taken: 409,
+  birthday_locked: 409,
 
   // Quotes
   unserved_stop: 422,

@@ -41,8 +41,9 @@ export const referralsSubject: Subject = {
       await joinThrough(work, { refereeId: user.id, referrerId: inviter.id });
     },
 
-    async 'account.changed'(work, { user }) {
+    async 'account.changed'(work, { user, referralCode }) {
       await reviewReferral(work, user.id);
+      if (referralCode !== undefined) await addCode(work, user.id, referralCode);
     },
 
     async 'order.moved'(work, { order, move }) {

@@ -75,4 +75,12 @@ export const meApi = {
     summary: 'The signed-in customer',
     reply: userSchema,
   },
+  update: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'customer',
+    summary: 'Change the name, set the birthday once, or add a referral code',
+    body: newcomerFields.partial(),
+    reply: userSchema,
+  },
 } as const satisfies Endpoints;
