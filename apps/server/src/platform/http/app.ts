@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -10,6 +9,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Services } from '../services.ts';
 import { refusalFor } from './errors.ts';
 import { addressLimit } from './rate-limit.ts';
@@ -17,6 +17,19 @@ import { addressLimit } from './rate-limit.ts';
 const BODY_LIMIT = 128 * 1024;
 const SOCKET_EVENT_LIMIT = 16 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
+
+/** Built once: Fastify's plugin for Helmet builds it again for every request. */
+const setSecurityHeaders = helmet({
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: {
+    directives: {
+      // The card sheet talks to the processor, which has an origin of its own.
+      connectSrc: ['*', 'data:', 'blob:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+});
 
 /** Clients often name JSON on a call that needs no body, so an empty one reads as `{}`. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -58,22 +71,11 @@ export async function createHttpApp({ config, clock, log }: Services): Promise<F
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');
   });
-  app.addHook('onRequest', (_, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now().getTime()).header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  await app.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        // The card sheet talks to the processor, which has an origin of its own.
-        connectSrc: ['*', 'data:', 'blob:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
