@@ -27,6 +27,8 @@ interface RouteMapProps {
   stops: readonly MapStop[];
   /** The road from each stop to the next. */
   legs?: readonly Pick<Leg, 'line'>[];
+  /** The driver's road to the pickup. */
+  approach?: Pick<Leg, 'line'> | null;
   /** `preview` is a thin red line. `tracking` is a dark one that fades behind the driver. */
   variant?: 'preview' | 'tracking';
   /** Lets people pan and zoom. A still map leaves those gestures to the page. */
@@ -54,13 +56,14 @@ export function RouteMap({ testID = 'route-map', ...props }: RouteMapProps): Rea
 function SizedRouteMap({
   stops,
   legs = [],
+  approach,
   variant = 'preview',
   interactive = false,
   searching = false,
   driver,
   viewport,
 }: RouteMapProps & { viewport: Viewport }): ReactElement {
-  const route = useRoute(stops, legs);
+  const route = useRoute(stops, legs, approach?.line);
   const glides = !useReducedMotion();
   const track = useMemo(() => createDriverTrack({ glides }), [glides]);
   useEffect(() => track.follow(driver, route.leg), [track, driver, route.leg]);

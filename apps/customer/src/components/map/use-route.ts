@@ -16,7 +16,7 @@ export interface RouteShape {
   line: LatLng[];
   /** The first unfinished stop, if any. */
   nextStop: LatLng | undefined;
-  /** The road to the next stop. There is none before pickup or after the last stop. */
+  /** The road to the next stop. There is none after the last stop. */
   leg: MeasuredLine | null;
   /** The road beyond the next stop. */
   beyond: LatLng[];
@@ -30,6 +30,7 @@ const FOOTPRINT_POINTS = 200;
 export function useRoute(
   stops: readonly MapStop[],
   legs: readonly Pick<Leg, 'line'>[],
+  approach = '',
 ): RouteShape {
   const encodedStops = encodeLine(stops);
   // An encoded line never holds a space.
@@ -39,7 +40,7 @@ export function useRoute(
   return useMemo(() => {
     const points = decodeLine(encodedStops);
     const roads = encodedLegs.split(' ').map(decodeLine);
-    const road = roads[next - 1] ?? [];
+    const road = next === 0 ? decodeLine(approach) : (roads[next - 1] ?? []);
     const line = roads.flat();
     return {
       stops: points,
@@ -49,7 +50,7 @@ export function useRoute(
       leg: road.length > 0 ? measureLine(road) : null,
       beyond: next < 0 ? [] : roads.slice(next).flat(),
     };
-  }, [encodedStops, encodedLegs, next]);
+  }, [encodedStops, encodedLegs, approach, next]);
 }
 
 function spreadAlong(points: LatLng[]): LatLng[] {

@@ -1,16 +1,18 @@
 import { VEHICLE_NAMES, type Driver } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsDemo } from '../../services/meta.ts';
 import { makeStyles, radius, space } from '../../theme/index.ts';
 import { Avatar, Card, ListRow, Text } from '../../ui/index.ts';
 
 export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const styles = useStyles();
+  const pace = useIsDemo() ? ' · sped up for the demo' : '';
   return (
     <Card padding="md" testID="driver-card">
       <ListRow
         title={driver.name}
-        caption={VEHICLE_NAMES[driver.vehicle]}
+        caption={VEHICLE_NAMES[driver.vehicle] + pace}
         leading={<Avatar name={driver.name} />}
         trailing={
           <View style={styles.plate}>

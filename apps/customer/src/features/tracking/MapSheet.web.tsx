@@ -20,6 +20,8 @@ export function MapSheet({ height, rest, onRest, header, children }: MapSheetPro
     const within = (wanted: number): number =>
       Math.min(Math.max(wanted, Math.min(...heights)), Math.max(...heights));
     return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      // A drag that starts on the handle or another button is the sheet's too.
       onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > DRAG_TO_START,
       onPanResponderMove: (_, { dy }) => shown.setValue(within(restHeight - dy)),
       onPanResponderTerminationRequest: () => false,

@@ -1,6 +1,74 @@
-import type { ReactElement } from 'react';
+import { api, isRefusal, type Order } from '@hantar/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
+import { QueryState } from '../../components/QueryState.tsx';
+import { RouteMap } from '../../components/RouteMap.tsx';
+import { useOrder } from '../../services/orders.ts';
+import { useApi } from '../../services/queries.ts';
+import { MapSheet } from './MapSheet';
+import { FIRST_REST, heightAt } from './sheet-layout.ts';
+import { SheetBody } from './SheetBody.tsx';
+import { SheetHeading } from './SheetHeading.tsx';
+import { TOP_BAR_HEIGHT, TopBar } from './TopBar.tsx';
+import { useApproach, useDriverFeed } from './use-live-driver.ts';
+import { usePhase } from './use-phase.ts';
 
-export function TrackingScreen(): ReactElement {
-  return <Page title="Tracking" />;
+export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactElement {
+  const order = useOrder(route.params.orderId);
+  if (order.data && !isRefusal(order.error, 'not_found')) {
+    return <Tracking key={order.data.id} order={order.data} />;
+  }
+  return (
+    <Page title="Tracking">
+      <QueryState query={order}>{() => null}</QueryState>
+    </Page>
+  );
 }
+
+function Tracking({ order }: { order: Order }): ReactElement {
+  const phase = usePhase(order);
+  const legs = useApi(api.orders.route, { params: { id: order.id } }).data?.legs;
+  const approach = useApproach(order);
+  const driver = useDriverFeed(order);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const [rest, setRest] = useState(FIRST_REST);
+
+  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  // The camera stays put under a full sheet, which leaves it nothing to frame.
+  const bottom = heightAt(Math.min(rest, FIRST_REST), height);
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  return (
+    <View
+      testID="tracking-screen"
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
+      <RouteMap
+        variant="tracking"
+        interactive
+        stops={order.stops}
+        legs={legs}
+        approach={approach}
+        driver={driver}
+        searching={phase.kind === 'searching'}
+        insets={insets}
+        style={StyleSheet.absoluteFill}
+      />
+      <TopBar order={order} phase={phase} />
+      <MapSheet
+        height={height}
+        rest={rest}
+        onRest={setRest}
+        header={<SheetHeading order={order} phase={phase} />}
+      >
+        <SheetBody order={order} phase={phase} />
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

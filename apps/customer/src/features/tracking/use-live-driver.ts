@@ -6,8 +6,8 @@ import {
   SECOND,
   type Arrival,
   type DriverLocation,
+  type Leg,
   type Order,
-  type ReplyOf,
 } from '@hantar/core';
 import { useEffect, useMemo } from 'react';
 import { useNow } from '../../services/clock.ts';
@@ -27,19 +27,19 @@ export interface LiveDriver {
   stale: boolean;
 }
 
-/** Catches up with the fix that the socket may have missed. */
-export function useSnapshot(order: Order): ReplyOf<typeof api.tracking.snapshot> | undefined {
+/** The driver's road to the pickup. Fetching it also catches up with a fix that the socket missed. */
+export function useApproach(order: Order): Leg | null {
   const input = isUnderWay(order.status) ? { params: { id: order.id } } : null;
   const { data } = useApi(api.tracking.snapshot, input);
   useEffect(() => {
     if (data?.location) noteDriverLocation(data.location);
   }, [data]);
-  return data;
+  return data?.approach ?? null;
 }
 
 /** Renders its component on every fix, so use it only in the smallest part that shows one. */
 export function useLiveDriver(order: Order): LiveDriver {
-  const approach = useSnapshot(order)?.approach;
+  const approach = useApproach(order);
   const input = isUnderWay(order.status) ? { params: { id: order.id } } : null;
   const legs = useApi(api.orders.route, input).data?.legs;
   const location = useDriverLocations((state) => locationFor(order, state));

@@ -1,0 +1,53 @@
+import type { Order } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useOnline } from '../../services/connection.ts';
+import { Button } from '../../ui/index.ts';
+import { fillDraft, rebookingOf, useStartBooking } from '../booking/start-booking.ts';
+import type { Phase } from './phase.ts';
+
+/** The one thing to do about an order that is not moving. */
+export function NextAction({ order, phase }: { order: Order; phase: Phase }): ReactElement | null {
+  const navigation = useNavigation();
+  const startBooking = useStartBooking();
+  const online = useOnline();
+
+  function retry(): void {
+    // A slot that found no driver is now too near to book again.
+    const type = order.type === 'scheduled' ? 'now' : order.type;
+    fillDraft({ ...rebookingOf(order), type });
+    navigation.navigate('Quote');
+  }
+
+  switch (phase.kind) {
+    case 'unpaid':
+      return (
+        <Button
+          label="Pay now"
+          disabled={!online}
+          onPress={() => navigation.navigate('Payment', { orderId: order.id })}
+        />
+      );
+    case 'no_driver':
+      return <Button label="Try again" disabled={!online} onPress={retry} />;
+    case 'cancelled':
+      return (
+        <Button
+          label="Book again"
+          disabled={!online}
+          onPress={() => startBooking(rebookingOf(order))}
+        />
+      );
+    case 'partly_delivered':
+    case 'undelivered':
+    case 'driver_lost':
+      return (
+        <Button
+          label="Chat with support"
+          onPress={() => navigation.navigate('Chat', { threadId: 'support' })}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,46 @@
+import { countOf, formatCode, type Order } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactElement } from 'react';
+import { Banner, MenuGroup, MenuRow } from '../../ui/index.ts';
+import { DemoControls } from './DemoControls.tsx';
+import { DriverCard } from './DriverCard.tsx';
+import { NextAction } from './NextAction.tsx';
+import type { Phase } from './phase.ts';
+import { SearchCountdown } from './SearchCountdown.tsx';
+import { StopProgress } from './StopProgress.tsx';
+import { Timeline } from './Timeline.tsx';
+
+export function SheetBody({ order, phase }: { order: Order; phase: Phase }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      {phase.kind === 'searching' && order.matchingStartsAt && (
+        <SearchCountdown startedAt={order.matchingStartsAt} />
+      )}
+      {order.pointsEarned > 0 && (
+        <Banner
+          kind="success"
+          icon={Gift}
+          message={`You earned ${countOf(order.pointsEarned, 'point')}.`}
+          action={{
+            label: 'See rewards',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Rewards' }),
+          }}
+        />
+      )}
+      <NextAction order={order} phase={phase} />
+      {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}
+      <StopProgress order={order} />
+      <DemoControls order={order} phase={phase} />
+      <Timeline order={order} />
+      <MenuGroup>
+        <MenuRow
+          title="Order details"
+          value={formatCode(order.reference)}
+          onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        />
+      </MenuGroup>
+    </>
+  );
+}
