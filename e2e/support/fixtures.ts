@@ -7,6 +7,7 @@ import {
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { WEB_ROOT } from '../../scripts/lib/web-build.ts';
 import { PageErrors } from './page-errors.ts';
+import { signedInState } from './session.ts';
 
 type SignUpDetails = Parameters<TestDemo['signUp']>[0];
 
@@ -30,16 +31,9 @@ interface Fixtures {
   pageErrors: PageErrors;
 }
 
-/** Stores what the app's session and token services store, once, so that Sign out still works. */
+/** Stores the session once, so that Sign out still works. */
 async function openSignedIn(page: Page, demo: TestDemo, account: TestCustomer): Promise<Customer> {
-  const localStorage = [
-    { name: 'hantar.token', value: account.token },
-    { name: 'hantar/user-id', value: JSON.stringify(account.user.id) },
-  ];
-  await page.context().setStorageState({
-    cookies: [],
-    origins: [{ origin: demo.url, localStorage }],
-  });
+  await page.context().setStorageState(signedInState(demo, account));
   await page.goto('/');
   return Object.assign(account, { page });
 }

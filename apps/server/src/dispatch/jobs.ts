@@ -3,7 +3,7 @@ import {
   Refusal,
   SEARCH_LIMIT,
   type Job,
-  type Offer,
+  type JobOffer,
   type Page,
   type PageQuery,
   type Vehicle,
@@ -70,7 +70,7 @@ export async function listHeldJobs(db: Db, query: PageQuery): Promise<Page<Job>>
   return { items: await presentJobs(db, items), nextCursor };
 }
 
-export async function listOffers({ db, clock }: Services, vehicle?: Vehicle): Promise<Offer[]> {
+export async function listOffers({ db, clock }: Services, vehicle?: Vehicle): Promise<JobOffer[]> {
   const now = clock.now();
   const rows = await db
     .select()

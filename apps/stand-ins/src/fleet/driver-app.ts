@@ -7,7 +7,7 @@ import {
   type Job,
   type JobStop,
   type LatLng,
-  type Offer,
+  type JobOffer,
   type PositionReport,
 } from '@hantar/core';
 import type { Call } from '../client.ts';
@@ -38,7 +38,7 @@ export class DriverApp {
     this.#call = call;
   }
 
-  async offers(): Promise<Offer[]> {
+  async offers(): Promise<JobOffer[]> {
     return (await this.#call(dispatchApi.offers, { query: {} })).items;
   }
 
@@ -53,7 +53,7 @@ export class DriverApp {
     return this.#call(dispatchApi.job, { params: { id } });
   }
 
-  async take({ id, vehicle, pickup }: Offer): Promise<Job> {
+  async take({ id, vehicle, pickup }: JobOffer): Promise<Job> {
     const { id: driverId, ...driver } = driverFor(vehicle, this.#turn++);
     const away = metresBetween(pickup, INLAND);
     const from =

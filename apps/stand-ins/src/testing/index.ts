@@ -1,4 +1,5 @@
 export * from './customer.ts';
+export * from './driver.ts';
 export * from './socket.ts';
 export * from './test-demo.ts';
 export * from './trips.ts';

@@ -40,7 +40,7 @@ const offerSchema = z.object({
   drops: z.int(),
   pickup: latLngSchema,
 });
-export type Offer = z.infer<typeof offerSchema>;
+export type JobOffer = z.infer<typeof offerSchema>;
 
 const jobStopSchema = latLngSchema.extend({
   ...stopSchema.pick({ seq: true, status: true, finishedAt: true }).shape,

@@ -4,16 +4,16 @@ export const STYLESHEET = `
   :root { --page: #111; --text: #fff; --quiet: #a1a1aa; --soft: #2c2c2e; --stale: #fcd34d; }
 }
 * { margin: 0; box-sizing: border-box; }
-[hidden] { display: none !important; }
+[hidden], [data-final=true] .map { display: none !important; }
 body { max-width: 480px; margin: auto; padding: 20px 16px 32px; background: var(--page); color: var(--text);
-  font: 15px/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
+  font: 15px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 body, main, #status { display: grid; gap: 16px; }
 #status { gap: 4px; }
 header { display: flex; align-items: center; gap: 8px; font-weight: 700; font-size: 18px; }
 header::before { content: ''; width: 10px; height: 24px; border-radius: 3px; background: #d62828; }
 h1 { font-size: 28px; line-height: 1.2; letter-spacing: -0.4px; }
 p, footer { color: var(--quiet); }
-footer, small { font-size: 12px; }
+footer { font-size: 12px; }
 .stale { color: var(--stale); font-weight: 600; }
 #steps { display: flex; gap: 4px; padding: 0; list-style: none; font-size: 12px; color: var(--quiet); }
 #steps li { flex: 1; padding-top: 6px; border-top: 4px solid var(--soft); }

@@ -14,7 +14,7 @@ const SIDE = 400;
 /** The share of the way from the centre to the edge within which the driver is kept. */
 const REACH = 0.88;
 /** Nearest first. The last holds any two points on the island. */
-export const ZOOMS = [15, 14, 13, 12, 11, 10, 9] as const;
+export const ZOOMS = [14, 13, 12, 11, 10, 9] as const;
 
 const ROAD_WIDTHS: Record<RoadGrade, number> = {
   lane: 0,

@@ -4,7 +4,7 @@ import { LINK_PATH } from './links.ts';
 import { frame } from './map.ts';
 import type { RecipientView, Stage } from './view.ts';
 
-const STEPS = ['Booked', 'Picked up', 'You are next', 'Delivered'];
+const STEPS = ['Booked', 'Picked up', 'Next stop', 'Delivered'];
 
 const STAGES: Record<Stage, { title: string; steps: number; isFinal?: true }> = {
   booked: { title: 'A parcel is booked for you', steps: 1 },
