@@ -6,3 +6,6 @@ export { createLog, type Log } from './platform/log.ts';
 export { ensureMarker, setMarker } from './platform/markers.ts';
 export { StartupError } from './platform/startup-error.ts';
 export { createServer, type Server, type ServerParts } from './server.ts';
+export { createClient, type Call } from './platform/http/client.ts';
+export { isSameSecret, newToken } from './platform/secrets.ts';
+export { SIGNATURE_HEADER, signNotice } from './payments/gateways/signature.ts';

@@ -5,6 +5,7 @@ import { mapSubject } from './map/index.ts';
 import { dispatchSubject } from './dispatch/index.ts';
 import { metaSubject } from './meta/index.ts';
 import { ordersSubject } from './orders/index.ts';
+import { paymentsSubject } from './payments/index.ts';
 import { placesSubject } from './places/index.ts';
 import type { Subject } from './platform/services.ts';
 import { quotesSubject } from './quotes/index.ts';
@@ -22,6 +23,7 @@ export const SUBJECTS: readonly Subject[] = [
   accountsSubject,
   quotesSubject,
   ordersSubject,
+  paymentsSubject,
   dispatchSubject,
   trackingSubject,
   identitiesSubject,

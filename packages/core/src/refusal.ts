@@ -31,6 +31,9 @@ export const REFUSAL_STATUS = {
 
   // Payments
   not_payable: 409,
+  not_refundable: 409,
+  refund_pending: 409,
+  bad_signature: 400,
 
   // Chat
   thread_closed: 409,

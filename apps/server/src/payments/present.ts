@@ -3,13 +3,14 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../platform/database/database.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from './tables.ts';
 
-export function presentPayment({ id, orderId, method, status, amountCents }: PaymentRow): Payment {
-  return { id, orderId, method, status, amountCents };
+export function presentPayment(row: PaymentRow): Payment {
+  const { id, orderId, method, status, amountCents, card, decline } = row;
+  return { id, orderId, method, status, amountCents, card, decline };
 }
 
 export function presentRefund(row: RefundRow): Refund {
-  const { id, paymentId, status, amountCents, createdAt } = row;
-  return { id, paymentId, status, amountCents, createdAt: createdAt.toISOString() };
+  const { id, paymentId, status, reason, amountCents, createdAt } = row;
+  return { id, paymentId, status, reason, amountCents, createdAt: createdAt.toISOString() };
 }
 
 type Money = Pick<Order, 'payment' | 'refunds'>;
@@ -23,7 +24,7 @@ export async function loadPayments(db: Db, ids: string[]): Promise<Map<string, M
     .from(payments)
     .leftJoin(refunds, eq(refunds.paymentId, payments.id))
     .where(inArray(payments.id, ids))
-    .orderBy(refunds.createdAt);
+    .orderBy(refunds.position);
   for (const { payments: payment, refunds: refund } of rows) {
     const money = found.get(payment.id) ?? { payment: presentPayment(payment), refunds: [] };
     if (refund) money.refunds.push(presentRefund(refund));

@@ -3,6 +3,7 @@ import type { RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
 import { loadRateCard } from './rate-card-file.ts';
+import { paymentSettingsSchema, type PaymentSettings } from '../payments/settings.ts';
 import { newToken } from './secrets.ts';
 import { StartupError } from './startup-error.ts';
 
@@ -20,6 +21,7 @@ const settingsSchema = z.object({
   SECRET: z.string().min(32).optional(),
   DRIVER_API_KEY: z.string().min(32).optional(),
   SUPPORT_API_KEY: z.string().min(32).optional(),
+  ...paymentSettingsSchema.shape,
 });
 
 export interface Config {
@@ -38,6 +40,7 @@ export interface Config {
   /** Keys the hashes that recognise a person who rejoins. Without it, the demo keeps its own. */
   secret: string | undefined;
   partnerKeys: { driver: string; support: string };
+  payments: PaymentSettings;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -64,6 +67,7 @@ export function readConfig(environment: Environment): Config {
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     logLevel: settings.LOG_LEVEL,
     secret: settings.SECRET,
+    payments: paymentSettingsSchema.parse(given),
     partnerKeys: {
       driver: settings.DRIVER_API_KEY ?? newToken(),
       support: settings.SUPPORT_API_KEY ?? newToken(),

@@ -4,6 +4,7 @@ import { estimatesApi } from './estimates.ts';
 import { mapApi } from './map.ts';
 import { metaApi } from './meta.ts';
 import { ordersApi } from './orders.ts';
+import { cardsApi, paymentsApi } from './payments.ts';
 import { placesApi } from './places.ts';
 import { quotesApi } from './quotes.ts';
 import { referralsApi } from './referrals.ts';
@@ -16,12 +17,14 @@ import { vouchersApi } from './vouchers.ts';
 export const api = {
   auth: authApi,
   birthday: birthdayApi,
+  cards: cardsApi,
   celebrations: celebrationsApi,
   estimates: estimatesApi,
   map: mapApi,
   me: meApi,
   meta: metaApi,
   orders: ordersApi,
+  payments: paymentsApi,
   places: placesApi,
   points: pointsApi,
   quotes: quotesApi,

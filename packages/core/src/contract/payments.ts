@@ -1,23 +1,205 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './endpoint.ts';
+import { declineSchema } from '../payments/declines.ts';
+import {
+  doneSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuery,
+  type Endpoints,
+} from './endpoint.ts';
 
-export const paymentMethodSchema = z.enum(['card', 'google_pay', 'apple_pay', 'paynow']);
+export const paymentMethodSchema = z.enum(
+  ['card', 'google_pay', 'apple_pay', 'paynow'],
+  'Choose card, google_pay, apple_pay or paynow.',
+);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+/** The methods that go through the processor's sheet. */
+export const cardMethodSchema = paymentMethodSchema.exclude(['paynow']);
+export type CardMethod = z.infer<typeof cardMethodSchema>;
+
+export const cardSchema = z.object({ brand: z.string(), last4: z.string() });
+export type Card = z.infer<typeof cardSchema>;
+
+export const savedCardSchema = cardSchema.extend({
+  /** The processor's token. */
+  id: z.string(),
+  expiryMonth: z.int(),
+  expiryYear: z.int(),
+});
+export type SavedCard = z.infer<typeof savedCardSchema>;
+
+/** One attempt to pay for an order, or money that arrived for it unasked. */
 export const paymentSchema = z.object({
   id: idSchema,
   orderId: idSchema,
   method: paymentMethodSchema,
+  /** `succeeded` says that money arrived. Only the order says whether it is paid. */
   status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   amountCents: z.int(),
+  card: cardSchema.nullable(),
+  /** Null for an attempt that failed only by being given up. */
+  decline: declineSchema.nullable(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+/** What opens the processor's sheet. */
+export const sheetSessionSchema = z.object({ url: z.string(), secret: z.string() });
+export type SheetSession = z.infer<typeof sheetSessionSchema>;
+
+export const payNowQrSchema = z.object({
+  payload: z.string(),
+  payee: z.string(),
+  reference: z.string(),
+  expiresAt: instantSchema,
+  /** In the demo, the address of the bank whose app a button plays. */
+  testBankUrl: z.string().nullable(),
+});
+export type PayNowQr = z.infer<typeof payNowQrSchema>;
+
+/** A payment, with the means to make it for as long as it can be made. */
+export const attemptSchema = paymentSchema.extend({
+  sheet: sheetSessionSchema.nullable(),
+  qr: payNowQrSchema.nullable(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
 
 export const refundSchema = z.object({
   id: idSchema,
   paymentId: idSchema,
+  /** `failed` means that it has been passed to support. */
   status: z.enum(['pending', 'done', 'failed']),
+  reason: z.enum(['cancelled', 'no_driver', 'support', 'late', 'twice', 'wrong_amount']),
   amountCents: z.int(),
   createdAt: instantSchema,
 });
 export type Refund = z.infer<typeof refundSchema>;
+
+export const receiptSchema = z.object({
+  /** "R-000042" */
+  number: z.string(),
+  issuedAt: instantSchema,
+  operatorName: z.string(),
+  /** The tax within the total, if the operator was registered at the time. */
+  gst: z.object({ registration: z.string(), percent: z.number(), cents: z.int() }).nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const paymentsApi = {
+  create: {
+    method: 'POST',
+    path: '/payments',
+    access: 'customer',
+    summary: 'Start paying for an order. Repeating the call gives the same attempt until it fails',
+    body: z.object({ orderId: idSchema, method: paymentMethodSchema }),
+    reply: attemptSchema,
+  },
+  get: {
+    method: 'GET',
+    path: '/payments/:id',
+    access: 'customer',
+    summary: 'A payment, as last heard of',
+    params: idParams,
+    reply: paymentSchema,
+  },
+  check: {
+    method: 'POST',
+    path: '/orders/:id/payment-check',
+    access: 'customer',
+    summary: 'Ask the processor what became of an order’s payment, and give the latest attempt',
+    params: idParams,
+    reply: z.object({ attempt: attemptSchema.nullable() }),
+  },
+  receipt: {
+    method: 'GET',
+    path: '/orders/:id/receipt',
+    access: 'customer',
+    summary: 'What a paid order’s receipt adds to the order',
+    params: idParams,
+    reply: receiptSchema,
+  },
+  refundPreview: {
+    method: 'GET',
+    path: '/orders/:id/refund-preview',
+    access: 'customer',
+    summary: 'What cancelling an order now would give back',
+    params: idParams,
+    reply: z.object({
+      amountCents: z.int(),
+      payment: paymentSchema.nullable(),
+      returnsVoucher: z.boolean(),
+    }),
+  },
+} as const satisfies Endpoints;
+
+export const cardsApi = {
+  list: {
+    method: 'GET',
+    path: '/cards',
+    access: 'customer',
+    summary: 'The cards that the processor keeps for the customer, newest first',
+    reply: pageOf(savedCardSchema),
+  },
+  add: {
+    method: 'POST',
+    path: '/cards',
+    access: 'customer',
+    summary: 'Open the processor’s sheet to save a card, with no charge',
+    reply: sheetSessionSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/cards/:id',
+    access: 'customer',
+    summary: 'Remove a saved card',
+    params: z.object({ id: z.string().regex(/^[\w-]{1,100}$/, 'That is not a valid card id.') }),
+    reply: doneSchema,
+  },
+} as const satisfies Endpoints;
+
+export const supportPaymentsApi = {
+  get: {
+    method: 'GET',
+    path: '/partner/support/payments/:id',
+    access: 'support',
+    summary: 'A payment, with what the processor or the bank knows it by',
+    params: idParams,
+    reply: paymentSchema.extend({
+      chargeId: z.string().nullable(),
+      qrReference: z.string().nullable(),
+    }),
+  },
+  refund: {
+    method: 'POST',
+    path: '/partner/support/orders/:id/refunds',
+    access: 'support',
+    summary: 'Refund an ended order: all that is left, unless an amount is given',
+    params: idParams,
+    body: z.object({
+      /** Of the caller's choosing. Repeating a call with the same key refunds once. */
+      key: z.string().min(1).max(100),
+      amountCents: z.int().positive('Refund at least one cent.').optional(),
+    }),
+    /** Null for an order whose total was 0, which only gets its voucher back. */
+    reply: z.object({ refund: refundSchema.nullable() }),
+  },
+  failedRefunds: {
+    method: 'GET',
+    path: '/partner/support/failed-refunds',
+    access: 'support',
+    summary: 'The refunds that have been passed to support, newest first',
+    query: pageQuery,
+    reply: pageOf(refundSchema.extend({ userId: idSchema, orderId: idSchema })),
+  },
+  resolveRefund: {
+    method: 'POST',
+    path: '/partner/support/failed-refunds/:id',
+    access: 'support',
+    summary: 'Try a failed refund again, or record that it was paid some other way',
+    params: idParams,
+    body: z.object({ action: z.enum(['retry', 'mark_done']) }),
+    reply: refundSchema,
+  },
+} as const satisfies Endpoints;

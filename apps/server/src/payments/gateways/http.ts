@@ -1,0 +1,76 @@
+import {
+  bankApi,
+  isRefusal,
+  noticeSchema,
+  payoutsApi,
+  processorApi,
+  type RefusalCode,
+} from '@hantar/core';
+import { createClient, type Call } from '../../platform/http/client.ts';
+import type { Log } from '../../platform/log.ts';
+import { GatewayFailure, type Bank, type CardProcessor, type Gateway } from './gateway.ts';
+import { requireSignature, SIGNATURE_HEADER } from './signature.ts';
+
+export interface GatewayLink {
+  url: string;
+  key: string;
+  webhookSecret: string;
+  timeout: number;
+  log: Log;
+}
+
+const REJECTIONS: readonly RefusalCode[] = ['invalid', 'not_found'];
+
+/** A gateway's own refusals stay here: its 401 must not sign a customer out. */
+function clientFor({ url, key, timeout, log }: GatewayLink): Call {
+  const call = createClient(url, key, timeout);
+  return async (endpoint, ...input) => {
+    try {
+      return await call(endpoint, ...input);
+    } catch (err) {
+      log.warn({ err, route: endpoint.path }, 'A call to a payment gateway failed');
+      throw new GatewayFailure(isRefusal(err) && REJECTIONS.includes(err.code));
+    }
+  };
+}
+
+function httpGateway(call: Call, { webhookSecret }: GatewayLink): Gateway {
+  return {
+    createPayout: (body) => call(payoutsApi.create, { body }),
+    getPayout: (id) => call(payoutsApi.get, { params: { id } }),
+    readNotice(body, headers, now) {
+      requireSignature(webhookSecret, body, String(headers[SIGNATURE_HEADER]), now);
+      return noticeSchema.parse(JSON.parse(body));
+    },
+  };
+}
+
+/** The adapter for a processor that speaks the contract's own protocol. */
+export function httpProcessor(link: GatewayLink, sheetUrl: string = link.url): CardProcessor {
+  const call = clientFor(link);
+  return {
+    ...httpGateway(call, link),
+    createIntent: (body) => call(processorApi.createIntent, { body }),
+    getIntent: (id) => call(processorApi.getIntent, { params: { id } }),
+    cancelIntent: (id) => call(processorApi.cancelIntent, { params: { id } }),
+    sheetFor: ({ secret }) => ({ url: sheetUrl, secret }),
+    async createCardSetup(id) {
+      return { url: sheetUrl, ...(await call(processorApi.createCardSetup, { params: { id } })) };
+    },
+    listCards: (id) => call(processorApi.listCards, { params: { id } }),
+    async removeCard(id, cardId) {
+      await call(processorApi.removeCard, { params: { id, cardId } });
+    },
+    async forgetCustomer(id) {
+      await call(processorApi.forgetCustomer, { params: { id } });
+    },
+  };
+}
+
+export function httpBank(link: GatewayLink): Bank {
+  const call = clientFor(link);
+  return {
+    ...httpGateway(call, link),
+    readStatement: (cursor) => call(bankApi.statement, { query: { cursor } }),
+  };
+}

@@ -1,0 +1,57 @@
+import { api, canMove, Refusal } from '@hantar/core';
+import { and, eq } from 'drizzle-orm';
+import { getOrder } from '../orders/store.ts';
+import type { Subject } from '../platform/services.ts';
+import { checkAttempts, startAttempt } from './attempts.ts';
+import { forgetCardsTimer, mountCards } from './cards.ts';
+import { presentPayment } from './present.ts';
+import { paymentReactions } from './reactions.ts';
+import { getReceipt } from './receipts.ts';
+import { deadlineTimer, reconcileTimer, statementTimer } from './reconcile.ts';
+import { refundTimer } from './refunds.ts';
+import { getPayment, paymentFor } from './store.ts';
+import { mountSupportCalls } from './support.ts';
+import { payments } from './tables.ts';
+import { mountWebhooks, noticeSweep } from './webhooks.ts';
+
+export const paymentsSubject: Subject = {
+  mount(router, services) {
+    const { db } = services;
+
+    router.handle(api.payments.create, ({ userId, body }) =>
+      startAttempt(services, { id: body.orderId, userId }, body.method),
+    );
+
+    router.handle(api.payments.get, async ({ userId, params: { id } }) => {
+      const payment = await getPayment(db, and(eq(payments.id, id), eq(payments.userId, userId)));
+      return presentPayment(payment);
+    });
+
+    router.handle(api.payments.check, async ({ userId, params: { id } }) => ({
+      attempt: await checkAttempts(services, { id, userId }),
+    }));
+
+    router.handle(api.payments.receipt, async ({ userId, params: { id } }) =>
+      getReceipt(db, await getOrder(db, { id, userId })),
+    );
+
+    router.handle(api.payments.refundPreview, async ({ userId, params: { id } }) => {
+      const order = await getOrder(db, { id, userId });
+      if (!canMove(order.status, 'cancel')) {
+        throw new Refusal('wrong_status', 'This order can no longer be cancelled.');
+      }
+      const payment = await paymentFor(db, order);
+      return {
+        amountCents: payment?.amountCents ?? 0,
+        payment: payment ? presentPayment(payment) : null,
+        returnsVoucher: order.voucherId !== null,
+      };
+    });
+
+    mountCards(router, services);
+    mountSupportCalls(router, services);
+    mountWebhooks(router.app, services);
+  },
+  timers: [deadlineTimer, reconcileTimer, statementTimer, refundTimer, forgetCardsTimer, noticeSweep],
+  reactions: paymentReactions,
+};
