@@ -93,22 +93,52 @@ CREATE TABLE "stops" (
 	CONSTRAINT "stops_order_id_seq_unique" UNIQUE("order_id","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "gateway_notices" (
+	"gateway" text NOT NULL,
+	"id" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "gateway_notices_gateway_id_pk" PRIMARY KEY("gateway","id")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
+	"order_reference" text NOT NULL,
 	"method" text NOT NULL,
 	"status" text NOT NULL,
 	"amount_cents" integer NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"charge_id" text,
+	"qr_reference" text,
+	"card" jsonb,
+	"decline" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_charge_id_unique" UNIQUE("charge_id"),
+	CONSTRAINT "payments_qr_reference_unique" UNIQUE("qr_reference")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "receipts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"operator_name" text NOT NULL,
+	"gst" jsonb,
+	"issued_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "refunds" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "refunds_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"payment_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"reason" text NOT NULL,
 	"amount_cents" integer NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"request_key" text,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"payout_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_payment_id_request_key_unique" UNIQUE("payment_id","request_key")
 );
 --> statement-breakpoint
 CREATE TABLE "markers" (
@@ -260,8 +290,10 @@ CREATE INDEX "orders_user_id_position_index" ON "orders" USING btree ("user_id",
 CREATE INDEX "orders_unfinished_index" ON "orders" USING btree ("user_id","position") WHERE "orders"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_searching_index" ON "orders" USING btree ("matching_starts_at") WHERE "orders"."status" = 'searching';--> statement-breakpoint
 CREATE INDEX "orders_held_index" ON "orders" USING btree ("position") WHERE "orders"."driver_id" is not null and "orders"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "gateway_notices_received_at_index" ON "gateway_notices" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refunds_failed_index" ON "refunds" USING btree ("position") WHERE "refunds"."status" = 'failed';--> statement-breakpoint
 CREATE INDEX "timers_due_at_index" ON "timers" USING btree ("due_at") WHERE "timers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quotes_expires_at_index" ON "quotes" USING btree ("expires_at");--> statement-breakpoint

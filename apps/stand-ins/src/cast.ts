@@ -1,5 +1,6 @@
 import { startFleet } from './fleet/index.ts';
+import { startGateways } from './gateway/index.ts';
 import type { StartStandIn } from './stand-in.ts';
 
 /** Every outside party that the demo plays. */
-export const CAST: readonly StartStandIn[] = [startFleet];
+export const CAST: readonly StartStandIn[] = [startGateways, startFleet];

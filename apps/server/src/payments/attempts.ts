@@ -58,7 +58,8 @@ async function nextStep(work: Work, key: OrderKey, method: PaymentMethod): Promi
     })
     .returning();
   const payment = onlyRow(rows);
-  if (method !== 'paynow') await work.schedule(reconcileTimer, payment.id, after(now, POLL_INTERVAL));
+  if (method !== 'paynow')
+    await work.schedule(reconcileTimer, payment.id, after(now, POLL_INTERVAL));
   return { order, use: payment };
 }
 

@@ -52,6 +52,13 @@ export const paymentsSubject: Subject = {
     mountSupportCalls(router, services);
     mountWebhooks(router.app, services);
   },
-  timers: [deadlineTimer, reconcileTimer, statementTimer, refundTimer, forgetCardsTimer, noticeSweep],
+  timers: [
+    deadlineTimer,
+    reconcileTimer,
+    statementTimer,
+    refundTimer,
+    forgetCardsTimer,
+    noticeSweep,
+  ],
   reactions: paymentReactions,
 };

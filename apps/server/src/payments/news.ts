@@ -20,7 +20,10 @@ function wordingOf({ payment, order }: Locked, refund: RefundRow): Wording | und
   const sum = `${formatMoney(refund.amountCents)} for order ${formatCode(payment.orderReference)}`;
   switch (refund.status) {
     case 'done':
-      return ['Refund sent', `${sum} is on its way back. Your bank may take a few days to show it.`];
+      return [
+        'Refund sent',
+        `${sum} is on its way back. Your bank may take a few days to show it.`,
+      ];
     case 'failed':
       return ['Refund passed to support', `We could not return ${sum}. Support will arrange it.`];
     case 'pending':

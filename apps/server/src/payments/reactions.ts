@@ -38,7 +38,8 @@ export const paymentReactions: Reactions = {
       .where(and(isTheirs, ne(refunds.status, 'done')))
       .limit(1);
     if (owed.length > 0) {
-      const message = 'A refund is still on its way to you. You can delete your account once it is sent.';
+      const message =
+        'A refund is still on its way to you. You can delete your account once it is sent.';
       throw new Refusal('refund_pending', message);
     }
     await work.db.update(payments).set({ card: null }).where(isTheirs);

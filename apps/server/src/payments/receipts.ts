@@ -8,7 +8,11 @@ import { receipts } from './tables.ts';
 
 /** Copies the operator's details, so that a later change of settings alters no receipt. */
 export async function issueReceipt({ db, now, config }: Work, order: OrderRow): Promise<void> {
-  const { OPERATOR_NAME, GST_NUMBER, GST_PERCENT: percent } = requirePaymentSettings(config.payments);
+  const {
+    OPERATOR_NAME,
+    GST_NUMBER,
+    GST_PERCENT: percent,
+  } = requirePaymentSettings(config.payments);
   const cents = divideHalfUp(order.price.totalCents * percent, 100 + percent);
   const gst = GST_NUMBER ? { registration: GST_NUMBER, percent, cents } : null;
   await db

@@ -45,7 +45,9 @@ export const reconcileTimer: Timer = {
     if (isLiveIntent(payment)) {
       const { processor } = gatewaysOf(services);
       const { chargeId } = payment;
-      const intent = await (isWanted ? processor.getIntent(chargeId) : processor.cancelIntent(chargeId));
+      const intent = await (isWanted
+        ? processor.getIntent(chargeId)
+        : processor.cancelIntent(chargeId));
       if ((await applyIntent(services, intent)).closedAt) return;
     }
     await transact((work) => work.schedule(reconcileTimer, id, after(work.now, POLL_INTERVAL)));

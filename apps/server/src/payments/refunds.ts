@@ -94,7 +94,8 @@ async function recordFailure(work: Work, locked: LockedRefund): Promise<void> {
   const failures = locked.refund.failures + 1;
   const status = failures < MAX_FAILURES ? 'pending' : 'failed';
   const { id } = await saveRefund(work, locked, { status, failures, payoutId: null });
-  if (status === 'pending') await work.schedule(refundTimer, id, after(work.now, failures * MINUTE));
+  if (status === 'pending')
+    await work.schedule(refundTimer, id, after(work.now, failures * MINUTE));
 }
 
 async function recordPayout(work: Work, locked: LockedRefund, payout: Payout): Promise<void> {

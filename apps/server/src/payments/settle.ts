@@ -93,6 +93,10 @@ export async function settleCredit(work: Work, credit: Credit): Promise<void> {
 export async function settleFailedCredit(work: Work, reference: string): Promise<void> {
   const payment = (await lockByQr(work, reference))?.payment;
   if (payment?.status !== 'pending') return;
-  await savePayment(work, payment.id, { status: 'failed', decline: 'declined', closedAt: work.now });
+  await savePayment(work, payment.id, {
+    status: 'failed',
+    decline: 'declined',
+    closedAt: work.now,
+  });
   work.markStale(payment.userId, 'payments');
 }

@@ -32,7 +32,8 @@ async function refundOrder(
 
   const leftCents = payment.amountCents - sumOf(earlier);
   if (leftCents === 0) throw refuse('This order has already been refunded in full.');
-  if ((amountCents ?? 0) > leftCents) throw refuse(`Only ${formatMoney(leftCents)} is left to refund.`);
+  if ((amountCents ?? 0) > leftCents)
+    throw refuse(`Only ${formatMoney(leftCents)} is left to refund.`);
   const details = { amountCents: amountCents ?? leftCents, requestKey: key };
   return startRefund(work, { payment, order }, { ...details, reason: 'support' });
 }
@@ -71,6 +72,8 @@ export function mountSupportCalls(router: Router, { db, transact }: Services): v
   });
 
   router.handle(supportPaymentsApi.resolveRefund, async ({ params, body }) =>
-    presentRefund(await transact((work) => resolveRefund(work, params.id, body.action === 'retry'))),
+    presentRefund(
+      await transact((work) => resolveRefund(work, params.id, body.action === 'retry')),
+    ),
   );
 }

@@ -1,6 +1,15 @@
 import type { Card, Decline, GatewayName, Payment, Receipt, Refund } from '@hantar/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import { instant, position, primaryId } from '../platform/database/columns.ts';
 

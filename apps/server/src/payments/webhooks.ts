@@ -54,6 +54,8 @@ export const noticeSweep: Timer = {
   kind: 'payment.sweep_notices',
   every: HOUR,
   async run({ db, clock }) {
-    await db.delete(gatewayNotices).where(lt(gatewayNotices.receivedAt, after(clock.now(), -KEPT_FOR)));
+    await db
+      .delete(gatewayNotices)
+      .where(lt(gatewayNotices.receivedAt, after(clock.now(), -KEPT_FOR)));
   },
 };

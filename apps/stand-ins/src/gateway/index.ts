@@ -28,7 +28,11 @@ export async function startGateways(context: StandInContext): Promise<StandIn> {
   }
 
   return {
-    settings: { ...OPERATOR, ...(await processorService.listen()), ...(await bankService.listen()) },
+    settings: {
+      ...OPERATOR,
+      ...(await processorService.listen()),
+      ...(await bankService.listen()),
+    },
     settle,
 
     mount(sandbox) {

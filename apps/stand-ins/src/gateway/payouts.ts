@@ -82,7 +82,9 @@ export class Payouts {
     if (faults.strikes('failedPayout')) return { status: 'failed' };
     if (refunds === 'slow') return { status: 'pending', next: { status: 'succeeded', at } };
     if (refunds !== 'bounce') return { status: 'succeeded' };
-    return hasFailed ? { status: 'failed' } : { status: 'succeeded', next: { status: 'failed', at } };
+    return hasFailed
+      ? { status: 'failed' }
+      : { status: 'succeeded', next: { status: 'failed', at } };
   }
 
   #save(record: PayoutRecord): Payout {

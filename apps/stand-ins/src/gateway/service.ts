@@ -64,7 +64,9 @@ export class GatewayService {
     this.webhooks = new Webhooks(this.#account.webhookSecret, context.clock, faults);
     void this.#app.register(cors);
     this.#app.setErrorHandler((error, _, reply) => {
-      const refusal = isRefusal(error) ? error : new Refusal('invalid', 'The request is not valid.');
+      const refusal = isRefusal(error)
+        ? error
+        : new Refusal('invalid', 'The request is not valid.');
       return reply.status(refusal.status).send(refusal.toJSON());
     });
   }

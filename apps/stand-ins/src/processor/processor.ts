@@ -77,7 +77,9 @@ export class Processor {
       if (body.amountCents >= MINIMUM_CHARGE_CENTS) return this.#open(body);
       throw new Refusal('invalid', `The least charge is ${MINIMUM_CHARGE_CENTS} cents.`);
     });
-    this.#service.handle(processorApi.getIntent, ({ params }) => found(this.#intents.get(params.id)));
+    this.#service.handle(processorApi.getIntent, ({ params }) =>
+      found(this.#intents.get(params.id)),
+    );
     this.#service.handle(processorApi.cancelIntent, ({ params }) => {
       const intent = found(this.#intents.get(params.id));
       return intent.status === 'open' ? this.#save({ ...intent, status: 'cancelled' }) : intent;

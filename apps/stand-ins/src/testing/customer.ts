@@ -1,4 +1,11 @@
-import { api, type Order, type Session, type User } from '@hantar/core';
+import {
+  api,
+  sandboxApi,
+  type Order,
+  type PaymentMethod,
+  type Session,
+  type User,
+} from '@hantar/core';
 import { createClient, type Call } from '../client.ts';
 import { TestSocket } from './socket.ts';
 import { trip, type QuoteRequest } from './trips.ts';
@@ -29,6 +36,19 @@ export class TestCustomer {
   async book(changes?: Partial<QuoteRequest>): Promise<Order> {
     const quote = await this.call(api.quotes.create, { body: trip(changes) });
     return this.call(api.orders.create, { body: { quoteId: quote.id } });
+  }
+
+  /** Pays through the stand-in processor or bank, and gives the order as that leaves it. */
+  async pay({ id: orderId }: Pick<Order, 'id'>, method: PaymentMethod = 'card'): Promise<Order> {
+    const { id } = await this.call(api.payments.create, { body: { orderId, method } });
+    await this.call(sandboxApi.settlePayment, { params: { id }, body: { outcome: 'succeeded' } });
+    return this.order(orderId);
+  }
+
+  /** Books a trip, and pays by card whatever its voucher leaves. */
+  async bookPaid(changes?: Partial<QuoteRequest>): Promise<Order> {
+    const order = await this.book(changes);
+    return order.status === 'pending_payment' ? this.pay(order) : order;
   }
 
   connect(): Promise<TestSocket> {
