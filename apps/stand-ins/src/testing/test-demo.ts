@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { api, epochOf, sandboxApi, type InputOf, type Instant, type Voucher } from '@hantar/core';
 import { loadGeo, type Geo } from '@hantar/geo';
 import type { Environment, Log } from '@hantar/server';
@@ -57,6 +58,8 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
     DATA_DIR: dataDir,
     DATABASE_URL: database.url,
     STAND_INS: 'manual',
+    DRIVER_API_KEY: randomUUID(),
+    SUPPORT_API_KEY: randomUUID(),
     RATE_LIMIT_SCALE: '1000',
     ...options.environment,
   };
@@ -99,6 +102,9 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
     giveVoucher: ({ user }, valueCents) => giveVoucher(demo.server.services, user.id, valueCents),
     async restart() {
       await demo.close();
+      // Two turns of the event loop hold one poll, in which `fetch` sees its kept connections close.
+      await setImmediate();
+      await setImmediate();
       demo = await start();
     },
     async close() {
