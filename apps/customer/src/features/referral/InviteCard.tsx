@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme/index.ts';
+import { sizes } from '../../theme/index.ts';
 import { Card, RoundButton, Text, Touchable } from '../../ui/index.ts';
 import { useShareInvite } from './use-share-invite.ts';
 
@@ -12,7 +12,7 @@ export function InviteCard({ code }: { code: string }): ReactElement {
   const navigation = useNavigation();
   const share = useShareInvite();
   return (
-    <Card variant="dashed" padding="none" style={styles.card}>
+    <Card variant="dashed" style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Invite')} style={styles.text}>
         <Text variant="control">Invite a friend, {REFERRAL_POINTS} points each</Text>
         <Text variant="caption" tone="strong">
@@ -30,6 +30,6 @@ export function InviteCard({ code }: { code: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
-  text: { flex: 1, padding: space.lg, paddingRight: 0 },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
 });

@@ -32,7 +32,7 @@ export function ShippingSheet({ reward, me, onClose }: RedeemProps): ReactElemen
         control={control}
         name="line"
         label="Delivery address"
-        hint="Delivery within Singapore is free."
+        hint="Anywhere in Singapore."
         autoComplete="street-address"
       />
       <Row align="flex-start">
@@ -40,7 +40,7 @@ export function ShippingSheet({ reward, me, onClose }: RedeemProps): ReactElemen
           <FormField
             control={control}
             name="postalCode"
-            label="Postal code"
+            label="Postal code (optional)"
             inputMode="numeric"
             autoComplete="postal-code"
           />
