@@ -9,27 +9,14 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Services } from '../services.ts';
 import { refusalFor } from './errors.ts';
 import { addressLimit } from './rate-limit.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 
 const BODY_LIMIT = 128 * 1024;
 const SOCKET_EVENT_LIMIT = 16 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
-
-/** Built once: Fastify's plugin for Helmet builds it again for every request. */
-const setSecurityHeaders = helmet({
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  contentSecurityPolicy: {
-    directives: {
-      // The card sheet talks to the processor, which has an origin of its own.
-      connectSrc: ['*', 'data:', 'blob:'],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      upgradeInsecureRequests: null,
-    },
-  },
-});
 
 /** Clients often name JSON on a call that needs no body, so an empty one reads as `{}`. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -73,7 +60,7 @@ export async function createHttpApp({ config, clock, log }: Services): Promise<F
   });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now().getTime()).header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+    setSecurityHeaders(request, reply, done);
   });
 
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.

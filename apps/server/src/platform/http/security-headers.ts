@@ -1,0 +1,35 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
+
+/** Built once: Fastify's plugin for Helmet builds it again for every request. */
+const setPageHeaders = helmet({
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: {
+    directives: {
+      // The card sheet talks to the processor, which has an origin of its own.
+      connectSrc: ['*', 'data:', 'blob:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+/** Data is never a document, so it may load and frame nothing, and needs no rules for doing so. */
+const DATA_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
+export function setSecurityHeaders(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  done: () => void,
+): void {
+  if (request.routeOptions.config.access === undefined) {
+    setPageHeaders(request.raw, reply.raw, done);
+  } else {
+    reply.headers(DATA_HEADERS);
+    done();
+  }
+}
