@@ -26,7 +26,9 @@ export function setSecurityHeaders(
   reply: FastifyReply,
   done: () => void,
 ): void {
-  if (request.routeOptions.config.access === undefined) {
+  // A page can share its path with a call, as /orders does.
+  const wantsPage = request.headers.accept?.includes('text/html');
+  if (wantsPage || request.routeOptions.config.access === undefined) {
     setPageHeaders(request.raw, reply.raw, done);
   } else {
     reply.headers(DATA_HEADERS);
