@@ -10,19 +10,22 @@ import { useOrders } from '../orders/use-orders.ts';
 
 const MOST_SHOWN = 5;
 
-function slotOf(order: Order): number {
-  return epochOf(order.scheduledAt ?? order.createdAt);
+/** Unpaid orders come first, since they are about to lapse, and then whichever is due soonest. */
+function byUrgency(a: Order, b: Order): number {
+  const isUnpaid = (order: Order): number => Number(order.status === 'pending_payment');
+  const dueAt = (order: Order): number => epochOf(order.scheduledAt ?? order.createdAt);
+  return isUnpaid(b) - isUnpaid(a) || dueAt(a) - dueAt(b);
 }
 
 /** The orders under way and those to come or, with none of either, the last one. */
 export function HomeOrders(): ReactElement {
   const navigation = useNavigation();
   const active = useOrders('active');
-  const scheduled = [...(useOrders('scheduled').data ?? [])].sort((a, b) => slotOf(a) - slotOf(b));
+  const scheduled = useOrders('scheduled');
   const last = useOrders('past').data?.[0];
-  const current = [
-    ...new Map([...(active.data ?? []), ...scheduled].map((o) => [o.id, o])).values(),
-  ];
+  // An order that is moving from one list to the other can be in both for a moment.
+  const listed = [...(scheduled.data ?? []), ...(active.data ?? [])];
+  const current = [...new Map(listed.map((order) => [order.id, order])).values()].sort(byUrgency);
   const showsLast = last && active.data && current.length === 0;
   const shown = showsLast ? [last] : current.slice(0, MOST_SHOWN);
 
