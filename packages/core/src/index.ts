@@ -55,3 +55,5 @@ export * from './pricing/vehicles.ts';
 export * from './progress.ts';
 export * from './refusal.ts';
 export * from './time.ts';
+export * from './html.ts';
+export * from './payments/wording.ts';

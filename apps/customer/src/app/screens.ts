@@ -10,7 +10,7 @@ import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
 import { ChatScreen } from '../features/chat/ChatScreen.tsx';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
-import { ReceiptScreen } from '../features/orders/ReceiptScreen.tsx';
+import { ReceiptScreen } from '../features/payment/receipt/ReceiptScreen.tsx';
 import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
 import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
 import { AddressesScreen } from '../features/profile/AddressesScreen.tsx';

@@ -1,5 +1,6 @@
 import { api, canMove, Refusal } from '@hantar/core';
 import { and, eq } from 'drizzle-orm';
+import QRCode from 'qrcode';
 import { getOrder } from '../orders/store.ts';
 import type { Subject } from '../platform/services.ts';
 import { checkAttempts, startAttempt } from './attempts.ts';
@@ -30,6 +31,12 @@ export const paymentsSubject: Subject = {
     router.handle(api.payments.check, async ({ userId, params: { id } }) => ({
       attempt: await checkAttempts(services, { id, userId }),
     }));
+
+    router.handle(api.payments.qrImage, async ({ userId, params: { id } }) => {
+      const qr = (await checkAttempts(services, { id, userId }))?.qr;
+      if (!qr) throw new Refusal('not_found', 'This order has no PayNow code to pay.');
+      return { pngBase64: (await QRCode.toBuffer(qr.payload, { scale: 12 })).toString('base64') };
+    });
 
     router.handle(api.payments.receipt, async ({ userId, params: { id } }) =>
       getReceipt(db, await getOrder(db, { id, userId })),

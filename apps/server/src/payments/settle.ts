@@ -34,7 +34,7 @@ function whyUnwanted(order: OrderRow | undefined, now: Date): Refund['reason'] {
 
 /** The one finishing step: money that has just been recorded pays for its order, or goes back. */
 async function finish(work: Work, { payment, order }: Locked, money: Money): Promise<void> {
-  if (isPayable(order, work.now) && isDue(money, order.price.totalCents)) {
+  if (order && isPayable(order, work.now) && isDue(money, order.price.totalCents)) {
     await moveOrder(work, order, 'pay', { paymentId: payment.id });
   } else {
     const reason = whyUnwanted(order, work.now);
@@ -48,7 +48,7 @@ export async function settleIntent(work: Work, intent: Intent): Promise<PaymentR
   const known = await findPayment(work.db, eq(payments.id, intent.reference));
   if (!known) return undefined;
   const { payment: before, order } = await lockPayment(work, known);
-  if (hasMoney(before)) return before;
+  if (hasMoney(before) || before.method === 'paynow') return before;
 
   const { id: chargeId, status, method, card, decline, amountCents } = intent;
   if (status === 'succeeded') {

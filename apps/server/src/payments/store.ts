@@ -11,7 +11,7 @@ export function deadlineOf(order: OrderRow): Date {
   return after(order.createdAt, PAYMENT_WINDOW);
 }
 
-export function isPayable(order: OrderRow | undefined, now: Date): order is OrderRow {
+export function isPayable(order: OrderRow | undefined, now: Date): boolean {
   return order?.status === 'pending_payment' && now < deadlineOf(order);
 }
 

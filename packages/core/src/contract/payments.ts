@@ -112,6 +112,14 @@ export const paymentsApi = {
     params: idParams,
     reply: z.object({ attempt: attemptSchema.nullable() }),
   },
+  qrImage: {
+    method: 'GET',
+    path: '/orders/:id/paynow-image',
+    access: 'customer',
+    summary: 'An unpaid order’s PayNow code as a picture, to open in a bank’s app',
+    params: idParams,
+    reply: z.object({ pngBase64: z.string() }),
+  },
   receipt: {
     method: 'GET',
     path: '/orders/:id/receipt',

@@ -5,9 +5,10 @@ import {
   type LatLng,
   type Pixel,
   type RoadGrade,
+  html,
+  type Html,
 } from '@hantar/core';
 import type { Geo } from '@hantar/geo';
-import { html, type Html } from './html.ts';
 
 /** The map is a square of this many pixels, with the stop at its centre. */
 const SIDE = 400;

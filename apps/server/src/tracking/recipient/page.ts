@@ -1,5 +1,4 @@
-import { formatDateTime, formatDuration, formatTime } from '@hantar/core';
-import { html, type Html } from './html.ts';
+import { formatDateTime, formatDuration, formatTime, html, type Html } from '@hantar/core';
 import { LINK_PATH } from './links.ts';
 import { frame } from './map.ts';
 import type { RecipientView, Stage } from './view.ts';

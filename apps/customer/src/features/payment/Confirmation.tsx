@@ -1,0 +1,55 @@
+import { formatCode, formatDateTime, formatMoney, paymentName, type Order } from '@hantar/core';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useCallback, type ReactElement } from 'react';
+import { Button, Footer, haptic, IconBadge, Screen, Stack, Text } from '../../ui/index.ts';
+import { clearPaidDraft } from '../booking/start-booking.ts';
+
+const SHOWN_FOR_MS = 2000;
+
+/** Says that the order is paid, and moves on to Tracking with only Home behind it. */
+export function Confirmation({ order }: { order: Order }): ReactElement {
+  const navigation = useNavigation();
+  const { id: orderId, quoteId, payment, scheduledAt } = order;
+
+  const track = useCallback(() => {
+    const routes = [{ name: 'Tabs' } as const, { name: 'Tracking', params: { orderId } } as const];
+    navigation.reset({ index: 1, routes });
+  }, [navigation, orderId]);
+
+  useFocusEffect(
+    useCallback(() => {
+      haptic('success');
+      clearPaidDraft({ quoteId });
+      const timer = setTimeout(track, SHOWN_FOR_MS);
+      return () => clearTimeout(timer);
+    }, [quoteId, track]),
+  );
+
+  return (
+    <Screen
+      footer={
+        <Footer>
+          <Button label="Track delivery" onPress={track} />
+        </Footer>
+      }
+    >
+      <Stack grow align="center" justify="center" gap="lg" role="status">
+        <IconBadge icon={Check} tone="green" size={96} round filled />
+        <Text variant="pageTitle" heading={1} align="center">
+          Booking confirmed
+        </Text>
+        <Text tone="secondary" align="center">
+          {payment
+            ? `${formatMoney(payment.amountCents)} paid with ${paymentName(payment)}.`
+            : 'Your voucher covered it.'}
+          {'\n'}
+          {scheduledAt
+            ? `Pickup is on ${formatDateTime(scheduledAt)}.`
+            : 'We are finding a driver.'}
+        </Text>
+        <Text variant="code">{formatCode(order.reference)}</Text>
+      </Stack>
+    </Screen>
+  );
+}

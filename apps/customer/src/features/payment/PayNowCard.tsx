@@ -1,0 +1,77 @@
+import { api, formatCountdown, formatMoney, type Order, type PayNowQr } from '@hantar/core';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+import { call } from '../../services/api.ts';
+import { messageOf } from '../../services/failures.ts';
+import { payWithTestBank } from '../../services/payments/index.ts';
+import { savePicture } from '../../services/save-picture';
+import {
+  Button,
+  Card,
+  Divider,
+  Pill,
+  QrCode,
+  Row,
+  showToast,
+  Stack,
+  Text,
+} from '../../ui/index.ts';
+
+const onError = (error: Error): void => showToast({ message: messageOf(error) });
+
+interface PayNowCardProps {
+  qr: PayNowQr;
+  amountCents: number;
+  leftMs: number;
+}
+
+export function PayNowCard({ qr, amountCents, leftMs }: PayNowCardProps): ReactElement {
+  const { payload, payee, reference, testBankUrl } = qr;
+  const testBank = useMutation({
+    mutationFn: (url: string) => payWithTestBank(url, payload),
+    onError,
+  });
+  return (
+    <Card>
+      <Row justify="center">
+        <Pill dot tone="amber" label={`Waiting for payment · ${formatCountdown(leftMs)}`} />
+      </Row>
+      <QrCode value={payload} label="PayNow QR code" size={196} />
+      <Stack gap="none" align="center">
+        <Text variant="price">
+          {formatMoney(amountCents)} to {payee}
+        </Text>
+        <Text variant="caption" selectable>
+          Reference {reference}
+        </Text>
+      </Stack>
+      <Divider />
+      <Text variant="caption" align="center">
+        Paying on this phone? Save the QR, then open it from your bank app’s scanner. This screen
+        moves on once you have paid.
+      </Text>
+      {testBankUrl ? (
+        <Button
+          label="Demo: pay from a test bank app"
+          variant="soft"
+          busy={testBank.isPending}
+          onPress={() => testBank.mutate(testBankUrl)}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+export function SaveQrButton({ order }: { order: Order }): ReactElement {
+  const save = useMutation({
+    async mutationFn() {
+      const { pngBase64 } = await call(api.payments.qrImage, { params: { id: order.id } });
+      await savePicture(`paynow-${order.reference}.png`, pngBase64);
+    },
+    onError,
+  });
+  return (
+    <Button label="Save QR" icon={Download} busy={save.isPending} onPress={() => save.mutate()} />
+  );
+}

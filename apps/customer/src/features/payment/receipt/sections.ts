@@ -1,0 +1,66 @@
+import {
+  formatCode,
+  formatDate,
+  formatMoney,
+  formatTime,
+  formatTotal,
+  ORDER_TYPE_NAMES,
+  paymentName,
+  priceLines,
+  REFUND_STATUS_NAMES,
+  stopName,
+  VEHICLE_NAMES,
+  type Order,
+  type Receipt,
+} from '@hantar/core';
+
+export interface ReceiptSection {
+  title: string;
+  lines: { label: string; value: string; total?: boolean }[];
+}
+
+/** What a receipt says, for the screen and the printed page alike. */
+export function receiptSections(order: Order, receipt: Receipt): ReceiptSection[] {
+  const { issuedAt, gst } = receipt;
+  const charges = priceLines(order.price, order.type).filter(({ applies }) => applies);
+  return [
+    {
+      title: receipt.operatorName,
+      lines: [
+        { label: 'Receipt number', value: receipt.number },
+        { label: 'Date', value: `${formatDate(issuedAt)}, ${formatTime(issuedAt)}` },
+        { label: 'Order', value: formatCode(order.reference) },
+        {
+          label: 'Service',
+          value: `${VEHICLE_NAMES[order.vehicle]} · ${ORDER_TYPE_NAMES[order.type]}`,
+        },
+        ...(gst ? [{ label: 'GST registration', value: gst.registration }] : []),
+      ],
+    },
+    {
+      title: 'Route',
+      lines: order.stops.map(({ seq, line, unit }) => ({
+        label: stopName(seq),
+        value: unit ? `${line}, ${unit}` : line,
+      })),
+    },
+    {
+      title: 'Price',
+      lines: [
+        ...charges.map(({ label, amount }) => ({ label, value: amount })),
+        { label: 'Total', value: formatTotal(order.totalCents), total: true },
+        ...(gst ? [{ label: `Includes ${gst.percent}% GST`, value: formatMoney(gst.cents) }] : []),
+      ],
+    },
+    {
+      title: 'Payment',
+      lines: [
+        { label: 'Paid with', value: paymentName(order.payment) },
+        ...order.refunds.map(({ status, createdAt, amountCents }) => ({
+          label: `${REFUND_STATUS_NAMES[status]}, ${formatDate(createdAt)}`,
+          value: formatMoney(-amountCents),
+        })),
+      ],
+    },
+  ];
+}
