@@ -50,6 +50,9 @@ test('a visitor gets five prices within four taps of opening the app', async ({ 
   await expect(page.getByTestId('route-summary')).toContainText('10.0 km');
   await expect(page.getByTestId('calculator-map').getByTestId('stop-marker-1')).toBeVisible();
   await expectAccessible(page);
+
+  await button(page, 'Book this motorcycle · S$11.00').click();
+  await expect(page).toHaveURL('/sign-up');
 });
 
 test('by distance, prices follow each keystroke with no request, offline too', async ({
@@ -209,6 +212,7 @@ test('a customer sees the points to be earned and the effect of their best vouch
 });
 
 const withOwnRates = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   demoOptions: async ({}, use) => {
     const folder = mkdtempSync(join(tmpdir(), 'hantar-rates-'));
     const card = structuredClone(SAMPLE_RATE_CARD);

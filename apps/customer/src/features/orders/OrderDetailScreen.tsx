@@ -12,6 +12,8 @@ import { useOrder } from '../../services/orders.ts';
 import { useApi } from '../../services/queries.ts';
 import { radius } from '../../theme/index.ts';
 import { Row, SectionTitle, Stack, Text } from '../../ui/index.ts';
+import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
+import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DriverCard } from '../tracking/DriverCard.tsx';
 import { StopProgress } from '../tracking/StopProgress.tsx';
 import { Timeline } from '../tracking/Timeline.tsx';
@@ -51,6 +53,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         </Stack>
         <OrderStatusPill order={order} />
       </Row>
+      <RefundNotice order={order} />
       <RouteMap stops={order.stops} legs={legs} style={styles.map} />
       <StopProgress order={order} />
       {order.driver && <DriverCard driver={order.driver} />}
@@ -58,6 +61,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       <OrderMoney order={order} />
       {order.timeline.length > 0 && <SectionTitle title="Timeline" />}
       <Timeline order={order} />
+      <CancelOrderButton order={order} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { countOf, type Order } from '@hantar/core';
+import { countOf, paymentName, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -23,6 +23,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
           <MenuRow
             icon={ReceiptText}
             title="Receipt"
+            caption={`Paid with ${paymentName(order.payment)}`}
             onPress={() => navigation.navigate('Receipt', { orderId: order.id })}
           />
         </MenuGroup>
