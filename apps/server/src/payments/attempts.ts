@@ -1,4 +1,5 @@
 import {
+  hasEnded,
   payNowPayload,
   Refusal,
   type Attempt,
@@ -33,7 +34,7 @@ async function nextStep(work: Work, key: OrderKey, method: PaymentMethod): Promi
   const order = await getOrder(db, key, 'lock');
   const earlier = await paymentsOf(db, order.id);
   const paid = earlier.find(({ id }) => id === order.paymentId);
-  if (paid) return { order, use: paid };
+  if (paid && !hasEnded(order.status)) return { order, use: paid };
   if (!isPayable(order, now)) throw new Refusal('not_payable', whyNotPayable(order));
 
   const same = earlier.find((other) => other.method === method && other.status === 'pending');
@@ -65,7 +66,7 @@ async function nextStep(work: Work, key: OrderKey, method: PaymentMethod): Promi
 
 function whyNotPayable({ status, price }: OrderRow): string {
   if (price.totalCents === 0) return 'This order has nothing to pay.';
-  if (status === 'cancelled') return 'This order has been cancelled.';
+  if (hasEnded(status)) return 'This order has ended.';
   return 'The 15 minutes to pay for this order are over.';
 }
 

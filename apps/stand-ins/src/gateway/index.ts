@@ -4,7 +4,7 @@ import { createClient } from '@hantar/server';
 import { Bank } from '../bank/bank.ts';
 import { Processor } from '../processor/processor.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
-import { Faults, setFaults } from './faults.ts';
+import { Faults } from './faults.ts';
 import { GatewayService } from './service.ts';
 
 const DONE = { done: true } as const;
@@ -58,7 +58,7 @@ export async function startGateways(context: StandInContext): Promise<StandIn> {
         refundedCents: processor.payouts.refundedCents + bank.payouts.refundedCents,
       }));
 
-      sandbox.handle(setFaults, ({ body }) => {
+      sandbox.handle(sandboxApi.faults, ({ body }) => {
         faults.set(body);
         for (const { webhooks } of services) webhooks.release();
         return DONE;

@@ -4,3 +4,6 @@ export * from './loyalty.ts';
 export * from './socket.ts';
 export * from './test-demo.ts';
 export * from './trips.ts';
+export * from './fault-run/run.ts';
+export * from './payer.ts';
+export * from './server-process.ts';

@@ -5,6 +5,23 @@ import { doneSchema, idParams, instantSchema, type Endpoints } from './endpoint.
 const mishapSchema = z.enum(['drop_out', 'no_driver', 'failed_drop', 'vanish', 'write_off']);
 export type Mishap = z.infer<typeof mishapSchema>;
 
+const chance = z.number().min(0).max(1).default(0);
+
+const faultsSchema = z.object({
+  seed: z.int().default(1),
+  /** A call is turned away with a 429, and has no effect. */
+  refusedCall: chance,
+  /** A call takes effect, and its connection is cut. */
+  lostReply: chance,
+  /** A call takes effect, and is never answered. */
+  timeout: chance,
+  lostNotice: chance,
+  repeatedNotice: chance,
+  /** A notice is held back until one that was sent after it has gone, or the faults change. */
+  lateNotice: chance,
+  failedPayout: chance,
+});
+
 /** The demo's controls. They act through the stand-ins, and production has none of them. */
 export const sandboxApi = {
   clock: {
@@ -32,6 +49,14 @@ export const sandboxApi = {
     summary: 'Have support refund an order, in full by default',
     params: idParams,
     body: z.object({ amountCents: z.int().positive().optional() }),
+    reply: doneSchema,
+  },
+  faults: {
+    method: 'POST',
+    path: '/sandbox/faults',
+    access: 'public',
+    summary: 'Make the processor and the bank unreliable. An empty body mends them',
+    body: faultsSchema,
     reply: doneSchema,
   },
   books: {
