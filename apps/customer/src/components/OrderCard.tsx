@@ -1,4 +1,4 @@
-import { countOf, formatMoney, VEHICLE_NAMES, type Order } from '@hantar/core';
+import { countOf, formatMoney, VEHICLE_NAMES, type Order, type Quote } from '@hantar/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,7 +14,7 @@ interface OrderCardProps {
 }
 
 /** "Car, 3 drop-offs" */
-export function orderTitle({ vehicle, stops }: Order): string {
+export function orderTitle({ vehicle, stops }: Order | Quote): string {
   return `${VEHICLE_NAMES[vehicle]}, ${countOf(stops.length - 1, 'drop-off')}`;
 }
 

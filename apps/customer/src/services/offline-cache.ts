@@ -13,6 +13,7 @@ const KEPT_OFFLINE: Endpoint[] = [
   api.orders.get,
   api.orders.list,
   api.orders.route,
+  api.payments.receipt,
   api.referrals.status,
   api.rewards.list,
   api.tracking.snapshot,

@@ -5,17 +5,30 @@ import {
   formatMoney,
   isRefusal,
   type Order,
+  type Quote,
   type RefusalCode,
 } from '@hantar/core';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { useState, type ReactElement } from 'react';
 import { DemoLabel } from '../../components/DemoLabel.tsx';
+import { orderTitle } from '../../components/OrderCard.tsx';
 import { Page } from '../../components/Page.tsx';
+import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
 import { useOnline } from '../../services/connection.ts';
 import { messageOf } from '../../services/failures.ts';
 import { usePaymentSheet } from '../../services/payments/index.ts';
 import { useApi } from '../../services/queries.ts';
-import { Banner, Button, EmptyState, Footer, Loading, Pill, Row } from '../../ui/index.ts';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Footer,
+  ListRow,
+  Loading,
+  Pill,
+  Row,
+} from '../../ui/index.ts';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { EarlierOrderNotice } from './EarlierOrderNotice.tsx';
 import { MethodChoices, optionsFor } from './MethodChoices.tsx';
@@ -30,7 +43,7 @@ interface CheckoutProps {
   quoteId: string;
   /** Undefined until Pay is first pressed. */
   order: Order | undefined;
-  totalCents: number;
+  trip: Order | Quote;
   leftMs: number;
   isBookingStep: boolean;
   onOrdered: (order: Order) => void;
@@ -38,7 +51,8 @@ interface CheckoutProps {
 }
 
 export function Checkout(props: CheckoutProps): ReactElement {
-  const { quoteId, order, totalCents, leftMs, isBookingStep, onOrdered, onRequote } = props;
+  const { quoteId, order, trip, leftMs, isBookingStep, onOrdered, onRequote } = props;
+  const { totalCents, stops } = trip;
   const online = useOnline();
   const sheet = usePaymentSheet();
   const cards = useApi(api.cards.list);
@@ -113,6 +127,15 @@ export function Checkout(props: CheckoutProps): ReactElement {
       ) : null}
       <EarlierOrderNotice quoteId={quoteId} />
       {qr ? <PayNowCard qr={qr} amountCents={totalCents} leftMs={leftMs} /> : null}
+      {!qr && (
+        <Card variant="inset">
+          <ListRow
+            icon={VEHICLE_ICONS[trip.vehicle]}
+            title={orderTitle(trip)}
+            caption={`${stops[0]?.line} → ${stops.at(-1)?.line}`}
+          />
+        </Card>
+      )}
       {isFree ? (
         <EmptyState icon={TicketCheck} tone="green" title="Your voucher covers this delivery" />
       ) : (

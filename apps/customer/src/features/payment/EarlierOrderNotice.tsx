@@ -7,12 +7,12 @@ import { CancelOrderDialog } from './CancelOrderDialog.tsx';
 function describe({ totalCents, stops, voucherId }: Order): string {
   const order = `Your ${formatMoney(totalCents)} order to ${stops.at(-1)?.line}`;
   return voucherId
-    ? `${order} is holding your voucher. Cancel it to use the voucher here.`
+    ? `${order} is holding your voucher. Cancel it to get the voucher back.`
     : `${order} will lapse by itself, at no charge.`;
 }
 
 /** Points out an unpaid order of another quote, such as a booking that has since been changed. */
-export function EarlierOrderNotice({ quoteId }: { quoteId?: string }): ReactElement | null {
+export function EarlierOrderNotice({ quoteId }: { quoteId: string }): ReactElement | null {
   const [isAsking, setAsking] = useState(false);
   const earlier = useRecentOrders().data?.items.find(
     (order) => order.status === 'pending_payment' && order.quoteId !== quoteId,

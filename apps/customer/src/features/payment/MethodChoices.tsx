@@ -1,4 +1,5 @@
 import { cardName, METHOD_NAMES, type SavedCard } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -6,7 +7,6 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import type { Wallet } from '../../services/payments/index.ts';
 import { Button, ChoiceGroup, ChoiceRow, type IconComponent } from '../../ui/index.ts';
-import { useNavigation } from '@react-navigation/native';
 import type { Choice } from './use-checkout.ts';
 
 interface Option {

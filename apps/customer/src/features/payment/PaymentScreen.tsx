@@ -78,7 +78,7 @@ export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): Re
     <Checkout
       quoteId={order?.quoteId ?? terms.id}
       order={order}
-      totalCents={terms.totalCents}
+      trip={terms}
       leftMs={leftMs}
       isBookingStep={quoteId !== undefined}
       onOrdered={({ id }) => navigation.setParams({ orderId: id })}

@@ -64,7 +64,7 @@ export function cardSchemaAt(now: number): z.ZodType<NewCard, CardEntry> {
     .superRefine(({ number, securityCode }, context) => {
       const size = cardValidator.number(number).card?.code.size ?? securityCode.length;
       if (securityCode.length === size) return;
-      const message = `This card’s has ${size} digits.`;
+      const message = `It should have ${size} digits.`;
       context.addIssue({ code: 'custom', path: ['securityCode'], message });
     })
     .transform(({ expiry, ...card }) => ({

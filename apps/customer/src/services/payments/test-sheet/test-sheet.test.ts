@@ -26,7 +26,7 @@ test.each([
   [{ number: '4242 4242 4242 4241' }, 'Check the card number.'],
   [{ expiry: '13/29' }, 'Enter it as MM/YY.'],
   [{ expiry: '02/27' }, 'This card has expired.'],
-  [{ number: TEST_CARDS.amex }, 'This card’s has 4 digits.'],
+  [{ number: TEST_CARDS.amex }, 'It should have 4 digits.'],
 ])('%j is refused by name', (change, message) => {
   const { error } = schema.safeParse({ ...GOOD, ...change });
   expect(error?.issues.map((issue) => issue.message)).toEqual([message]);
