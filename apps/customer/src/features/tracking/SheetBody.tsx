@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { Banner, MenuGroup, MenuRow } from '../../ui/index.ts';
+import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
+import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DemoControls } from './DemoControls.tsx';
 import { DriverCard } from './DriverCard.tsx';
 import { NextAction } from './NextAction.tsx';
@@ -29,9 +31,11 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
           }}
         />
       )}
+      <RefundNotice order={order} />
       <NextAction order={order} phase={phase} />
       {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}
       <StopProgress order={order} />
+      <CancelOrderButton order={order} />
       <DemoControls order={order} phase={phase} />
       <Timeline order={order} />
       <MenuGroup>
