@@ -10,7 +10,7 @@ import {
   type JobOffer,
   type PositionReport,
 } from '@hantar/core';
-import type { Call } from '../client.ts';
+import type { Call } from '@hantar/server';
 import { poseOnRoadTo, type Pose } from './journey.ts';
 import { drawProofPhoto } from './proof-photo.ts';
 import { driverFor } from './roster.ts';

@@ -1,6 +1,6 @@
 import { api, metresBetween, sandboxApi, SEARCH_LIMIT, SECOND, VEHICLES } from '@hantar/core';
+import { createClient } from '@hantar/server';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createClient } from '../client.ts';
 import { startTestDemo, STOPS, type TestDemo } from '../testing/index.ts';
 import { Autopilot } from './autopilot.ts';
 import { DriverApp } from './driver-app.ts';

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dispatchApi, Refusal, sandboxApi, SECOND, type Mishap } from '@hantar/core';
-import { createClient, type Call } from '../client.ts';
+import { createClient, type Call } from '@hantar/server';
 import type { StandIn, StandInContext } from '../stand-in.ts';
 import { Autopilot } from './autopilot.ts';
 import { DriverApp, reportOf } from './driver-app.ts';

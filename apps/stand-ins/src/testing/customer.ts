@@ -6,7 +6,7 @@ import {
   type Session,
   type User,
 } from '@hantar/core';
-import { createClient, type Call } from '../client.ts';
+import { createClient, type Call } from '@hantar/server';
 import { TestSocket } from './socket.ts';
 import { trip, type QuoteRequest } from './trips.ts';
 

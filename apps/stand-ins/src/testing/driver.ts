@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dispatchApi, type Job, type LatLng, type Vehicle } from '@hantar/core';
-import { createClient, type Call } from '../client.ts';
+import { createClient, type Call } from '@hantar/server';
 import type { Demo } from '../demo.ts';
 import { drawProofPhoto } from '../fleet/proof-photo.ts';
 

@@ -1,5 +1,5 @@
 import { api, sandboxApi, type Order, type PointsEntry } from '@hantar/core';
-import { createClient, type Call } from '../client.ts';
+import { createClient, type Call } from '@hantar/server';
 import type { TestCustomer } from './customer.ts';
 import type { TestDemo } from './test-demo.ts';
 import { trip } from './trips.ts';

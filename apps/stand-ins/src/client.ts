@@ -1,1 +1,0 @@
-export { createClient, type Call } from '@hantar/server';
