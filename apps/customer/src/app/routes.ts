@@ -24,6 +24,8 @@ export type Routes = {
 
   // Booking
   Stops: undefined;
+  StopDetails: { stopId: string };
+  PasteList: undefined;
   Vehicle: undefined;
   Quote: undefined;
 

@@ -3,7 +3,9 @@ import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen.tsx';
 import { SignInScreen } from '../features/auth/SignInScreen.tsx';
 import { SignUpScreen } from '../features/auth/SignUpScreen.tsx';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen.tsx';
+import { PasteListScreen } from '../features/booking/PasteListScreen.tsx';
 import { QuoteScreen } from '../features/booking/QuoteScreen.tsx';
+import { StopDetailsScreen } from '../features/booking/StopDetailsScreen.tsx';
 import { StopsScreen } from '../features/booking/StopsScreen.tsx';
 import { VehicleScreen } from '../features/booking/VehicleScreen.tsx';
 import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
@@ -64,6 +66,8 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
 
   // Booking
   Stops: signedIn('book', 'Stops', StopsScreen),
+  StopDetails: signedIn('book/stops/:stopId', 'Stop details', StopDetailsScreen),
+  PasteList: signedIn('book/paste', 'Paste a list', PasteListScreen),
   Vehicle: signedIn('book/vehicle', 'Vehicle and time', VehicleScreen),
   Quote: signedIn('book/quote', 'Your quote', QuoteScreen),
 

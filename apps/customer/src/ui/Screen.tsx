@@ -11,6 +11,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn it off when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** Holds the page still, while something on it is dragged. */
+  scrollLocked?: boolean;
   gutter?: Space | 'none';
   /** The room between children. */
   gap?: Space;
@@ -24,6 +26,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollLocked,
   gutter = 'lg',
   gap = 'md',
   onRefresh,
@@ -50,6 +53,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           tabIndex={0}
+          scrollEnabled={!scrollLocked}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[column, styles.content, spacing, { paddingBottom }]}

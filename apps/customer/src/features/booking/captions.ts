@@ -1,4 +1,4 @@
-import { formatPhone, type StopDetails } from '@hantar/core';
+import { formatDuration, formatKm, formatPhone, type StopDetails, type Terms } from '@hantar/core';
 
 /** The parts that are present, as "#B2-15 · Aisha". */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
@@ -10,4 +10,9 @@ export function contactCaption(stop: Partial<StopDetails>): string {
   const others = stop.mergedContacts?.length ?? 0;
   const phone = formatPhone(stop.contactPhone ?? '');
   return joinParts(stop.unit, stop.contactName, phone, others > 0 && `+${others} more`);
+}
+
+/** "10.0 km · 18 min" */
+export function tripCaption(trip: Pick<Terms, 'distanceKm' | 'durationSeconds'>): string {
+  return joinParts(formatKm(trip.distanceKm), formatDuration(trip.durationSeconds));
 }

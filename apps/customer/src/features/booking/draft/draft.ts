@@ -8,6 +8,7 @@ import {
   type OrderType,
 } from '@hantar/core';
 import { z } from 'zod';
+import type { PickedPlace } from '../picker/picked-place.ts';
 
 /** A stop as entered so far: its contact may still be blank or mistyped. */
 export const draftStopSchema = stopDetailsSchema.extend({
@@ -68,16 +69,33 @@ export function changeStop(draft: Draft, id: string, changes: Partial<DraftStop>
   return { ...draft, pickup: draft.pickup && change(draft.pickup), drops: draft.drops.map(change) };
 }
 
+/** Gives a stop another address. Its contact stays, unless the new place brings one. */
+export function relocated(stop: DraftStop, place: PickedPlace): DraftStop {
+  const { line, lat, lng, postalCode, approximate } = place;
+  const isSameAddress = line === stop.line;
+  return {
+    ...stop,
+    line,
+    lat,
+    lng,
+    postalCode,
+    approximate,
+    unit: place.unit ?? (isSameAddress ? stop.unit : undefined),
+    contactName: place.contactName ?? stop.contactName,
+    contactPhone: place.contactPhone ?? stop.contactPhone,
+  };
+}
+
 export function removeDrop(draft: Draft, id: string): Draft {
   return { ...draft, drops: draft.drops.filter((drop) => drop.id !== id) };
 }
 
 /** Moves one of the drop-offs as they are shown. That order is then the customer's own. */
-export function moveDrop(draft: Draft, shown: DraftStop[], from: number, to: number): Draft {
-  const moved = shown[from];
-  if (!moved || from === to) return draft;
-  const others = shown.filter((drop) => drop !== moved);
-  return { ...draft, optimise: false, drops: inserted(others, to, [moved]) };
+export function moveDrop(draft: Draft, shownIds: string[], from: number, to: number): Draft {
+  const others = shownIds.filter((_, index) => index !== from);
+  const ids = inserted(others, to, shownIds.slice(from, from + 1));
+  const drops = [...draft.drops].sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { ...draft, optimise: false, drops };
 }
 
 /** The drop-offs in a planned route's `order`, which counts the pickup as 0. */

@@ -1,0 +1,27 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../app/routes.ts';
+import { Page } from '../../components/Page.tsx';
+import { EmptyState } from '../../ui/index.ts';
+import { useDraft } from './draft/store.ts';
+import { StopForm } from './stops/StopForm.tsx';
+import { useDraftRoute } from './use-draft-route.ts';
+
+export function StopDetailsScreen({ navigation, route }: ScreenProps<'StopDetails'>): ReactElement {
+  const draft = useDraft();
+  const stops = [draft.pickup, ...useDraftRoute(draft).drops];
+  const seq = stops.findIndex((stop) => stop?.id === route.params.stopId);
+  const stop = stops[seq];
+  const leave = (): void => navigation.popTo('Stops');
+
+  if (stop) return <StopForm stop={stop} seq={seq} onDone={leave} />;
+  return (
+    <Page title="Stop" onBack={leave}>
+      <EmptyState
+        icon={MapPinOff}
+        title="This stop is not in your booking"
+        action={{ label: 'Go to stops', onPress: leave }}
+      />
+    </Page>
+  );
+}

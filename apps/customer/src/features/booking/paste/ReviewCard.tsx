@@ -1,0 +1,70 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, useState, type ReactElement } from 'react';
+import { Button, Card, Field, ListRow, Pill, RoundButton, Row, Text } from '../../../ui/index.ts';
+import { contactCaption } from '../captions.ts';
+import { CONTACT_INPUTS } from '../stops/contact-inputs.ts';
+import { faultsOf, TEXT_FIELDS, titleOf, withText, type ReviewRow } from './review.ts';
+import { RowNumber } from './RowNumber.tsx';
+import { RowPlace } from './RowPlace.tsx';
+import { changeRow, removeRow } from './store.ts';
+
+/** A pasted row. It opens on the fields that need fixing, and on request on all of them. */
+export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }): ReactElement {
+  const faults = faultsOf(row);
+  const isFaulty = Object.keys(faults).length > 0;
+  const [open, setOpen] = useState(false);
+  // A field stays once it is right, or it would vanish under the customer's fingers.
+  const [firstFaults] = useState(faults);
+  const fields = TEXT_FIELDS.filter((field) => open || firstFaults[field] || faults[field]);
+  const type = (field: (typeof fields)[number], text: string): void =>
+    changeRow(row.id, (current) => withText(current, field, text));
+
+  return (
+    <Card padding="md" gap="md" testID={`row-${row.number}`}>
+      <ListRow
+        leading={<RowNumber number={row.number} tone={isFaulty ? 'red' : 'green'} />}
+        title={titleOf(row)}
+        caption={[contactCaption(row), row.note].filter(Boolean).join('\n')}
+        trailing={
+          <RoundButton
+            variant="plain"
+            icon={open ? ChevronUp : Pencil}
+            label={`${open ? 'Close' : 'Edit'} row ${row.number}`}
+            onPress={() => setOpen(!open)}
+          />
+        }
+      />
+      {row.place?.approximate && <Pill tone="amber" label="Approximate pin" />}
+      {(open || isFaulty || fields.length > 0) && (
+        <Card variant="inset" padding="sm">
+          <Text variant="small" tone="strong" selectable>
+            {row.source}
+          </Text>
+        </Card>
+      )}
+      {(open || faults.place) && <RowPlace row={row} fault={faults.place} />}
+      {fields.map((field) => (
+        <Field
+          key={field}
+          {...CONTACT_INPUTS[field]}
+          value={row[field] ?? ''}
+          error={faults[field]}
+          onChangeText={(text) => type(field, text)}
+        />
+      ))}
+      {(open || isFaulty) && (
+        <Row gap="xxl">
+          {faults.unit && (
+            <Button variant="link" label="Leave the unit out" onPress={() => type('unit', '')} />
+          )}
+          <Button
+            variant="link"
+            label={`Remove row ${row.number}`}
+            onPress={() => removeRow(row)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});

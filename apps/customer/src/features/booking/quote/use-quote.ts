@@ -1,0 +1,55 @@
+import { api, SECOND, type Order } from '@hantar/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { call } from '../../../services/api.ts';
+import { endpointKey } from '../../../services/cache.ts';
+import { useNow } from '../../../services/clock.ts';
+import type { QuoteRequest } from '../draft/checks.ts';
+import { useRecentOrders } from '../use-recent-orders.ts';
+import { holdQuote, useHeldQuote, type HeldQuote } from './held-quote.ts';
+import { standingOf } from './standing.ts';
+
+export interface OpenQuote extends HeldQuote {
+  leftMs: number;
+}
+
+interface QuoteState {
+  /** The quote for this request, while it can be booked. */
+  data: OpenQuote | undefined;
+  /** The order that this very booking has already become. */
+  paidOrder: Order | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+/** Keeps a bookable quote for the request, asking for another whenever the last one lapses. */
+export function useQuote(request: QuoteRequest): QuoteState {
+  const now = useNow(SECOND);
+  const focused = useIsFocused();
+  const orders = useRecentOrders();
+  const key = useMemo(() => JSON.stringify(request), [request]);
+  const held = useHeldQuote((state) => (state.held?.request === key ? state.held : null));
+  const standing = held && standingOf(held.quote, orders.data?.items ?? [], now);
+  // A quote that looks lapsed may have been booked, which only a fresh list of orders can tell.
+  const isKnownLapsed = standing?.kind === 'lapsed' && orders.isSuccess && !orders.isFetching;
+
+  // The key ties each reply to its request, so a late one is never taken for a newer request's.
+  const fresh = useQuery({
+    queryKey: [...endpointKey(api.quotes.create), key, held?.quote.id],
+    queryFn: () => call(api.quotes.create, { body: request }),
+    enabled: focused && (!held || isKnownLapsed),
+    gcTime: 0,
+  });
+  useEffect(() => {
+    if (fresh.data) holdQuote(key, fresh.data);
+  }, [key, fresh.data]);
+
+  const source = standing?.kind === 'lapsed' && orders.isError ? orders : fresh;
+  return {
+    data: held && standing?.kind === 'open' ? { ...held, leftMs: standing.until - now } : undefined,
+    paidOrder: standing?.kind === 'paid' ? standing.order : undefined,
+    error: source.error,
+    refetch: source.refetch,
+  };
+}

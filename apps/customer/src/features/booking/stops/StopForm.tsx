@@ -1,0 +1,144 @@
+import { formatPhone, stopFields, stopName } from '@hantar/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useFieldArray, useForm, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { Page } from '../../../components/Page.tsx';
+import { Button, Footer, FormField, Row, SectionTitle, Stack } from '../../../ui/index.ts';
+import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
+import { useDraft } from '../draft/store.ts';
+import type { PickedPlace } from '../PlacePicker.tsx';
+import { CONTACT_INPUTS } from './contact-inputs.ts';
+import { removeDropWithUndo } from './drop-actions.ts';
+import { StopAddress } from './StopAddress.tsx';
+
+const FIELDS = {
+  contactName: true,
+  contactPhone: true,
+  unit: true,
+  note: true,
+  mergedContacts: true,
+} as const;
+const formFields = stopFields.pick(FIELDS);
+const typedFields = draftStopSchema.pick(FIELDS);
+
+type Typed = z.infer<typeof typedFields>;
+type Checked = z.output<typeof formFields>;
+type FormControl = Control<z.input<typeof formFields>, unknown, Checked>;
+
+function typedOf({ contactName, contactPhone, unit, note, mergedContacts }: DraftStop): Typed {
+  return {
+    contactName,
+    contactPhone: formatPhone(contactPhone),
+    unit,
+    note,
+    mergedContacts: mergedContacts?.map((other) => ({
+      ...other,
+      contactPhone: formatPhone(other.contactPhone),
+    })),
+  };
+}
+
+function save(id: string, changes: Partial<DraftStop>): void {
+  useDraft.setState((draft) => changeStop(draft, id, changes));
+}
+
+interface StopFormProps {
+  stop: DraftStop;
+  seq: number;
+  onDone: () => void;
+}
+
+/** Every keystroke goes into the draft, so leaving by any way loses nothing. */
+export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
+  const { control, handleSubmit, reset, subscribe } = useForm({
+    resolver: zodResolver(formFields),
+    defaultValues: typedOf(stop),
+  });
+  const others = useFieldArray({ control, name: 'mergedContacts' });
+  const { id } = stop;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        // Parsing copies the values, which the form goes on changing in place.
+        callback: ({ values }) => save(id, typedFields.parse(values)),
+      }),
+    [id, subscribe],
+  );
+
+  const done = handleSubmit((checked) => {
+    save(id, checked);
+    onDone();
+  });
+
+  function relocate(place: PickedPlace): void {
+    const moved = relocated(stop, place);
+    save(id, moved);
+    reset(typedOf(moved));
+  }
+
+  function remove(): void {
+    onDone();
+    removeDropWithUndo(stop, seq);
+  }
+
+  return (
+    <Page
+      title={stopName(seq)}
+      onBack={onDone}
+      gap="lg"
+      offlineNote="What you type here is kept."
+      footer={
+        <Footer>
+          <Button label="Done" onPress={() => void done()} />
+        </Footer>
+      }
+    >
+      <StopAddress stop={stop} seq={seq} onChange={relocate} />
+      <ContactFields control={control} prefix="" onSubmit={() => void done()} />
+      {others.fields.map((field, index) => (
+        <Stack key={field.id} gap="sm">
+          <SectionTitle
+            title={`Recipient ${index + 2}`}
+            action={{ label: 'Remove', onPress: () => others.remove(index) }}
+          />
+          <ContactFields
+            control={control}
+            prefix={`mergedContacts.${index}.`}
+            onSubmit={() => void done()}
+          />
+        </Stack>
+      ))}
+      <FormField control={control} name="note" {...CONTACT_INPUTS.note} />
+      {seq > 0 && <Button variant="link" label="Remove this stop" onPress={remove} />}
+    </Page>
+  );
+}
+
+interface ContactFieldsProps {
+  control: FormControl;
+  prefix: '' | `mergedContacts.${number}.`;
+  onSubmit: () => void;
+}
+
+function ContactFields({ control, prefix, onSubmit }: ContactFieldsProps): ReactElement {
+  const field = (name: 'contactName' | 'contactPhone' | 'unit'): ReactElement => (
+    <FormField
+      control={control}
+      name={`${prefix}${name}`}
+      {...CONTACT_INPUTS[name]}
+      onSubmitEditing={onSubmit}
+    />
+  );
+  return (
+    <Stack gap="lg">
+      {field('contactName')}
+      <Row align="flex-start">
+        <Stack grow>{field('contactPhone')}</Stack>
+        <Stack grow>{field('unit')}</Stack>
+      </Row>
+    </Stack>
+  );
+}
