@@ -211,6 +211,29 @@ test('a customer sees the points to be earned and the effect of their best vouch
   await expectAccessible(page);
 });
 
+test('"Book this" carries the places, vehicle, kind and optimising into a booking', async ({
+  customer: { page },
+  demo,
+}) => {
+  const stops = [orchard, tampines, toaPayoh];
+  const total = formatMoney((await estimateFor(demo, stops, true)).cents[3] * 1.5);
+  await page.goto(linkTo(stops, { type: 'emergency', optimise: 'yes', weight: '60' }));
+  await button(page, `Book this van · ${total}`).click();
+
+  await expect(page).toHaveURL('/book');
+  await expect(page.getByRole('switch', { name: 'Optimise route' })).toBeChecked();
+  for (const { line, contactName, contactPhone } of stops) {
+    await button(page, new RegExp(`^(Pickup|Drop-off \\d), ${line}`)).click();
+    await field(page, 'Contact name').fill(contactName);
+    await field(page, 'Contact phone').fill(contactPhone);
+    await button(page, 'Done').click();
+  }
+  await button(page, 'Choose a vehicle').click();
+  await expect(radio(page, 'Emergency')).toBeChecked();
+  await button(page, 'Get the quote').click();
+  await expect(page.getByTestId('price-total')).toContainText(total.replace('S$', 'SGD '));
+});
+
 const withOwnRates = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   demoOptions: async ({}, use) => {

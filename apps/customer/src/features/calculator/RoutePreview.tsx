@@ -2,9 +2,9 @@ import type { PlannedRoute } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../components/RouteMap.tsx';
-import { useMeta } from '../../services/meta.ts';
 import { radius } from '../../theme/index.ts';
 import { Text } from '../../ui/index.ts';
+import { ApproximateNote } from '../booking/ApproximateNote.tsx';
 import type { PickedPlace } from '../booking/PlacePicker.tsx';
 
 interface RoutePreviewProps {
@@ -14,18 +14,13 @@ interface RoutePreviewProps {
 }
 
 export function RoutePreview({ places, route }: RoutePreviewProps): ReactElement {
-  const isStarterMap = useMeta().data?.map.kind === 'starter';
   const stops = route?.order.flatMap((index) => places[index] ?? []) ?? places;
   return (
     <>
       <RouteMap stops={stops} legs={route?.legs} style={styles.map} testID="calculator-map" />
-      {isStarterMap && (
-        <Text variant="caption">
-          Distances on this map are approximate. Your quote is still firm.
-        </Text>
-      )}
+      <ApproximateNote />
       {places.some((place) => place.approximate) && (
-        <Text variant="caption">
+        <Text variant="small">
           A pin here is a guess. You confirm it when booking, and moving it can change the price.
         </Text>
       )}
