@@ -1,0 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Chooses the result named `place` in the open place picker. */
+export async function searchFor(page: Page, place: string): Promise<void> {
+  await page.getByRole('searchbox', { name: 'Search for an address' }).fill(place);
+  await page.getByTestId('place-result').filter({ hasText: place }).first().click();
+}
+
+/** Completes the open stop's form. */
+export async function giveContact(page: Page, name: string): Promise<void> {
+  await page.getByLabel('Contact name').fill(name);
+  await page.getByLabel('Contact phone').fill('8123 4501');
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
+/** On an empty Stops screen, enters a pickup and its drop-offs by search. */
+export async function fillStops(page: Page, places = ['AMK Hub', 'Sengkang MRT']): Promise<void> {
+  for (const [seq, place] of places.entries()) {
+    await page.getByRole('button', { name: seq === 0 ? /^Pickup/ : /^Add \(/ }).click();
+    await searchFor(page, place);
+    await giveContact(page, `Contact ${seq}`);
+  }
+}
+
+/** From a complete Stops screen to its quote. */
+export async function getQuote(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Choose a vehicle' }).click();
+  await page.getByRole('button', { name: 'Get the quote' }).click();
+  await expect(page.getByTestId('quote')).toBeVisible();
+}
