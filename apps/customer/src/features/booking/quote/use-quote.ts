@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { call } from '../../../services/api.ts';
 import { endpointKey } from '../../../services/cache.ts';
-import { useNow } from '../../../services/clock.ts';
+import { serverNow, useNow } from '../../../services/clock.ts';
 import type { QuoteRequest } from '../draft/checks.ts';
 import { useRecentOrders } from '../use-recent-orders.ts';
 import { holdQuote, useHeldQuote, type HeldQuote } from './held-quote.ts';
@@ -25,7 +25,8 @@ interface QuoteState {
 
 /** Keeps a bookable quote for the request, asking for another whenever the last one lapses. */
 export function useQuote(request: QuoteRequest): QuoteState {
-  const now = useNow(SECOND);
+  // The last tick may be older than a quote that has just arrived, and would overstate its time.
+  const now = Math.max(useNow(SECOND), serverNow());
   const focused = useIsFocused();
   const orders = useRecentOrders();
   const key = useMemo(() => JSON.stringify(request), [request]);
