@@ -1,5 +1,6 @@
 import { api, sandboxApi, type Order, type PointsEntry } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
+import { eraseMember } from '@hantar/server/testing';
 import type { TestCustomer } from './customer.ts';
 import type { TestDemo } from './test-demo.ts';
 import { trip } from './trips.ts';
@@ -41,4 +42,8 @@ export async function balanceOf(customer: TestCustomer): Promise<number> {
 /** Calls the partner API with support's key. */
 export function asSupport(demo: TestDemo): Call {
   return createClient(demo.url, demo.server.services.config.partnerKeys.support);
+}
+
+export function leave(demo: TestDemo, { user }: TestCustomer): Promise<void> {
+  return eraseMember(demo.server.services, user.id);
 }

@@ -42,7 +42,6 @@ export function BirthdayField<Values extends FieldValues, Output>({
       label={label}
       hint={hintFor(text)}
       placeholder="DD/MM/YYYY"
-      autoComplete="birthdate-full"
       autoCorrect={false}
       keyboardType="numbers-and-punctuation"
     />
