@@ -1,10 +1,17 @@
 import { useEffect, useState } from 'react';
-import { create } from 'zustand';
+import { z } from 'zod';
+import { createStoredStore } from './stored-store.ts';
 
 /** Smaller differences are network delay, and following them would make countdowns stutter. */
 const TOLERANCE_MS = 1000;
 
-const useOffset = create(() => ({ offsetMs: 0 }));
+/** Stored, so that a start without a network still judges ages by the server's clock. */
+const useOffset = createStoredStore({
+  name: 'clock',
+  scope: 'device',
+  schema: z.object({ offsetMs: z.number() }),
+  initial: { offsetMs: 0 },
+});
 
 /** The server's time in epoch milliseconds. Use it, not the device's, for every age and deadline. */
 export function serverNow(): number {

@@ -1,0 +1,102 @@
+import { api, encodeLine, pointBetween } from '@hantar/core';
+import { NavigationContainer } from '@react-navigation/native';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render, screen } from '@testing-library/react-native';
+import { queryClient, setCached } from '../../services/cache.ts';
+import { noteDriverLocation, useDriverLocations } from '../../services/driver-locations.ts';
+import { storeOrder } from '../../services/orders.ts';
+import { TrackingScreen } from './TrackingScreen.tsx';
+
+const id = '0b0e7c52-6c4f-4a39-9a51-3d0f6f1f2a10';
+const PICKUP = { lat: 1.304, lng: 103.832, line: 'ION Orchard', kind: 'pickup' };
+const DROP = { lat: 1.334, lng: 103.849, line: 'HDB Hub', kind: 'drop' };
+const ago = (seconds) => new Date(Date.now() - seconds * 1000).toISOString();
+
+function orderWith(status, move, ...stopStatuses) {
+  return {
+    id,
+    reference: 'K7M4QX94',
+    version: 1,
+    type: 'now',
+    vehicle: 'car',
+    status,
+    totalCents: 1120,
+    pointsEarned: 0,
+    scheduledAt: null,
+    matchingStartsAt: ago(60),
+    payBy: ago(-600),
+    endedAt: null,
+    payment: null,
+    refunds: [],
+    driverId: 'd1',
+    driver: { id: 'd1', name: 'Siti', plate: 'SKX 4821 T', vehicle: 'car' },
+    timeline: [{ move, at: ago(60) }],
+    stops: [PICKUP, DROP].map((stop, seq) => ({
+      ...stop,
+      id: String(seq),
+      seq,
+      contactName: 'Contact',
+      status: stopStatuses[seq] ?? 'pending',
+      finishedAt: ['done', 'failed'].includes(stopStatuses[seq]) ? ago(30) : null,
+    })),
+  };
+}
+
+/** From the cache alone, and with no map: it is never given a size. */
+async function show(order) {
+  storeOrder(order);
+  const legs = [{ line: encodeLine([PICKUP, DROP]), metres: 4000, seconds: 600 }];
+  setCached(api.orders.route, { params: { id } }, { legs });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer>
+        <TrackingScreen route={{ params: { orderId: id } }} />
+      </NavigationContainer>
+    </QueryClientProvider>,
+  );
+  return screen.findByTestId('next-stop-eta');
+}
+
+function report(share, updatedAt, driverId = 'd1') {
+  const point = pointBetween(PICKUP, DROP, share);
+  act(() => noteDriverLocation({ ...point, orderId: id, driverId, heading: 0, updatedAt }));
+}
+
+beforeAll(() => onlineManager.setOnline(false));
+beforeEach(() => {
+  queryClient.clear();
+  useDriverLocations.setState({ locations: [] });
+});
+
+test.each([
+  ['Not paid yet', 'pending_payment', 'pay'],
+  ['Finding a driver', 'searching', 'pay'],
+  ['Finding another driver', 'searching', 'drop_out'],
+  ['Heading to the pickup', 'assigned', 'assign'],
+  ['Your driver is here', 'assigned', 'assign', 'arrived'],
+  ['Heading to drop-off 1', 'in_transit', 'depart', 'done'],
+  ['At drop-off 1', 'in_transit', 'depart', 'done', 'arrived'],
+  ['Delivered', 'completed', 'complete', 'done', 'done'],
+  ['Order cancelled', 'cancelled', 'cancel'],
+  ['No driver found', 'failed', 'find_no_driver'],
+  ['Not delivered', 'failed', 'fail_every_drop', 'done', 'failed'],
+  ['Delivery stopped', 'failed', 'lose_driver', 'done'],
+])('the sheet says “%s”', async (title, ...state) => {
+  expect(await show(orderWith(...state))).toHaveTextContent(title);
+  expect(screen.getByText('HDB Hub')).toBeOnTheScreen();
+});
+
+test('the arrival time follows the present driver’s newest fix, and says when that is old', async () => {
+  const headline = await show(orderWith('in_transit', 'depart', 'done'));
+  report(0.9, ago(0), 'an earlier driver');
+  expect(headline).toHaveTextContent('Heading to drop-off 1');
+
+  report(0.1, ago(3600));
+  expect(headline).toHaveTextContent(/^Drop-off 1 was due/);
+  expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+
+  report(0.5, ago(0));
+  report(0.2, ago(5));
+  expect(headline).toHaveTextContent('Drop-off 1 in 5 min');
+  expect(screen.queryByText(/^Last updated/)).toBeNull();
+});
