@@ -1,7 +1,8 @@
-import { hasEnded, type Order } from '@hantar/core';
+import { hasEnded, isUnderWay, type Order } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '../../ui/index.ts';
+import { ChatButton } from '../chat/ChatButton.tsx';
 import { NextStopEta } from './NextStopEta.tsx';
 import type { Phase } from './phase.ts';
 import { ShareStops } from './ShareStops.tsx';
@@ -15,6 +16,7 @@ export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): 
         <NextStopEta order={order} variant="section" heading={1} />
         <Text variant="caption">{phase.detail}</Text>
       </Stack>
+      {isUnderWay(order.status) && <ChatButton orderId={order.id} />}
       {isShareable && <ShareStops order={order} />}
     </Row>
   );
