@@ -1,6 +1,8 @@
 import { api, DAY, pointBetween, SECOND, type LatLng } from '@hantar/core';
 import { startTestDemo, STOPS, TestDriver, type TestDemo } from '@hantar/stand-ins/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { getUser } from '../../accounts/users.ts';
+import { proofs } from '../tables.ts';
 
 let demo: TestDemo;
 beforeAll(async () => {
@@ -122,6 +124,23 @@ describe('a recipient link', () => {
     const line = '<script>alert("&")</script>';
     const { urls } = await sharedOrder([orchard, { ...toaPayoh, line }]);
     expect(await read(urls[0])).toContain('&lt;script&gt;alert(&quot;&amp;&quot;)&lt;/script&gt;');
+  });
+
+  it('is erased with its sender’s account, and so is the photo', async () => {
+    const [leaving, staying] = [await sharedOrder(), await sharedOrder()];
+    for (const { id, driver } of [leaving, staying]) {
+      await driver.finish(id, 0);
+      await driver.deliver(id, 1);
+      await driver.deliver(id, 2);
+    }
+    const { db, transact } = demo.server.services;
+    const before = await db.$count(proofs);
+    const user = await getUser(db, leaving.customer.user.id);
+    await transact((work) => work.raise('account.deleting', { user }));
+
+    expect(await db.$count(proofs)).toBe(before - 2);
+    expect(await statusOf(leaving.urls[0])).toBe(404);
+    expect(await statusOf(`${staying.urls[0]}/proof`)).toBe(200);
   });
 
   it('expires 7 days after the order ends', async () => {
