@@ -8,6 +8,7 @@ import { ordersSubject } from './orders/index.ts';
 import { paymentsSubject } from './payments/index.ts';
 import { placesSubject } from './places/index.ts';
 import type { Subject } from './platform/services.ts';
+import { profileSubject } from './profile/index.ts';
 import { quotesSubject } from './quotes/index.ts';
 import { referralsSubject } from './referrals/index.ts';
 import { rewardsSubject } from './rewards/index.ts';
@@ -21,6 +22,7 @@ export const SUBJECTS: readonly Subject[] = [
   stopListsSubject,
   mapSubject,
   accountsSubject,
+  profileSubject,
   quotesSubject,
   ordersSubject,
   paymentsSubject,

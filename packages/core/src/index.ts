@@ -14,6 +14,7 @@ export * from './contract/orders.ts';
 export * from './contract/payments.ts';
 export * from './contract/gateways.ts';
 export * from './contract/places.ts';
+export * from './contract/profile.ts';
 export * from './contract/quotes.ts';
 export * from './contract/referrals.ts';
 export * from './contract/rewards.ts';

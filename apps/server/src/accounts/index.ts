@@ -4,7 +4,7 @@ import type { Subject } from '../platform/services.ts';
 import { hashPassword, isPassword } from './passwords.ts';
 import { endSessions, startSession } from './sessions.ts';
 import { users } from './tables.ts';
-import { createUser, getUser, presentUser, updateUser } from './users.ts';
+import { createUser, presentUser } from './users.ts';
 
 const GUESSABLE = { perMinute: 30 };
 
@@ -47,11 +47,5 @@ export const accountsSubject: Subject = {
       await transact((work) => endSessions(work, userId, sessionId));
       return { done: true } as const;
     });
-
-    router.handle(api.me.get, async ({ userId }) => presentUser(await getUser(db, userId)));
-
-    router.handle(api.me.update, async ({ userId, body }) =>
-      presentUser(await transact((work) => updateUser(work, userId, body))),
-    );
   },
 };

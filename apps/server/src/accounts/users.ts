@@ -49,24 +49,3 @@ export async function createUser(
   await work.raise('account.created', { user, referralCode });
   return getUser(work.db, user.id);
 }
-
-export async function updateUser(
-  work: Work,
-  id: string,
-  changes: Partial<Newcomer>,
-): Promise<UserRow> {
-  const before = await getUser(work.db, id, 'lock');
-  const { name = before.name, birthday = before.birthday, referralCode } = changes;
-  if (before.birthday !== null && birthday !== before.birthday) {
-    const message = 'A birthday can be set only once. Support can correct it.';
-    throw new Refusal('birthday_locked', message, 'birthday');
-  }
-  await work.db.update(users).set({ name, birthday }).where(eq(users.id, id));
-  await work.raise('account.changed', {
-    user: { ...before, name, birthday },
-    before,
-    referralCode,
-  });
-  work.markStale(id, 'me');
-  return getUser(work.db, id);
-}

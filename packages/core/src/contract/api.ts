@@ -1,4 +1,4 @@
-import { authApi, meApi } from './accounts.ts';
+import { authApi } from './accounts.ts';
 import { birthdayApi } from './birthday.ts';
 import { estimatesApi } from './estimates.ts';
 import { mapApi } from './map.ts';
@@ -6,6 +6,7 @@ import { metaApi } from './meta.ts';
 import { ordersApi } from './orders.ts';
 import { cardsApi, paymentsApi } from './payments.ts';
 import { placesApi } from './places.ts';
+import { meApi } from './profile.ts';
 import { quotesApi } from './quotes.ts';
 import { referralsApi } from './referrals.ts';
 import { celebrationsApi, pointsApi, rewardsApi, scratchCardsApi } from './rewards.ts';
