@@ -1,7 +1,7 @@
-import { Refusal } from '@hantar/core';
 import { loadGeo, MapError, type Geo } from '@hantar/geo';
 import type { FastifyInstance } from 'fastify';
 import { authenticator } from './accounts/sessions.ts';
+import { chatHandler } from './chat/index.ts';
 import { createLocalBus } from './platform/bus.ts';
 import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
@@ -98,13 +98,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const authenticate = authenticator(services);
   const router = new Router(app, config, authenticate);
   for (const subject of SUBJECTS) subject.mount?.(router, services);
-  addSocketRoute(app, services, {
-    authenticate,
-    async onChatMessage(caller, event) {
-      if (!router.onChatMessage) throw new Refusal('thread_closed', 'Chat is closed.');
-      await router.onChatMessage(caller, event);
-    },
-  });
+  addSocketRoute(app, services, { authenticate, onChatMessage: chatHandler(services) });
 
   return {
     router,

@@ -1,9 +1,11 @@
 import { accountsSubject } from './accounts/index.ts';
 import { birthdaysSubject } from './birthdays/index.ts';
+import { chatSubject } from './chat/index.ts';
 import { identitiesSubject } from './identities/index.ts';
 import { mapSubject } from './map/index.ts';
 import { dispatchSubject } from './dispatch/index.ts';
 import { metaSubject } from './meta/index.ts';
+import { notificationsSubject } from './notifications/index.ts';
 import { ordersSubject } from './orders/index.ts';
 import { paymentsSubject } from './payments/index.ts';
 import { placesSubject } from './places/index.ts';
@@ -32,4 +34,7 @@ export const SUBJECTS: readonly Subject[] = [
   rewardsSubject,
   referralsSubject,
   birthdaysSubject,
+  chatSubject,
+  // Last, so that it also erases what the others raise about a deletion.
+  notificationsSubject,
 ];

@@ -1,4 +1,5 @@
 import type { Notification } from '@hantar/core';
+import { and, eq, not } from 'drizzle-orm';
 import { onlyRow } from '../platform/database/database.ts';
 import type { Work } from '../platform/work.ts';
 import { notifications, type NotificationRow } from './tables.ts';
@@ -18,4 +19,15 @@ export async function notify(work: Work, userId: string, news: News): Promise<No
   const notification = presentNotification(onlyRow(rows));
   work.tell(userId, { type: 'notification', notification });
   return notification;
+}
+
+/** Removes the unread notifications that lead to `link`, once they have nothing left to say. */
+export async function withdrawNews(work: Work, userId: string, link: string): Promise<void> {
+  const withdrawn = await work.db
+    .delete(notifications)
+    .where(
+      and(eq(notifications.userId, userId), not(notifications.read), eq(notifications.link, link)),
+    )
+    .returning({ id: notifications.id });
+  if (withdrawn.length > 0) work.markStale(userId, 'notifications');
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import { instant, position, primaryId } from '../platform/database/columns.ts';
@@ -17,6 +18,11 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.position)],
+  (table) => [
+    index().on(table.userId, table.position),
+    index('notifications_unread_index')
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
+  ],
 );
 export type NotificationRow = typeof notifications.$inferSelect;

@@ -26,7 +26,7 @@ export interface Services {
 
 /** One folder's share of the server. */
 export interface Subject {
-  /** Adds its routes, socket handlers and bus listeners. */
+  /** Adds its routes and bus listeners. */
   mount?(router: Router, services: Services): void;
   timers?: Timer[];
   reactions?: Reactions;

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { dispatchApi, type Job, type LatLng, type Vehicle } from '@hantar/core';
+import {
+  dispatchApi,
+  driverChatApi,
+  type Job,
+  type LatLng,
+  type Message,
+  type Vehicle,
+} from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
 import type { Demo } from '../demo.ts';
 import { drawProofPhoto } from '../fleet/proof-photo.ts';
@@ -53,6 +60,11 @@ export class TestDriver {
     const items = [{ orderId, driverId: this.driverId, lat, lng, heading: 90, updatedAt }];
     const { lostJobs } = await this.call(dispatchApi.reportPositions, { body: { items } });
     return lostJobs.length === 0;
+  }
+
+  say(id: string, text: string, clientId: string = randomUUID()): Promise<Message> {
+    const body = { driverId: this.driverId, clientId, body: text };
+    return this.call(driverChatApi.send, { params: { id }, body });
   }
 
   #at(

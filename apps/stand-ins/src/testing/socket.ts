@@ -1,5 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { serverEventSchema, SOCKET_PATH, type ServerEvent } from '@hantar/core';
+import {
+  Refusal,
+  serverEventSchema,
+  SOCKET_PATH,
+  type Message,
+  type ServerEvent,
+} from '@hantar/core';
 import { WebSocket } from 'ws';
 
 type EventOf<T extends ServerEvent['type']> = Extract<ServerEvent, { type: T }>;
@@ -45,6 +52,22 @@ export class TestSocket {
       const event = this.received(type).find(matches);
       if (event) return event;
       await once(this.raw, 'message', { signal });
+    }
+  }
+
+  /** Sends a chat message, and gives it as stored. Throws the server's refusal. */
+  async say(threadId: string, body: string, clientId: string = randomUUID()): Promise<Message> {
+    const start = this.events.length;
+    this.send({ type: 'chat:message', threadId, clientId, body });
+    const signal = AbortSignal.timeout(30_000);
+    for (;;) {
+      await once(this.raw, 'message', { signal });
+      for (const event of this.events.slice(start)) {
+        if (event.type === 'chat:message' && event.message.clientId === clientId)
+          return event.message;
+        if (event.type === 'refused' && event.clientId === clientId)
+          throw new Refusal(event.code, event.message);
+      }
     }
   }
 

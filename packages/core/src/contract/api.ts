@@ -1,8 +1,10 @@
 import { authApi } from './accounts.ts';
 import { birthdayApi } from './birthday.ts';
+import { chatApi } from './chat.ts';
 import { estimatesApi } from './estimates.ts';
 import { mapApi } from './map.ts';
 import { metaApi } from './meta.ts';
+import { notificationsApi } from './notifications.ts';
 import { ordersApi } from './orders.ts';
 import { cardsApi, paymentsApi } from './payments.ts';
 import { placesApi } from './places.ts';
@@ -20,10 +22,12 @@ export const api = {
   birthday: birthdayApi,
   cards: cardsApi,
   celebrations: celebrationsApi,
+  chat: chatApi,
   estimates: estimatesApi,
   map: mapApi,
   me: meApi,
   meta: metaApi,
+  notifications: notificationsApi,
   orders: ordersApi,
   payments: paymentsApi,
   places: placesApi,

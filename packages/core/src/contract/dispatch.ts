@@ -20,7 +20,7 @@ import { legSchema } from './places.ts';
 export const MAX_PROOF_BYTES = 2 * 1024 * 1024;
 export const MAX_POSITIONS_PER_REPORT = 1000;
 
-const driverIdField = z
+export const driverIdField = z
   .string('Name the driver.')
   .regex(/^[\w.-]{1,64}$/, 'A driver’s id is 1 to 64 letters, digits, dots and dashes.');
 const byDriver = z.object({ driverId: driverIdField });

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './endpoint.ts';
+import {
+  doneSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuery,
+  type Endpoints,
+} from './endpoint.ts';
 
 export const notificationSchema = z.object({
   id: idSchema,
@@ -13,3 +21,36 @@ export const notificationSchema = z.object({
   createdAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationsApi = {
+  list: {
+    method: 'GET',
+    path: '/notifications',
+    access: 'customer',
+    summary: 'Notifications, newest first',
+    query: pageQuery,
+    reply: pageOf(notificationSchema),
+  },
+  unread: {
+    method: 'GET',
+    path: '/notifications/unread',
+    access: 'customer',
+    summary: 'How many notifications are unread',
+    reply: z.object({ count: z.int() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/notifications/:id/read',
+    access: 'customer',
+    summary: 'Mark a notification as read',
+    params: idParams,
+    reply: doneSchema,
+  },
+  markAllRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    access: 'customer',
+    summary: 'Mark every notification as read',
+    reply: doneSchema,
+  },
+} as const satisfies Endpoints;

@@ -11,7 +11,6 @@ import type { Config } from '../config.ts';
 import { isSameSecret } from '../secrets.ts';
 import type { Authenticate, Caller } from '../services.ts';
 import { addressLimit } from './rate-limit.ts';
-import type { ChatHandler } from './socket-route.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,7 +42,6 @@ function bearerToken(request: FastifyRequest): string {
 export class Router {
   /** For what the contract cannot describe: pages, images and signed webhooks. */
   readonly app: FastifyInstance;
-  onChatMessage: ChatHandler | undefined;
   readonly #config: Config;
   readonly #authenticate: Authenticate;
 

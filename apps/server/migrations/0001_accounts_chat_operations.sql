@@ -1,0 +1,22 @@
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"thread_id" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sender_role" text NOT NULL,
+	"recipient_role" text NOT NULL,
+	"order_id" uuid,
+	"driver_id" text,
+	"body" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_once_unique" UNIQUE("user_id","thread_id","sender_role","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "messages_user_id_thread_id_position_index" ON "messages" USING btree ("user_id","thread_id","position");--> statement-breakpoint
+CREATE INDEX "messages_user_id_sent_at_index" ON "messages" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("user_id","thread_id") WHERE not "messages"."read";--> statement-breakpoint
+CREATE INDEX "messages_inbox_index" ON "messages" USING btree ("recipient_role","position") WHERE not "messages"."read";--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";
