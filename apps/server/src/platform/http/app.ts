@@ -59,7 +59,9 @@ export async function createHttpApp({ config, clock, log }: Services): Promise<F
     throw new Refusal('not_found', 'There is nothing at this address.');
   });
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().getTime()).header('cache-control', 'no-store');
+    reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    // On the raw response, since a header set on the reply would override those of static files.
+    reply.raw.setHeader('cache-control', 'no-store');
     setSecurityHeaders(request, reply, done);
   });
 
