@@ -122,7 +122,7 @@ export default defineConfig(
 
   {
     name: 'source',
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,bin,scripts}/**/*.ts'],
     ignores: [...TESTS, ...TEST_SUPPORT],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },

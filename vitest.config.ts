@@ -13,6 +13,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'server', include: ['apps/{server,stand-ins}/**/*.test.ts'] },
       },
+      { extends: true, test: { name: 'package', include: ['bin/*.test.ts'] } },
     ],
   },
 });

@@ -8,6 +8,8 @@ import { pathToFileURL } from 'node:url';
 const LOCKFILE = 'package-lock.json';
 /** npm writes this record of what it installed last, so an interrupted install has none. */
 const INSTALLED = 'node_modules/.package-lock.json';
+/** A script inherits the flags of the npm command that runs it, such as `npm pack --dry-run`. */
+const HERE = '--no-dry-run --no-global';
 
 /**
  * @param {string} lockfile
@@ -47,7 +49,7 @@ function installMissing() {
   const isFresh = !existsSync(INSTALLED);
   if (!isFresh && matchesLockfile()) return;
   console.log(isFresh ? 'Installing dependencies (a minute or two)…' : 'Updating dependencies…');
-  const command = `npm ${isFresh ? 'ci' : 'install --no-save'} --include=dev --loglevel=error`;
+  const command = `npm ${isFresh ? 'ci' : 'install --no-save'} --include=dev --loglevel=error ${HERE}`;
   if (spawnSync(command, { shell: true, stdio: 'inherit' }).status !== 0) {
     fail("The dependencies could not be installed. Fix npm's error above, then run this again.");
   }

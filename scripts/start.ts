@@ -1,4 +1,4 @@
 import { buildWeb } from './lib/web-build.ts';
 
 await buildWeb();
-await import('@hantar/stand-ins/main');
+await import('../bin/hantar.ts');

@@ -44,7 +44,7 @@ async function tally(format: z.ZodType<Tally>, runner: () => Promise<boolean>): 
   return succeeded ? counts : { ...counts, failed: Math.max(1, counts.failed) };
 }
 
-export function runVitest(project: 'unit' | 'server'): Promise<Tally> {
+export function runVitest(project: 'unit' | 'server' | 'package'): Promise<Tally> {
   const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`];
   return tally(jestReport, () =>
     run('vitest', ['run', `--project=${project}`, `--maxWorkers=${WORKERS}`, ...reporters]),

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
@@ -9,15 +9,20 @@ export interface ServerProcess {
   ended: Promise<unknown>;
 }
 
-/** Runs a server in a process of its own, and waits for it to print "running at" and its address. */
-export async function startServerProcess(
+/** Runs a server's source file, named from the repository's root, in a process of its own. */
+export function startServerProcess(
   file: string,
   env: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const server = spawn(process.execPath, ['--import=tsx', file], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  return startServerCommand([process.execPath, '--import=tsx', file], { env });
+}
+
+/** Runs a command, and waits for it to print "running at" and its address. */
+export async function startServerCommand(
+  [program, ...args]: [string, ...string[]],
+  options: Pick<SpawnOptions, 'cwd' | 'env'>,
+): Promise<ServerProcess> {
+  const server = spawn(program, args, { ...options, stdio: ['ignore', 'pipe', 'inherit'] });
   const stop = (): void => void server.kill('SIGKILL');
   process.prependListener('exit', stop);
   const ended = once(server, 'exit').then(() => process.off('exit', stop));
@@ -27,7 +32,7 @@ export async function startServerProcess(
     server.stdout.resume();
     return { url, stop, ended };
   }
-  throw new Error(`${file} did not start.`);
+  throw new Error(`${[program, ...args].join(' ')} did not start.`);
 }
 
 /** The demo, with its request limits out of the way. It uses a map pack in `dataDir`, if there is one. */

@@ -5,7 +5,8 @@ import { importMap, type ImportOptions } from './import-map.ts';
 import { isUrl } from './input.ts';
 import { counted } from './skipped.ts';
 
-const USAGE = `Usage: npm run geo:import -- --osm FILE [--addresses FILE] [--places FILE] [--out DIR]
+const USAGE = `Usage: hantar geo:import --osm FILE [--addresses FILE] [--places FILE] [--out DIR]
+In a clone: npm run geo:import -- --osm FILE …
 
   --osm FILE        An OpenStreetMap extract (.osm.pbf). A larger region is clipped to Singapore.
   --addresses FILE  A CSV with road, latitude and longitude, and any of postal code, block, building.

@@ -9,7 +9,7 @@ import { PACK_VERSION, type Pack } from './pack.ts';
 
 /** A pack is a single file, so that one rename replaces it whole. Gzip's checksum guards it. */
 const PACK_FILE = 'hantar.pack';
-const IMPORT_AGAIN = 'Import the map again with `npm run geo:import`.';
+const IMPORT_AGAIN = 'Import the map again with the geo:import command.';
 
 export function hasPack(dir: string): boolean {
   return existsSync(join(dir, PACK_FILE));
@@ -43,7 +43,7 @@ export async function writePack(dir: string, pack: Pack): Promise<void> {
 
 export async function readPack(dir: string): Promise<Pack> {
   if (!hasPack(dir)) {
-    throw new MapError(`${dir} holds no map pack. Write one with \`npm run geo:import\`.`);
+    throw new MapError(`${dir} holds no map pack. Write one with the geo:import command.`);
   }
   const bytes = await readFile(join(dir, PACK_FILE));
   let stored: { version: number; pack: Pack };

@@ -7,3 +7,5 @@ export { busLegs, errorsOn, referenceTrips, straightLineError } from './referenc
 export { orderCases, type OrderCase } from './order-cases.ts';
 export type { StreetAddress } from '../pack/source.ts';
 export { createGazetteer } from '../search/index.ts';
+export { at } from './grid.ts';
+export { osmFile } from './osm-file.ts';

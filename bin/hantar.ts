@@ -1,0 +1,42 @@
+#!/usr/bin/env node
+// The package's command. In a clone, `npm start` and `npm run geo:import` run this same file.
+import { version } from '../package.json';
+
+const USAGE = `Usage: hantar [COMMAND]
+
+  start           Run the demo, or the server alone if NODE_ENV is production. The default.
+  geo:import      Build a map pack, which the next start uses. Add --help for its options.
+  -h, --help      Show this page.
+  -v, --version   Show the version.
+
+Settings are environment variables. docs/operations.md lists them all.
+
+  PORT            The port to listen on. The default is 4000.
+  HOST            The address to listen on. The default is 127.0.0.1.
+  DATA_DIR        Where the database and the map pack are kept. The default is ./data.
+  DATABASE_URL    A PostgreSQL database, in place of the embedded one.
+  GEO_PACK        The folder of a map pack, in place of DATA_DIR/map.`;
+
+async function start(): Promise<void> {
+  await import('@hantar/stand-ins/main');
+}
+
+async function importMap(args: string[]): Promise<void> {
+  const { importCommand } = await import('@hantar/geo/import');
+  process.exitCode = await importCommand(args);
+}
+
+function refuse(reason: string): void {
+  console.error(`${reason}\n\n${USAGE}`);
+  process.exitCode = 2;
+}
+
+const words = process.argv.slice(2);
+const [command = 'start', ...args] = words;
+
+if (command === 'geo:import') await importMap(args);
+else if (words.includes('--help') || words.includes('-h')) console.log(USAGE);
+else if (command === '--version' || command === '-v') console.log(version);
+else if (command !== 'start') refuse(`There is no command or option named ${command}.`);
+else if (args.length > 0) refuse(`start takes no arguments, and was given ${args.join(' ')}.`);
+else await start();
