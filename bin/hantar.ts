@@ -18,7 +18,10 @@ Settings are environment variables. docs/operations.md lists them all.
   GEO_PACK        The folder of a map pack, in place of DATA_DIR/map.`;
 
 async function start(): Promise<void> {
-  await import('@hantar/stand-ins/main');
+  // Production never so much as loads the stand-ins.
+  const { modeOf } = await import('@hantar/server');
+  if (modeOf(process.env) === 'production') await import('@hantar/server/main');
+  else await import('@hantar/stand-ins/main');
 }
 
 async function importMap(args: string[]): Promise<void> {

@@ -1,11 +1,14 @@
-export type { Clock } from './platform/clock.ts';
-export { readConfig, type Config, type Environment } from './platform/config.ts';
+export { systemClock, type Clock } from './platform/clock.ts';
+export { modeOf, readConfig, type Config, type Environment } from './platform/config.ts';
 export type { Database, Db } from './platform/database/database.ts';
 export { openDatabase } from './platform/database/open.ts';
 export { createLog, type Log } from './platform/log.ts';
 export { ensureMarker, setMarker } from './platform/markers.ts';
+export { runUntilStopped, startInOrder, type Running } from './platform/lifetime.ts';
+export { runProduction } from './production.ts';
 export { StartupError } from './platform/startup-error.ts';
 export { createServer, type Server, type ServerParts } from './server.ts';
+export { builtWebApp } from './platform/http/web-app.ts';
 export { createClient, type Call } from './platform/http/client.ts';
 export { isSameSecret, newToken } from './platform/secrets.ts';
 export { SIGNATURE_HEADER, signNotice } from './payments/gateways/signature.ts';

@@ -1,17 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { loadGeo, MapError, type Geo } from '@hantar/geo';
-import type { FastifyInstance } from 'fastify';
 import { authenticator } from './accounts/sessions.ts';
 import { chatHandler } from './chat/index.ts';
 import { createLocalBus } from './platform/bus.ts';
 import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import type { Database } from './platform/database/database.ts';
-import { createHttpApp } from './platform/http/app.ts';
+import { isOutage } from './platform/database/outage.ts';
+import { createHttpApp, drain } from './platform/http/app.ts';
+import { addHealthRoutes } from './platform/http/health.ts';
+import { listenOn } from './platform/http/listen.ts';
 import { Router } from './platform/http/router.ts';
 import { addSocketRoute } from './platform/http/socket-route.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
 import { createLog, type Log } from './platform/log.ts';
 import { ensureMarker } from './platform/markers.ts';
+import { createMetricsApp } from './platform/metrics.ts';
+import { PostgresBus } from './platform/postgres-bus.ts';
 import type { Services } from './platform/services.ts';
 import { Sockets } from './platform/sockets.ts';
 import { StartupError } from './platform/startup-error.ts';
@@ -36,6 +41,7 @@ export interface Server {
   /** Starts the timers and takes requests. Resolves to the address to reach it at. */
   listen(): Promise<string>;
   runDueTimers(): Promise<void>;
+  /** Fails the readiness check, finishes the requests and timers under way, and closes the sockets. */
   close(): Promise<void>;
 }
 
@@ -48,30 +54,33 @@ async function requireSameMode({ db }: Database, { mode }: Config): Promise<void
   }
 }
 
-async function listenOn(app: FastifyInstance, { host, port }: Config): Promise<string> {
-  try {
-    return await app.listen({ host, port });
-  } catch (error) {
-    if (!(error instanceof Error && 'code' in error && error.code === 'EADDRINUSE')) throw error;
-    throw new StartupError(
-      `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
-    );
-  }
-}
-
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { config, clock, database } = parts;
   await requireSameMode(database, config);
 
-  const bus = createLocalBus();
+  const log = parts.log ?? createLog(config);
+  const geo = parts.geo ?? (await openMap(config));
+  const bus = config.databaseUrl
+    ? await PostgresBus.open(config.databaseUrl, log)
+    : createLocalBus();
   const reactions = SUBJECTS.flatMap((subject) => subject.reactions ?? []);
   let address = '';
+  let isClosing = false;
 
   async function transact<T>(run: (work: Work) => Promise<T>): Promise<T> {
-    const { work, result } = await database.transaction(async (tx) => {
-      const work = new Work(tx, clock.now(), config, reactions);
-      return { work, result: await run(work) };
-    });
+    let hasNews = false;
+    const { work, result } = await database
+      .transaction(async (tx) => {
+        const work = new Work(tx, clock.now(), config, reactions);
+        const result = await run(work);
+        hasNews = work.signals.length > 0;
+        return { work, result };
+      })
+      .catch((error: unknown) => {
+        // A commit whose answer was lost may have happened, with nobody told.
+        if (hasNews && isOutage(error)) bus.publish({ kind: 'gap' });
+        throw error;
+      });
     for (const signal of work.signals) bus.publish(signal);
     if (work.hasDueTimer) void timers.runDue();
     return result;
@@ -80,11 +89,11 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const services: Services = {
     config,
     clock,
-    log: parts.log ?? createLog(config),
+    log,
     db: database.db,
-    geo: parts.geo ?? (await openMap(config)),
+    geo,
     bus,
-    sockets: new Sockets(bus),
+    sockets: new Sockets({ bus, clock, config }),
     publicUrl: () => config.publicUrl ?? address,
     transact,
   };
@@ -94,6 +103,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   );
 
   const app = await createHttpApp(services);
+  const metrics = config.metrics && createMetricsApp(app, services);
+  addHealthRoutes(app, bus, () => isClosing);
   if (parts.webRoot) await serveWebApp(app, parts.webRoot);
   const authenticate = authenticator(services);
   const router = new Router(app, config, authenticate);
@@ -104,15 +115,17 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     router,
     services,
     async listen() {
+      if (metrics && config.metrics) await listenOn(metrics, config.metrics, 'METRICS_');
       address = await listenOn(app, config);
       await timers.start();
       return address;
     },
     runDueTimers: () => timers.runDue(),
     async close() {
-      await timers.stop();
-      await app.close();
-      await bus.close();
+      isClosing = true;
+      if (address) await sleep(config.shutdownDelay);
+      await Promise.all([timers.stop(), drain(app)]);
+      await Promise.all([bus.close(), metrics?.close()]);
     },
   };
 }

@@ -3,8 +3,12 @@ import { sandboxApi } from '@hantar/core';
 import {
   createLog,
   createServer,
+  modeOf,
   openDatabase,
   readConfig,
+  runUntilStopped,
+  startInOrder,
+  StartupError,
   type Environment,
   type Server,
   type ServerParts,
@@ -12,7 +16,7 @@ import {
 import { CAST } from './cast.ts';
 import { openDemoClock, type DemoClock } from './clock.ts';
 import { Sandbox } from './sandbox.ts';
-import type { StandIn } from './stand-in.ts';
+import { settingsOf, settle, type StandIn } from './stand-in.ts';
 
 export interface DemoOptions extends Partial<Omit<ServerParts, 'config' | 'clock'>> {
   environment: Environment;
@@ -27,30 +31,14 @@ export interface Demo {
   close(): Promise<void>;
 }
 
-/** Runs timers and stand-ins in turn until neither gives the other anything more to do. */
-async function settle(server: Server, standIns: readonly StandIn[]): Promise<void> {
-  let wasBusy: boolean;
-  do {
-    await server.runDueTimers();
-    wasBusy = (await Promise.all(standIns.map(async (standIn) => standIn.settle?.()))).includes(
-      true,
-    );
-  } while (wasBusy);
-}
-
 /** The real server, with a stand-in for every outside party. */
-export async function startDemo(options: DemoOptions): Promise<Demo> {
+export function startDemo(options: DemoOptions): Promise<Demo> {
   const { environment, realTime = Date.now, ...parts } = options;
-  const started: { close(): Promise<void> }[] = [];
-  function track<T extends { close(): Promise<void> }>(part: T): T {
-    started.push(part);
-    return part;
-  }
-  async function close(): Promise<void> {
-    for (const part of started.splice(0).reverse()) await part.close();
-  }
 
-  try {
+  return startInOrder(async (track) => {
+    if (modeOf(environment) === 'production') {
+      throw new StartupError('The demo and its stand-ins never run with NODE_ENV=production.');
+    }
     const base = readConfig(environment);
     const log = parts.log ?? createLog(base);
     const database = parts.database ?? track(await openDatabase(base));
@@ -71,11 +59,11 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       ...environment,
       DRIVER_API_KEY: base.partnerKeys.driver,
       SUPPORT_API_KEY: base.partnerKeys.support,
-      ...Object.fromEntries(standIns.flatMap(({ settings }) => Object.entries(settings ?? {}))),
+      ...settingsOf(standIns),
     });
     const server = track(await createServer({ ...parts, config, clock, database, log }));
 
-    const sandbox = new Sandbox(server, () => settle(server, standIns));
+    const sandbox = new Sandbox(server.router, () => settle(standIns, server.runDueTimers));
     sandbox.handle(sandboxApi.clock, async ({ body }) => {
       await clock.moveTo(new Date(body.now));
       return { now: clock.now().toISOString() };
@@ -87,9 +75,14 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       const connection = await standIn.connect?.(url);
       if (connection) track(connection);
     }
-    return { url, server, clock, close };
-  } catch (error) {
-    await close();
-    throw error;
-  }
+    return { url, server, clock };
+  });
+}
+
+/** Runs the demo on this process's settings until it is told to stop. */
+export function runDemo(webRoot?: string): Promise<void> {
+  return runUntilStopped(
+    () => startDemo({ environment: process.env, webRoot }),
+    'This is a demo: no real money. Ctrl-C stops it.',
+  );
 }

@@ -1,3 +1,3 @@
 export { createClient, type Call } from '@hantar/server';
-export { startDemo, type Demo, type DemoOptions } from './demo.ts';
+export { runDemo, startDemo, type Demo, type DemoOptions } from './demo.ts';
 export { startGateways } from './gateway/index.ts';

@@ -19,11 +19,11 @@ function isDirectLoopback({ socket, headers, hostname }: FastifyRequest): boolea
 
 /** The `/sandbox` routes: open to direct loopback callers only, and answered once all has settled. */
 export class Sandbox {
-  readonly #server: Server;
+  readonly #router: Server['router'];
   readonly #settle: () => Promise<void>;
 
-  constructor(server: Server, settle: () => Promise<void>) {
-    this.#server = server;
+  constructor(router: Server['router'], settle: () => Promise<void>) {
+    this.#router = router;
     this.#settle = settle;
   }
 
@@ -31,7 +31,7 @@ export class Sandbox {
     endpoint: E,
     act: (input: ParsedInputOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
   ): void {
-    this.#server.router.handle(endpoint, async (call) => {
+    this.#router.handle(endpoint, async (call) => {
       if (!isDirectLoopback(call.request)) {
         throw new Refusal('forbidden', 'The sandbox answers only direct callers on this machine.');
       }

@@ -27,3 +27,21 @@ export interface StandIn {
 }
 
 export type StartStandIn = (context: StandInContext) => StandIn | Promise<StandIn>;
+
+export function settingsOf(standIns: readonly StandIn[]): Record<string, string> {
+  return Object.fromEntries(standIns.flatMap(({ settings }) => Object.entries(settings ?? {})));
+}
+
+/** Runs the server's timers and the stand-ins in turn until neither gives the other more to do. */
+export async function settle(
+  standIns: readonly StandIn[],
+  runDueTimers?: () => Promise<void>,
+): Promise<void> {
+  let wasBusy: boolean;
+  do {
+    await runDueTimers?.();
+    wasBusy = (await Promise.all(standIns.map(async (standIn) => standIn.settle?.()))).includes(
+      true,
+    );
+  } while (wasBusy);
+}

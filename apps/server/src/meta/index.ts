@@ -3,8 +3,6 @@ import type { Subject } from '../platform/services.ts';
 
 export const metaSubject: Subject = {
   mount(router, { config, geo, publicUrl }) {
-    router.app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));
-
     router.handle(api.meta.get, () => ({
       mode: config.mode,
       publicUrl: publicUrl(),

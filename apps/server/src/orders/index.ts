@@ -10,9 +10,21 @@ function pushChanges({ db, bus, sockets, log }: Services): void {
     const row = await findOrder(db, { id, userId });
     if (row) sockets.send(userId, { type: 'order:status', order: await presentOrder(db, row) });
   }
+
+  // One push at a time for each order, so that a slow read never overtakes a newer one.
+  const pushes = new Map<string, Promise<void>>();
   bus.subscribe('order', ({ userId, orderId }) => {
     if (!sockets.has(userId)) return;
-    push(userId, orderId).catch((err: unknown) => log.error({ err }, 'Could not push an order'));
+    const latest = Promise.resolve(pushes.get(orderId))
+      .then(() => push(userId, orderId))
+      .catch((err: unknown) => {
+        log.error({ err }, 'Could not push an order');
+        sockets.send(userId, { type: 'stale', topics: ['orders'] });
+      })
+      .finally(() => {
+        if (pushes.get(orderId) === latest) pushes.delete(orderId);
+      });
+    pushes.set(orderId, latest);
   });
 }
 

@@ -16,6 +16,8 @@ const requiredSchema = z.object({
   OPERATOR_NAME: z.string().regex(/^[ -~]+$/, 'A PayNow code takes only an ASCII name.'),
 });
 
+export const REQUIRED_PAYMENT_SETTINGS = Object.keys(requiredSchema.shape);
+
 export const paymentSettingsSchema = z.object({
   ...requiredSchema.partial().shape,
   /** Where devices reach the processor, if not where the server does. */

@@ -5,7 +5,7 @@ import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
 import type { Router } from './http/router.ts';
 import type { Log } from './log.ts';
-import type { Sockets } from './sockets.ts';
+import type { Caller, Sockets } from './sockets.ts';
 import type { Timer } from './timers.ts';
 import type { Reactions, Work } from './work.ts';
 
@@ -32,10 +32,6 @@ export interface Subject {
   reactions?: Reactions;
 }
 
-/** The customer behind a token. */
-export interface Caller {
-  userId: string;
-  sessionId: string;
-}
+export type { Caller };
 
 export type Authenticate = (token: string) => Promise<Caller | null>;

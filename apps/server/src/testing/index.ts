@@ -10,6 +10,8 @@ import { MIGRATIONS, type Database } from '../platform/database/database.ts';
 import { databaseOn } from '../platform/database/embedded.ts';
 import { openPostgres } from '../platform/database/postgres.ts';
 
+export { createHttpApp } from '../platform/http/app.ts';
+export { Router } from '../platform/http/router.ts';
 export * from './rewards.ts';
 
 /** A migrated database loads from a snapshot five times faster than it is made. */
@@ -54,7 +56,7 @@ export async function openTestDatabase(): Promise<Database & { url?: string }> {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (adminUrl) {
     const { url, drop } = await createPostgresDatabase(adminUrl);
-    const database = await openPostgres(url);
+    const database = await openPostgres(url, 10);
     return { ...database, url, close: () => database.close().then(drop) };
   }
   snapshot ??= loadSnapshot();

@@ -8,7 +8,7 @@ import type { Services } from '../platform/services.ts';
 
 /** Far more orders than are ever under way. It bounds memory if the bus loses their endings. */
 const MAX_ORDERS = 50_000;
-/** How long a holder is believed if the bus loses word of a change. */
+/** How long a holder is believed without word of a change. */
 const HOLDER_LIFE = MINUTE;
 /** How long to wait, in milliseconds, for another process to repeat a fix. */
 const PEER_WAIT = 250;
@@ -18,6 +18,12 @@ type Holder = Pick<OrderRow, 'userId' | 'driverId'>;
 interface Fix {
   userId: string;
   location: DriverLocation;
+}
+
+/** What has happened since a lookup began, which it may have missed. */
+interface Lookup {
+  released: Set<string>;
+  spansGap: boolean;
 }
 
 /**
@@ -30,8 +36,7 @@ export class Positions {
   readonly #fixes = new LRUCache<string, Fix>({ max: MAX_ORDERS });
   /** Emits an order's id when it gets a fix. */
   readonly #heard = new EventEmitter().setMaxListeners(0);
-  /** For each lookup under way, the orders released since it began, which it may have misread. */
-  readonly #lookups = new Set<Set<string>>();
+  readonly #lookups = new Set<Lookup>();
 
   constructor(services: Services) {
     this.#services = services;
@@ -44,29 +49,35 @@ export class Positions {
     bus.subscribe('released', ({ orderId }) => {
       this.#holders.delete(orderId);
       this.#fixes.delete(orderId);
-      for (const released of this.#lookups) released.add(orderId);
+      for (const { released } of this.#lookups) released.add(orderId);
+    });
+    bus.subscribe('gap', () => {
+      this.#holders.clear();
+      this.#fixes.clear();
+      for (const lookup of this.#lookups) lookup.spansGap = true;
     });
   }
 
   /** Publishes each fix whose driver holds its order, and returns the orders of the rest. */
   async report(reports: PositionReport[]): Promise<string[]> {
-    const ownerOf = ({ orderId, driverId }: PositionReport): string | undefined => {
-      const holder = this.#holders.get(orderId);
-      return holder?.driverId === driverId ? holder.userId : undefined;
-    };
     const { bus, clock } = this.#services;
     const now = clock.now().getTime();
-    const publish = (report: PositionReport): boolean => {
-      const userId = ownerOf(report);
-      if (!userId) return false;
+    const publish = (report: PositionReport, holder: Holder | undefined): boolean => {
+      if (holder?.driverId !== report.driverId) return false;
       const updatedAt = new Date(Math.min(epochOf(report.updatedAt ?? now), now)).toISOString();
-      bus.publish({ kind: 'position', userId, location: { ...report, updatedAt } });
+      bus.publish({ kind: 'position', userId: holder.userId, location: { ...report, updatedAt } });
       return true;
     };
 
-    const unknown = reports.filter((report) => !publish(report));
-    if (unknown.length > 0) await this.#lookUp(unknown.map(({ orderId }) => orderId));
-    return unknown.filter((report) => !publish(report)).map(({ orderId }) => orderId);
+    // A process that cannot hear of releases cannot trust its memory.
+    const unknown = bus.isListening()
+      ? reports.filter((report) => !publish(report, this.#holders.get(report.orderId)))
+      : reports;
+    if (unknown.length === 0) return [];
+    const found = await this.#lookUp(unknown.map(({ orderId }) => orderId));
+    return unknown
+      .filter((report) => !publish(report, found.get(report.orderId)))
+      .map(({ orderId }) => orderId);
   }
 
   /** The last fix of an order's present driver. A process that has just started asks the others. */
@@ -91,14 +102,18 @@ export class Positions {
     this.#services.sockets.send(userId, { type: 'driver:location', ...location });
   }
 
-  async #lookUp(orderIds: string[]): Promise<void> {
-    const released = new Set<string>();
-    this.#lookups.add(released);
+  async #lookUp(orderIds: string[]): Promise<Map<string, Holder>> {
+    const lookup: Lookup = { released: new Set(), spansGap: false };
+    this.#lookups.add(lookup);
     const rows = await this.#services.db
       .select({ id: orders.id, userId: orders.userId, driverId: orders.driverId })
       .from(orders)
       .where(and(inArray(orders.id, orderIds), IS_HELD))
-      .finally(() => this.#lookups.delete(released));
-    for (const { id, ...holder } of rows) if (!released.has(id)) this.#holders.set(id, holder);
+      .finally(() => this.#lookups.delete(lookup));
+    if (lookup.spansGap) return this.#lookUp(orderIds);
+
+    const held = rows.filter(({ id }) => !lookup.released.has(id));
+    for (const row of held) this.#holders.set(row.id, row);
+    return new Map(held.map((row) => [row.id, row]));
   }
 }

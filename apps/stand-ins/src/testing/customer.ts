@@ -16,12 +16,14 @@ export class TestCustomer {
   readonly user: User;
   readonly call: Call;
   readonly #serverUrl: string;
+  readonly #sandbox: Call;
 
-  constructor(serverUrl: string, { token, user }: Session) {
+  constructor(serverUrl: string, { token, user }: Session, sandboxUrl = serverUrl) {
     this.token = token;
     this.user = user;
     this.call = createClient(serverUrl, token);
     this.#serverUrl = serverUrl;
+    this.#sandbox = createClient(sandboxUrl);
   }
 
   me(): Promise<User> {
@@ -41,7 +43,10 @@ export class TestCustomer {
   /** Pays through the stand-in processor or bank, and gives the order as that leaves it. */
   async pay({ id: orderId }: Pick<Order, 'id'>, method: PaymentMethod = 'card'): Promise<Order> {
     const { id } = await this.call(api.payments.create, { body: { orderId, method } });
-    await this.call(sandboxApi.settlePayment, { params: { id }, body: { outcome: 'succeeded' } });
+    await this.#sandbox(sandboxApi.settlePayment, {
+      params: { id },
+      body: { outcome: 'succeeded' },
+    });
     return this.order(orderId);
   }
 
@@ -51,7 +56,7 @@ export class TestCustomer {
     return order.status === 'pending_payment' ? this.pay(order) : order;
   }
 
-  connect(): Promise<TestSocket> {
-    return TestSocket.open(this.#serverUrl, this.token);
+  connect(serverUrl = this.#serverUrl): Promise<TestSocket> {
+    return TestSocket.open(serverUrl, this.token);
   }
 }

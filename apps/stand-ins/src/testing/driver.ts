@@ -8,7 +8,6 @@ import {
   type Vehicle,
 } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
-import type { Demo } from '../demo.ts';
 import { drawProofPhoto } from '../fleet/proof-photo.ts';
 
 /** A driver from outside the demo's fleet, who makes one partner call at a time. */
@@ -17,8 +16,11 @@ export class TestDriver {
   readonly call: Call;
   readonly #vehicle: Vehicle;
 
-  constructor({ url, server }: Demo, vehicle: Vehicle = 'motorcycle') {
-    this.call = createClient(url, server.services.config.partnerKeys.driver);
+  constructor(
+    { url, driverKey }: { url: string; driverKey: string },
+    vehicle: Vehicle = 'motorcycle',
+  ) {
+    this.call = createClient(url, driverKey);
     this.#vehicle = vehicle;
   }
 

@@ -1,3 +1,4 @@
+export * from './cluster/cluster.ts';
 export * from './customer.ts';
 export * from './driver.ts';
 export * from './loyalty.ts';

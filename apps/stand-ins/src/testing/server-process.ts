@@ -4,9 +4,11 @@ import { createInterface } from 'node:readline';
 
 export interface ServerProcess {
   url: string;
-  /** Kills it outright. `ended` resolves once it has gone. */
-  stop(): void;
-  ended: Promise<unknown>;
+  pid: number;
+  /** Kills it outright, unless a gentler signal is named. */
+  stop(signal?: NodeJS.Signals): void;
+  /** Resolves to its exit code once it has gone. */
+  ended: Promise<number | null>;
 }
 
 /** Runs a server's source file, named from the repository's root, in a process of its own. */
@@ -23,14 +25,18 @@ export async function startServerCommand(
   options: Pick<SpawnOptions, 'cwd' | 'env'>,
 ): Promise<ServerProcess> {
   const server = spawn(program, args, { ...options, stdio: ['ignore', 'pipe', 'inherit'] });
-  const stop = (): void => void server.kill('SIGKILL');
-  process.prependListener('exit', stop);
-  const ended = once(server, 'exit').then(() => process.off('exit', stop));
+  const stop = (signal: NodeJS.Signals = 'SIGKILL'): void => void server.kill(signal);
+  const kill = (): void => stop();
+  process.prependListener('exit', kill);
+  const ended = once(server, 'exit').then(() => {
+    process.off('exit', kill);
+    return server.exitCode;
+  });
   for await (const line of createInterface(server.stdout)) {
     const url = /running at (\S+)/.exec(line)?.[1];
     if (!url) continue;
     server.stdout.resume();
-    return { url, stop, ended };
+    return { url, pid: server.pid!, stop, ended };
   }
   throw new Error(`${[program, ...args].join(' ')} did not start.`);
 }

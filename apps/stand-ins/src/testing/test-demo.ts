@@ -27,6 +27,7 @@ export interface TestDemoOptions {
 export interface TestDemo extends Demo {
   /** Calls with no token, as a visitor or `/sandbox` caller does. */
   call: Call;
+  driverKey: string;
   signUp(details?: Partial<InputOf<typeof api.auth.signUp>['body']>): Promise<TestCustomer>;
   /** Moves the clock, and runs what fell due. */
   jumpTo(instant: Instant): Promise<void>;
@@ -81,6 +82,7 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
   return {
     url,
     call,
+    driverKey: demo.server.services.config.partnerKeys.driver,
     get server() {
       return demo.server;
     },

@@ -22,6 +22,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 
 export const serverEventSchema = z.discriminatedUnion('type', [
+  /** Answers `auth`, and comes again whenever events may have been missed. Fetch everything anew. */
   z.object({ type: z.literal('ready'), now: z.number() }),
   z.object({ type: z.literal('pong'), now: z.number() }),
   driverLocationSchema.extend({ type: z.literal('driver:location') }),

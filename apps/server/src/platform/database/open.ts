@@ -4,6 +4,6 @@ import { openEmbedded } from './embedded.ts';
 import { openPostgres } from './postgres.ts';
 
 /** Opens and migrates PostgreSQL if there is a `DATABASE_URL`, and otherwise the embedded database. */
-export function openDatabase(config: Config): Promise<Database> {
-  return config.databaseUrl ? openPostgres(config.databaseUrl) : openEmbedded(config.dataDir);
+export function openDatabase({ databaseUrl, poolSize, dataDir }: Config): Promise<Database> {
+  return databaseUrl ? openPostgres(databaseUrl, poolSize) : openEmbedded(dataDir);
 }

@@ -1,15 +1,47 @@
+import { SECOND } from '@hantar/core';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartupError } from '../startup-error.ts';
-import { DRIZZLE_OPTIONS, MIGRATIONS, type Database } from './database.ts';
+import { DRIZZLE_OPTIONS, MIGRATIONS, type Database, type Db } from './database.ts';
+import { isOutage } from './outage.ts';
+
+/** Covers the wait for a turn in the pool too. */
+const CONNECTING = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+
+const TIME_LIMITS = {
+  statement_timeout: 10 * SECOND,
+  /** Kept by the driver, for a database that has stopped answering. */
+  query_timeout: 12 * SECOND,
+  /** Frees the locks of a process that has frozen or been cut off. */
+  idle_in_transaction_session_timeout: 30 * SECOND,
+};
+
+/** A broken connection fails its query by itself, and unheard it would also end the process. */
+const ignore = (): void => undefined;
+
+/** A connection outside the pool, which `name` labels in `pg_stat_activity`. */
+export async function connect(
+  url: string,
+  name: string,
+  limits: Partial<typeof TIME_LIMITS> = TIME_LIMITS,
+): Promise<pg.Client> {
+  const options = { connectionString: url, application_name: name, ...CONNECTING, ...limits };
+  const client = new pg.Client(options).on('error', ignore);
+  await client.connect();
+  return client;
+}
 
 /** Servers that start together take turns, and all but the first find nothing to do. */
 async function migrateOnce(url: string): Promise<void> {
-  const client = new pg.Client(url);
-  await client.connect().catch((error: Error) => {
-    throw new StartupError(`Cannot open the database at DATABASE_URL: ${error.message}`);
-  });
+  const client = await connect(url, 'hantar migrations', {}).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new StartupError(
+        `Cannot open the database at DATABASE_URL: ${error.message || error.code}`,
+      );
+    },
+  );
   try {
     await client.query("select pg_advisory_lock(hashtext('hantar.migrations'))");
     await migrate(drizzle(client), MIGRATIONS);
@@ -18,12 +50,27 @@ async function migrateOnce(url: string): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, poolSize: number): Promise<Database> {
   await migrateOnce(url);
-  const pool = new pg.Pool({ connectionString: url, max: 10 });
-  // The pool replaces a broken connection, and the query that was using it fails by itself.
-  const ignore = (): void => undefined;
+  const options = { connectionString: url, application_name: 'hantar', max: poolSize };
+  const pool = new pg.Pool({ ...options, ...CONNECTING, ...TIME_LIMITS });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
-  return { db, transaction: (run) => db.transaction(run), close: () => pool.end() };
+
+  // Given the pool, Drizzle never returns a connection whose BEGIN fails, and outages would empty it.
+  async function transaction<T>(run: (tx: Db) => Promise<T>): Promise<T> {
+    const client = await pool.connect().catch((cause: Error) => {
+      throw new DrizzleQueryError('begin', [], cause);
+    });
+    let isBroken = false;
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
+    } catch (error) {
+      isBroken = isOutage(error);
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
+  return { db: drizzle(pool, DRIZZLE_OPTIONS), transaction, close: () => pool.end() };
 }

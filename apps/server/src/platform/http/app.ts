@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { Refusal, SERVER_TIME_HEADER } from '@hantar/core';
+import { MINUTE, Refusal, SECOND, SERVER_TIME_HEADER } from '@hantar/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Services } from '../services.ts';
+import { SERVICE_RESTART } from '../sockets.ts';
 import { refusalFor } from './errors.ts';
 import { addressLimit } from './rate-limit.ts';
 import { setSecurityHeaders } from './security-headers.ts';
@@ -17,6 +18,13 @@ import { setSecurityHeaders } from './security-headers.ts';
 const BODY_LIMIT = 128 * 1024;
 const SOCKET_EVENT_LIMIT = 16 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
+/** For a request to arrive whole. A proof photo on a poor connection is the slowest. */
+const REQUEST_TIME_LIMIT = MINUTE;
+/** How long the requests under way have to finish once the server is closing. */
+const DRAIN_LIMIT = 15 * SECOND;
+/** How long a socket has to answer the closing handshake. */
+const GOODBYE_LIMIT = SECOND;
+const RETRY_AFTER_SECONDS = 2;
 
 /** Clients often name JSON on a call that needs no body, so an empty one reads as `{}`. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -43,16 +51,46 @@ async function describeApi(app: FastifyInstance): Promise<void> {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 }
 
+/** Tells each app to reconnect, which takes it to a server that is staying. */
+function closeSockets(this: FastifyInstance, done: () => void): void {
+  for (const socket of this.websocketServer.clients) {
+    socket.close(SERVICE_RESTART, 'Restarting');
+    setTimeout(() => socket.terminate(), GOODBYE_LIMIT).unref();
+  }
+  this.websocketServer.close();
+  done();
+}
+
+/** Stops taking requests, and resolves once those under way are answered or out of time. */
+export async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection outlives its last reply, and would hold the server open.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const limit = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT);
+  await app.close().finally(() => [sweep, limit].forEach(clearTimeout));
+}
+
 /** Fastify with everything that applies to all routes. */
-export async function createHttpApp({ config, clock, log }: Services): Promise<FastifyInstance> {
+export async function createHttpApp({
+  config,
+  clock,
+  log,
+}: Pick<Services, 'config' | 'clock' | 'log'>): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = log;
-  const app = Fastify({ loggerInstance, bodyLimit: BODY_LIMIT, forceCloseConnections: 'idle' });
+  const app = Fastify({
+    loggerInstance,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: REQUEST_TIME_LIMIT,
+    trustProxy: config.trustedProxies,
+    forceCloseConnections: 'idle',
+    return503OnClosing: false,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   acceptEmptyJson(app);
 
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(error, request.log);
+    if (refusal.code === 'unavailable') reply.header('retry-after', RETRY_AFTER_SECONDS);
     return reply.status(refusal.status).send(refusal.toJSON());
   });
   app.setNotFoundHandler(() => {
@@ -72,7 +110,10 @@ export async function createHttpApp({ config, clock, log }: Services): Promise<F
     maxAge: 7200,
   });
   await app.register(rateLimit, addressLimit(REQUESTS_PER_MINUTE, config));
-  await app.register(websocket, { options: { maxPayload: SOCKET_EVENT_LIMIT } });
+  await app.register(websocket, {
+    options: { maxPayload: SOCKET_EVENT_LIMIT },
+    preClose: closeSockets,
+  });
   await describeApi(app);
   return app;
 }

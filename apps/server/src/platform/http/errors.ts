@@ -1,6 +1,7 @@
 import { Refusal } from '@hantar/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { isOutage } from '../database/outage.ts';
 
 /** Fastify and its plugins mark a caller's mistake with a 4xx status. */
 function clientErrorStatus(error: unknown): number | undefined {
@@ -24,6 +25,14 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
   const status = clientErrorStatus(error);
   if (status === 413) return new Refusal('too_large', 'The request is too large.');
   if (status !== undefined && error instanceof Error) return new Refusal('invalid', error.message);
+
+  if (isOutage(error)) {
+    log.warn({ err: error }, 'A request could not reach the database');
+    return new Refusal(
+      'unavailable',
+      'Hantar is briefly unavailable. Please try again in a moment.',
+    );
+  }
 
   log.error({ err: error }, 'A request failed');
   return new Refusal('fault', 'Something went wrong on our side. Please try again.');

@@ -4,14 +4,13 @@ import {
   Refusal,
   SECOND,
   SOCKET_PATH,
-  SOCKET_SIGNED_OUT,
   type ClientEvent,
 } from '@hantar/core';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Authenticate, Caller, Services } from '../services.ts';
-import { sendEvent } from '../sockets.ts';
+import { POLICY_VIOLATION, sendEvent, signOut, TRY_AGAIN_LATER } from '../sockets.ts';
 import { refusalFor } from './errors.ts';
 
 export type ChatEvent = Extract<ClientEvent, { type: 'chat:message' }>;
@@ -21,7 +20,6 @@ const SIGN_IN_LIMIT = 10 * SECOND;
 /** The app pings far more often than this. */
 const SILENCE_LIMIT = 2 * MINUTE;
 const EVENTS_PER_MINUTE = 300;
-const POLICY_VIOLATION = 1008;
 
 const tagged = z.object({ clientId: z.string().max(100) });
 
@@ -43,11 +41,14 @@ function serve(socket: WebSocket, services: Services, handlers: Handlers): void 
   let caller: Caller | null = null;
 
   async function signIn(token: string): Promise<void> {
-    caller = await handlers.authenticate(token);
-    if (caller === null) return socket.close(SOCKET_SIGNED_OUT, 'Signed out');
-    if (socket.readyState !== socket.OPEN) return;
-    sockets.add(socket, caller);
-    sendEvent(socket, { type: 'ready', now: clock.now().getTime() });
+    const identify = (): Promise<Caller | null> => handlers.authenticate(token);
+    try {
+      caller = await identify();
+    } catch (error) {
+      return socket.close(TRY_AGAIN_LATER, refusalFor(error, log).code);
+    }
+    if (caller === null) return signOut(socket);
+    if (socket.readyState === socket.OPEN) sockets.add(socket, caller, identify);
   }
 
   async function handle(event: ClientEvent): Promise<void> {

@@ -1,6 +1,14 @@
+import { existsSync } from 'node:fs';
 import { sep } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+
+/** The folder that `npm run build:web` writes in a clone, if it has run. */
+export function builtWebApp(): string | undefined {
+  const folder = fileURLToPath(new URL('../../../../customer/dist', import.meta.url));
+  return existsSync(folder) ? folder : undefined;
+}
 
 /** Serves the exported web app. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {

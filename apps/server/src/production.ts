@@ -1,0 +1,20 @@
+import { systemClock } from './platform/clock.ts';
+import { readConfig, type Environment } from './platform/config.ts';
+import { openDatabase } from './platform/database/open.ts';
+import { runUntilStopped, startInOrder, type Running } from './platform/lifetime.ts';
+import { createServer } from './server.ts';
+
+/** The server alone, in production mode whatever `NODE_ENV` says. */
+export function startProduction(environment: Environment, webRoot?: string): Promise<Running> {
+  return startInOrder(async (track) => {
+    const config = readConfig({ ...environment, NODE_ENV: 'production' });
+    const database = track(await openDatabase(config));
+    const server = track(await createServer({ config, clock: systemClock, database, webRoot }));
+    return { url: await server.listen() };
+  });
+}
+
+/** Runs production on this process's settings until it is told to stop. */
+export function runProduction(webRoot?: string): Promise<void> {
+  return runUntilStopped(() => startProduction(process.env, webRoot), 'This is production.');
+}

@@ -1,0 +1,32 @@
+// The whole cast in a process of its own, with its `/sandbox` controls and a load balancer. It
+// gives the servers' settings at GET /settings, and learns their ports at POST /servers.
+import { createLog, readConfig, systemClock } from '@hantar/server';
+import { createHttpApp, Router } from '@hantar/server/testing';
+import { CAST } from '../../cast.ts';
+import { Sandbox } from '../../sandbox.ts';
+import { settingsOf, settle } from '../../stand-in.ts';
+import { startBalancer } from './balancer.ts';
+
+const config = readConfig(process.env);
+const context = {
+  config,
+  clock: systemClock,
+  log: createLog(config),
+  dataDir: config.dataDir,
+  isManual: process.env.STAND_INS === 'manual',
+};
+const standIns = await Promise.all(CAST.map(async (start) => start(context)));
+const balancer = await startBalancer();
+
+const app = await createHttpApp(context);
+const sandbox = new Sandbox(new Router(app, config, async () => null), () => settle(standIns));
+for (const standIn of standIns) standIn.mount?.(sandbox);
+
+app.get('/settings', () => ({ ...settingsOf(standIns), PUBLIC_URL: balancer.url }));
+app.post<{ Body: number[] }>('/servers', async ({ body }) => {
+  balancer.ports.push(...body);
+  for (const standIn of standIns) await standIn.connect?.(balancer.url);
+  return {};
+});
+
+console.log(`The stand-ins are running at ${await app.listen({ host: '127.0.0.1', port: 0 })}`);
