@@ -1,3 +1,17 @@
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"line" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"postal_code" text,
+	"unit" text,
+	"contact_name" text,
+	"contact_phone" text,
+	"is_favourite" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -14,7 +28,9 @@ CREATE TABLE "messages" (
 	CONSTRAINT "messages_once_unique" UNIQUE("user_id","thread_id","sender_role","client_id")
 );
 --> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_user_id_thread_id_position_index" ON "messages" USING btree ("user_id","thread_id","position");--> statement-breakpoint
 CREATE INDEX "messages_user_id_sent_at_index" ON "messages" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("user_id","thread_id") WHERE not "messages"."read";--> statement-breakpoint

@@ -10,7 +10,7 @@ export interface DomainEvents {
   'account.created': { user: UserRow; referralCode: string | undefined };
   /** The name, phone number or birthday changed, or the customer gave a referral code. */
   'account.changed': { user: UserRow; before: UserRow; referralCode?: string };
-  /** Each subject erases what it holds of the person, or refuses. `user` is still whole. */
+  /** Each subject erases what it holds of the person. `user` is still whole. */
   'account.deleting': { user: UserRow };
   'order.created': { order: OrderRow };
   /** `order` is as the move left it. */

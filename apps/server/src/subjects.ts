@@ -1,4 +1,5 @@
 import { accountsSubject } from './accounts/index.ts';
+import { addressesSubject } from './addresses/index.ts';
 import { birthdaysSubject } from './birthdays/index.ts';
 import { chatSubject } from './chat/index.ts';
 import { identitiesSubject } from './identities/index.ts';
@@ -25,6 +26,7 @@ export const SUBJECTS: readonly Subject[] = [
   mapSubject,
   accountsSubject,
   profileSubject,
+  addressesSubject,
   quotesSubject,
   ordersSubject,
   paymentsSubject,

@@ -1,6 +1,7 @@
 export * from './arrivals.ts';
 export * from './codes.ts';
 export * from './contract/accounts.ts';
+export * from './contract/addresses.ts';
 export * from './contract/api.ts';
 export * from './contract/birthday.ts';
 export * from './contract/chat.ts';

@@ -18,6 +18,10 @@ export const REFUSAL_STATUS = {
   email_taken: 409,
   birthday_locked: 409,
 
+  // Profile
+  order_unfinished: 409,
+  too_many_addresses: 409,
+
   // Quotes
   unserved_stop: 422,
   bad_schedule: 422,

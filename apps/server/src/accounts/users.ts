@@ -32,6 +32,10 @@ export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRo
   return user;
 }
 
+export async function hasLeft(db: Db, id: string): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.id, id), isNull(users.deletedAt)))) === 0;
+}
+
 type Identity = { email: string; passwordHash: string } | { phone: string };
 
 /** Null if the email address or phone number already has an account. */

@@ -144,19 +144,19 @@ describe('the bonus', () => {
   it('waits 365 days for someone who deletes their account and rejoins', async () => {
     await demo.jumpTo(startOfDate('2027-12-30'));
     const first = await demo.signUp({ email: 'mei.ling@gmail.com', birthday: '1990-12-30' });
-    await leave(demo, first);
+    await leave(first);
     await demo.jumpTo(startOfDate('2028-01-01'));
 
     const early = await demo.signUp({ email: 'meiling+2@gmail.com', birthday: '1990-01-01' });
     expect([early.user.pointsBalance, await nextBonusOf(early)]).toEqual([0, '2029-01-01']);
-    await leave(demo, early);
+    await leave(early);
     const honest = await demo.signUp({ email: 'mei.ling@gmail.com', birthday: '1990-12-30' });
     expect(await nextBonusOf(honest)).toBe('2028-12-30');
   });
 
   it('stops with the account, whose hashes are forgotten after 24 months', async () => {
     const customer = await demo.signUp({ email: 'mei@example.com', birthday: '1990-02-01' });
-    await leave(demo, customer);
+    await leave(customer);
     const hashes = () => demo.server.services.db.select().from(identityHashes);
 
     await demo.advance(730 * DAY);

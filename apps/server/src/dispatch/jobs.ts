@@ -62,7 +62,10 @@ export async function getJob(db: Db, id: string): Promise<Job> {
   if (order.matchingStartsAt === null) {
     throw new Refusal('wrong_status', 'This order has not been paid, so it is not a job.');
   }
-  return presentJob(order, await getStops(db, id));
+  const route = await getStops(db, id);
+  if (route.length === 0)
+    throw new Refusal('not_found', 'This job was erased with its sender’s account.');
+  return presentJob(order, route);
 }
 
 export async function listHeldJobs(db: Db, query: PageQuery): Promise<Page<Job>> {

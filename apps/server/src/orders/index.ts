@@ -3,7 +3,7 @@ import type { Services, Subject } from '../platform/services.ts';
 import { cancelOrder, placeOrder } from './lifecycle.ts';
 import { listOrders } from './list.ts';
 import { presentOrder } from './present.ts';
-import { findOrder, getLegs, getOrder, type OrderKey } from './store.ts';
+import { eraseStops, findOrder, getLegs, getOrder, type OrderKey } from './store.ts';
 
 function pushChanges({ db, bus, sockets, log }: Services): void {
   async function push(userId: string, id: string): Promise<void> {
@@ -53,4 +53,5 @@ export const ordersSubject: Subject = {
 
     pushChanges(services);
   },
+  reactions: { 'account.deleting': ({ db }, { user }) => eraseStops(db, user.id) },
 };

@@ -43,6 +43,12 @@ export async function getStops(db: Db, ...orderIds: string[]): Promise<StopRow[]
   return db.select().from(stops).where(inArray(stops.orderId, orderIds)).orderBy(stops.seq);
 }
 
+/** Removes the stops of all of a customer's orders. Their photos and links go with them. */
+export async function eraseStops(db: Db, userId: string): Promise<void> {
+  const theirs = db.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
+  await db.delete(stops).where(inArray(stops.orderId, theirs));
+}
+
 /** Sends the order to its customer's sockets after the commit, once however often it changed. */
 export function announceOrder(work: Work, { id: orderId, userId }: OrderRow): void {
   if (work.signals.some((signal) => signal.kind === 'order' && signal.orderId === orderId)) return;

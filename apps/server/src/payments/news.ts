@@ -1,8 +1,6 @@
 import { formatCode, formatMoney, type Refund } from '@hantar/core';
-import { eq } from 'drizzle-orm';
-import { users } from '../accounts/tables.ts';
+import { hasLeft } from '../accounts/users.ts';
 import { notify } from '../notifications/notify.ts';
-import { onlyRow } from '../platform/database/database.ts';
 import type { Work } from '../platform/work.ts';
 import type { Locked } from './store.ts';
 import type { RefundRow } from './tables.ts';
@@ -38,8 +36,7 @@ export async function notifyOfRefund(work: Work, locked: Locked, refund: RefundR
   const wording = wordingOf(locked, refund);
   if (!wording) return;
   const { payment, order } = locked;
-  const payer = onlyRow(await work.db.select().from(users).where(eq(users.id, payment.userId)));
-  if (payer.deletedAt) return;
+  if (await hasLeft(work.db, payment.userId)) return;
   const [title, body] = wording;
   const link = order ? `/orders/${order.id}` : '/orders';
   await notify(work, payment.userId, { title, body, link, orderId: order?.id });

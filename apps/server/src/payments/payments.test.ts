@@ -11,10 +11,9 @@ import {
   TEST_CARDS,
   webhookPath,
 } from '@hantar/core';
-import { startTestDemo, submitCard } from '@hantar/stand-ins/testing';
+import { leave, startTestDemo, submitCard } from '@hantar/stand-ins/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { getUser } from '../accounts/users.ts';
 import { notifications } from '../notifications/tables.ts';
 import { after } from '../platform/clock.ts';
 import { readConfig } from '../platform/config.ts';
@@ -263,12 +262,6 @@ describe('notices', () => {
 describe('refunds', () => {
   const refundsOf = async ({ id }) => (await customer.order(id)).refunds;
 
-  function deleteAccount() {
-    return demo.server.services.transact(async (work) =>
-      work.raise('account.deleting', { user: await getUser(work.db, customer.user.id, 'lock') }),
-    );
-  }
-
   test('cancelling twice at once, through lost replies, refunds once', async () => {
     const order = await customer.bookPaid();
     await setFaults({ lostReply: 1 });
@@ -357,14 +350,14 @@ describe('refunds', () => {
     await submitCard(await customer.call(api.cards.add), TEST_CARDS.succeeds, true);
     const order = await bookWith(TEST_CARDS.refundsSlowly);
     await cancel(order);
-    await expect(deleteAccount()).rejects.toEqual(refusal('refund_pending'));
+    await expect(leave(customer)).rejects.toEqual(refusal('refund_pending'));
     await demo.advance(5 * MINUTE);
     const { PROCESSOR_URL, PROCESSOR_KEY } = demo.server.services.config.payments;
     const processor = createClient(PROCESSOR_URL, PROCESSOR_KEY);
     const cards = () => processor(processorApi.listCards, { params: customer.user });
     expect(await cards()).toHaveLength(1);
 
-    await deleteAccount();
+    await leave(customer);
     await demo.advance(0);
     expect(await cards()).toEqual([]);
     expect((await support(supportPaymentsApi.get, { params: order.payment })).card).toBeNull();

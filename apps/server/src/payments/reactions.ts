@@ -1,12 +1,12 @@
-import { Refusal, type OrderMove, type Refund } from '@hantar/core';
-import { and, eq, ne } from 'drizzle-orm';
+import type { OrderMove, Refund } from '@hantar/core';
+import { eq } from 'drizzle-orm';
 import type { Reactions } from '../platform/work.ts';
 import { forgetCardsTimer } from './cards.ts';
 import { issueReceipt } from './receipts.ts';
 import { closeAttempts, deadlineTimer } from './reconcile.ts';
 import { startRefund } from './refunds.ts';
 import { deadlineOf, paymentFor } from './store.ts';
-import { payments, refunds } from './tables.ts';
+import { payments } from './tables.ts';
 
 /** The moves that refund an order in full, with no word from support. */
 const REFUNDED_MOVES: Partial<Record<OrderMove, Refund['reason']>> = {
@@ -30,19 +30,7 @@ export const paymentReactions: Reactions = {
   'order.deleting': (work, { order }) => closeAttempts(work, order.id),
 
   async 'account.deleting'(work, { user }) {
-    const isTheirs = eq(payments.userId, user.id);
-    const owed = await work.db
-      .select({ id: refunds.id })
-      .from(refunds)
-      .innerJoin(payments, eq(payments.id, refunds.paymentId))
-      .where(and(isTheirs, ne(refunds.status, 'done')))
-      .limit(1);
-    if (owed.length > 0) {
-      const message =
-        'A refund is still on its way to you. You can delete your account once it is sent.';
-      throw new Refusal('refund_pending', message);
-    }
-    await work.db.update(payments).set({ card: null }).where(isTheirs);
+    await work.db.update(payments).set({ card: null }).where(eq(payments.userId, user.id));
     await work.schedule(forgetCardsTimer, user.id);
   },
 };

@@ -8,6 +8,7 @@ import { moveOrder } from '../orders/moves.ts';
 import type { OrderRow } from '../orders/tables.ts';
 import { onlyRow } from '../platform/database/database.ts';
 import type { Work } from '../platform/work.ts';
+import { cardToRecord } from './cards.ts';
 import { startRefund } from './refunds.ts';
 import {
   findPayment,
@@ -50,8 +51,9 @@ export async function settleIntent(work: Work, intent: Intent): Promise<PaymentR
   const { payment: before, order } = await lockPayment(work, known);
   if (hasMoney(before) || before.method === 'paynow') return before;
 
-  const { id: chargeId, status, method, card, decline, amountCents } = intent;
+  const { id: chargeId, status, method, decline, amountCents } = intent;
   if (status === 'succeeded') {
+    const card = await cardToRecord(work, before.userId, intent.card);
     const changes = { status, chargeId, method, card, amountCents, decline: null };
     const payment = await savePayment(work, before.id, { ...changes, closedAt: work.now });
     await finish(work, { payment, order }, intent);

@@ -7,6 +7,7 @@ import {
   type Quote,
 } from '@hantar/core';
 import { and, eq } from 'drizzle-orm';
+import { getUser } from '../accounts/users.ts';
 import { after } from '../platform/clock.ts';
 import { onlyRow, type Db } from '../platform/database/database.ts';
 import type { Services } from '../platform/services.ts';
@@ -23,7 +24,7 @@ export function presentQuote(row: QuoteRow): Quote {
 }
 
 export async function createQuote(
-  { db, clock, config, geo }: Services,
+  { db, clock, config, geo, transact }: Services,
   userId: string,
   request: QuoteRequest,
 ): Promise<QuoteRow> {
@@ -42,23 +43,27 @@ export async function createQuote(
     voucherValueCents: voucher?.valueCents,
   });
 
-  const rows = await db
-    .insert(quotes)
-    .values({
-      userId,
-      type,
-      vehicle,
-      scheduledAt,
-      voucherId,
-      optimised: optimise,
-      durationSeconds: route.durationSeconds,
-      price,
-      stops: route.order.flatMap((index) => stops[index] ?? []),
-      legs: route.legs,
-      expiresAt: after(now, QUOTE_LIFE),
-    })
-    .returning();
-  return onlyRow(rows);
+  return transact(async (work) => {
+    // Planning takes a while, and a quote saved after the account's deletion would outlive it.
+    await getUser(work.db, userId, 'lock');
+    const rows = await work.db
+      .insert(quotes)
+      .values({
+        userId,
+        type,
+        vehicle,
+        scheduledAt,
+        voucherId,
+        optimised: optimise,
+        durationSeconds: route.durationSeconds,
+        price,
+        stops: route.order.flatMap((index) => stops[index] ?? []),
+        legs: route.legs,
+        expiresAt: after(now, QUOTE_LIFE),
+      })
+      .returning();
+    return onlyRow(rows);
+  });
 }
 
 export async function getQuote(db: Db, userId: string, id: string): Promise<QuoteRow> {

@@ -181,7 +181,7 @@ describe('the reward', () => {
 
   it('still goes to the friend if the referrer has left, whose code then ends', async () => {
     const { referrer, friend } = await pair();
-    await leave(demo, referrer);
+    await leave(referrer);
     const told = await notificationsOf(referrer);
     const order = await deliver(demo, friend);
 
@@ -196,10 +196,10 @@ describe('the reward', () => {
   it('is not earned again by someone who deletes their account and rejoins', async () => {
     const referrer = await demo.signUp();
     const email = 'rejoin@example.com';
-    await leave(demo, await invitedBy(referrer, { email }));
+    await leave(await invitedBy(referrer, { email }));
     const second = await invitedBy(referrer, { email });
     await deliver(demo, second);
-    await leave(demo, second);
+    await leave(second);
 
     await expect(invitedBy(await demo.signUp(), { email })).rejects.toMatchObject(
       refused('already_referred'),
@@ -223,7 +223,7 @@ it('takes a deleted friend’s name from everywhere that the referrer saw it', a
     ]);
   for (const place of await seen()) expect(JSON.stringify(place)).toContain('Wei');
 
-  await leave(demo, friend);
+  await leave(friend);
   expect(JSON.stringify(await seen())).not.toContain('Wei');
   expect(await balanceOf(referrer)).toBe(300);
 });

@@ -185,7 +185,7 @@ class World {
   async leave(who: number) {
     const member = pick(this.present, who);
     if (!member) return;
-    await leave(this.demo, member.customer);
+    await leave(member.customer);
     member.hasLeft = true;
   }
 

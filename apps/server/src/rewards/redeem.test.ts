@@ -130,7 +130,7 @@ describe('merchandise', () => {
     const customer = await customerWith(500);
     const stock = await stockOf('tote-bag');
     const { id } = await redeem(customer, 'tote-bag', { address });
-    await leave(demo, customer);
+    await leave(customer);
 
     expect(await settle(id, 'cancelled')).toMatchObject({ address: null });
     expect(await stockOf('tote-bag')).toBe(stock);

@@ -2,7 +2,6 @@ import { api, dispatchApi, hasEnded, isUnderWay, stopParams } from '@hantar/core
 import type { z } from 'zod';
 import { getOrder, getStops } from '../orders/store.ts';
 import type { Subject } from '../platform/services.ts';
-import { erasePhotosAndLinks } from './erase.ts';
 import { Positions } from './positions.ts';
 import { sendProof } from './proofs.ts';
 import { addRecipientRoutes } from './recipient/routes.ts';
@@ -43,7 +42,6 @@ export const trackingSubject: Subject = {
   },
 
   reactions: {
-    'account.deleting': ({ db }, { user }) => erasePhotosAndLinks(db, user.id),
     async 'order.moved'(work, { order, move }) {
       if (move === 'drop_out' || hasEnded(order.status)) {
         work.signals.push({ kind: 'released', orderId: order.id });

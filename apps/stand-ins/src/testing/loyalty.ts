@@ -1,6 +1,5 @@
 import { api, sandboxApi, type Order, type PointsEntry } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
-import { eraseMember } from '@hantar/server/testing';
 import type { TestCustomer } from './customer.ts';
 import type { TestDemo } from './test-demo.ts';
 import { trip } from './trips.ts';
@@ -44,6 +43,6 @@ export function asSupport(demo: TestDemo): Call {
   return createClient(demo.url, demo.server.services.config.partnerKeys.support);
 }
 
-export function leave(demo: TestDemo, { user }: TestCustomer): Promise<void> {
-  return eraseMember(demo.server.services, user.id);
+export async function leave(customer: TestCustomer): Promise<void> {
+  await customer.call(api.me.remove);
 }

@@ -1,4 +1,5 @@
 import { authApi } from './accounts.ts';
+import { addressesApi } from './addresses.ts';
 import { birthdayApi } from './birthday.ts';
 import { chatApi } from './chat.ts';
 import { estimatesApi } from './estimates.ts';
@@ -18,6 +19,7 @@ import { vouchersApi } from './vouchers.ts';
 
 /** Every call that the customer's app makes, by subject. */
 export const api = {
+  addresses: addressesApi,
   auth: authApi,
   birthday: birthdayApi,
   cards: cardsApi,

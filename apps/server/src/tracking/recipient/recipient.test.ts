@@ -1,7 +1,6 @@
 import { api, DAY, pointBetween, SECOND, type LatLng } from '@hantar/core';
-import { startTestDemo, STOPS, TestDriver, type TestDemo } from '@hantar/stand-ins/testing';
+import { leave, startTestDemo, STOPS, TestDriver, type TestDemo } from '@hantar/stand-ins/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { getUser } from '../../accounts/users.ts';
 import { proofs } from '../tables.ts';
 
 let demo: TestDemo;
@@ -133,10 +132,9 @@ describe('a recipient link', () => {
       await driver.deliver(id, 1);
       await driver.deliver(id, 2);
     }
-    const { db, transact } = demo.server.services;
+    const { db } = demo.server.services;
     const before = await db.$count(proofs);
-    const user = await getUser(db, leaving.customer.user.id);
-    await transact((work) => work.raise('account.deleting', { user }));
+    await leave(leaving.customer);
 
     expect(await db.$count(proofs)).toBe(before - 2);
     expect(await statusOf(leaving.urls[0])).toBe(404);
