@@ -11,7 +11,12 @@ export default defineConfig({
       { extends: true, test: { name: 'unit', include: ['packages/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'server', include: ['apps/{server,stand-ins}/**/*.test.ts'] },
+        test: {
+          name: 'server',
+          include: ['apps/{server,stand-ins}/**/*.test.ts'],
+          // A few files are about one engine alone, and run with it.
+          exclude: [`**/*${process.env.TEST_DATABASE_URL ? 'embedded' : 'postgres'}.test.ts`, '**/node_modules/**'],
+        },
       },
       { extends: true, test: { name: 'package', include: ['bin/*.test.ts'] } },
     ],

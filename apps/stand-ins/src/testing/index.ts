@@ -1,4 +1,5 @@
 export * from './cluster/cluster.ts';
+export * from './cluster/database-link.ts';
 export * from './customer.ts';
 export * from './driver.ts';
 export * from './loyalty.ts';

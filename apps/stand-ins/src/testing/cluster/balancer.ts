@@ -3,21 +3,26 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
 export interface Balancer {
-  url: string;
-  /** The loopback ports of the servers. */
-  ports: number[];
+  /** On loopback. */
+  port: number;
+  /** The servers' URLs, of which the host and port count. With none, callers are hung up on. */
+  targets: string[];
+  /** Breaks every connection that is open. */
+  hangUp(): void;
+  close(): Promise<void>;
 }
 
-/** Gives each connection to the next server that accepts it, for as long as the process lives. */
-export async function startBalancer(): Promise<Balancer> {
-  const ports: number[] = [];
+/** Gives each TCP connection to the next server that accepts it. */
+export async function startBalancer(targets: string[] = []): Promise<Balancer> {
+  const callers = new Set<Socket>();
   let turn = 0;
 
   async function forward(caller: Socket): Promise<void> {
-    caller.on('error', () => undefined);
-    const first = turn++ % ports.length;
-    for (const port of [...ports.slice(first), ...ports.slice(0, first)]) {
-      const server = connect({ host: '127.0.0.1', port, noDelay: true });
+    callers.add(caller.on('error', () => undefined).on('close', () => callers.delete(caller)));
+    const first = turn++ % targets.length;
+    for (const target of [...targets.slice(first), ...targets.slice(0, first)]) {
+      const { hostname, port } = new URL(target);
+      const server = connect({ host: hostname, port: Number(port), noDelay: true });
       if (!(await once(server, 'connect').catch(() => false))) continue;
       pipeline(caller, server, caller, () => undefined);
       return;
@@ -27,5 +32,14 @@ export async function startBalancer(): Promise<Balancer> {
 
   const listener = createServer({ noDelay: true }, forward).listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  return { url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`, ports };
+  const hangUp = (): void => callers.forEach((caller) => caller.destroy());
+  return {
+    port: (listener.address() as AddressInfo).port,
+    targets,
+    hangUp,
+    async close() {
+      hangUp();
+      await once(listener.close(), 'close');
+    },
+  };
 }

@@ -89,11 +89,10 @@ export function startCluster(options: ClusterOptions): Promise<Cluster> {
     }
     await Promise.all(Array.from({ length: options.servers }, (_, index) => start(index)));
 
-    const portOf = (server: ServerProcess): string => new URL(server.url).port;
     await fetch(`${standIns.url}/servers`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(servers.map((server) => Number(portOf(server)))),
+      body: JSON.stringify(servers.map((server) => server.url)),
     });
 
     return {
@@ -114,7 +113,7 @@ export function startCluster(options: ClusterOptions): Promise<Cluster> {
       async restart(index: number) {
         const old = servers[index]!;
         await kill(old);
-        await start(index, portOf(old));
+        await start(index, new URL(old.url).port);
       },
     };
   });

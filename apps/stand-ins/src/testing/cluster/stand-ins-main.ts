@@ -1,5 +1,5 @@
 // The whole cast in a process of its own, with its `/sandbox` controls and a load balancer. It
-// gives the servers' settings at GET /settings, and learns their ports at POST /servers.
+// gives the servers' settings at GET /settings, and learns their addresses at POST /servers.
 import { createLog, readConfig, systemClock } from '@hantar/server';
 import { createHttpApp, Router } from '@hantar/server/testing';
 import { CAST } from '../../cast.ts';
@@ -17,15 +17,16 @@ const context = {
 };
 const standIns = await Promise.all(CAST.map(async (start) => start(context)));
 const balancer = await startBalancer();
+const publicUrl = `http://127.0.0.1:${balancer.port}`;
 
 const app = await createHttpApp(context);
 const sandbox = new Sandbox(new Router(app, config, async () => null), () => settle(standIns));
 for (const standIn of standIns) standIn.mount?.(sandbox);
 
-app.get('/settings', () => ({ ...settingsOf(standIns), PUBLIC_URL: balancer.url }));
-app.post<{ Body: number[] }>('/servers', async ({ body }) => {
-  balancer.ports.push(...body);
-  for (const standIn of standIns) await standIn.connect?.(balancer.url);
+app.get('/settings', () => ({ ...settingsOf(standIns), PUBLIC_URL: publicUrl }));
+app.post<{ Body: string[] }>('/servers', async ({ body }) => {
+  balancer.targets.push(...body);
+  for (const standIn of standIns) await standIn.connect?.(publicUrl);
   return {};
 });
 

@@ -1,0 +1,183 @@
+import { api, SOCKET_SIGNED_OUT } from '@hantar/core';
+import { startTestDemo, STOPS, TEST_PASSWORD, TestDriver, TestSocket, type TestDemo } from '@hantar/stand-ins/testing';
+import { once } from 'node:events';
+import { sql } from 'drizzle-orm';
+import type { InjectOptions } from 'fastify';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { readConfig } from '../config.ts';
+import { createLog } from '../log.ts';
+import { POLICY_VIOLATION, TRY_AGAIN_LATER } from '../sockets.ts';
+
+// Injected requests can name any caller without a connection being made.
+const PROXY = '10.0.0.5';
+const logged: string[] = [];
+
+let demo: TestDemo;
+beforeAll(async () => {
+  demo = await startTestDemo({
+    frozenClock: true,
+    environment: { RATE_LIMIT_SCALE: '1', TRUSTED_PROXIES: '10.0.0.0/24, ::2' },
+    log: createLog(readConfig({ LOG_LEVEL: 'debug' }), { write: (line) => logged.push(line) }),
+  });
+});
+afterAll(() => demo.close());
+
+const inject = (options: InjectOptions) => demo.server.router.app.inject(options);
+
+describe('the limit on an address', () => {
+  /** How many of 25 guesses at a referral code are refused. Twenty are allowed. */
+  async function refusedOf(caller: (attempt: number) => InjectOptions) {
+    const url = `${api.referrals.check.path}?referralCode=AAAAAAAA`;
+    const replies = [];
+    for (let attempt = 0; attempt < 25; attempt++) {
+      replies.push(await inject({ url, ...caller(attempt) }));
+    }
+    return replies.filter(({ statusCode }) => statusCode === 429);
+  }
+  const from = (remoteAddress: string, forwardedFor: string) => ({
+    remoteAddress,
+    headers: { 'x-forwarded-for': forwardedFor },
+  });
+
+  test('cannot be dodged by forging a header, and says how long to wait', async () => {
+    const refused = await refusedOf((attempt) => from('192.0.2.1', `198.51.100.${attempt}`));
+    expect(refused).toHaveLength(5);
+    expect(refused[0].json()).toMatchObject({ code: 'rate_limited' });
+    expect(Number(refused[0].headers['retry-after'])).toBeGreaterThan(0);
+  });
+
+  test('tells apart the callers behind a trusted proxy', async () => {
+    expect(await refusedOf((attempt) => from(PROXY, `198.51.100.${attempt}`))).toHaveLength(0);
+  });
+
+  test('believes only what the trusted proxy added', async () => {
+    const refused = await refusedOf((attempt) => from(PROXY, `203.0.113.${attempt}, 192.0.2.2`));
+    expect(refused).toHaveLength(5);
+  });
+
+  test('covers ordinary routes, and spares the health checks', async () => {
+    const statusOf = async (url: string) => (await inject({ url, remoteAddress: '192.0.2.3' })).statusCode;
+    for (let count = 0; count < 1200; count++) await statusOf('/me');
+    expect(await statusOf('/me')).toBe(429);
+    expect([await statusOf('/health'), await statusOf('/health/live')]).toEqual([200, 200]);
+  });
+});
+
+test.each([
+  ['too large', JSON.stringify({ type: 'x'.repeat(128 * 1024) }), 413, 'too_large'],
+  ['not JSON', '{"type":', 400, 'invalid'],
+  ['after the prototype', '{"__proto__": {"admin": true}}', 400, 'invalid'],
+])('a body that is %s is refused', async (_, payload, status, code) => {
+  const headers = { 'content-type': 'application/json' };
+  const reply = await inject({ method: 'POST', url: '/estimates', headers, payload });
+  expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
+});
+
+test('/openapi.json describes every call that the app makes, with its access', async () => {
+  const { openapi, paths } = (await inject({ url: '/openapi.json' })).json();
+  expect(openapi).toBe('3.1.0');
+  for (const { method, path, access } of Object.values(api).flatMap(Object.values)) {
+    const operation = paths[path.replaceAll(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
+    expect(operation?.security, path).toEqual(access === 'public' ? [] : [{ [access]: [] }]);
+  }
+});
+
+describe('the sandbox', () => {
+  const ask = (options: InjectOptions) => inject({ url: '/sandbox/processor', ...options });
+
+  test('answers a direct caller, and its own page', async () => {
+    expect((await ask({})).statusCode).toBe(200);
+    const headers = { host: 'localhost:4000', origin: 'http://localhost:4000' };
+    expect((await ask({ headers })).statusCode).toBe(200);
+  });
+
+  test.each<InjectOptions>([
+    { remoteAddress: '192.0.2.4' },
+    { remoteAddress: PROXY, headers: { 'x-forwarded-for': '127.0.0.1' } },
+    { headers: { 'x-forwarded-for': '127.0.0.1' } },
+    { headers: { forwarded: 'for=192.0.2.4' } },
+    { headers: { via: '1.1 tunnel' } },
+    { headers: { origin: 'https://example.com' } },
+    { headers: { origin: 'http://localhost:9999' } },
+    { headers: { 'sec-fetch-site': 'cross-site' } },
+    { headers: { host: 'rebound.example.com' } },
+  ])('refuses %j', async (options) => {
+    expect((await ask(options)).json()).toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('a socket', () => {
+  async function signIn(token: string) {
+    const socket = new TestSocket(demo.url);
+    await once(socket.raw, 'open');
+    socket.send({ type: 'auth', token });
+    return socket;
+  }
+
+  test('is refused past twenty for one account, until one closes', async () => {
+    const customer = await demo.signUp();
+    const sockets = await Promise.all(Array.from({ length: 20 }, () => customer.connect()));
+    expect(await (await signIn(customer.token)).closed).toBe(TRY_AGAIN_LATER);
+    await (await demo.signUp()).connect();
+
+    const open = demo.server.services.sockets.size;
+    sockets[0].raw.close();
+    await expect.poll(() => demo.server.services.sockets.size).toBe(open - 1);
+    await customer.connect();
+  });
+
+  test('is dropped when it stops reading, and the account’s others are not', async () => {
+    const customer = await demo.signUp();
+    const [slow, quick] = await Promise.all([customer.connect(), customer.connect()]);
+    const { sockets } = demo.server.services;
+    const open = sockets.size;
+    slow.raw.pause();
+
+    const event = { type: 'refused', code: 'invalid', message: 'x'.repeat(200_000) } as const;
+    for (let sent = 0; sent < 250 && sockets.size === open; sent++) {
+      sockets.send(customer.user.id, event);
+      await quick.flush();
+    }
+    expect(sockets.size).toBe(open - 1);
+    await quick.flush();
+  });
+
+  test('is closed for an unknown token, an oversize event or a flood', async () => {
+    expect(await (await signIn('unknown')).closed).toBe(SOCKET_SIGNED_OUT);
+
+    const customer = await demo.signUp();
+    const [large, flooding] = await Promise.all([customer.connect(), customer.connect()]);
+    large.send({ type: 'ping', padding: 'x'.repeat(16 * 1024) });
+    for (let count = 0; count < 301; count++) flooding.send({ type: 'ping' });
+    expect([await large.closed, await flooding.closed]).toEqual([1009, POLICY_VIOLATION]);
+  });
+});
+
+test('logs hold no personal data, even in full detail and when a query fails', async () => {
+  const details = { name: 'Zubaidah Quek', email: 'zubaidah@example.com', birthday: '1987-03-14' };
+  const customer = await demo.signUp(details);
+  await customer.connect();
+  await customer.call(api.places.search, { query: { q: 'Zubaidah Gardens' } });
+  const { id } = await customer.bookPaid();
+  const driver = new TestDriver(demo);
+  await driver.take(id);
+  await driver.report(id, STOPS.toaPayoh);
+  await inject({ url: '/nowhere/zubaidah' });
+  await inject({ url: '/orders/%E0zubaidah' });
+
+  const { db } = demo.server.services;
+  await db.execute(sql`alter table users add constraint broken check (false) not valid`);
+  await expect(demo.signUp({ ...details, email: 'zubaidah@example.org' })).rejects.toMatchObject({
+    code: 'fault',
+    message: expect.not.stringContaining('users'),
+  });
+  await db.execute(sql`alter table users drop constraint broken`);
+
+  const text = logged.join('').toLowerCase();
+  expect(text).toContain('"route":"/orders"');
+  expect(text).toContain('"code":"23514"');
+  const secrets = [TEST_PASSWORD, customer.token, demo.driverKey, 'argon2'];
+  for (const personal of ['zubaidah', '1987-03', 'orchard', '+658123', '103.8474', '192.0.2', ...secrets]) {
+    expect(text).not.toContain(personal.toLowerCase());
+  }
+});
