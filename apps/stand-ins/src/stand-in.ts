@@ -8,7 +8,7 @@ export interface StandInContext {
   log: Log;
   /** The folder for what must survive a restart. */
   dataDir: string;
-  /** Nothing happens unless `/sandbox` says so. */
+  /** Drivers move only when `/sandbox` says so. */
   isManual: boolean;
 }
 

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { dispatchApi, Refusal, sandboxApi, SECOND, type Mishap } from '@hantar/core';
+import { dispatchApi, Refusal, sandboxApi, type Mishap } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
+import { everySecond } from '../every-second.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
 import { Autopilot } from './autopilot.ts';
 import { DriverApp, reportOf } from './driver-app.ts';
@@ -39,14 +39,6 @@ export function startFleet({ config, clock, log, isManual }: StandInContext): St
     return { done: true };
   }
 
-  async function run(autopilot: Autopilot, signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
-      const pause = sleep(SECOND, null, { signal }).catch(() => null);
-      await autopilot.tick().catch((err: unknown) => log.warn({ err }, 'The fleet will try again'));
-      await pause;
-    }
-  }
-
   return {
     mount(sandbox) {
       sandbox.handle(sandboxApi.driveOrder, ({ params: { id }, body }) =>
@@ -71,17 +63,9 @@ export function startFleet({ config, clock, log, isManual }: StandInContext): St
     async connect(serverUrl) {
       const app = new DriverApp(createClient(serverUrl, config.partnerKeys.driver));
       const support = createClient(serverUrl, config.partnerKeys.support);
-      crew = { app, support, autopilot: new Autopilot(app, clock) };
-      if (isManual) return undefined;
-
-      const stop = new AbortController();
-      const running = run(crew.autopilot, stop.signal);
-      return {
-        async close() {
-          stop.abort();
-          await running;
-        },
-      };
+      const autopilot = new Autopilot(app, clock);
+      crew = { app, support, autopilot };
+      return isManual ? undefined : everySecond('The fleet', () => autopilot.tick(), log);
     },
 
     async close() {
