@@ -59,3 +59,4 @@ export * from './refusal.ts';
 export * from './time.ts';
 export * from './html.ts';
 export * from './payments/wording.ts';
+export * from './sign-in.ts';

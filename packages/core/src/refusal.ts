@@ -16,6 +16,13 @@ export const REFUSAL_STATUS = {
   // Accounts
   wrong_credentials: 400,
   email_taken: 409,
+  phone_taken: 409,
+  common_password: 422,
+  wrong_code: 400,
+  code_expired: 400,
+  code_just_sent: 429,
+  name_needed: 422,
+  link_expired: 400,
   birthday_locked: 409,
 
   // Profile

@@ -1,51 +1,82 @@
-import { api, Refusal } from '@hantar/core';
-import { eq } from 'drizzle-orm';
+import { normalizeIP } from '@fastify/rate-limit';
+import { api } from '@hantar/core';
+import type { FastifyRequest } from 'fastify';
+import { createSenders } from '../outbound/senders.ts';
 import type { Subject } from '../platform/services.ts';
-import { hashPassword, isPassword } from './passwords.ts';
-import { endSessions, startSession } from './sessions.ts';
-import { users } from './tables.ts';
-import { createUser, presentUser } from './users.ts';
+import { signInByEmail, signUpByEmail } from './by-email.ts';
+import { changePhone, signInByPhone } from './by-phone.ts';
+import { emailOfLink, resetPassword, sendResetLink } from './password-reset.ts';
+import { sendCode } from './phone-codes.ts';
+import { endSessions, revokeAccess } from './sessions.ts';
+import { sweepSignIns } from './sweep.ts';
 
-const GUESSABLE = { perMinute: 30 };
+/** Spares each process a flood of hashing. The limits that guard accounts are in `limits.ts`. */
+const COSTLY = { perMinute: 30 };
+const DONE = { done: true } as const;
+
+/** One subscriber holds a whole IPv6 subnet, so it counts as one address. */
+function addressOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
 
 export const accountsSubject: Subject = {
-  mount(router, { db, transact }) {
+  mount(router, services) {
+    const senders = createSenders(services);
+
     router.handle(
       api.auth.signUp,
-      async ({ body }) => {
-        const passwordHash = await hashPassword(body.password);
-        return transact(async (work) => {
-          const user = await createUser(work, body, { email: body.email, passwordHash });
-          if (!user) {
-            throw new Refusal(
-              'email_taken',
-              'This email already has an account. Sign in.',
-              'email',
-            );
-          }
-          return { token: await startSession(work, user.id), user: presentUser(user) };
-        });
+      ({ body, request }) => signUpByEmail(services, body, addressOf(request)),
+      COSTLY,
+    );
+    router.handle(
+      api.auth.signIn,
+      ({ body, request }) => signInByEmail(services, body, addressOf(request)),
+      COSTLY,
+    );
+    router.handle(api.auth.signOut, async ({ userId, sessionId }) => {
+      await services.transact((work) => endSessions(work, userId, sessionId));
+      return DONE;
+    });
+
+    router.handle(
+      api.auth.requestCode,
+      async ({ body, request }) => {
+        await sendCode(services, senders, body.phone, addressOf(request));
+        return DONE;
       },
-      GUESSABLE,
+      COSTLY,
+    );
+    router.handle(
+      api.auth.verifyCode,
+      ({ body, request }) => signInByPhone(services, body, addressOf(request)),
+      COSTLY,
+    );
+    router.handle(
+      api.auth.changePhone,
+      ({ userId, body, request }) => changePhone(services, userId, body, addressOf(request)),
+      COSTLY,
     );
 
     router.handle(
-      api.auth.signIn,
-      async ({ body }) => {
-        const [user] = await db.select().from(users).where(eq(users.email, body.email));
-        const isRight = await isPassword(body.password, user?.passwordHash ?? null);
-        if (!user || !isRight) {
-          throw new Refusal('wrong_credentials', 'That email and password do not match.');
-        }
-        const token = await transact((work) => startSession(work, user.id));
-        return { token, user: presentUser(user) };
+      api.auth.requestReset,
+      async ({ body, request }) => {
+        await sendResetLink(services, senders, body.email, addressOf(request));
+        return DONE;
       },
-      GUESSABLE,
+      COSTLY,
     );
-
-    router.handle(api.auth.signOut, async ({ userId, sessionId }) => {
-      await transact((work) => endSessions(work, userId, sessionId));
-      return { done: true } as const;
-    });
+    router.handle(api.auth.checkReset, async ({ query }) => ({
+      email: await emailOfLink(services.db, services.clock.now(), query.token),
+    }));
+    router.handle(
+      api.auth.resetPassword,
+      async ({ body, request }) => {
+        await resetPassword(services, body, addressOf(request));
+        return DONE;
+      },
+      COSTLY,
+    );
   },
+  timers: [sweepSignIns],
+  reactions: { 'account.deleting': (work, { user }) => revokeAccess(work, user.id) },
 };

@@ -1,18 +1,23 @@
-import { DAY } from '@hantar/core';
+import { DAY, type Session } from '@hantar/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { hashToken, newToken } from '../platform/secrets.ts';
 import type { Authenticate, Services } from '../platform/services.ts';
 import type { Work } from '../platform/work.ts';
-import { sessions } from './tables.ts';
+import { forgetAddresses, rememberAddress } from './attempts.ts';
+import { resetLinks, sessions, type UserRow } from './tables.ts';
+import { presentUser } from './users.ts';
 
 /** Long enough for someone who sends one parcel a year. */
-const IDLE_LIMIT = 400 * DAY;
+export const IDLE_LIMIT = 400 * DAY;
 
-/** Returns the token, which is stored only as a hash. */
-export async function startSession(work: Work, userId: string): Promise<string> {
+/** Signs a customer in from a network address. The token is stored only as a hash. */
+export async function startSession(work: Work, user: UserRow, address: string): Promise<Session> {
   const token = newToken();
-  await work.db.insert(sessions).values({ userId, tokenHash: hashToken(token), usedAt: work.now });
-  return token;
+  await work.db
+    .insert(sessions)
+    .values({ userId: user.id, tokenHash: hashToken(token), usedAt: work.now });
+  await rememberAddress(work, user, address);
+  return { token, user: presentUser(user) };
 }
 
 /** Ends one session, or all of the customer's, and closes their sockets. */
@@ -22,6 +27,13 @@ export async function endSessions(work: Work, userId: string, sessionId?: string
     .where(and(eq(sessions.userId, userId), sessionId ? eq(sessions.id, sessionId) : undefined))
     .returning({ id: sessions.id });
   for (const { id } of ended) work.signals.push({ kind: 'revoked', userId, sessionId: id });
+}
+
+/** Erases all that earlier sign-ins and requests left: sessions, familiar addresses and reset links. */
+export async function revokeAccess(work: Work, userId: string): Promise<void> {
+  await endSessions(work, userId);
+  await forgetAddresses(work, userId);
+  await work.db.delete(resetLinks).where(eq(resetLinks.userId, userId));
 }
 
 export function authenticator({ db, clock }: Services): Authenticate {

@@ -34,5 +34,55 @@ export const sessions = pgTable(
     /** Accurate to a day, so that most requests write nothing. */
     usedAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.usedAt)],
+);
+
+/** The one live code of a phone number. The number and the code are keyed hashes. */
+export const phoneCodes = pgTable(
+  'phone_codes',
+  {
+    phoneHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
+
+export const resetLinks = pgTable(
+  'reset_links',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+/** How much of a limit has been used, in a window that began with its first use. */
+export const limitCounts = pgTable(
+  'limit_counts',
+  {
+    /** A keyed hash of the limit's name and of whom it applies to. */
+    key: text().primaryKey(),
+    count: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
+
+/** The network addresses from which an account's owner has signed in. */
+export const familiarAddresses = pgTable(
+  'familiar_addresses',
+  {
+    /** A keyed hash of the email address or phone number, and of the network address. */
+    key: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );

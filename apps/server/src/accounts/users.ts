@@ -36,6 +36,20 @@ export async function hasLeft(db: Db, id: string): Promise<boolean> {
   return (await db.$count(users, and(eq(users.id, id), isNull(users.deletedAt)))) === 0;
 }
 
+/** The account with this email address or phone number, held to the end of the transaction. */
+export async function lockUserBy(
+  { db }: Work,
+  column: 'email' | 'phone',
+  identity: string,
+): Promise<UserRow | undefined> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(eq(users[column], identity))
+    .for('no key update');
+  return user;
+}
+
 type Identity = { email: string; passwordHash: string } | { phone: string };
 
 /** Null if the email address or phone number already has an account. */

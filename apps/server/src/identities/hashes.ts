@@ -1,20 +1,15 @@
-import { createHmac } from 'node:crypto';
 import { mailboxOf } from '@hantar/core';
 import { and, eq, gt, inArray, isNotNull, isNull, or, type SQLWrapper } from 'drizzle-orm';
 import { users, type UserRow } from '../accounts/tables.ts';
-import { ensureMarker } from '../platform/markers.ts';
-import { newToken } from '../platform/secrets.ts';
 import type { Work } from '../platform/work.ts';
+import { keyedHashOf } from './key.ts';
 import { identityHashes } from './tables.ts';
 
 const KEPT_MONTHS = 24;
 
-/** Phone numbers are few enough to try them all, so production keeps the key out of the database. */
-async function hashesOf({ db, config }: Work, { email, phone }: UserRow): Promise<string[]> {
-  const key = config.secret ?? (await ensureMarker(db, 'demo_secret', newToken()));
-  return [email && mailboxOf(email), phone].flatMap((identity) =>
-    identity ? createHmac('sha256', key).update(identity).digest('base64url') : [],
-  );
+async function hashesOf(work: Work, { email, phone }: UserRow): Promise<string[]> {
+  const hash = await keyedHashOf(work);
+  return [email && mailboxOf(email), phone].flatMap((identity) => (identity ? hash(identity) : []));
 }
 
 export async function recordHashes(work: Work, user: UserRow): Promise<void> {

@@ -4,6 +4,11 @@ import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
 import { loadRateCard } from './rate-card-file.ts';
 import {
+  outboundSettingsSchema,
+  REQUIRED_OUTBOUND_SETTINGS,
+  type OutboundSettings,
+} from '../outbound/settings.ts';
+import {
   paymentSettingsSchema,
   REQUIRED_PAYMENT_SETTINGS,
   type PaymentSettings,
@@ -48,6 +53,7 @@ const settingsSchema = z.object({
   DRIVER_API_KEY: z.string().min(32).optional(),
   SUPPORT_API_KEY: z.string().min(32).optional(),
   ...paymentSettingsSchema.shape,
+  ...outboundSettingsSchema.shape,
 });
 
 /** Production has no default for these. */
@@ -59,6 +65,7 @@ const PRODUCTION_SETTINGS = [
   'DRIVER_API_KEY',
   'SUPPORT_API_KEY',
   ...REQUIRED_PAYMENT_SETTINGS,
+  ...REQUIRED_OUTBOUND_SETTINGS,
 ];
 
 export interface Config {
@@ -85,6 +92,7 @@ export interface Config {
   secret: string | undefined;
   partnerKeys: { driver: string; support: string };
   payments: PaymentSettings;
+  outbound: OutboundSettings;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -132,6 +140,7 @@ export function readConfig(environment: Environment): Config {
     logLevel: settings.LOG_LEVEL,
     secret: settings.SECRET,
     payments: paymentSettingsSchema.parse(given),
+    outbound: outboundSettingsSchema.parse(given),
     partnerKeys: {
       driver: settings.DRIVER_API_KEY ?? newToken(),
       support: settings.SUPPORT_API_KEY ?? newToken(),

@@ -9,3 +9,4 @@ export * from './trips.ts';
 export * from './fault-run/run.ts';
 export * from './payer.ts';
 export * from './server-process.ts';
+export * from './outbox.ts';

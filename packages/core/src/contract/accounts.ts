@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { birthdayField } from '../fields/birthday.ts';
 import { emailField } from '../fields/email.ts';
-import { lineField, optionalField } from '../fields/text.ts';
+import { mobileField } from '../fields/phone.ts';
+import { lineField, optionalField, parsedField } from '../fields/text.ts';
+import { codeIn, PHONE_CODE, SHORTEST_PASSWORD } from '../sign-in.ts';
 import { doneSchema, idSchema, instantSchema, type Endpoints } from './endpoint.ts';
 
 export const tierSchema = z.enum(['Bronze', 'Silver', 'Gold']);
@@ -27,7 +29,7 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const newPasswordField = z
   .string('Choose a password.')
-  .min(8, 'Use at least 8 characters.')
+  .min(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters.`)
   .max(256, 'Use at most 256 characters.');
 
 /** What every new customer gives, by email or by phone. */
@@ -37,6 +39,18 @@ export const newcomerFields = z.object({
   referralCode: optionalField(lineField('the referral code', 300)),
 });
 export type Newcomer = z.output<typeof newcomerFields>;
+
+const phoneProofFields = z.object({
+  phone: mobileField,
+  code: parsedField(
+    (text) => codeIn(text) ?? null,
+    `Enter the ${PHONE_CODE.digits} digits that we sent.`,
+  ),
+});
+
+const resetTokenField = z
+  .string('Open the link in the email.')
+  .max(300, 'Open the link in the email.');
 
 export const authApi = {
   signUp: {
@@ -63,6 +77,54 @@ export const authApi = {
     path: '/auth/logout',
     access: 'customer',
     summary: 'Revoke this token',
+    reply: doneSchema,
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/auth/otp/request',
+    access: 'public',
+    summary: 'Text a one-time code to a mobile number',
+    body: z.object({ phone: mobileField }),
+    reply: doneSchema,
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/otp/verify',
+    access: 'public',
+    summary: 'Sign in with a code. With a name, a new number gets an account',
+    body: phoneProofFields.extend(newcomerFields.partial().shape),
+    reply: sessionSchema,
+  },
+  changePhone: {
+    method: 'PUT',
+    path: '/me/phone',
+    access: 'customer',
+    summary: 'Add or change the phone number, with a code that was sent to the new one',
+    body: phoneProofFields,
+    reply: userSchema,
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset/request',
+    access: 'public',
+    summary: 'Mail a link that resets the password',
+    body: z.object({ email: emailField }),
+    reply: doneSchema,
+  },
+  checkReset: {
+    method: 'GET',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Whose password a link would reset',
+    query: z.object({ token: resetTokenField }),
+    reply: z.object({ email: z.string() }),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Set a new password with a link’s token, and end every session',
+    body: z.object({ token: resetTokenField, password: newPasswordField }),
     reply: doneSchema,
   },
 } as const satisfies Endpoints;

@@ -9,7 +9,7 @@ import { messageOf } from '../../services/failures.ts';
 import { useApiMutation } from '../../services/queries.ts';
 import { useSession } from '../../services/session.ts';
 import { Banner, Button, FormField } from '../../ui/index.ts';
-import { EMAIL_INPUT } from './email-input.ts';
+import { EMAIL_INPUT } from './inputs.ts';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const hasExpired = useSession((session) => session.expired);

@@ -12,7 +12,7 @@ import { Banner, Button, FormField } from '../../ui/index.ts';
 import { BirthdayField } from '../birthday/BirthdayField.tsx';
 import { ConfirmBirthdayDialog } from '../birthday/ConfirmBirthdayDialog.tsx';
 import { ReferralCodeField } from '../referral/ReferralCodeField.tsx';
-import { EMAIL_INPUT } from './email-input.ts';
+import { EMAIL_INPUT } from './inputs.ts';
 
 const fields = api.auth.signUp.body;
 type Details = z.output<typeof fields>;

@@ -1,0 +1,57 @@
+import { api, formatPhone } from '@hantar/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { call } from '../../services/api.ts';
+import { setCached } from '../../services/cache.ts';
+import { serverNow } from '../../services/clock.ts';
+import { messageOf } from '../../services/failures.ts';
+import { Banner, Button, FormField, Stack, Text } from '../../ui/index.ts';
+import { CodeEntry } from './CodeEntry.tsx';
+import { MOBILE_INPUT } from './inputs.ts';
+import { useSendCode } from './use-send-code.ts';
+
+/** Takes a new number for the signed-in customer, proves it by code, and saves it. */
+export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(api.auth.requestCode.body),
+    defaultValues: { phone: '' },
+  });
+  const [sent, setSent] = useState<{ phone: string; sentAt: number }>();
+  const send = useSendCode();
+  const submit = handleSubmit(({ phone }) =>
+    send.mutate(phone, { onSuccess: () => setSent({ phone, sentAt: serverNow() }) }),
+  );
+
+  async function save(phone: string, code: string): Promise<void> {
+    setCached(api.me.get, {}, await call(api.auth.changePhone, { body: { phone, code } }));
+    onChanged();
+  }
+
+  if (sent) {
+    return (
+      <Stack gap="lg">
+        <Text tone="secondary">Enter the code that we sent to {formatPhone(sent.phone)}.</Text>
+        <CodeEntry
+          {...sent}
+          onResent={(sentAt) => setSent({ ...sent, sentAt })}
+          check={(code) => save(sent.phone, code)}
+        />
+        <Button variant="outline" label="Use another number" onPress={() => setSent(undefined)} />
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="lg">
+      <FormField
+        control={control}
+        name="phone"
+        {...MOBILE_INPUT}
+        hint="We text it a code. You can then sign in with this number."
+        onSubmitEditing={() => submit()}
+      />
+      {send.error && <Banner kind="error" message={messageOf(send.error)} />}
+      <Button label="Send code" busy={send.isPending} onPress={() => submit()} />
+    </Stack>
+  );
+}

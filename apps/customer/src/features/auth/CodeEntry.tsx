@@ -1,0 +1,95 @@
+import { api, codeIn, formatCountdown, isRefusal, PHONE_CODE, SECOND } from '@hantar/core';
+import { useState, type ReactElement } from 'react';
+import { serverNow, useNow } from '../../services/clock.ts';
+import { messageOf } from '../../services/failures.ts';
+import { useApiMutation } from '../../services/queries.ts';
+import { Banner, Button, Stack } from '../../ui/index.ts';
+import { CodeInput } from './CodeInput.tsx';
+import { DemoOutbox } from './DemoOutbox.tsx';
+
+interface CodeEntryProps {
+  phone: string;
+  sentAt: number;
+  onResent: (sentAt: number) => void;
+  /** Has the server check the code. What it throws is shown. */
+  check: (code: string) => Promise<unknown>;
+}
+
+/** Takes the code that was texted to a number, checks it on its last digit, and offers another. */
+export function CodeEntry({ phone, sentAt, onResent, check }: CodeEntryProps): ReactElement {
+  const [code, setCode] = useState('');
+  const [isChecking, setIsChecking] = useState(false);
+  const [error, setError] = useState<unknown>();
+  const wait = Math.min(sentAt - useNow(SECOND), 0) + PHONE_CODE.resendAfter;
+  const resend = useApiMutation(api.auth.requestCode, {
+    onMutate: () => setError(undefined),
+    onError: setError,
+    onSuccess() {
+      setCode('');
+      onResent(serverNow());
+    },
+  });
+
+  async function submit(digits: string): Promise<void> {
+    if (isChecking || digits.length < PHONE_CODE.digits) return;
+    setError(undefined);
+    setIsChecking(true);
+    try {
+      await check(digits);
+    } catch (failure) {
+      setError(failure);
+      if (isAboutCode(failure)) setCode('');
+    }
+    setIsChecking(false);
+  }
+
+  function enter(digits: string): void {
+    if (isChecking || digits === code) return;
+    setCode(digits);
+    setError(undefined);
+    void submit(digits);
+  }
+
+  return (
+    <Stack gap="lg">
+      <CodeInput
+        value={code}
+        onChange={enter}
+        onSubmit={() => void submit(code)}
+        error={isAboutCode(error) ? messageOf(error) : undefined}
+      />
+      {error !== undefined && !isAboutCode(error) && (
+        <Banner kind="error" message={messageOf(error)} />
+      )}
+      {resend.isSuccess && wait > 0 && error === undefined && (
+        <Banner kind="success" message="We sent a new code. Earlier ones no longer work." />
+      )}
+      <DemoOutbox
+        to={phone}
+        note="No text is really sent."
+        label="Fill in the code"
+        find={codeIn}
+        onFound={enter}
+      />
+      <Stack gap="xs">
+        <Button
+          label="Confirm"
+          busy={isChecking}
+          disabled={code.length < PHONE_CODE.digits}
+          onPress={() => void submit(code)}
+        />
+        <Button
+          variant="link"
+          label={wait > 0 ? `Send a new code in ${formatCountdown(wait)}` : 'Send a new code'}
+          disabled={wait > 0}
+          busy={resend.isPending}
+          onPress={() => resend.mutate({ body: { phone } })}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+function isAboutCode(error: unknown): boolean {
+  return isRefusal(error) && error.field === 'code';
+}

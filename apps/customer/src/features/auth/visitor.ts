@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { z } from 'zod';
+import { createStoredStore } from '../../services/stored-store.ts';
+
+const typedSchema = z.object({
+  method: z.enum(['email', 'phone']),
+  name: z.string(),
+  email: z.string(),
+  phone: z.string(),
+  birthday: z.string(),
+});
+export type Method = z.infer<typeof typedSchema>['method'];
+
+/**
+ * What a visitor has typed, passwords aside, so that the signed-out forms share it and a restart
+ * keeps it. Like the code below, it is erased once anyone signs in.
+ */
+export const useTyped = createStoredStore({
+  name: 'typed',
+  scope: 'user',
+  schema: typedSchema,
+  initial: { method: 'email', name: '', email: '', phone: '', birthday: '' },
+});
+
+/** Copies a form's entries to `useTyped` as they change. */
+export function useKeepTyped<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+): void {
+  const values = useWatch({ control });
+  useEffect(() => {
+    useTyped.setState((typed) => typedSchema.parse({ ...typed, ...values }));
+  }, [values]);
+}
+
+const sentCodeSchema = z.object({
+  phone: z.string(),
+  sentAt: z.number(),
+  /** What the account is made from, if the visitor came from Sign up. */
+  newcomer: z
+    .object({
+      name: z.string(),
+      birthday: z.string().optional(),
+      referralCode: z.string().optional(),
+    })
+    .optional(),
+  /** The code was right but the details fell short, so Sign up can finish without another. */
+  accepted: z.object({ code: z.string(), advice: z.string() }).optional(),
+});
+export type SentCode = z.infer<typeof sentCodeSchema>;
+
+/** Stored, since a phone may close the app while its owner reads the text. */
+export const useSentCode = createStoredStore({
+  name: 'sent-code',
+  scope: 'user',
+  schema: z.object({ sent: sentCodeSchema.nullable() }),
+  initial: { sent: null },
+});

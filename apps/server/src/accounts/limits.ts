@@ -1,0 +1,76 @@
+import { DAY, HOUR, MINUTE, PHONE_CODE, RESET_LINK_LIFE, type RefusalCode } from '@hantar/core';
+
+/**
+ * Whom a limit counts: one email address or phone number tried from one network address (`pair`),
+ * that same identity tried from anywhere, or anything tried from that network address.
+ *
+ * A pair gets less than an identity does, so one attacker cannot use up the owner's share. Only
+ * `pair` limits apply where the owner has signed in before, so many attackers cannot either.
+ */
+export type Scope = 'pair' | 'identity' | 'address';
+
+export interface Limit {
+  per: Scope;
+  max: number;
+  window: number;
+  refusal?: RefusalCode;
+}
+
+export interface Limits {
+  name: string;
+  /** Opens the refusal's message, which goes on to say how long to wait. */
+  reason: string;
+  each: readonly Limit[];
+}
+
+export const WRONG_PASSWORDS: Limits = {
+  name: 'wrong_passwords',
+  reason: 'There have been too many wrong passwords. Reset your password, or try again in',
+  each: [
+    { per: 'pair', max: 10, window: 15 * MINUTE },
+    { per: 'identity', max: 100, window: HOUR },
+    { per: 'address', max: 200, window: HOUR },
+  ],
+};
+
+/** Sign-up cannot hide that an email address is taken, so it says so only this often. */
+export const TAKEN_EMAILS: Limits = {
+  name: 'taken_emails',
+  reason: 'There have been too many tries to sign up. Try again in',
+  each: [{ per: 'address', max: 30, window: HOUR }],
+};
+
+export const CODES_SENT: Limits = {
+  name: 'codes_sent',
+  reason: 'We have already sent a code. You can ask for another in',
+  each: [
+    { per: 'pair', max: 1, window: PHONE_CODE.resendAfter, refusal: 'code_just_sent' },
+    { per: 'identity', max: 1, window: PHONE_CODE.resendAfter, refusal: 'code_just_sent' },
+    { per: 'pair', max: 5, window: HOUR },
+    { per: 'identity', max: 10, window: HOUR },
+    { per: 'address', max: 30, window: HOUR },
+  ],
+};
+
+/** These outlast a code, so that asking for a new one brings no new guesses. */
+export const WRONG_CODES: Limits = {
+  name: 'wrong_codes',
+  reason: 'There have been too many wrong codes. Try again in',
+  each: [
+    { per: 'pair', max: 10, window: HOUR },
+    { per: 'pair', max: 30, window: DAY },
+    { per: 'identity', max: 100, window: DAY },
+    { per: 'address', max: 100, window: HOUR },
+  ],
+};
+
+/** While an identity's cap holds, the links that used it up are in the owner's inbox and still work. */
+export const RESETS_SENT: Limits = {
+  name: 'resets_sent',
+  reason: 'We have already sent several emails. Use one of them, or ask again in',
+  each: [
+    { per: 'pair', max: 3, window: RESET_LINK_LIFE },
+    { per: 'identity', max: 6, window: RESET_LINK_LIFE },
+    { per: 'address', max: 20, window: HOUR },
+  ],
+};
