@@ -21,7 +21,7 @@ export function orderTitle({ vehicle, stops }: Order | Quote): string {
 export function OrderCard({ order, onPress, children }: OrderCardProps): ReactElement {
   return (
     <Card onPress={onPress} testID={`order-${order.id}`}>
-      <Row justify="space-between">
+      <Row stacks justify="space-between">
         <Text variant="cardTitle">{orderTitle(order)}</Text>
         <OrderStatusPill order={order} />
       </Row>

@@ -165,7 +165,7 @@ export const darkColors: Colors = {
   red: {
     fill: '#D62828',
     onFill: '#FFFFFF',
-    tint: '#450A0A',
+    tint: '#3B1313',
     onTint: '#FECACA',
     text: '#F87171',
     border: '#7F1D1D',
@@ -173,10 +173,10 @@ export const darkColors: Colors = {
   orange: {
     fill: '#FF6A00',
     onFill: '#111111',
-    tint: '#431407',
+    tint: '#2E1C0E',
     onTint: '#FDBA74',
     text: '#FDBA74',
-    border: '#9A3412',
+    border: '#7C3F12',
   },
   green: {
     fill: '#15803D',

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { makeStyles, radius, sizes, space, typography, useTheme } from '../theme/index.ts';
+import { growthLimitOf, makeStyles, radius, sizes, space, typography, useEnlarged, useTheme } from '../theme/index.ts';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -10,11 +10,14 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const limit = growthLimitOf('input');
+  const look = useEnlarged([styles.input, style], limit);
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
+      maxFontSizeMultiplier={limit}
       {...rest}
-      style={[styles.input, style]}
+      style={look}
     />
   );
 }

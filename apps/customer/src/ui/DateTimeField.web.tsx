@@ -1,6 +1,6 @@
 import { inSingapore } from '@hantar/core';
 import { useId, useState, type CSSProperties, type ReactElement } from 'react';
-import { space, typography, useTheme } from '../theme/index.ts';
+import { space, useTheme } from '../theme/index.ts';
 import type { DateTimeFieldProps } from './date-time-field-props.ts';
 import { FieldFrame } from './FieldFrame.tsx';
 
@@ -44,7 +44,7 @@ export function DateTimeField({
 }
 
 const inputStyle: CSSProperties = {
-  ...typography.input,
+  fontSize: '1rem',
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   flex: 1,
   minWidth: 0,

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes, space } from '../theme/index.ts';
+import { sizes, space, useIsCramped } from '../theme/index.ts';
 import { Pill } from './Pill.tsx';
 import { Progress } from './Progress.tsx';
 import { RoundButton } from './RoundButton.tsx';
@@ -29,6 +29,7 @@ export function Header({
   step,
   actions,
 }: HeaderProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Stack style={styles.header}>
       <Row style={styles.bar}>
@@ -38,15 +39,15 @@ export function Header({
             <Text
               variant={onBack || onClose ? 'title' : 'pageTitle'}
               heading={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.2}
             >
               {title}
             </Text>
           ) : null}
-          {caption ? <Text variant="caption">{caption}</Text> : null}
+          {caption ? <Text variant="caption" maxFontSizeMultiplier={1.4}>{caption}</Text> : null}
         </Stack>
         <Row gap="sm">
-          {step && <Pill label={`${step.current} of ${step.total}`} />}
+          {step && !isCramped && <Pill label={`${step.current} of ${step.total}`} />}
           {actions}
           {onClose && <RoundButton icon={X} label="Close" onPress={onClose} />}
         </Row>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { space, useIsCramped } from '../theme/index.ts';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Row } from './Row.tsx';
 import { Stack } from './Stack.tsx';
@@ -30,16 +31,25 @@ export function ListRow({
   trailing,
   style,
 }: ListRowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Row style={style}>
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
-      <Stack grow gap="none">
+      <Row grow wrap={isCramped} style={styles.body}>
+      <Stack gap="none" grow={!isCramped} style={isCramped && styles.roomyText}>
         <Text variant="control" tone={tone}>
           {title}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Stack>
       {trailing}
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { rowGap: space.xs },
+  // Whatever would take more of the width than this leaves goes under the text.
+  roomyText: { flexGrow: 1, flexBasis: '66%' },
+});

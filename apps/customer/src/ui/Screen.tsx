@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space, useTheme, type Space } from '../theme/index.ts';
@@ -22,6 +22,8 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+const SCROLL_THROTTLE_MS = 100;
+
 export function Screen({
   header,
   footer,
@@ -36,6 +38,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [isScrolled, setScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const spacing = { gap: space[gap], paddingHorizontal: gutter === 'none' ? 0 : space[gutter] };
   const paddingBottom = footer ? space.lg : space.xxxl + insets.bottom;
@@ -49,11 +52,17 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {header ? <View style={column}>{header}</View> : null}
+      {header ? (
+        <View style={[styles.header, isScrolled && styles.headerOverContent]}>
+          <View style={column}>{header}</View>
+        </View>
+      ) : null}
       {scroll ? (
         <ScrollView
           tabIndex={0}
           scrollEnabled={!scrollLocked}
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs)}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[column, styles.content, spacing, { paddingBottom }]}
@@ -80,6 +89,8 @@ export function Screen({
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.page },
+  headerOverContent: { borderBottomColor: colors.border },
   fill: { flex: 1, outlineOffset: -2 },
   content: { flexGrow: 1, paddingTop: space.xs },
 }));

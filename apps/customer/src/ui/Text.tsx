@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type TextVariant } from '../theme/index.ts';
+import { growthLimitOf, typography, useEnlarged, useTheme, type TextVariant } from '../theme/index.ts';
 import { inkColor, type Ink } from './ink.ts';
 
 export interface TextProps extends NativeTextProps {
@@ -14,6 +14,7 @@ export interface TextProps extends NativeTextProps {
   /** Digits of equal width, for figures that change or line up. */
   tabular?: boolean;
   align?: 'left' | 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 const QUIET_VARIANTS: readonly TextVariant[] = ['caption', 'small', 'overline'];
@@ -26,22 +27,28 @@ export function Text({
   heading,
   tabular,
   align,
+  maxFontSizeMultiplier = growthLimitOf(variant),
   style,
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const ink = tone ?? (QUIET_VARIANTS.includes(variant) ? 'secondary' : 'neutral');
+  const look = useEnlarged(
+    [
+      styles.text,
+      variants[variant],
+      { color: color ?? inkColor(colors, ink), textAlign: align },
+      tabular && styles.tabular,
+      style,
+    ],
+    rest.allowFontScaling === false ? 1 : maxFontSizeMultiplier,
+  );
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading === true ? 2 : heading })}
       {...rest}
-      style={[
-        styles.text,
-        variants[variant],
-        { color: color ?? inkColor(colors, ink), textAlign: align },
-        tabular && styles.tabular,
-        style,
-      ]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={look}
     />
   );
 }
