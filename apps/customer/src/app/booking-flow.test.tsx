@@ -1,11 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { api } from '@hantar/core';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { startDemoProcess } from '@hantar/stand-ins/testing/server-process';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { call } from '../services/api.ts';
 import { endSession } from '../services/session.ts';
 import { App } from './App.tsx';
@@ -15,30 +13,22 @@ const dataDir = mkdtempSync(join(tmpdir(), 'hantar-'));
 let demo;
 
 beforeAll(async () => {
-  demo = spawn(process.execPath, ['--import=tsx', 'apps/stand-ins/src/main.ts'], {
-    cwd: join(__dirname, '../../../..'),
-    env: { PORT: '0', DATA_DIR: dataDir, STAND_INS: 'manual' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  for await (const line of createInterface(demo.stdout)) {
-    const url = /running at (\S+)/.exec(line)?.[1];
-    if (!url) continue;
-    process.env.EXPO_PUBLIC_API_URL = url;
-    break;
-  }
+  demo = await startDemoProcess(dataDir);
+  process.env.EXPO_PUBLIC_API_URL = demo.url;
 }, 180_000);
 
 afterAll(async () => {
   endSession();
-  demo.kill('SIGKILL');
-  await once(demo, 'exit');
+  demo.stop();
+  await demo.ended;
   rmSync(dataDir, { recursive: true });
 });
 
 /** Presses the topmost enabled button of that name, once there is one. */
 async function press(name) {
   const buttons = await screen.findAllByRole('button', { name, disabled: false }, PATIENCE);
-  fireEvent.press(buttons.at(-1));
+  // A mutation starts a microtask after the press, which only the asynchronous `act` covers.
+  await act(async () => fireEvent.press(buttons.at(-1)));
 }
 
 test('a new customer signs up, books, pays by test card and reaches Tracking', async () => {
@@ -66,4 +56,6 @@ test('a new customer signs up, books, pays by test card and reaches Tracking', a
     { ...PATIENCE, interval: 500 },
   );
   expect(await screen.findByRole('button', { name: /^Cancel/ }, PATIENCE)).toBeOnTheScreen();
+  // Replies still on their way would otherwise land between the test and its clean-up.
+  screen.unmount();
 }, 300_000);

@@ -1,5 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 
 export interface ServerProcess {
@@ -46,7 +48,9 @@ export function startDemoProcess(
   dataDir: string,
   env: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  return startServerProcess('apps/stand-ins/src/main.ts', {
+  // Jest loads this file too, from the app's folder and without `import.meta`.
+  const main = createRequire(resolve('package.json')).resolve('@hantar/stand-ins/main');
+  return startServerProcess(main, {
     PORT: '0',
     DATA_DIR: dataDir,
     RATE_LIMIT_SCALE: '1000000',
