@@ -51,13 +51,22 @@ export async function createPostgresDatabase(
 
 let snapshot: Promise<Blob> | undefined;
 
-/** A fresh database that vanishes on closing: in memory, or on `TEST_DATABASE_URL`'s server. */
-export async function openTestDatabase(): Promise<Database & { url?: string }> {
+/**
+ * A database that vanishes on closing: in memory, or on `TEST_DATABASE_URL`'s server. It is empty,
+ * unless there is an SQL `dump` to restore before the migrations run.
+ */
+export async function openTestDatabase(dump?: string): Promise<Database & { url?: string }> {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (adminUrl) {
     const { url, drop } = await createPostgresDatabase(adminUrl);
+    if (dump) await runAsAdmin(url, dump);
     const database = await openPostgres(url, 10);
     return { ...database, url, close: () => database.close().then(drop) };
+  }
+  if (dump) {
+    const client = await PGlite.create();
+    await client.exec(dump);
+    return databaseOn(client);
   }
   snapshot ??= loadSnapshot();
   return databaseOn(await PGlite.create({ loadDataDir: await snapshot }));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -20,6 +20,8 @@ export interface TestDemoOptions {
   environment?: Environment;
   /** The clock stands still unless it is moved, for tests of exact limits. */
   frozenClock?: boolean;
+  /** A folder with a `database.sql` and the stand-ins' books, to start from. */
+  savedData?: string;
   webRoot?: string;
   log?: Log;
 }
@@ -52,7 +54,10 @@ function sharedGeo(folder: string | undefined): Promise<Geo> {
 /** The whole demo in this process, on a free port and a fresh database, with manual stand-ins. */
 export async function startTestDemo(options: TestDemoOptions = {}): Promise<TestDemo> {
   const dataDir = await mkdtemp(join(tmpdir(), 'hantar-'));
-  const database = await openTestDatabase();
+  const { savedData } = options;
+  if (savedData) await cp(savedData, dataDir, { recursive: true });
+  const dump = savedData && (await readFile(join(savedData, 'database.sql'), 'utf8'));
+  const database = await openTestDatabase(dump);
   const environment: Environment = {
     PORT: '0',
     DATA_DIR: dataDir,
