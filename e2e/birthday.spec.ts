@@ -32,7 +32,7 @@ test('a leap-day birthday is confirmed in words, and arrives while the app is op
   await expectAccessible(page);
   await celebration.getByRole('button', { name: 'Later' }).click();
   await expect(page.getByText('2027 bonus')).toBeVisible();
-  await expect(page.getByText(/arrives on 29 February 2028/)).toBeVisible();
+  await expect(page.getByText('arrives on 29 February 2028')).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -58,6 +58,6 @@ test('a bonus paid while the app was closed is celebrated once, without motion i
   await expect(celebration).toContainText('enough for S$5 off a delivery');
   await expect(page.getByTestId('confetti')).toHaveCount(0);
   expect(await customer.call(api.celebrations.next)).toEqual({ celebration: null });
-  await celebration.getByRole('button', { name: 'See my rewards' }).click();
+  await celebration.getByRole('button', { name: 'Spend my points' }).click();
   await expect(page.getByTestId('tier-hero')).toContainText('600 points');
 });

@@ -93,7 +93,7 @@ test('an order shows its stops, proof, price, payment, points and refund', async
   await expect(page.getByText(`${Math.floor(totalCents / 100)} points earned`)).toBeVisible();
   await expect(page.getByRole('list', { name: 'Stops' }).locator('img')).toHaveCount(2);
   await expect(page.getByTestId('price-total')).toContainText((totalCents / 100).toFixed(2));
-  await expect(page.getByRole('button', { name: 'Receipt' })).toContainText('PayNow');
+  await expect(page.getByRole('button', { name: /^Receipt ?Paid/ })).toContainText('PayNow');
 
   await demo.call(sandboxApi.refundOrder, { params: { id }, body: { amountCents: 525 } });
   await expect(page.getByText('S$5.25')).toBeVisible();

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { iconSize } from '../theme/index.ts';
 import { Card, Divider, Icon, Row, Text } from '../ui/index.ts';
 import { OrderStatusPill } from './OrderStatusPill.tsx';
+import { TripLine } from './TripLine.tsx';
 
 interface OrderCardProps {
   order: Order;
@@ -27,16 +28,14 @@ export function OrderCard({ order, onPress, children }: OrderCardProps): ReactEl
       </Row>
       <Row gap="xs">
         <Icon icon={MapPin} size={iconSize.inline} tone="red" />
-        <Text variant="caption" numberOfLines={2}>
-          {order.stops[0]?.line} → {order.stops.at(-1)?.line}
-        </Text>
+        <TripLine stops={order.stops} />
       </Row>
       <Divider />
       <Row gap="sm">
-        <Text variant="price" tabular>
-          {formatMoney(order.totalCents)}
-        </Text>
-        <Row grow justify="flex-end">
+        <Row grow wrap gap="xs" justify="space-between">
+          <Text variant="price" tabular>
+            {formatMoney(order.totalCents)}
+          </Text>
           {children}
         </Row>
         <Icon icon={ChevronRight} size={iconSize.inline} />

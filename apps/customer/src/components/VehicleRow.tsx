@@ -67,23 +67,25 @@ export function VehicleRow({
             tone={selected ? 'red' : 'neutral'}
             filled={selected}
           />
-          <Stack grow gap="none">
-            <Row gap="sm" wrap>
-              <Text variant="control" tone={ink}>
-                {name}
+          <Row grow stacks>
+            <Stack grow gap="none">
+              <Row gap="sm" wrap>
+                <Text variant="control" tone={ink}>
+                  {name}
+                </Text>
+                {badge ? <Pill label={badge} tone="green" /> : null}
+              </Row>
+              <Text variant="small" tone={problem ? 'amber' : 'secondary'}>
+                {caption}
               </Text>
-              {badge ? <Pill label={badge} tone="green" /> : null}
-            </Row>
-            <Text variant="small" tone={problem ? 'amber' : 'secondary'}>
-              {caption}
-            </Text>
-          </Stack>
-          <Stack gap="none" align="flex-end">
-            {isStartingPrice && <Text variant="small">from</Text>}
-            <Text variant="price" tone={isStartingPrice ? 'secondary' : ink} tabular>
-              {price ?? '–'}
-            </Text>
-          </Stack>
+            </Stack>
+            <Stack gap="none" align="flex-end">
+              {isStartingPrice && <Text variant="small">from</Text>}
+              <Text variant="price" tone={isStartingPrice ? 'secondary' : ink} tabular>
+                {price ?? '–'}
+              </Text>
+            </Stack>
+          </Row>
         </Row>
       </Touchable>
       {selected && children ? (

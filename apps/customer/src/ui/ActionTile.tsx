@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, type Tone } from '../theme/index.ts';
+import { radius, useIsCramped, type Tone } from '../theme/index.ts';
 import { Card } from './Card.tsx';
 import type { IconComponent } from './Icon.tsx';
 import { IconBadge } from './IconBadge.tsx';
@@ -19,7 +19,7 @@ interface ActionTileProps {
   testID?: string;
 }
 
-/** Tiles share the width of the Row that holds them. */
+/** Tiles share the width of the Row that holds them, which should be one that `stacks`. */
 export function ActionTile({
   icon,
   tone = 'red',
@@ -27,10 +27,11 @@ export function ActionTile({
   caption,
   ...card
 }: ActionTileProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <Card {...card} grow gap="md" style={styles.tile}>
+    <Card {...card} grow gap="md" style={[styles.tile, isCramped && styles.wide]}>
       <IconBadge icon={icon} tone={tone} filled={card.selected} />
-      <Stack gap="none">
+      <Stack gap="none" grow={isCramped}>
         <Text variant="cardTitle">{title}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Stack>
@@ -38,4 +39,7 @@ export function ActionTile({
   );
 }
 
-const styles = StyleSheet.create({ tile: { borderRadius: radius.tile } });
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.tile },
+  wide: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, sizes, space, useTheme } from '../theme/index.ts';
+import { radius, sizes, space, useIsCramped, useTheme } from '../theme/index.ts';
 import type { Action } from './action.ts';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Row } from './Row.tsx';
@@ -33,6 +33,19 @@ export function Banner({ kind, title, message, icon, action, testID }: BannerPro
   const { tint, onTint, border } = useTheme().colors[KINDS[kind].tone];
   const urgent = kind === 'error';
   useAnnouncement(urgent ? message : undefined);
+  const isCramped = useIsCramped();
+  const link = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, !isCramped && styles.aside]}>
+      <Text
+        variant="label"
+        color={onTint}
+        align={isCramped ? 'left' : 'center'}
+        style={styles.link}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row
       role={urgent ? 'alert' : 'status'}
@@ -50,14 +63,9 @@ export function Banner({ kind, title, message, icon, action, testID }: BannerPro
         <Text variant="caption" color={onTint}>
           {message}
         </Text>
+        {isCramped && link}
       </Stack>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={onTint} align="center" style={styles.link}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isCramped && link}
     </Row>
   );
 }
@@ -65,11 +73,7 @@ export function Banner({ kind, title, message, icon, action, testID }: BannerPro
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.banner },
   text: { paddingVertical: space.md },
-  action: {
-    minHeight: sizes.target,
-    minWidth: sizes.target,
-    maxWidth: '35%',
-    justifyContent: 'center',
-  },
+  action: { minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center' },
+  aside: { maxWidth: '35%' },
   link: { textDecorationLine: 'underline' },
 });

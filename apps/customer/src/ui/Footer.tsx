@@ -25,7 +25,9 @@ export function Footer({ note, children }: FooterProps): ReactElement {
         {note ? (
           <Row gap="xs" justify="center">
             <Icon icon={ShieldCheck} size={iconSize.tiny} tone="secondary" />
-            <Text variant="small">{note}</Text>
+            <Text variant="small" maxFontSizeMultiplier={1.3}>
+              {note}
+            </Text>
           </Row>
         ) : null}
       </Stack>

@@ -35,21 +35,21 @@ export function ListRow({
   return (
     <Row style={style}>
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
-      <Row grow wrap={isCramped} style={styles.body}>
-      <Stack gap="none" grow={!isCramped} style={isCramped && styles.roomyText}>
-        <Text variant="control" tone={tone}>
-          {title}
-        </Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-      </Stack>
-      {trailing}
+      <Row grow gap="none" wrap={isCramped} style={styles.body}>
+        <Stack gap="none" grow={!isCramped} style={isCramped && styles.roomyText}>
+          <Text variant="control" tone={tone}>
+            {title}
+          </Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </Stack>
+        {trailing}
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { rowGap: space.xs },
+  body: { rowGap: space.xs, columnGap: space.md },
   // Whatever would take more of the width than this leaves goes under the text.
   roomyText: { flexGrow: 1, flexBasis: '66%' },
 });

@@ -30,7 +30,7 @@ export function Pill({
       <Row style={[styles.pill, { backgroundColor: tint }]}>
         {dot && <View style={[styles.dot, { backgroundColor: onTint }]} />}
         {icon && <Icon icon={icon} size={iconSize.tiny} color={onTint} />}
-        <Text variant="smallStrong" color={onTint} tabular>
+        <Text variant="smallStrong" color={onTint} tabular maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       </Row>

@@ -22,8 +22,8 @@ function PlainRow({ align = 'center', wrap, style, ...rest }: RowProps): ReactEl
   );
 }
 
-function StackingRow(row: RowProps): ReactElement {
-  if (!useIsCramped()) return <PlainRow {...row} />;
+function StackingRow({ wrap, ...row }: RowProps): ReactElement {
+  if (!useIsCramped()) return <PlainRow {...row} wrap={wrap} />;
   return (
     <Stack {...row} gap={row.gap ?? 'sm'} align="stretch">
       {/* A child that grows still fills the width, rather than the height. */}

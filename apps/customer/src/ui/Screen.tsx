@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space, useTheme, type Space } from '../theme/index.ts';
@@ -13,6 +13,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Holds the page still, while something on it is dragged. */
   scrollLocked?: boolean;
+  /** The page returns to its top when this changes, for news that appears there. */
+  topKey?: string;
   gutter?: Space | 'none';
   /** The room between children. */
   gap?: Space;
@@ -29,6 +31,7 @@ export function Screen({
   footer,
   scroll = true,
   scrollLocked,
+  topKey,
   gutter = 'lg',
   gap = 'md',
   onRefresh,
@@ -42,6 +45,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const spacing = { gap: space[gap], paddingHorizontal: gutter === 'none' ? 0 : space[gutter] };
   const paddingBottom = footer ? space.lg : space.xxxl + insets.bottom;
+
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (topKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [topKey]);
 
   return (
     <KeyboardAvoidingView
@@ -59,6 +67,7 @@ export function Screen({
       ) : null}
       {scroll ? (
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           scrollEnabled={!scrollLocked}
           scrollEventThrottle={SCROLL_THROTTLE_MS}

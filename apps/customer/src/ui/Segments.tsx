@@ -55,9 +55,16 @@ export function Segments<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.soft },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.soft,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
     minHeight: sizes.control,
     padding: space.xs,
     borderRadius: radius.pill,

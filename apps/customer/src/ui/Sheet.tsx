@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, radius, shadows, space } from '../theme/index.ts';
+import { makeStyles, radius, shadows, sizes, space } from '../theme/index.ts';
 import { column } from './column.ts';
 import { Overlay } from './Overlay.tsx';
 import { RoundButton } from './RoundButton.tsx';
@@ -71,14 +71,16 @@ function Panel({
     >
       <View {...drag.panHandlers} style={styles.top}>
         <View style={styles.handle} />
-        <Row justify={hideTitle ? 'flex-end' : 'space-between'}>
-          {!hideTitle && (
+        {!hideTitle && (
+          <Row style={styles.title}>
             <Text variant="section" heading>
               {title}
             </Text>
-          )}
-          <RoundButton icon={X} label="Close" onPress={onClose} />
-        </Row>
+          </Row>
+        )}
+      </View>
+      <View style={styles.close}>
+        <RoundButton icon={X} label="Close" onPress={onClose} />
       </View>
       <ScrollView
         tabIndex={0}
@@ -105,6 +107,8 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadows.sheet,
   },
   top: { paddingHorizontal: space.lg, paddingVertical: space.sm, userSelect: 'none' },
+  title: { minHeight: sizes.target, paddingRight: sizes.target + space.md },
+  close: { position: 'absolute', top: space.md, right: space.lg, zIndex: 1 },
   handle: {
     width: 40,
     height: 5,

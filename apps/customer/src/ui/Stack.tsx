@@ -19,7 +19,7 @@ export function Stack({
   ...rest
 }: StackProps): ReactElement {
   const layout = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
   };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { space } from '../theme/index.ts';
 import type { Ink } from './ink.ts';
 import { Row } from './Row.tsx';
 import { Text } from './Text.tsx';
@@ -15,7 +16,7 @@ interface SummaryLineProps {
 
 export function SummaryLine({ label, value, tone, total, testID }: SummaryLineProps): ReactElement {
   return (
-    <Row accessible justify="space-between" align="baseline" testID={testID}>
+    <Row accessible wrap gap="none" align="baseline" testID={testID} style={styles.line}>
       <Text variant={total ? 'cardTitle' : 'caption'}>{label}</Text>
       <Text
         variant={total ? 'total' : 'bodyStrong'}
@@ -30,4 +31,4 @@ export function SummaryLine({ label, value, tone, total, testID }: SummaryLinePr
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 0, maxWidth: '75%' } });
+const styles = StyleSheet.create({ line: { columnGap: space.md }, value: { flexGrow: 1 } });

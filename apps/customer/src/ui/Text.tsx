@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { growthLimitOf, typography, useEnlarged, useTheme, type TextVariant } from '../theme/index.ts';
+import {
+  growthLimitOf,
+  typography,
+  useEnlarged,
+  useTheme,
+  type TextVariant,
+} from '../theme/index.ts';
 import { inkColor, type Ink } from './ink.ts';
 
 export interface TextProps extends NativeTextProps {
@@ -54,7 +60,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  // In a row, text wraps rather than pushing its neighbours off the screen.
-  text: { flexShrink: 1, minWidth: 0 },
+  // Text wraps rather than pushing its neighbours, or a long word, off the screen.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

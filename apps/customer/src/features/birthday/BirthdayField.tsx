@@ -19,8 +19,7 @@ interface BirthdayFieldProps<Values extends FieldValues, Output> {
 
 function hintFor(text: unknown): string {
   const birthday = birthdayField.safeParse(text).data;
-  if (!birthday)
-    return `Day first, such as 29/2/2000. You get ${BIRTHDAY_POINTS} points each year.`;
+  if (!birthday) return `Day first. It earns ${BIRTHDAY_POINTS} points each year.`;
   return (
     futureBirthdayProblem(birthday, singaporeDate(serverNow())) ??
     `That is ${formatPlainDate(birthday)}.`

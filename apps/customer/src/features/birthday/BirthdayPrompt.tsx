@@ -20,17 +20,19 @@ export function BirthdayPrompt(): ReactElement | null {
   return (
     <Card variant="inset" padding="md">
       <Row gap="xs">
-        <Stack grow>
-          <Text variant="bodyStrong">
-            Tell us your birthday for {BIRTHDAY_POINTS} points a year.
-          </Text>
-        </Stack>
-        <Button
-          small
-          label="Add"
-          aria-label="Add your birthday"
-          onPress={() => navigation.navigate('Birthday')}
-        />
+        <Row grow stacks gap="sm">
+          <Stack grow>
+            <Text variant="bodyStrong">
+              Tell us your birthday for {BIRTHDAY_POINTS} points a year.
+            </Text>
+          </Stack>
+          <Button
+            small
+            label="Add"
+            aria-label="Add your birthday"
+            onPress={() => navigation.navigate('Birthday')}
+          />
+        </Row>
         <RoundButton
           variant="plain"
           icon={X}

@@ -8,15 +8,17 @@ import {
   type BirthdayStatus,
 } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useApi } from '../../services/queries.ts';
-import { Banner, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { Card, ListRow, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
 import { Spotlight } from '../rewards/Spotlight.tsx';
 import { Terms } from '../rewards/Terms.tsx';
 import { AddBirthday } from './AddBirthday.tsx';
@@ -24,10 +26,12 @@ import { countdownTo, useToday, wasPaidToday } from './countdown.ts';
 
 const TERMS = [
   {
+    icon: AlarmClock,
     topic: 'It arrives by itself',
     text: 'The points are added at midnight, Singapore time, even if you do not open the app. A birthday saved on the day pays at once.',
   },
   {
+    icon: Repeat,
     topic: 'Once a year',
     text: 'A birthday that passed before you saved it pays from next year. If you delete your account and rejoin, the next bonus is at least 365 days after the last.',
   },
@@ -58,9 +62,9 @@ function Countdown({ status }: { status: Settled }): ReactElement {
   const { birthday, nextBonusOn, bonuses } = status;
   const navigation = useNavigation();
   const today = useToday();
-  const next = `next bonus, worth ${worthOf(BIRTHDAY_POINTS)}, arrives on ${formatPlainDate(nextBonusOn)}.`;
+  const next = `next bonus, worth ${worthOf(BIRTHDAY_POINTS)},\narrives on ${formatPlainDate(nextBonusOn)}.`;
   const headline = wasPaidToday(status, today)
-    ? { title: 'Happy birthday!', message: `Today’s points are in your balance. The ${next}` }
+    ? { title: 'Happy birthday!', message: `Today’s points are in your balance.\nThe ${next}` }
     : {
         title: `${BIRTHDAY_POINTS} points ${countdownTo(nextBonusOn, today)}`,
         message: `Your ${next}`,
@@ -70,12 +74,13 @@ function Countdown({ status }: { status: Settled }): ReactElement {
     <>
       <Spotlight icon={Cake} tone="orange" {...headline} />
       {isLeapDay(birthday) && (
-        <Banner
-          kind="info"
-          icon={CalendarDays}
-          title="A leap-day birthday"
-          message="You never miss out. In a year with no 29 February, your bonus arrives on the 28th."
-        />
+        <Card tone="orange">
+          <ListRow
+            icon={CalendarDays}
+            title="A leap-day birthday"
+            caption="You never miss out. In a year with no 29 February, your bonus arrives on the 28th."
+          />
+        </Card>
       )}
       <MenuGroup title="Your birthday">
         <MenuRow icon={Lock} title={formatPlainDate(birthday)} />

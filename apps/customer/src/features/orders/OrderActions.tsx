@@ -5,7 +5,7 @@ import { useOnline } from '../../services/connection.ts';
 import { Button, Footer, Row } from '../../ui/index.ts';
 import { rebookingOf, useStartBooking } from '../booking/start-booking.ts';
 
-/** The next step for an order: pay for it, follow it, or book it again. */
+/** The next step for an order: pay for it, follow it, keep its receipt, or book it again. */
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
   const startBooking = useStartBooking();
@@ -28,6 +28,14 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   return (
     <Footer>
       <Row>
+        {order.status === 'completed' && (
+          <Button
+            grow
+            variant="outline"
+            label="Receipt"
+            onPress={() => navigation.navigate('Receipt', { orderId })}
+          />
+        )}
         <Button
           grow
           label="Book again"

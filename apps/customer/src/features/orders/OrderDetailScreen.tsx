@@ -46,7 +46,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
   const legs = useApi(api.orders.route, { params: { id: order.id } }).data?.legs;
   return (
     <>
-      <Row align="flex-start">
+      <Row stacks align="flex-start">
         <Stack grow gap="none">
           <Text variant="cardTitle">{phase.title}</Text>
           <Text variant="caption">{phase.detail}</Text>

@@ -13,6 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { DemoLabel } from '../../components/DemoLabel.tsx';
 import { orderTitle } from '../../components/OrderCard.tsx';
 import { Page } from '../../components/Page.tsx';
+import { TripLine } from '../../components/TripLine.tsx';
 import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
 import { useOnline } from '../../services/connection.ts';
 import { messageOf } from '../../services/failures.ts';
@@ -24,13 +25,16 @@ import {
   Card,
   EmptyState,
   Footer,
-  ListRow,
+  IconBadge,
   Loading,
   Pill,
   Row,
+  Stack,
+  Text,
 } from '../../ui/index.ts';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { EarlierOrderNotice } from './EarlierOrderNotice.tsx';
+import { rememberMethod, useLastMethod } from './last-method.ts';
 import { MethodChoices, optionsFor } from './MethodChoices.tsx';
 import { PayNowCard, SaveQrButton } from './PayNowCard.tsx';
 import { useCheckout } from './use-checkout.ts';
@@ -59,9 +63,10 @@ export function Checkout(props: CheckoutProps): ReactElement {
   const checkout = useCheckout({ quoteId, order, sheet, onOrdered });
   const { attempt, isBusy, error } = checkout;
   const [chosenKey, setChosenKey] = useState<string>();
+  const lastKey = useLastMethod().key;
 
   const options = optionsFor(cards.data?.items ?? [], sheet.wallets);
-  const key = chosenKey ?? (attempt?.qr ? 'paynow' : undefined);
+  const key = chosenKey ?? (attempt?.qr ? 'paynow' : lastKey);
   const chosen = options.find((option) => option.key === key) ?? options[0];
   const qr = chosen?.key === 'paynow' ? attempt?.qr : undefined;
   const amount = formatMoney(totalCents);
@@ -77,8 +82,10 @@ export function Checkout(props: CheckoutProps): ReactElement {
   }
 
   function pay(): void {
-    setChosenKey(chosen?.key);
-    if (chosen) checkout.pay(chosen.choice);
+    if (!chosen) return;
+    setChosenKey(chosen.key);
+    rememberMethod(chosen.key);
+    checkout.pay(chosen.choice);
   }
 
   function problem(): string | undefined {
@@ -101,6 +108,7 @@ export function Checkout(props: CheckoutProps): ReactElement {
       step={step}
       gap="md"
       offlineNote="Paying needs a connection."
+      topKey={message ?? qr?.payload}
       footer={
         <Footer note="You will never be charged twice">
           {order && qr ? (
@@ -129,17 +137,20 @@ export function Checkout(props: CheckoutProps): ReactElement {
       {qr ? <PayNowCard qr={qr} amountCents={totalCents} leftMs={leftMs} /> : null}
       {!qr && (
         <Card variant="inset">
-          <ListRow
-            icon={VEHICLE_ICONS[trip.vehicle]}
-            title={orderTitle(trip)}
-            caption={`${stops[0]?.line} → ${stops.at(-1)?.line}`}
-          />
+          <Row>
+            <IconBadge icon={VEHICLE_ICONS[trip.vehicle]} tone="red" />
+            <Stack grow gap="none">
+              <Text variant="control">{orderTitle(trip)}</Text>
+              <TripLine stops={stops} />
+            </Stack>
+          </Row>
         </Card>
       )}
       {isFree ? (
         <EmptyState icon={TicketCheck} tone="green" title="Your voucher covers this delivery" />
       ) : (
         <MethodChoices
+          title={qr ? 'Or pay another way' : 'Pay with'}
           options={options}
           chosenKey={chosen?.key}
           disabled={isBusy}

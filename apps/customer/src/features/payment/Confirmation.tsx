@@ -2,7 +2,7 @@ import { formatCode, formatDateTime, formatMoney, paymentName, type Order } from
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useCallback, type ReactElement } from 'react';
-import { Button, Footer, haptic, IconBadge, Screen, Stack, Text } from '../../ui/index.ts';
+import { Button, Card, Footer, haptic, IconBadge, Screen, Stack, Text } from '../../ui/index.ts';
 import { clearPaidDraft } from '../booking/start-booking.ts';
 
 const SHOWN_FOR_MS = 2000;
@@ -48,7 +48,14 @@ export function Confirmation({ order }: { order: Order }): ReactElement {
             ? `Pickup is on ${formatDateTime(scheduledAt)}.`
             : 'We are finding a driver.'}
         </Text>
-        <Text variant="code">{formatCode(order.reference)}</Text>
+        <Card variant="inset" gap="xxs">
+          <Text variant="overline" align="center">
+            Order
+          </Text>
+          <Text variant="code" align="center">
+            {formatCode(order.reference)}
+          </Text>
+        </Card>
       </Stack>
     </Screen>
   );

@@ -6,12 +6,12 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import type { Wallet } from '../../services/payments/index.ts';
-import { Button, ChoiceGroup, ChoiceRow, type IconComponent } from '../../ui/index.ts';
+import { Button, ChoiceGroup, ChoiceRow, Text, type IconComponent } from '../../ui/index.ts';
 import type { Choice } from './use-checkout.ts';
 
 interface Option {
   key: string;
-  title: string;
+  name: string;
   icon: IconComponent;
   choice: Choice;
 }
@@ -21,27 +21,28 @@ export function optionsFor(cards: readonly SavedCard[], wallets: readonly Wallet
   return [
     ...cards.map((card): Option => ({
       key: card.id,
-      title: cardName(card),
+      name: cardName(card),
       icon: CreditCard,
       choice: { kind: 'saved_card', cardId: card.id },
     })),
     {
       key: 'new_card',
-      title: cards.length > 0 ? 'Add a card' : 'Credit or debit card',
+      name: cards.length > 0 ? 'Add a card' : 'Credit or debit card',
       icon: cards.length > 0 ? Plus : CreditCard,
       choice: { kind: 'new_card' },
     },
     ...wallets.map((wallet): Option => ({
       key: wallet,
-      title: METHOD_NAMES[wallet],
+      name: METHOD_NAMES[wallet],
       icon: WalletIcon,
       choice: { kind: 'wallet', wallet },
     })),
-    { key: 'paynow', title: METHOD_NAMES.paynow, icon: QrCode, choice: { kind: 'paynow' } },
+    { key: 'paynow', name: METHOD_NAMES.paynow, icon: QrCode, choice: { kind: 'paynow' } },
   ];
 }
 
 interface MethodChoicesProps {
+  title: string;
   options: Option[];
   chosenKey: string | undefined;
   disabled: boolean;
@@ -49,15 +50,18 @@ interface MethodChoicesProps {
 }
 
 export function MethodChoices(props: MethodChoicesProps): ReactElement {
-  const { options, chosenKey, disabled, onChoose } = props;
+  const { title, options, chosenKey, disabled, onChoose } = props;
   const navigation = useNavigation();
   return (
     <>
+      <Text variant="overline" heading>
+        {title}
+      </Text>
       <ChoiceGroup label="Payment method">
-        {options.map(({ key, title, icon }) => (
+        {options.map(({ key, name, icon }) => (
           <ChoiceRow
             key={key}
-            title={title}
+            title={name}
             icon={icon}
             selected={key === chosenKey}
             disabled={disabled}

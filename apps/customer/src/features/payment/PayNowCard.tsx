@@ -33,16 +33,16 @@ export function PayNowCard({ qr, amountCents, leftMs }: PayNowCardProps): ReactE
     onError,
   });
   return (
-    <Card>
+    <Card gap="md">
       <Row justify="center">
         <Pill dot tone="amber" label={`Waiting for payment · ${formatCountdown(leftMs)}`} />
       </Row>
       <QrCode value={payload} label="PayNow QR code" size={196} />
       <Stack gap="none" align="center">
-        <Text variant="price">
+        <Text variant="price" align="center">
           {formatMoney(amountCents)} to {payee}
         </Text>
-        <Text variant="caption" selectable>
+        <Text variant="caption" align="center" selectable>
           Reference {reference}
         </Text>
       </Stack>

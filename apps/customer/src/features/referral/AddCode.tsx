@@ -28,7 +28,7 @@ export function AddCode(): ReactElement {
         <MenuRow
           icon={TicketPlus}
           title="Add a friend’s code"
-          caption="You can until your first delivery is completed."
+          caption="Open until your first delivery"
           onPress={() => setOpen(true)}
         />
       </MenuGroup>

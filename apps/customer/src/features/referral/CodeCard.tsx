@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { copyText } from '../../services/clipboard.ts';
 import { space } from '../../theme/index.ts';
 import {
+  Button,
   Card,
   haptic,
   QrCode,
@@ -18,16 +19,16 @@ import {
 } from '../../ui/index.ts';
 import { usePublicUrl } from './use-share-invite.ts';
 
+async function copy(what: 'Code' | 'Link', text: string): Promise<void> {
+  haptic('light');
+  const isCopied = await copyText(text);
+  showToast({ message: isCopied ? `${what} copied.` : 'That could not be copied.' });
+}
+
 /** The customer's code, to copy or to show as a QR code. */
 export function CodeCard({ code }: { code: string }): ReactElement {
   const link = inviteLink(usePublicUrl(), code);
   const [showsQr, setShowsQr] = useState(false);
-
-  async function copy(): Promise<void> {
-    haptic('light');
-    const isCopied = await copyText(code);
-    showToast({ message: isCopied ? 'Code copied.' : 'The code could not be copied.' });
-  }
 
   return (
     <Card variant="dashed" padding="sm">
@@ -37,7 +38,12 @@ export function CodeCard({ code }: { code: string }): ReactElement {
             {formatCode(code)}
           </Text>
         </Stack>
-        <RoundButton variant="plain" icon={Copy} label="Copy code" onPress={() => void copy()} />
+        <RoundButton
+          variant="plain"
+          icon={Copy}
+          label="Copy code"
+          onPress={() => void copy('Code', code)}
+        />
         <RoundButton
           variant="plain"
           icon={QrCodeIcon}
@@ -45,7 +51,19 @@ export function CodeCard({ code }: { code: string }): ReactElement {
           onPress={() => setShowsQr(true)}
         />
       </Row>
-      <Sheet visible={showsQr} title="Scan to join" onClose={() => setShowsQr(false)}>
+      <Sheet
+        visible={showsQr}
+        title="Scan to join"
+        onClose={() => setShowsQr(false)}
+        footer={
+          <Button
+            variant="outline"
+            icon={Copy}
+            label="Copy link"
+            onPress={() => void copy('Link', link)}
+          />
+        }
+      >
         <QrCode value={link} label="QR code of your invitation link" />
         <Text variant="code" align="center">
           {formatCode(code)}

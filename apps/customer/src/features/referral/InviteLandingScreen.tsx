@@ -1,19 +1,37 @@
-import { formatCode, isRefusal, parseReferralCode, REFERRAL_POINTS, worthOf } from '@hantar/core';
+import {
+  formatCode,
+  isRefusal,
+  MAX_DROPS,
+  parseReferralCode,
+  REFERRAL_POINTS,
+  worthOf,
+} from '@hantar/core';
 import Gift from 'lucide-react-native/icons/gift';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Truck from 'lucide-react-native/icons/truck';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { useSignedIn } from '../../services/session.ts';
-import { space } from '../../theme/index.ts';
-import { Card, EmptyState, Stack, Text } from '../../ui/index.ts';
-import { Spotlight } from '../rewards/Spotlight.tsx';
-import { MemberActions, VisitorActions } from './LandingActions.tsx';
+import { BrandMark, Card, EmptyState, Hero, Text } from '../../ui/index.ts';
+import { Terms } from '../rewards/Terms.tsx';
+import { MemberFooter, VisitorFooter, VisitorLinks } from './LandingActions.tsx';
 import { keepPendingCode } from './pending-code.ts';
 import { useInvitation } from './use-invitation.ts';
+
+const PITCH = [
+  {
+    icon: Truck,
+    topic: 'Across Singapore',
+    text: `Now or later, to up to ${MAX_DROPS} addresses.`,
+  },
+  { icon: ReceiptText, topic: 'The price comes first', text: 'All-in, and shown line by line.' },
+  { icon: MapPinned, topic: 'Tracked live', text: 'With a photo of every drop-off.' },
+];
 
 export function InviteLandingScreen({
   route,
@@ -48,17 +66,25 @@ export function InviteLandingScreen({
   }
 
   return (
-    <Page title="Invitation" gutter="xxl">
+    <Page
+      title="Invitation"
+      gap="lg"
+      footer={signedIn ? <MemberFooter code={code} /> : <VisitorFooter code={code} />}
+    >
       <QueryState query={invitation}>
         {({ inviterName }) => (
-          <Stack gap="lg" style={styles.invitation}>
-            <Spotlight
-              icon={Gift}
-              tone="red"
-              title={`${inviterName} invited you to Hantar`}
-              message={`Send parcels across Singapore, at a price you see first. After your first delivery you each get ${REFERRAL_POINTS} points, worth ${worthOf(REFERRAL_POINTS)}.`}
-            />
-            <Card variant="dashed" gap="xxs">
+          <>
+            <Hero art={Gift}>
+              <BrandMark size={40} />
+              <Text variant="title" heading>
+                {inviterName} invited you to Hantar
+              </Text>
+              <Text tone="strong">
+                After your first delivery you each get {REFERRAL_POINTS} points, worth{' '}
+                {worthOf(REFERRAL_POINTS)}.
+              </Text>
+            </Hero>
+            <Card variant="dashed" padding="md" gap="xxs">
               <Text variant="overline" tone="strong" align="center">
                 Referral code
               </Text>
@@ -66,12 +92,11 @@ export function InviteLandingScreen({
                 {formatCode(code)}
               </Text>
             </Card>
-            {signedIn ? <MemberActions code={code} /> : <VisitorActions code={code} />}
-          </Stack>
+            <Terms title="Parcel delivery" terms={PITCH} />
+            {!signedIn && <VisitorLinks code={code} />}
+          </>
         )}
       </QueryState>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ invitation: { paddingTop: space.xxl } });

@@ -1,6 +1,8 @@
 import { api, formatCount, REFERRAL_POINTS, worthOf } from '@hantar/core';
 import Gift from 'lucide-react-native/icons/gift';
+import Info from 'lucide-react-native/icons/info';
 import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
@@ -16,16 +18,19 @@ import { Friends } from './Friends.tsx';
 import { useShareInvite } from './use-share-invite.ts';
 
 const TERMS = [
-  { topic: '1. Share your link', text: 'Invite as many friends as you like.' },
+  { icon: Share2, topic: '1. Share your link', text: 'Invite as many friends as you like.' },
   {
+    icon: UserPlus,
     topic: '2. Your friend signs up',
     text: 'The link fills in your code. They can also add it later, until their first delivery is completed.',
   },
   {
+    icon: Gift,
     topic: `3. You each get ${REFERRAL_POINTS} points`,
     text: 'That happens when their first delivery is completed. A cancelled order does not use it up. A full refund takes both rewards back, until their next delivery.',
   },
   {
+    icon: Info,
     topic: 'The small print',
     text: 'Each person can be invited once. You cannot invite yourself, or whoever invited you. You see only a friend’s first name and progress.',
   },

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useGoBack } from '../../components/use-go-back.ts';
+import { useMe } from '../../services/account.ts';
 import { continueAfterSignIn } from '../../services/after-sign-in.ts';
 import { messageOf } from '../../services/failures.ts';
-import { Banner, Button, Stack } from '../../ui/index.ts';
+import { Banner, Button, Footer, Row } from '../../ui/index.ts';
 import { useAddCode } from './use-add-code.ts';
 
-export function VisitorActions({ code }: { code: string }): ReactElement {
+export function VisitorFooter({ code }: { code: string }): ReactElement {
   const navigation = useNavigation();
 
   // A customer who has not had a delivery yet can still add the code.
@@ -17,38 +18,60 @@ export function VisitorActions({ code }: { code: string }): ReactElement {
   }
 
   return (
-    <Stack gap="sm">
+    <Footer>
       <Button label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+      <Button variant="link" label="I have an account" onPress={signIn} />
+    </Footer>
+  );
+}
+
+export function VisitorLinks({ code }: { code: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row stacks gap="sm">
       <Button
-        variant="outline"
-        label="Check a price first"
+        grow
+        small
+        variant="soft"
+        label="Check a price"
         onPress={() => navigation.navigate('Calculator')}
       />
-      <Button variant="link" label="I have an account" onPress={signIn} />
       {Platform.OS === 'web' && (
         <Button
-          variant="link"
+          grow
+          small
+          variant="soft"
           label="Open in the app"
           onPress={() => void Linking.openURL(`hantar://invite/${code}`)}
         />
       )}
-    </Stack>
+    </Row>
   );
 }
 
-/** The server alone knows whether this customer may take the code, and says why not. */
-export function MemberActions({ code }: { code: string }): ReactElement {
+/** Only the server knows whether this customer may take another's code, and it says why not. */
+export function MemberFooter({ code }: { code: string }): ReactElement {
   const goBack = useGoBack();
   const addCode = useAddCode();
+
+  if (useMe().data?.referralCode === code) {
+    return (
+      <Footer>
+        <Banner kind="info" message="This is your own link. Your friends will see this page." />
+        <Button label="Done" onPress={goBack} />
+      </Footer>
+    );
+  }
+
   return (
-    <Stack gap="sm">
+    <Footer>
       {addCode.error && <Banner kind="error" message={messageOf(addCode.error)} />}
       <Button
         label="Use this code"
         busy={addCode.isPending}
         onPress={() => addCode.mutate({ body: { referralCode: code } }, { onSuccess: goBack })}
       />
-      <Button variant="outline" label="Not now" onPress={goBack} />
-    </Stack>
+      <Button variant="link" label="Not now" onPress={goBack} />
+    </Footer>
   );
 }

@@ -1,10 +1,12 @@
 import { api, formatDate, formatRoundMoney, type Shipment, type Voucher } from '@hantar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { usePagedApi } from '../../services/queries.ts';
-import { EmptyState, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { space } from '../../theme/index.ts';
+import { EmptyState, MenuGroup, MenuRow, Pill, Text } from '../../ui/index.ts';
 import { iconOf } from './catalogue/reward-icons.ts';
 import { ShowMore } from './ShowMore.tsx';
 
@@ -63,12 +65,22 @@ function voucherRow({ id, valueCents, status, expiresAt }: Voucher): ReactElemen
 
 function shipmentRow({ id, rewardId, title, status, address, createdAt }: Shipment): ReactElement {
   return (
-    <MenuRow
-      key={id}
-      icon={iconOf(rewardId)}
-      title={title}
-      caption={[formatDate(createdAt), address?.line].filter(Boolean).join(' · ')}
-      trailing={<Pill dot {...STATUS_PILLS[status]} />}
-    />
+    <View key={id}>
+      <MenuRow
+        icon={iconOf(rewardId)}
+        title={title}
+        caption={formatDate(createdAt)}
+        trailing={<Pill dot {...STATUS_PILLS[status]} />}
+      />
+      {address && (
+        <Text variant="caption" style={styles.address}>
+          To {address.line}
+        </Text>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -10,9 +10,9 @@ export function ReferralPromise(): ReactElement | null {
   if (invitation?.status !== 'waiting') return null;
   const inviter = invitation.inviterName ?? 'a friend';
   return (
-    <Card variant="dashed" padding="md" testID="referral-promise">
+    <Card variant="dashed" testID="referral-promise">
       <ListRow
-        leading={<IconBadge icon={Gift} tone="red" round />}
+        leading={<IconBadge icon={Gift} tone="red" filled />}
         title={`${REFERRAL_POINTS} points after your first delivery`}
         caption={`Worth ${worthOf(REFERRAL_POINTS)}, thanks to ${inviter}.`}
       />

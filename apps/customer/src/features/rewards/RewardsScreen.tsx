@@ -37,7 +37,7 @@ export function RewardsScreen(): ReactElement {
           <>
             <TierHero me={me} />
             {me.birthday === null && <BirthdayPrompt />}
-            <Row>
+            <Row stacks>
               <ScratchCardsTile />
               <BirthdayTile />
             </Row>
@@ -50,7 +50,7 @@ export function RewardsScreen(): ReactElement {
                 caption={
                   vouchers > 0
                     ? `${countOf(vouchers, 'voucher')} ready to use`
-                    : 'Vouchers and merchandise that you redeemed'
+                    : 'What you have redeemed'
                 }
                 onPress={() => navigation.navigate('Redeemed')}
               />

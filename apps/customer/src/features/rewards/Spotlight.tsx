@@ -16,8 +16,8 @@ interface SpotlightProps {
 export function Spotlight({ icon, tone, title, message, children }: SpotlightProps): ReactElement {
   return (
     <Stack align="center" gap="sm" style={styles.spotlight}>
-      <IconBadge icon={icon} tone={tone} size={96} round />
-      <Text variant="pageTitle" heading align="center">
+      <IconBadge icon={icon} tone={tone} size={88} round />
+      <Text variant="title" heading align="center">
         {title}
       </Text>
       {children}
@@ -29,6 +29,6 @@ export function Spotlight({ icon, tone, title, message, children }: SpotlightPro
 }
 
 const styles = StyleSheet.create({
-  spotlight: { paddingBottom: space.sm },
+  spotlight: { paddingVertical: space.xs },
   message: { maxWidth: sizes.prose },
 });

@@ -1,6 +1,6 @@
-import { countOf, formatMultiplier, tierProgress, type User } from '@hantar/core';
+import { countOf, formatMultiplier, tierProgress, worthOf, type User } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { Hero, Progress, Text } from '../../ui/index.ts';
+import { Hero, Progress, Row, Text } from '../../ui/index.ts';
 import { nextTierLine } from './tier-words.ts';
 
 export function TierHero({ me }: { me: User }): ReactElement {
@@ -10,13 +10,20 @@ export function TierHero({ me }: { me: User }): ReactElement {
       <Text variant="overline" tone="strong">
         {me.tier} · points {formatMultiplier(me.tier)}
       </Text>
-      <Text variant="pageTitle" tabular aria-live="polite">
+      <Text variant="pageTitle" aria-live="polite">
         {countOf(me.pointsBalance, 'point')}
       </Text>
       {progress && <Progress label={`Progress to ${progress.next}`} value={progress.fraction} />}
-      <Text variant="caption" tone="strong">
-        {nextTierLine(me.lifetimePoints)}
-      </Text>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="caption" tone="strong">
+          {nextTierLine(me.lifetimePoints)}
+        </Text>
+        {me.pointsBalance > 0 && (
+          <Text variant="caption" tone="strong">
+            Worth {worthOf(me.pointsBalance)}
+          </Text>
+        )}
+      </Row>
       {me.pointsBalance < 0 && (
         <Text variant="caption" tone="amber">
           A refund took back points that you had spent. You owe nothing, and new points make up the

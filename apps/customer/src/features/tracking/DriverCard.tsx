@@ -26,7 +26,7 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   plate: {
-    maxWidth: '50%',
+    maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.thumbnail,

@@ -1,5 +1,6 @@
 import type { Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/connection.ts';
 import { Button } from '../../ui/index.ts';
@@ -26,6 +27,15 @@ export function NextAction({ order, phase }: { order: Order; phase: Phase }): Re
           label="Pay now"
           disabled={!online}
           onPress={() => navigation.navigate('Payment', { orderId: order.id })}
+        />
+      );
+    case 'delivered':
+      return (
+        <Button
+          variant="outline"
+          icon={ReceiptText}
+          label="Get the receipt"
+          onPress={() => navigation.navigate('Receipt', { orderId: order.id })}
         />
       );
     case 'no_driver':

@@ -44,21 +44,23 @@ function StopRow({ stop, isOver }: { stop: Stop; isOver: boolean }): ReactElemen
   return (
     <Row role="listitem" testID={`stop-progress-${stop.seq}`} style={styles.row}>
       <StopBadge seq={stop.seq} status={stop.status} />
-      <Stack grow gap="none">
-        <Text variant="bodyStrong">{stop.line}</Text>
-        <Text variant="small">{contacts}</Text>
-        {outcome && (
-          <Text variant="smallStrong" tone={stop.status === 'failed' ? 'amber' : 'green'}>
-            {outcome}
+      <Row grow stacks>
+        <Stack grow gap="none">
+          <Text variant="bodyStrong">{stop.line}</Text>
+          <Text variant="small">{contacts}</Text>
+          {outcome && (
+            <Text variant="smallStrong" tone={stop.status === 'failed' ? 'amber' : 'green'}>
+              {outcome}
+            </Text>
+          )}
+        </Stack>
+        {isAwaited && stop.status === 'pending' && <ArrivalTime seq={stop.seq} />}
+        {isAwaited && stop.status === 'arrived' && (
+          <Text variant="label" tone="green" style={styles.time}>
+            Driver is here
           </Text>
         )}
-      </Stack>
-      {isAwaited && stop.status === 'pending' && <ArrivalTime seq={stop.seq} />}
-      {isAwaited && stop.status === 'arrived' && (
-        <Text variant="label" tone="green" style={styles.time}>
-          Driver is here
-        </Text>
-      )}
+      </Row>
       {stop.proofPhotoUrl && (
         <ProofPhoto
           path={stop.proofPhotoUrl}
@@ -85,5 +87,5 @@ export function StopProgress({ order }: { order: Order }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.target },
-  time: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+  time: { flexShrink: 0 },
 });

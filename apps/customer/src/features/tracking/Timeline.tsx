@@ -37,12 +37,12 @@ export function Timeline({ order }: { order: Order }): ReactElement | null {
           return (
             <Row key={index} role="listitem">
               <IconBadge icon={tone === 'green' ? Check : X} tone={tone} size={28} round />
-              <Stack grow>
+              <Row grow wrap gap="xxs" justify="space-between">
                 <Text variant="label">{label}</Text>
-              </Stack>
-              <Text variant="caption" tabular>
-                {whenOf(at)}
-              </Text>
+                <Text variant="caption" tabular>
+                  {whenOf(at)}
+                </Text>
+              </Row>
             </Row>
           );
         })}

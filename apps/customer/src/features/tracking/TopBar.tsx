@@ -14,6 +14,9 @@ import { useLiveDriver } from './use-live-driver.ts';
 /** How much of the map the bar hides, below the status bar. */
 export const TOP_BAR_HEIGHT = space.md + sizes.target;
 
+/** The capsule must leave the map in view. The sheet says the same in larger text. */
+const CAPSULE_GROWTH = 1.2;
+
 function LastUpdated({ order }: { order: Order }): ReactElement | null {
   const { location, stale } = useLiveDriver(order);
   const styles = useStyles();
@@ -36,11 +39,22 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
         <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
         <Row gap="sm" role="status" style={styles.capsule}>
           <View style={[styles.dot, { backgroundColor: darkColors[phase.tone].text }]} />
-          <Text variant="label" color={darkColors.text} testID="tracking-phase">
+          <Text
+            variant="label"
+            color={darkColors.text}
+            maxFontSizeMultiplier={CAPSULE_GROWTH}
+            testID="tracking-phase"
+          >
             {phase.label}
           </Text>
           <View style={styles.divider} />
-          <Text variant="label" color={darkColors.text} tabular style={styles.total}>
+          <Text
+            variant="label"
+            color={darkColors.text}
+            tabular
+            maxFontSizeMultiplier={CAPSULE_GROWTH}
+            style={styles.total}
+          >
             {formatMoney(order.totalCents)}
           </Text>
         </Row>
@@ -57,7 +71,7 @@ const useStyles = makeStyles(() => ({
   row: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   capsule: {
     flexShrink: 1,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
     backgroundColor: darkColors.page,
@@ -67,6 +81,6 @@ const useStyles = makeStyles(() => ({
   divider: { width: 1, height: space.lg, backgroundColor: darkColors.fieldBorder },
   total: { flexShrink: 0 },
   // As wide as the back button, which centres the capsule, but the first to give way.
-  balance: { width: sizes.target, flexShrink: 100 },
+  balance: { flexBasis: sizes.target, flexShrink: 10_000 },
   stale: { alignSelf: 'center', borderRadius: radius.pill, boxShadow: shadows.floating },
 }));

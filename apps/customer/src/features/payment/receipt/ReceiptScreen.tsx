@@ -5,52 +5,46 @@ import type { ScreenProps } from '../../../app/routes.ts';
 import { DemoLabel } from '../../../components/DemoLabel.tsx';
 import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
+import { useMe } from '../../../services/account.ts';
 import { useOrder } from '../../../services/orders.ts';
 import { printPage } from '../../../services/printing';
 import { useApi } from '../../../services/queries.ts';
-import { Button, Card, Footer, showToast, SummaryLine, Text } from '../../../ui/index.ts';
+import { Button, Footer, Row, showToast } from '../../../ui/index.ts';
 import { printedPage } from './printed-page.ts';
-import { receiptSections } from './sections.ts';
+import { ReceiptPaper } from './ReceiptPaper.tsx';
+import { receiptWording, type ReceiptWording } from './wording.ts';
+
+function print(wording: ReceiptWording): void {
+  printPage(printedPage(wording)).catch(() =>
+    showToast({ message: 'This device could not open its print dialog.' }),
+  );
+}
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   const order = useOrder(route.params.orderId);
   const receipt = useApi(api.payments.receipt, { params: { id: route.params.orderId } });
-  const sections = order.data && receipt.data && receiptSections(order.data, receipt.data);
+  const customerName = useMe().data?.name;
+  const wording =
+    order.data && receipt.data && receiptWording(order.data, receipt.data, customerName);
   const { error, refetch } = order.error ? order : receipt;
-
-  function print(): void {
-    printPage(printedPage(`Receipt ${receipt.data?.number}`, sections ?? [])).catch(() =>
-      showToast({ message: 'This device could not open its print dialog.' }),
-    );
-  }
 
   return (
     <Page
       title="Receipt"
-      gap="md"
-      actions={<DemoLabel />}
       footer={
-        sections && (
+        wording && (
           <Footer>
-            <Button label="Print or save as PDF" icon={Printer} onPress={print} />
+            <Button label="Print or save as PDF" icon={Printer} onPress={() => print(wording)} />
           </Footer>
         )
       }
     >
-      <QueryState query={{ data: sections, error, refetch }}>
-        {(loaded) =>
-          loaded.map(({ title, lines }) => (
-            <Card key={title} gap="sm">
-              <Text variant="overline" heading>
-                {title}
-              </Text>
-              {lines.map((line, index) => (
-                <SummaryLine key={index} {...line} />
-              ))}
-            </Card>
-          ))
-        }
+      <QueryState query={{ data: wording, error, refetch }}>
+        {(loaded) => <ReceiptPaper {...loaded} />}
       </QueryState>
+      <Row justify="center">
+        <DemoLabel />
+      </Row>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { html, type Html } from '@hantar/core';
-import type { ReceiptSection } from './sections.ts';
+import type { ReceiptSection, ReceiptWording } from './wording.ts';
 
 function sectionOf({ title, lines }: ReceiptSection): Html {
   const rows = lines.map(
@@ -16,7 +16,7 @@ function sectionOf({ title, lines }: ReceiptSection): Html {
 }
 
 /** The title names the PDF that a browser saves. */
-export function printedPage(title: string, sections: ReceiptSection[]): Html {
+export function printedPage({ title, operatorName, sections }: ReceiptWording): Html {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
@@ -29,9 +29,17 @@ export function printedPage(title: string, sections: ReceiptSection[]): Html {
             11pt system-ui,
             sans-serif;
         }
+        h1 {
+          margin: 0;
+          color: #d62828;
+        }
+        p {
+          margin: 0.25em 0;
+        }
         h2 {
           margin: 2em 0 0.5em;
-          border-bottom: 1px solid;
+          padding-bottom: 0.3em;
+          border-bottom: 1px solid #ccc;
           font-size: 1em;
         }
         table {
@@ -41,6 +49,8 @@ export function printedPage(title: string, sections: ReceiptSection[]): Html {
           font-weight: normal;
           text-align: left;
           white-space: nowrap;
+          vertical-align: top;
+          color: #4b5563;
         }
         td {
           text-align: right;
@@ -48,9 +58,11 @@ export function printedPage(title: string, sections: ReceiptSection[]): Html {
         .total * {
           font-size: 1.3em;
           font-weight: bold;
+          color: inherit;
         }
       </style>
-      <h1>${title}</h1>
+      <h1>${operatorName}</h1>
+      <p>${title}</p>
       ${sections.map(sectionOf)}
     </html>`;
 }

@@ -35,18 +35,19 @@ export function ShippingSheet({ reward, me, onClose }: RedeemProps): ReactElemen
         hint="Anywhere in Singapore."
         autoComplete="street-address"
       />
-      <Row align="flex-start">
+      <Row stacks align="flex-start">
         <Stack grow>
           <FormField
             control={control}
             name="postalCode"
-            label="Postal code (optional)"
+            label="Postal code"
+            placeholder="Optional"
             inputMode="numeric"
             autoComplete="postal-code"
           />
         </Stack>
         <Stack grow>
-          <FormField control={control} name="unit" label="Unit (optional)" placeholder="#12-345" />
+          <FormField control={control} name="unit" label="Unit" placeholder="Optional" />
         </Stack>
       </Row>
       <FormField control={control} name="contactName" label="Recipient" autoComplete="name" />

@@ -1,4 +1,5 @@
 import {
+  CATALOGUE,
   countOf,
   firstNameOf,
   MINUTE,
@@ -40,7 +41,8 @@ export function CelebrationSheet({
   const reducedMotion = useReducedMotion();
   const title = titleOf(celebration, me, singaporeDate(useNow(MINUTE)));
   const isBirthday = celebration.kind === 'birthday';
-  const balance = `You now have ${countOf(me.pointsBalance, 'point')}: ${whatPointsBuy(me.pointsBalance)}.`;
+  const balance = `You now have ${countOf(me.pointsBalance, 'point')}:\n${whatPointsBuy(me.pointsBalance)}.`;
+  const canSpend = CATALOGUE.some(({ costPoints }) => costPoints <= me.pointsBalance);
   useEffect(() => haptic('success'), []);
 
   function openRewards(): void {
@@ -56,23 +58,23 @@ export function CelebrationSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label="See my rewards" onPress={openRewards} />
+          <Button label={canSpend ? 'Spend my points' : 'See my rewards'} onPress={openRewards} />
           <Button label="Later" variant="outline" onPress={onClose} />
         </>
       }
     >
       <View>
+        {!reducedMotion && <Confetti />}
         <Spotlight
           icon={isBirthday ? Cake : Gift}
           tone={isBirthday ? 'orange' : 'red'}
           title={title}
-          message={isBirthday ? balance : `That is your referral reward. ${balance}`}
+          message={isBirthday ? balance : `That is your referral reward.\n${balance}`}
         >
           <Text variant="display" tone="red" align="center">
             +{countOf(celebration.points, 'point')}
           </Text>
         </Spotlight>
-        {!reducedMotion && <Confetti />}
       </View>
     </Sheet>
   );

@@ -106,7 +106,7 @@ export function CardSheet(props: CardSheetProps): ReactElement {
       {isDemo && (
         <Stack gap="sm">
           <Text variant="overline">Test cards</Text>
-          <Row wrap gap="sm">
+          <Row wrap gap="xs">
             {Object.entries(SAMPLES).map(([label, sample]) => (
               <Chip key={label} label={label} onPress={() => fill(sample)} />
             ))}
@@ -118,7 +118,7 @@ export function CardSheet(props: CardSheetProps): ReactElement {
         autoComplete: 'cc-number',
         suffix: brandOf(number),
       })}
-      <Row align="flex-start">
+      <Row stacks align="flex-start">
         <Stack grow>
           {digitField('expiry', formatExpiry, {
             label: 'Expiry',

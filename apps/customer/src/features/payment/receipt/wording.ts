@@ -17,18 +17,31 @@ import {
 export interface ReceiptSection {
   title: string;
   lines: { label: string; value: string; total?: boolean }[];
+  /** Its values are long, such as addresses. */
+  isWordy?: boolean;
+}
+
+export interface ReceiptWording {
+  title: string;
+  operatorName: string;
+  sections: ReceiptSection[];
 }
 
 /** What a receipt says, for the screen and the printed page alike. */
-export function receiptSections(order: Order, receipt: Receipt): ReceiptSection[] {
-  const { issuedAt, gst } = receipt;
+export function receiptWording(
+  order: Order,
+  receipt: Receipt,
+  customerName: string | undefined,
+): ReceiptWording {
+  const { number, issuedAt, operatorName, gst } = receipt;
   const charges = priceLines(order.price, order.type).filter(({ applies }) => applies);
-  return [
+  const sections = [
     {
-      title: receipt.operatorName,
+      title: 'Details',
       lines: [
-        { label: 'Receipt number', value: receipt.number },
+        { label: 'Receipt number', value: number },
         { label: 'Date', value: `${formatDate(issuedAt)}, ${formatTime(issuedAt)}` },
+        ...(customerName ? [{ label: 'Customer', value: customerName }] : []),
         { label: 'Order', value: formatCode(order.reference) },
         {
           label: 'Service',
@@ -39,6 +52,7 @@ export function receiptSections(order: Order, receipt: Receipt): ReceiptSection[
     },
     {
       title: 'Route',
+      isWordy: true,
       lines: order.stops.map(({ seq, line, unit }) => ({
         label: stopName(seq),
         value: unit ? `${line}, ${unit}` : line,
@@ -63,4 +77,5 @@ export function receiptSections(order: Order, receipt: Receipt): ReceiptSection[
       ],
     },
   ];
+  return { title: `Receipt ${number}`, operatorName, sections };
 }

@@ -1,0 +1,31 @@
+import { Fragment, type ReactElement } from 'react';
+import { BrandMark, Card, Divider, ListRow, Stack, SummaryLine, Text } from '../../../ui/index.ts';
+import type { ReceiptWording } from './wording.ts';
+
+export function ReceiptPaper({ operatorName, sections }: ReceiptWording): ReactElement {
+  return (
+    <Card gap="lg">
+      <ListRow leading={<BrandMark size={40} />} title={operatorName} caption="Parcel delivery" />
+      {sections.map(({ title, lines, isWordy }) => (
+        <Fragment key={title}>
+          <Divider />
+          <Stack gap="sm">
+            <Text variant="overline" heading>
+              {title}
+            </Text>
+            {lines.map((line, index) =>
+              isWordy ? (
+                <Stack key={index} gap="none">
+                  <Text variant="caption">{line.label}</Text>
+                  <Text variant="bodyStrong">{line.value}</Text>
+                </Stack>
+              ) : (
+                <SummaryLine key={index} {...line} />
+              ),
+            )}
+          </Stack>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
