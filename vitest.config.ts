@@ -15,7 +15,10 @@ export default defineConfig({
           name: 'server',
           include: ['apps/{server,stand-ins}/**/*.test.ts'],
           // A few files are about one engine alone, and run with it.
-          exclude: [`**/*${process.env.TEST_DATABASE_URL ? 'embedded' : 'postgres'}.test.ts`, '**/node_modules/**'],
+          exclude: [
+            `**/*${process.env.TEST_DATABASE_URL ? 'embedded' : 'postgres'}.test.ts`,
+            '**/node_modules/**',
+          ],
         },
       },
       { extends: true, test: { name: 'package', include: ['bin/*.test.ts'] } },

@@ -3,7 +3,15 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { api, pointBetween, SOCKET_SIGNED_OUT, type Endpoint, sandboxApi } from '@hantar/core';
-import { linkTo, startCluster, STOPS, submitCard, TestCustomer, TestDriver, type Cluster } from '@hantar/stand-ins/testing';
+import {
+  linkTo,
+  startCluster,
+  STOPS,
+  submitCard,
+  TestCustomer,
+  TestDriver,
+  type Cluster,
+} from '@hantar/stand-ins/testing';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -55,7 +63,9 @@ describe('production', () => {
       write: false,
       metafile: true,
     });
-    const imported = Object.values(metafile.inputs).flatMap(({ imports }) => imports.map(({ path }) => path));
+    const imported = Object.values(metafile.inputs).flatMap(({ imports }) =>
+      imports.map(({ path }) => path),
+    );
     expect(imported).toContain('apps/server/src/server.ts');
     expect(imported.filter((path) => /stand-ins|testing/.test(path))).toEqual([]);
   });
@@ -87,7 +97,9 @@ describe('two servers', () => {
     const customer = await cluster.signUp(near.url);
     const socket = await customer.connect();
     const { id } = await customer.book();
-    const { sheet } = await customer.call(api.payments.create, { body: { orderId: id, method: 'card' } });
+    const { sheet } = await customer.call(api.payments.create, {
+      body: { orderId: id, method: 'card' },
+    });
     await submitCard(sheet!);
     await socket.waitFor('order:status', ({ order }) => order.status === 'searching');
 
@@ -103,7 +115,10 @@ describe('two servers', () => {
 
     await driver.finish(id, 0);
     await driver.deliver(id, 1);
-    const { order } = await socket.waitFor('order:status', ({ order }) => order.status === 'completed');
+    const { order } = await socket.waitFor(
+      'order:status',
+      ({ order }) => order.status === 'completed',
+    );
     const photo = await fetch(near.url + order.stops[1].proofPhotoUrl, {
       headers: { authorization: `Bearer ${customer.token}` },
     });
@@ -119,14 +134,17 @@ describe('two servers', () => {
       ...STOPS.orchard,
       ...pointBetween(STOPS.orchard, STOPS.angMoKio, index / 23),
     }));
-    const { id } = await customer.bookPaid({ type: 'multi', stops });
+    const { id } = await customer.bookPaid({ stops });
     await new TestDriver(near).take(id);
-    const { order } = await farSocket.waitFor('order:status', ({ order }) => order.status === 'assigned');
+    const { order } = await farSocket.waitFor(
+      'order:status',
+      ({ order }) => order.status === 'assigned',
+    );
     expect(order.stops).toHaveLength(24);
 
     const text = '请把包裹放在门口谢谢'.repeat(100);
     await nearSocket.say('support', text);
-    await farSocket.waitFor('chat:message', ({ message }) => message.text === text);
+    await farSocket.waitFor('chat:message', ({ message }) => message.body === text);
 
     await customer.call(api.auth.signOut);
     expect(await farSocket.closed).toBe(SOCKET_SIGNED_OUT);
@@ -148,7 +166,9 @@ test('a server cut off from the database answers 503, then catches up on all tha
   link.cut();
   await expect.poll(() => statusOf(`${cutOff.url}/health`)).toBe(503);
   expect(await statusOf(`${cutOff.url}/health/live`)).toBe(200);
-  const reply = await fetch(`${cutOff.url}/me`, { headers: { authorization: `Bearer ${customer.token}` } });
+  const reply = await fetch(`${cutOff.url}/me`, {
+    headers: { authorization: `Bearer ${customer.token}` },
+  });
   expect([reply.status, reply.headers.get('retry-after')]).toEqual([503, '2']);
   await expect(cluster.signUp(cutOff.url)).rejects.toMatchObject({ code: 'unavailable' });
 
@@ -193,7 +213,10 @@ describe('stopping', () => {
     const server = await addServer({ SHUTDOWN_DELAY_MS: '3000' });
     const call = createClient(server.url);
     const closing = server.close();
-    const [health, meta] = await Promise.all([statusOf(`${server.url}/health`), call(api.meta.get)]);
+    const [health, meta] = await Promise.all([
+      statusOf(`${server.url}/health`),
+      call(api.meta.get),
+    ]);
     expect([health, meta.mode]).toEqual([503, 'production']);
     await closing;
   });

@@ -56,6 +56,8 @@ const settingsSchema = z.object({
   ...outboundSettingsSchema.shape,
 });
 
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
+
 /** Production has no default for these. */
 const PRODUCTION_SETTINGS = [
   'DATABASE_URL',

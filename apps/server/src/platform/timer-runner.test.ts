@@ -27,7 +27,8 @@ function runnerOf(timer: Timer) {
   return new TimerRunner(services, [timer]);
 }
 
-const set = (timer: Timer, key: string, at = now) => setTimer(database.db, timer, key, new Date(at));
+const set = (timer: Timer, key: string, at = now) =>
+  setTimer(database.db, timer, key, new Date(at));
 const rows = () => database.db.select().from(timers);
 
 test('each timer runs once among several servers, and not before its time', async () => {
@@ -48,7 +49,11 @@ test('a routine runs once when servers start together, and again after its inter
   await Promise.all(runners.map((runner) => runner.start()));
   for (const runner of runners) onTestFinished(() => runner.stop());
 
-  for (const [elapsed, runs] of [[0, 1], [HOUR - 1, 1], [HOUR, 2]]) {
+  for (const [elapsed, runs] of [
+    [0, 1],
+    [HOUR - 1, 1],
+    [HOUR, 2],
+  ]) {
     now = START + elapsed;
     await Promise.all(runners.map((runner) => runner.runDue()));
     expect(routine.run).toHaveBeenCalledTimes(runs);

@@ -77,5 +77,8 @@ test('a folder is locked until its process dies, and a copy of it is then a whol
   await customer.call(api.orders.cancel, { params: { id: order.id } });
   await expect
     .poll(() => customer.call(sandboxApi.books))
-    .toEqual({ chargedCents: order.payment!.amountCents, refundedCents: order.payment!.amountCents });
+    .toEqual({
+      chargedCents: order.payment!.amountCents,
+      refundedCents: order.payment!.amountCents,
+    });
 });

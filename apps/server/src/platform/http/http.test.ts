@@ -1,5 +1,12 @@
 import { api, SOCKET_SIGNED_OUT } from '@hantar/core';
-import { startTestDemo, STOPS, TEST_PASSWORD, TestDriver, TestSocket, type TestDemo } from '@hantar/stand-ins/testing';
+import {
+  startTestDemo,
+  STOPS,
+  TEST_PASSWORD,
+  TestDriver,
+  TestSocket,
+  type TestDemo,
+} from '@hantar/stand-ins/testing';
 import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { InjectOptions } from 'fastify';
@@ -56,7 +63,8 @@ describe('the limit on an address', () => {
   });
 
   test('covers ordinary routes, and spares the health checks', async () => {
-    const statusOf = async (url: string) => (await inject({ url, remoteAddress: '192.0.2.3' })).statusCode;
+    const statusOf = async (url: string) =>
+      (await inject({ url, remoteAddress: '192.0.2.3' })).statusCode;
     for (let count = 0; count < 1200; count++) await statusOf('/me');
     expect(await statusOf('/me')).toBe(429);
     expect([await statusOf('/health'), await statusOf('/health/live')]).toEqual([200, 200]);
@@ -78,7 +86,8 @@ test('/openapi.json describes every call that the app makes, with its access', a
   expect(openapi).toBe('3.1.0');
   for (const { method, path, access } of Object.values(api).flatMap(Object.values)) {
     const operation = paths[path.replaceAll(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
-    expect(operation?.security, path).toEqual(access === 'public' ? [] : [{ [access]: [] }]);
+    expect(operation, path).toBeDefined();
+    expect(operation.security ?? [], path).toEqual(access === 'public' ? [] : [{ [access]: [] }]);
   }
 });
 
@@ -177,7 +186,15 @@ test('logs hold no personal data, even in full detail and when a query fails', a
   expect(text).toContain('"route":"/orders"');
   expect(text).toContain('"code":"23514"');
   const secrets = [TEST_PASSWORD, customer.token, demo.driverKey, 'argon2'];
-  for (const personal of ['zubaidah', '1987-03', 'orchard', '+658123', '103.8474', '192.0.2', ...secrets]) {
+  for (const personal of [
+    'zubaidah',
+    '1987-03',
+    'orchard',
+    '+658123',
+    '103.8474',
+    '192.0.2',
+    ...secrets,
+  ]) {
     expect(text).not.toContain(personal.toLowerCase());
   }
 });
