@@ -1,0 +1,77 @@
+import { expect, type Page } from '@playwright/test';
+import type { Story } from './story.ts';
+
+export interface Visit {
+  /** The name of a route, followed for a sheet or a second look by a space and what it is. */
+  name: string;
+  /** Without it, the visit carries on from the one before. */
+  path?: string;
+  /** The buttons, tabs and choices that lead from there to what is toured. */
+  press?: (string | RegExp)[];
+  /** Text that is there once everything has loaded. */
+  shows: string | RegExp;
+}
+
+export function visitorsTour({ referralCode }: Story): Visit[] {
+  return [
+    { name: 'Welcome', path: '/', shows: 'Check a price' },
+    { name: 'SignIn', path: '/sign-in', shows: 'Password' },
+    { name: 'InviteLanding', path: `/invite/${referralCode}`, shows: /invited you/ },
+    { name: 'SignUp', press: ['Create an account'], shows: /^Invited by/ },
+    { name: 'ResetPassword', path: '/reset-password?token=unknown', shows: /password/i },
+    { name: 'Calculator', path: '/calculator?km=10&drops=3', shows: 'S$22.00' },
+  ];
+}
+
+export function customersTour({ delivered, underWay, quote, scratchCard }: Story): Visit[] {
+  return [
+    { name: 'Home birthday', shows: /^Happy birthday/ },
+    { name: 'Home referral', press: ['Later'], shows: /sent a first parcel/ },
+    { name: 'Home', press: ['Later'], shows: 'Lorry, 3 drop-offs' },
+    { name: 'Notifications', path: '/notifications', shows: 'Notifications' },
+
+    { name: 'Orders', path: '/orders', press: [/^Past/], shows: 'Cancelled' },
+    { name: 'Receipt', path: `/orders/${delivered}/receipt`, shows: /^R-\d+/ },
+    { name: 'OrderDetail', path: `/orders/${delivered}`, shows: 'Timeline' },
+
+    { name: 'Stops', press: ['Book again'], shows: /km · \d+ min/ },
+    { name: 'StopDetails', press: [/^Pickup/], shows: 'Contact name' },
+    { name: 'PasteList', path: '/book/paste', shows: 'Paste from clipboard' },
+    { name: 'Vehicle', path: '/book/vehicle', shows: /km · \d+ min/ },
+    { name: 'Quote', press: ['Get the quote'], shows: /^Held for/ },
+
+    { name: 'Payment', path: `/pay?quoteId=${quote}`, shows: 'Visa ending 4242' },
+    { name: 'Payment card', press: ['Add a card', /^Pay S/], shows: 'Card number' },
+    { name: 'Payment PayNow', press: ['Close', 'PayNow', 'Show PayNow QR'], shows: /^Reference/ },
+
+    { name: 'Tracking', path: `/track/${underWay}`, shows: /^Demo driver/ },
+    { name: 'Tracking cancel', press: ['Cancel order'], shows: 'Goes back to' },
+    { name: 'Chat', path: '/chat/support', shows: /chat/i },
+
+    { name: 'Rewards', path: '/rewards', shows: 'S$10 off' },
+    { name: 'Rewards shipping', press: ['Merchandise', /^Redeem Canvas/], shows: /address/ },
+    { name: 'Invite', path: '/rewards/invite', shows: 'No delivery yet' },
+    { name: 'Birthday', path: '/rewards/birthday', shows: 'Past bonuses' },
+    { name: 'PointsHistory', path: '/rewards/history', shows: 'Birthday bonus' },
+    { name: 'Redeemed', path: '/rewards/redeemed', shows: 'Being packed' },
+    { name: 'ScratchCard', path: `/rewards/cards/${scratchCard}`, shows: 'Reveal' },
+    { name: 'RewardRules', press: ['Official rules'], shows: 'Tiers' },
+
+    { name: 'Profile', path: '/profile', shows: 'Sign out' },
+    { name: 'Addresses', path: '/profile/addresses', shows: /Addresses/i },
+    { name: 'PaymentMethods', path: '/profile/cards', shows: 'Visa ending 4242' },
+  ];
+}
+
+export async function arrive(page: Page, { path, press = [], shows }: Visit): Promise<void> {
+  if (path) await page.goto(path);
+  for (const name of press) {
+    await page
+      .getByRole('button', { name })
+      .or(page.getByRole('tab', { name }))
+      .or(page.getByRole('radio', { name }))
+      .last()
+      .click();
+  }
+  await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+}
