@@ -4,6 +4,8 @@ import { ensureMarker, setMarker, type Clock, type Db } from '@hantar/server';
 const MARKER = 'demo_clock_offset';
 /** A caller that means "now" has sent an instant that is already a little past. */
 const TOLERANCE = 5000;
+/** The clock cannot be turned back, and times with five-digit years cannot be stored. */
+const LAST_YEAR = 2999;
 
 export interface DemoClock extends Clock {
   moveTo(instant: Date): Promise<void>;
@@ -15,6 +17,9 @@ export async function openDemoClock(db: Db, realTime: () => number): Promise<Dem
   const now = (): Date => new Date(realTime() + offset);
 
   async function moveTo(instant: Date): Promise<void> {
+    if (instant.getUTCFullYear() > LAST_YEAR) {
+      throw new Refusal('invalid', `The clock goes no further than the year ${LAST_YEAR}.`, 'now');
+    }
     const jump = instant.getTime() - now().getTime();
     if (jump < -TOLERANCE) {
       const message = `The clock only moves forward, and it is ${now().toISOString()}.`;

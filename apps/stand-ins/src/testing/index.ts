@@ -10,3 +10,5 @@ export * from './fault-run/run.ts';
 export * from './payer.ts';
 export * from './server-process.ts';
 export * from './outbox.ts';
+export * from './bad-input/run.ts';
+export { SPOILERS } from './bad-input/values.ts';

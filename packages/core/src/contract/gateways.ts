@@ -3,53 +3,56 @@
  * stand-ins speak this protocol, and so may a bridge to a real processor or bank.
  */
 import { z } from 'zod';
+import { opaqueId, printableText } from '../fields/text.ts';
 import { declineSchema } from '../payments/declines.ts';
 import { doneSchema, type Endpoints } from './endpoint.ts';
-import { cardMethodSchema, cardSchema, savedCardSchema } from './payments.ts';
+import { cardMethodSchema, savedCardSchema } from './payments.ts';
 
 const idParams = z.object({ id: z.string() });
 /** A repeat with the same key has no further effect, and one with other parameters is refused. */
 const key = z.string();
 
+const gatewayId = opaqueId(255);
+
 export const intentSchema = z.object({
-  id: z.string(),
+  id: gatewayId,
   /** Our payment's id. */
-  reference: z.string(),
+  reference: printableText,
   /** A decline leaves an intent open. */
   status: z.enum(['open', 'succeeded', 'cancelled']),
-  amountCents: z.int(),
+  amountCents: z.int32(),
   currency: z.string(),
   /** Lets the sheet confirm it. */
   secret: z.string(),
   method: cardMethodSchema,
-  card: cardSchema.nullable(),
+  card: z.object({ brand: printableText, last4: printableText }).nullable(),
   decline: declineSchema.nullable(),
 });
 export type Intent = z.infer<typeof intentSchema>;
 
 /** A PayNow transfer into the operator's account. */
 export const creditSchema = z.object({
-  id: z.string(),
-  reference: z.string(),
-  amountCents: z.int().positive(),
+  id: gatewayId,
+  reference: printableText,
+  amountCents: z.int32().positive(),
   currency: z.string(),
 });
 export type Credit = z.infer<typeof creditSchema>;
 
 /** Money on its way back to a payer. One that has succeeded can still fail. */
 export const payoutSchema = z.object({
-  id: z.string(),
+  id: gatewayId,
   /** Our refund's id. */
-  reference: z.string(),
+  reference: printableText,
   status: z.enum(['pending', 'succeeded', 'failed']),
 });
 export type Payout = z.infer<typeof payoutSchema>;
 
 export const noticeSchema = z.discriminatedUnion('type', [
-  z.object({ id: z.string(), type: z.literal('intent'), intent: intentSchema }),
-  z.object({ id: z.string(), type: z.literal('credit'), credit: creditSchema }),
-  z.object({ id: z.string(), type: z.literal('credit_failed'), reference: z.string() }),
-  z.object({ id: z.string(), type: z.literal('payout'), payout: payoutSchema }),
+  z.object({ id: gatewayId, type: z.literal('intent'), intent: intentSchema }),
+  z.object({ id: gatewayId, type: z.literal('credit'), credit: creditSchema }),
+  z.object({ id: gatewayId, type: z.literal('credit_failed'), reference: printableText }),
+  z.object({ id: gatewayId, type: z.literal('payout'), payout: payoutSchema }),
 ]);
 export type GatewayNotice = z.infer<typeof noticeSchema>;
 

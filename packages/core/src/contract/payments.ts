@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { opaqueId } from '../fields/text.ts';
 import { declineSchema } from '../payments/declines.ts';
 import {
   doneSchema,
@@ -187,7 +188,7 @@ export const supportPaymentsApi = {
     params: idParams,
     body: z.object({
       /** Of the caller's choosing. Repeating a call with the same key refunds once. */
-      key: z.string().min(1).max(100),
+      key: opaqueId(100),
       amountCents: z.int().positive('Refund at least one cent.').optional(),
     }),
     /** Null for an order whose total was 0, which only gets its voucher back. */

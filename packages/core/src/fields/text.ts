@@ -3,6 +3,18 @@ import { z } from 'zod';
 /** Control characters and halves of surrogate pairs: nobody types them, and PostgreSQL refuses some. */
 const UNPRINTABLE = /[^\P{Cc}\s]|\p{Cs}/gu;
 
+/** Any text, less what cannot be stored. */
+export const printableText = z.string().overwrite((text) => text.replace(UNPRINTABLE, ''));
+
+/** An id or idempotency key of another system's choosing, which is kept exactly or refused. */
+export function opaqueId(max: number): z.ZodString {
+  return z
+    .string()
+    .min(1)
+    .max(max)
+    .refine((text) => text.search(UNPRINTABLE) < 0, 'An id cannot hold control characters.');
+}
+
 function limited(label: string, max: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string(`Enter ${label}.`)

@@ -4,6 +4,8 @@ import {
   noticeSchema,
   payoutsApi,
   processorApi,
+  Refusal,
+  type GatewayNotice,
   type RefusalCode,
 } from '@hantar/core';
 import { createClient, type Call } from '../../platform/http/client.ts';
@@ -34,13 +36,21 @@ function clientFor({ url, key, timeout, log }: GatewayLink): Call {
   };
 }
 
+function parseNotice(body: string): GatewayNotice {
+  try {
+    return noticeSchema.parse(JSON.parse(body));
+  } catch {
+    throw new Refusal('invalid', 'This is not a notice that the protocol describes.');
+  }
+}
+
 function httpGateway(call: Call, { webhookSecret }: GatewayLink): Gateway {
   return {
     createPayout: (body) => call(payoutsApi.create, { body }),
     getPayout: (id) => call(payoutsApi.get, { params: { id } }),
     readNotice(body, headers, now) {
       requireSignature(webhookSecret, body, String(headers[SIGNATURE_HEADER]), now);
-      return noticeSchema.parse(JSON.parse(body));
+      return parseNotice(body);
     },
   };
 }

@@ -113,6 +113,11 @@ export async function createHttpApp({
   await app.register(websocket, {
     options: { maxPayload: SOCKET_EVENT_LIMIT },
     preClose: closeSockets,
+    // An oversize or broken frame is the caller's mistake, and must not let anyone fill the log.
+    errorHandler(err, socket) {
+      log.debug({ err }, 'A socket failed');
+      socket.terminate();
+    },
   });
   await describeApi(app);
   return app;

@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, HOUR, MINUTE, sandboxApi, supportPaymentsApi } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { seededRandom } from '../../random.ts';
 import { startDemoProcess } from '../server-process.ts';
 import { TEST_PASSWORD } from '../test-demo.ts';
 import { audit, type Audit } from './audit.ts';
@@ -57,7 +56,6 @@ export async function runFaults({ seed, orders, kills }: FaultRun): Promise<Audi
   const { url } = demo;
   const support = createClient(url, env.SUPPORT_API_KEY);
   const killEvery = Math.ceil(orders / (kills + 1));
-  const generator = xoroshiro128plus(seed);
   let restarting = Promise.resolve();
   let started = 0;
 
@@ -80,10 +78,8 @@ export async function runFaults({ seed, orders, kills }: FaultRun): Promise<Audi
     while (started < orders) {
       if (started > 0 && started % killEvery === 0) restarting = restarting.then(restart);
       started++;
-      // Each order gets a stretch of the sequence to itself, whatever the others are doing.
-      generator.jump();
-      const own = generator.clone();
-      await takeJourney(call, () => uniformFloat64(own));
+      // Each order gets a sequence to itself, whatever the others are doing.
+      await takeJourney(call, seededRandom(seed * orders + started));
     }
   }
 

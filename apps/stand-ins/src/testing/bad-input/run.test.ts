@@ -1,0 +1,9 @@
+import { expect, test } from 'vitest';
+import { runBadInput } from './run.ts';
+import { WORST_SPOILERS } from './values.ts';
+
+test('no route or socket event fails on bad input, and each refuses an oversize body', async () => {
+  const { faults, routes, neverAccepted } = await runBadInput(1, WORST_SPOILERS);
+  expect(faults).toEqual([]);
+  expect(neverAccepted.length).toBeLessThan(routes / 2);
+}, 360_000);
