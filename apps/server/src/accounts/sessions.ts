@@ -1,5 +1,6 @@
 import { DAY, type Session } from '@hantar/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { prepared } from '../platform/database/prepared.ts';
 import { hashToken, newToken } from '../platform/secrets.ts';
 import type { Authenticate, Services } from '../platform/services.ts';
 import type { Work } from '../platform/work.ts';
@@ -36,15 +37,13 @@ export async function revokeAccess(work: Work, userId: string): Promise<void> {
   await work.db.delete(resetLinks).where(eq(resetLinks.userId, userId));
 }
 
-export function authenticator({ db, clock }: Services): Authenticate {
-  const find = db
-    .select()
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db.select().from(sessions).where(eq(sessions.tokenHash, tokenHash)),
+);
 
+export function authenticator({ db, clock }: Services): Authenticate {
   return async (token) => {
-    const [session] = await find.execute({ tokenHash: hashToken(token) });
+    const [session] = await selectSession(db, { tokenHash: hashToken(token) });
     if (!session) return null;
     const now = clock.now();
     const idle = now.getTime() - session.usedAt.getTime();

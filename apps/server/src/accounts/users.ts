@@ -1,6 +1,7 @@
 import { Refusal, tierOf, type Newcomer, type User } from '@hantar/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../platform/database/database.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import { newCode } from '../platform/secrets.ts';
 import type { Work } from '../platform/work.ts';
 import { users, type UserRow } from './tables.ts';
@@ -21,13 +22,17 @@ export function presentUser(row: UserRow): User {
   };
 }
 
-/** `lock` holds the row to the end of the transaction, against changes and against deletion. */
-export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRow> {
+const selectUser = prepared((db, { id, lock }: { id: string; lock?: 'lock' }) => {
   const query = db
     .select()
     .from(users)
     .where(and(eq(users.id, id), isNull(users.deletedAt)));
-  const [user] = await (lock ? query.for('no key update') : query);
+  return lock ? query.for('no key update') : query;
+});
+
+/** `lock` holds the row to the end of the transaction, against changes and against deletion. */
+export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRow> {
+  const [user] = await selectUser(db, { id, lock });
   if (!user) throw new Refusal('signed_out', 'This account has been deleted.');
   return user;
 }

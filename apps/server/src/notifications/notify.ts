@@ -1,10 +1,12 @@
 import type { Notification } from '@hantar/core';
 import { and, eq, not } from 'drizzle-orm';
-import { onlyRow } from '../platform/database/database.ts';
+import { inserter } from '../platform/database/prepared.ts';
 import type { Work } from '../platform/work.ts';
 import { notifications, type NotificationRow } from './tables.ts';
 
 export type News = Pick<Notification, 'title' | 'body' | 'link'> & { orderId?: string };
+
+const insertNotification = inserter(notifications);
 
 export function presentNotification({ position, ...row }: NotificationRow): Notification {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -12,11 +14,8 @@ export function presentNotification({ position, ...row }: NotificationRow): Noti
 
 /** Stores a notification with the change that it reports, and shows it after the commit. */
 export async function notify(work: Work, userId: string, news: News): Promise<Notification> {
-  const rows = await work.db
-    .insert(notifications)
-    .values({ ...news, userId, createdAt: work.now })
-    .returning();
-  const notification = presentNotification(onlyRow(rows));
+  const row = await insertNotification(work.db, { ...news, userId, createdAt: work.now });
+  const notification = presentNotification(row);
   work.tell(userId, { type: 'notification', notification });
   return notification;
 }

@@ -1,7 +1,7 @@
 import { canMove, hasEnded, Refusal } from '@hantar/core';
 import { and, eq } from 'drizzle-orm';
 import { getUser } from '../accounts/users.ts';
-import { onlyRow } from '../platform/database/database.ts';
+import { inserter, prepared } from '../platform/database/prepared.ts';
 import { newCode } from '../platform/secrets.ts';
 import type { Work } from '../platform/work.ts';
 import { getQuote } from '../quotes/quotes.ts';
@@ -10,33 +10,33 @@ import { moveOrder } from './moves.ts';
 import { announceOrder, getOrder, type OrderKey } from './store.ts';
 import { orders, stops, type OrderRow } from './tables.ts';
 
+const selectBooked = prepared((db, { userId, quoteId }: Pick<OrderRow, 'userId' | 'quoteId'>) =>
+  db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.quoteId, quoteId), eq(orders.userId, userId))),
+);
+const insertOrder = inserter(orders);
+
 /** Books a quote, or returns the order that it has already booked. */
 export async function placeOrder(work: Work, userId: string, quoteId: string): Promise<OrderRow> {
   const { db, now } = work;
   // The lock makes a double tap wait for the first, and keeps the account from being deleted.
   await getUser(db, userId, 'lock');
-  const [booked] = await db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.quoteId, quoteId), eq(orders.userId, userId)));
+  const [booked] = await selectBooked(db, { userId, quoteId });
   if (booked) return booked;
 
   const { id, stops: route, legs, expiresAt, ...terms } = await getQuote(db, userId, quoteId);
   if (now > expiresAt) throw new Refusal('quote_expired', 'This quote has expired. Get a new one.');
   requireBookableTime(terms, now);
 
-  const order = onlyRow(
-    await db
-      .insert(orders)
-      .values({
-        ...terms,
-        quoteId,
-        reference: newCode(),
-        status: 'pending_payment',
-        createdAt: now,
-      })
-      .returning(),
-  );
+  const order = await insertOrder(db, {
+    ...terms,
+    quoteId,
+    reference: newCode(),
+    status: 'pending_payment',
+    createdAt: now,
+  });
   await db
     .insert(stops)
     .values(route.map((details, seq) => ({ orderId: order.id, seq, details, leg: legs[seq - 1] })));

@@ -1,20 +1,26 @@
 import { PAYMENT_WINDOW, type Driver, type Order, type Stop } from '@hantar/core';
-import { getTableColumns, inArray } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { drivers } from '../dispatch/tables.ts';
 import { loadPayments } from '../payments/present.ts';
 import { after } from '../platform/clock.ts';
 import { onlyRow, type Db } from '../platform/database/database.ts';
+import { isAnyOf, prepared } from '../platform/database/prepared.ts';
 import { presentTerms } from '../quotes/terms.ts';
 import { stops, type OrderRow } from './tables.ts';
 
 const { leg, ...STOP_COLUMNS } = getTableColumns(stops);
 
+const selectStops = prepared((db, { orderIds }: { orderIds: string[] }) =>
+  db.select(STOP_COLUMNS).from(stops).where(isAnyOf(stops.orderId, orderIds)).orderBy(stops.seq),
+);
+
+const selectDrivers = prepared((db, { ids }: { ids: string[] }) => {
+  const { id, name, plate, vehicle } = drivers;
+  return db.select({ id, name, plate, vehicle }).from(drivers).where(isAnyOf(id, ids));
+});
+
 async function loadStops(db: Db, orderIds: string[]): Promise<Stop[]> {
-  const rows = await db
-    .select(STOP_COLUMNS)
-    .from(stops)
-    .where(inArray(stops.orderId, orderIds))
-    .orderBy(stops.seq);
+  const rows = await selectStops(db, { orderIds });
   return rows.map(({ details, finishedAt, ...stop }) => ({
     ...details,
     ...stop,
@@ -24,9 +30,7 @@ async function loadStops(db: Db, orderIds: string[]): Promise<Stop[]> {
 }
 
 async function loadDrivers(db: Db, ids: string[]): Promise<Driver[]> {
-  if (ids.length === 0) return [];
-  const { id, name, plate, vehicle } = drivers;
-  return db.select({ id, name, plate, vehicle }).from(drivers).where(inArray(id, ids));
+  return ids.length === 0 ? [] : selectDrivers(db, { ids });
 }
 
 /** Orders as customers see them, in at most three queries however many there are. */

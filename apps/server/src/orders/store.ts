@@ -1,6 +1,7 @@
 import { Refusal, type Leg } from '@hantar/core';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../platform/database/database.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import type { Work } from '../platform/work.ts';
 import { orders, stops, type OrderRow, type StopRow } from './tables.ts';
 
@@ -10,17 +11,21 @@ export interface OrderKey {
   userId?: string;
 }
 
+const selectOrder = prepared((db, { id, userId, lock }: OrderKey & { lock?: 'lock' }) => {
+  const query = db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.id, id), userId === undefined ? undefined : eq(orders.userId, userId)));
+  return lock ? query.for('no key update') : query;
+});
+
 /** `lock` holds the order to the end of the transaction, which is what decides every race. */
 export async function findOrder(
   db: Db,
   { id, userId }: OrderKey,
   lock?: 'lock',
 ): Promise<OrderRow | undefined> {
-  const query = db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.id, id), userId === undefined ? undefined : eq(orders.userId, userId)));
-  const [order] = await (lock ? query.for('no key update') : query);
+  const [order] = await selectOrder(db, { id, userId, lock });
   return order;
 }
 
@@ -57,18 +62,21 @@ export function announceOrder(work: Work, { id: orderId, userId }: OrderRow): vo
 
 export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'position' | 'version'>>;
 
+const updateOrder = prepared((db, { id, ...changes }: OrderChanges & { id: string }) =>
+  db
+    .update(orders)
+    .set({ ...changes, version: sql`${orders.version} + 1` })
+    .where(eq(orders.id, id))
+    .returning(),
+);
+
 /** Saves and announces a change. Call it with none after changing an order's stops or refunds. */
 export async function saveOrder(
   work: Work,
   id: string,
   changes: OrderChanges = {},
 ): Promise<OrderRow> {
-  const rows = await work.db
-    .update(orders)
-    .set({ ...changes, version: sql`${orders.version} + 1` })
-    .where(eq(orders.id, id))
-    .returning();
-  const order = onlyRow(rows);
+  const order = onlyRow(await updateOrder(work.db, { ...changes, id }));
   announceOrder(work, order);
   return order;
 }

@@ -10,7 +10,6 @@ import {
 import { getOrder, type OrderKey } from '../orders/store.ts';
 import type { OrderRow } from '../orders/tables.ts';
 import { after } from '../platform/clock.ts';
-import { onlyRow } from '../platform/database/database.ts';
 import { newCode } from '../platform/secrets.ts';
 import type { Services } from '../platform/services.ts';
 import type { Work } from '../platform/work.ts';
@@ -18,8 +17,8 @@ import { gatewaysOf } from './gateways/index.ts';
 import { presentPayment } from './present.ts';
 import { abandon, applyIntent, isLiveIntent, POLL_INTERVAL, reconcileTimer } from './reconcile.ts';
 import { requirePaymentSettings } from './settings.ts';
-import { deadlineOf, hasMoney, isPayable, paymentsOf } from './store.ts';
-import { payments, type PaymentRow } from './tables.ts';
+import { deadlineOf, hasMoney, insertPayment, isPayable, paymentsOf } from './store.ts';
+import type { PaymentRow } from './tables.ts';
 
 const PAYEE_LENGTH = 25;
 
@@ -32,7 +31,7 @@ type Step = { order: OrderRow } & ({ use: PaymentRow } | { cancelFirst: string }
 async function nextStep(work: Work, key: OrderKey, method: PaymentMethod): Promise<Step> {
   const { db, now } = work;
   const order = await getOrder(db, key, 'lock');
-  const earlier = await paymentsOf(db, order.id);
+  const earlier = await paymentsOf(db, { orderId: order.id });
   const paid = earlier.find(({ id }) => id === order.paymentId);
   if (paid && !hasEnded(order.status)) return { order, use: paid };
   if (!isPayable(order, now)) throw new Refusal('not_payable', whyNotPayable(order));
@@ -45,20 +44,16 @@ async function nextStep(work: Work, key: OrderKey, method: PaymentMethod): Promi
   }
   if (same) return { order, use: same };
 
-  const rows = await db
-    .insert(payments)
-    .values({
-      userId: order.userId,
-      orderId: order.id,
-      orderReference: order.reference,
-      method,
-      status: 'pending',
-      amountCents: order.price.totalCents,
-      qrReference: method === 'paynow' ? order.reference + newCode() : null,
-      createdAt: now,
-    })
-    .returning();
-  const payment = onlyRow(rows);
+  const payment = await insertPayment(db, {
+    userId: order.userId,
+    orderId: order.id,
+    orderReference: order.reference,
+    method,
+    status: 'pending',
+    amountCents: order.price.totalCents,
+    qrReference: method === 'paynow' ? order.reference + newCode() : null,
+    createdAt: now,
+  });
   if (method !== 'paynow')
     await work.schedule(reconcileTimer, payment.id, after(now, POLL_INTERVAL));
   return { order, use: payment };
@@ -120,7 +115,7 @@ export async function startAttempt(
 /** The attempt that matters now: the one that paid, a live intent, an unpaid code or the last. */
 export async function checkAttempts(services: Services, key: OrderKey): Promise<Attempt | null> {
   const order = await getOrder(services.db, key);
-  const all = await paymentsOf(services.db, order.id);
+  const all = await paymentsOf(services.db, { orderId: order.id });
   const paid = all.find(({ id }) => id === order.paymentId);
   const live = all.find(isLiveIntent);
   if (live && !paid) {

@@ -1,5 +1,4 @@
 import { api, canMove, Refusal } from '@hantar/core';
-import { and, eq } from 'drizzle-orm';
 import QRCode from 'qrcode';
 import { getOrder } from '../orders/store.ts';
 import type { Subject } from '../platform/services.ts';
@@ -12,7 +11,6 @@ import { deadlineTimer, reconcileTimer, statementTimer } from './reconcile.ts';
 import { refundTimer } from './refunds.ts';
 import { getPayment, paymentFor } from './store.ts';
 import { mountSupportCalls } from './support.ts';
-import { payments } from './tables.ts';
 import { mountWebhooks, noticeSweep } from './webhooks.ts';
 
 export const paymentsSubject: Subject = {
@@ -23,10 +21,9 @@ export const paymentsSubject: Subject = {
       startAttempt(services, { id: body.orderId, userId }, body.method),
     );
 
-    router.handle(api.payments.get, async ({ userId, params: { id } }) => {
-      const payment = await getPayment(db, and(eq(payments.id, id), eq(payments.userId, userId)));
-      return presentPayment(payment);
-    });
+    router.handle(api.payments.get, async ({ userId, params: { id } }) =>
+      presentPayment(await getPayment(db, { id, userId })),
+    );
 
     router.handle(api.payments.check, async ({ userId, params: { id } }) => ({
       attempt: await checkAttempts(services, { id, userId }),

@@ -1,6 +1,7 @@
 import type { Order, Payment, Refund } from '@hantar/core';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../platform/database/database.ts';
+import { isAnyOf, prepared } from '../platform/database/prepared.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from './tables.ts';
 
 export function presentPayment(row: PaymentRow): Payment {
@@ -15,16 +16,20 @@ export function presentRefund(row: RefundRow): Refund {
 
 type Money = Pick<Order, 'payment' | 'refunds'>;
 
+const selectWithRefunds = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .select()
+    .from(payments)
+    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(isAnyOf(payments.id, ids))
+    .orderBy(refunds.position),
+);
+
 /** Each payment with its refunds, by the payment's id. */
 export async function loadPayments(db: Db, ids: string[]): Promise<Map<string, Money>> {
   const found = new Map<string, Money>();
   if (ids.length === 0) return found;
-  const rows = await db
-    .select()
-    .from(payments)
-    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
-    .where(inArray(payments.id, ids))
-    .orderBy(refunds.position);
+  const rows = await selectWithRefunds(db, { ids });
   for (const { payments: payment, refunds: refund } of rows) {
     const money = found.get(payment.id) ?? { payment: presentPayment(payment), refunds: [] };
     if (refund) money.refunds.push(presentRefund(refund));

@@ -2,9 +2,12 @@ import { divideHalfUp, Refusal, type Receipt } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { OrderRow } from '../orders/tables.ts';
 import type { Db } from '../platform/database/database.ts';
+import { inserter } from '../platform/database/prepared.ts';
 import type { Work } from '../platform/work.ts';
 import { requirePaymentSettings } from './settings.ts';
 import { receipts } from './tables.ts';
+
+const insertReceipt = inserter(receipts);
 
 /** Copies the operator's details, so that a later change of settings alters no receipt. */
 export async function issueReceipt({ db, now, config }: Work, order: OrderRow): Promise<void> {
@@ -15,9 +18,7 @@ export async function issueReceipt({ db, now, config }: Work, order: OrderRow): 
   } = requirePaymentSettings(config.payments);
   const cents = divideHalfUp(order.price.totalCents * percent, 100 + percent);
   const gst = GST_NUMBER ? { registration: GST_NUMBER, percent, cents } : null;
-  await db
-    .insert(receipts)
-    .values({ orderId: order.id, operatorName: OPERATOR_NAME, gst, issuedAt: now });
+  await insertReceipt(db, { orderId: order.id, operatorName: OPERATOR_NAME, gst, issuedAt: now });
 }
 
 export async function getReceipt(db: Db, order: OrderRow): Promise<Receipt> {

@@ -1,6 +1,5 @@
 /** Timers that settle what no webhook reported, and end what was never paid. */
 import { SECOND, type Intent } from '@hantar/core';
-import { eq } from 'drizzle-orm';
 import { deleteUnpaidOrder } from '../orders/lifecycle.ts';
 import { findOrder } from '../orders/store.ts';
 import { after } from '../platform/clock.ts';
@@ -11,7 +10,7 @@ import type { Work } from '../platform/work.ts';
 import { gatewaysOf } from './gateways/index.ts';
 import { settleCredit, settleIntent } from './settle.ts';
 import { findPayment, isPayable, paymentsOf, savePayment } from './store.ts';
-import { payments, type PaymentRow } from './tables.ts';
+import type { PaymentRow } from './tables.ts';
 
 export const POLL_INTERVAL = 20 * SECOND;
 const STATEMENT_MARKER = 'bank_statement_cursor';
@@ -38,7 +37,7 @@ export const reconcileTimer: Timer = {
   kind: 'payment.reconcile',
   async run(services, id) {
     const { db, clock, transact } = services;
-    const payment = await findPayment(db, eq(payments.id, id));
+    const payment = await findPayment(db, { id });
     if (!payment || payment.closedAt) return;
     const isWanted = isPayable(await findOrder(db, { id: payment.orderId }), clock.now());
 
@@ -56,7 +55,7 @@ export const reconcileTimer: Timer = {
 
 /** For an order that wants no more money. The caller holds its lock. */
 export async function closeAttempts(work: Work, orderId: string): Promise<void> {
-  for (const payment of await paymentsOf(work.db, orderId)) {
+  for (const payment of await paymentsOf(work.db, { orderId })) {
     if (isLiveIntent(payment)) await work.schedule(reconcileTimer, payment.id);
     else if (!payment.closedAt) await abandon(work, payment);
   }

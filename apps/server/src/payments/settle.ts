@@ -3,23 +3,22 @@
  * through here, in any order and any number of times.
  */
 import type { Credit, Intent, Refund } from '@hantar/core';
-import { eq } from 'drizzle-orm';
 import { moveOrder } from '../orders/moves.ts';
 import type { OrderRow } from '../orders/tables.ts';
-import { onlyRow } from '../platform/database/database.ts';
 import type { Work } from '../platform/work.ts';
 import { cardToRecord } from './cards.ts';
 import { startRefund } from './refunds.ts';
 import {
   findPayment,
   hasMoney,
+  insertPayment,
   isOurReference,
   isPayable,
   lockPayment,
   savePayment,
   type Locked,
 } from './store.ts';
-import { payments, type PaymentRow } from './tables.ts';
+import type { PaymentRow } from './tables.ts';
 
 type Money = Pick<Credit, 'amountCents' | 'currency'>;
 
@@ -46,7 +45,7 @@ async function finish(work: Work, { payment, order }: Locked, money: Money): Pro
 /** Gives the payment as the intent leaves it, or nothing if the intent is not ours. */
 export async function settleIntent(work: Work, intent: Intent): Promise<PaymentRow | undefined> {
   if (!isOurReference(intent.reference)) return undefined;
-  const known = await findPayment(work.db, eq(payments.id, intent.reference));
+  const known = await findPayment(work.db, { id: intent.reference });
   if (!known) return undefined;
   const { payment: before, order } = await lockPayment(work, known);
   if (hasMoney(before) || before.method === 'paynow') return before;
@@ -67,7 +66,7 @@ export async function settleIntent(work: Work, intent: Intent): Promise<PaymentR
 }
 
 async function lockByQr(work: Work, reference: string): Promise<Locked | undefined> {
-  const attempt = await findPayment(work.db, eq(payments.qrReference, reference.toUpperCase()));
+  const attempt = await findPayment(work.db, { qrReference: reference.toUpperCase() });
   return attempt && lockPayment(work, attempt);
 }
 
@@ -75,7 +74,7 @@ async function lockByQr(work: Work, reference: string): Promise<Locked | undefin
 export async function settleCredit(work: Work, credit: Credit): Promise<void> {
   const { db, now } = work;
   const locked = await lockByQr(work, credit.reference);
-  if (!locked || (await findPayment(db, eq(payments.chargeId, credit.id)))) return;
+  if (!locked || (await findPayment(db, { chargeId: credit.id }))) return;
 
   const { payment: attempt, order } = locked;
   const { id: chargeId, amountCents } = credit;
@@ -87,7 +86,7 @@ export async function settleCredit(work: Work, credit: Credit): Promise<void> {
     // A code can be paid twice or with another sum. Each such credit is a payment of its own.
     const { userId, orderId, orderReference, method } = attempt;
     const values = { ...received, userId, orderId, orderReference, method, createdAt: now };
-    payment = onlyRow(await db.insert(payments).values(values).returning());
+    payment = await insertPayment(db, values);
   }
   await finish(work, { payment, order }, credit);
 }

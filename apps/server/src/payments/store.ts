@@ -1,9 +1,10 @@
 import { idSchema, PAYMENT_WINDOW, Refusal } from '@hantar/core';
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { findOrder } from '../orders/store.ts';
 import type { OrderRow } from '../orders/tables.ts';
 import { after } from '../platform/clock.ts';
 import { onlyRow, type Db } from '../platform/database/database.ts';
+import { inserter, prepared } from '../platform/database/prepared.ts';
 import type { Work } from '../platform/work.ts';
 import { payments, type PaymentRow } from './tables.ts';
 
@@ -24,21 +25,37 @@ export function isOurReference(reference: string): boolean {
   return idSchema.safeParse(reference).success;
 }
 
-export async function findPayment(db: Db, where: SQL | undefined): Promise<PaymentRow | undefined> {
-  const [payment] = await db.select().from(payments).where(where);
+export const insertPayment = inserter(payments);
+
+type PaymentKey = { id: string; userId?: string } | { chargeId: string } | { qrReference: string };
+
+function matching(key: PaymentKey): SQL | undefined {
+  if ('chargeId' in key) return eq(payments.chargeId, key.chargeId);
+  if ('qrReference' in key) return eq(payments.qrReference, key.qrReference);
+  const { id, userId } = key;
+  return and(eq(payments.id, id), userId === undefined ? undefined : eq(payments.userId, userId));
+}
+
+const selectPayment = prepared((db, key: PaymentKey & { lock?: 'lock' }) => {
+  const query = db.select().from(payments).where(matching(key));
+  return key.lock ? query.for('no key update') : query;
+});
+
+export async function findPayment(db: Db, key: PaymentKey): Promise<PaymentRow | undefined> {
+  const [payment] = await selectPayment(db, key);
   return payment;
 }
 
-export async function getPayment(db: Db, where: SQL | undefined): Promise<PaymentRow> {
-  const payment = await findPayment(db, where);
+export async function getPayment(db: Db, key: PaymentKey): Promise<PaymentRow> {
+  const payment = await findPayment(db, key);
   if (!payment) throw new Refusal('not_found', 'There is no such payment.');
   return payment;
 }
 
 /** Oldest first. */
-export function paymentsOf(db: Db, orderId: string): Promise<PaymentRow[]> {
-  return db.select().from(payments).where(eq(payments.orderId, orderId)).orderBy(payments.position);
-}
+export const paymentsOf = prepared((db, { orderId }: { orderId: string }) =>
+  db.select().from(payments).where(eq(payments.orderId, orderId)).orderBy(payments.position),
+);
 
 export interface Locked {
   payment: PaymentRow;
@@ -49,19 +66,24 @@ export interface Locked {
 /** Locks a payment's order and then the payment, whose lock also covers its refunds. */
 export async function lockPayment({ db }: Work, { id, orderId }: PaymentRow): Promise<Locked> {
   const order = await findOrder(db, { id: orderId }, 'lock');
-  const rows = await db.select().from(payments).where(eq(payments.id, id)).for('no key update');
-  return { order, payment: onlyRow(rows) };
+  return { order, payment: onlyRow(await selectPayment(db, { id, lock: 'lock' })) };
 }
+
+type PaymentChanges = Partial<Omit<PaymentRow, 'id' | 'position'>>;
+
+const updatePayment = prepared((db, { id, ...changes }: PaymentChanges & { id: string }) =>
+  db.update(payments).set(changes).where(eq(payments.id, id)).returning(),
+);
 
 export async function savePayment(
   { db }: Work,
   id: string,
-  changes: Partial<Omit<PaymentRow, 'id' | 'position'>>,
+  changes: PaymentChanges,
 ): Promise<PaymentRow> {
-  return onlyRow(await db.update(payments).set(changes).where(eq(payments.id, id)).returning());
+  return onlyRow(await updatePayment(db, { ...changes, id }));
 }
 
 /** The payment that paid for an order. */
 export async function paymentFor(db: Db, { paymentId }: OrderRow): Promise<PaymentRow | undefined> {
-  return paymentId ? findPayment(db, eq(payments.id, paymentId)) : undefined;
+  return paymentId ? findPayment(db, { id: paymentId }) : undefined;
 }

@@ -49,7 +49,7 @@ async function resolveRefund(work: Work, id: string, isRetry: boolean): Promise<
 
 export function mountSupportCalls(router: Router, { db, transact }: Services): void {
   router.handle(supportPaymentsApi.get, async ({ params }) => {
-    const payment = await getPayment(db, eq(payments.id, params.id));
+    const payment = await getPayment(db, params);
     const { chargeId, qrReference } = payment;
     return { ...presentPayment(payment), chargeId, qrReference };
   });

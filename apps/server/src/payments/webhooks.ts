@@ -2,6 +2,7 @@ import { DAY, HOUR, webhookPath, type GatewayName, type GatewayNotice } from '@h
 import { lt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { after } from '../platform/clock.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import type { Services } from '../platform/services.ts';
 import type { Timer } from '../platform/timers.ts';
 import type { Work } from '../platform/work.ts';
@@ -13,12 +14,12 @@ import { gatewayNotices } from './tables.ts';
 
 const KEPT_FOR = 7 * DAY;
 
+const insertUnlessSeen = prepared((db, notice: typeof gatewayNotices.$inferInsert) =>
+  db.insert(gatewayNotices).values(notice).onConflictDoNothing().returning(),
+);
+
 async function actOn(work: Work, gateway: GatewayName, notice: GatewayNotice): Promise<void> {
-  const stored = await work.db
-    .insert(gatewayNotices)
-    .values({ gateway, id: notice.id, receivedAt: work.now })
-    .onConflictDoNothing()
-    .returning();
+  const stored = await insertUnlessSeen(work.db, { gateway, id: notice.id, receivedAt: work.now });
   if (stored.length === 0) return;
 
   // Neither gateway is believed about the other's money.

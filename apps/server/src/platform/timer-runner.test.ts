@@ -28,7 +28,7 @@ function runnerOf(timer: Timer) {
 }
 
 const set = (timer: Timer, key: string, at = now) =>
-  setTimer(database.db, timer, key, new Date(at));
+  setTimer(database.db, { kind: timer.kind, key, dueAt: new Date(at) });
 const rows = () => database.db.select().from(timers);
 
 test('each timer runs once among several servers, and not before its time', async () => {

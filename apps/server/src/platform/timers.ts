@@ -1,4 +1,4 @@
-import type { Db } from './database/database.ts';
+import { prepared } from './database/prepared.ts';
 import type { Services } from './services.ts';
 import { timers } from './tables.ts';
 
@@ -13,12 +13,12 @@ export interface Timer {
   run(services: Services, key: string): Promise<void>;
 }
 
-export async function setTimer(db: Db, { kind }: Timer, key: string, dueAt: Date): Promise<void> {
-  await db
+export const setTimer = prepared((db, timer: { kind: string; key: string; dueAt: Date }) =>
+  db
     .insert(timers)
-    .values({ kind, key, dueAt })
+    .values(timer)
     .onConflictDoUpdate({
       target: [timers.kind, timers.key],
-      set: { dueAt, claim: null, attempts: 0 },
-    });
-}
+      set: { dueAt: timer.dueAt, claim: null, attempts: 0 },
+    }),
+);

@@ -35,7 +35,7 @@ export class Work {
 
   /** Sets a timer, or moves it if one of this kind and key is already set. */
   async schedule(timer: Timer, key: string, dueAt: Date = this.now): Promise<void> {
-    await setTimer(this.db, timer, key, dueAt);
+    await setTimer(this.db, { kind: timer.kind, key, dueAt });
     this.hasDueTimer ||= dueAt <= this.now;
   }
 

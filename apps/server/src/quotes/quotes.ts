@@ -9,7 +9,8 @@ import {
 import { and, eq } from 'drizzle-orm';
 import { getUser } from '../accounts/users.ts';
 import { after } from '../platform/clock.ts';
-import { onlyRow, type Db } from '../platform/database/database.ts';
+import type { Db } from '../platform/database/database.ts';
+import { inserter, prepared } from '../platform/database/prepared.ts';
 import type { Services } from '../platform/services.ts';
 import { getUsableVoucher } from '../rewards/vouchers.ts';
 import { planRoute } from './route-plan.ts';
@@ -17,6 +18,15 @@ import { quotes, type QuoteRow } from './tables.ts';
 import { presentTerms, requireBookableTime } from './terms.ts';
 
 type QuoteRequest = ParsedInputOf<typeof api.quotes.create>['body'];
+
+const insertQuote = inserter(quotes);
+
+const selectQuote = prepared((db, { id, userId }: Pick<QuoteRow, 'id' | 'userId'>) =>
+  db
+    .select()
+    .from(quotes)
+    .where(and(eq(quotes.id, id), eq(quotes.userId, userId))),
+);
 
 export function presentQuote(row: QuoteRow): Quote {
   const { id, stops, legs, expiresAt } = row;
@@ -46,31 +56,24 @@ export async function createQuote(
   return transact(async (work) => {
     // Planning takes a while, and a quote saved after the account's deletion would outlive it.
     await getUser(work.db, userId, 'lock');
-    const rows = await work.db
-      .insert(quotes)
-      .values({
-        userId,
-        type,
-        vehicle,
-        scheduledAt,
-        voucherId,
-        optimised: optimise,
-        durationSeconds: route.durationSeconds,
-        price,
-        stops: route.order.flatMap((index) => stops[index] ?? []),
-        legs: route.legs,
-        expiresAt: after(now, QUOTE_LIFE),
-      })
-      .returning();
-    return onlyRow(rows);
+    return insertQuote(work.db, {
+      userId,
+      type,
+      vehicle,
+      scheduledAt,
+      voucherId,
+      optimised: optimise,
+      durationSeconds: route.durationSeconds,
+      price,
+      stops: route.order.flatMap((index) => stops[index] ?? []),
+      legs: route.legs,
+      expiresAt: after(now, QUOTE_LIFE),
+    });
   });
 }
 
 export async function getQuote(db: Db, userId: string, id: string): Promise<QuoteRow> {
-  const [quote] = await db
-    .select()
-    .from(quotes)
-    .where(and(eq(quotes.id, id), eq(quotes.userId, userId)));
+  const [quote] = await selectQuote(db, { id, userId });
   if (!quote) throw new Refusal('not_found', 'There is no such quote. Get a new one.');
   return quote;
 }

@@ -1,10 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../platform/database/database.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import type { Work } from '../platform/work.ts';
 import { referrals, type ReferralRow } from './tables.ts';
 
+const selectReferral = prepared((db, { refereeId }: { refereeId: string }) =>
+  db.select().from(referrals).where(eq(referrals.refereeId, refereeId)),
+);
+
 export async function findReferral(db: Db, refereeId: string): Promise<ReferralRow | undefined> {
-  const [referral] = await db.select().from(referrals).where(eq(referrals.refereeId, refereeId));
+  const [referral] = await selectReferral(db, { refereeId });
   return referral;
 }
 

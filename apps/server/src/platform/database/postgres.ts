@@ -56,14 +56,19 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
   const pool = new pg.Pool({ ...options, ...CONNECTING, ...TIME_LIMITS });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
+  // A connection keeps its handle, and with it the queries that have been prepared on it.
+  const handles = new WeakMap<pg.PoolClient, Db>();
+
   // Given the pool, Drizzle never returns a connection whose BEGIN fails, and outages would empty it.
   async function transaction<T>(run: (tx: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect().catch((cause: Error) => {
       throw new DrizzleQueryError('begin', [], cause);
     });
+    const db = handles.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    handles.set(client, db);
     let isBroken = false;
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
+      return await db.transaction(run);
     } catch (error) {
       isBroken = isOutage(error);
       throw error;
