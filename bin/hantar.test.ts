@@ -5,10 +5,16 @@ import { join } from 'node:path';
 import { api } from '@hantar/core';
 import { at, osmFile } from '@hantar/geo/testing';
 import { createClient } from '@hantar/server';
-import { startServerCommand, TEST_PASSWORD, TestCustomer } from '@hantar/stand-ins/testing';
+import {
+  startCluster,
+  startServerCommand,
+  TEST_PASSWORD,
+  TestCustomer,
+} from '@hantar/stand-ins/testing';
 import { execa } from 'execa';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { dependencies, version } from '../package.json';
+import { startPostgres } from '../scripts/lib/postgres.ts';
 
 const home = await mkdtemp(join(tmpdir(), 'hantar-package-'));
 const command = join(home, 'node_modules/.bin/hantar');
@@ -23,8 +29,8 @@ const hantar = (args: string[], settings = {}) =>
     reject: false,
   });
 
-async function start() {
-  const server = await startServerCommand([command], { cwd: home, env });
+async function start(settings = {}) {
+  const server = await startServerCommand([command], { cwd: home, env: { ...env, ...settings } });
   const stop = () => (server.stop(), server.ended.then(() => undefined));
   onTestFinished(stop);
   return { url: server.url, call: createClient(server.url), stop };
@@ -93,4 +99,24 @@ test('the demo serves the app, takes a booking, and keeps it across a map import
 
   expect(await readdir(join(home, 'data'))).toEqual(expect.arrayContaining(['database', 'map']));
   expect(await readdir(installed, { recursive: true })).toEqual(filesBefore);
+});
+
+test('under NODE_ENV=production it names the missing settings, and with them takes a booking', async () => {
+  expect(await hantar([], { NODE_ENV: 'production' })).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('DATABASE_URL'),
+  });
+
+  const postgres = await startPostgres({ fsync: 'off' });
+  onTestFinished(postgres.close);
+  const cluster = await startCluster({ postgresUrl: postgres.url, servers: 0 });
+  onTestFinished(cluster.close);
+  const { url, call } = await start(cluster.settings);
+
+  expect(await call(api.meta.get)).toMatchObject({ mode: 'production' });
+  expect((await fetch(`${url}/sandbox/processor`)).status).toBe(404);
+  expect(await (await fetch(url)).text()).toContain('<title>Hantar</title>');
+  const customer = await cluster.signUp(url);
+  const body = { orderId: (await customer.book()).id, method: 'card' };
+  expect((await customer.call(api.payments.create, { body })).sheet).toBeTruthy();
 });

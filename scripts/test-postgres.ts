@@ -1,9 +1,8 @@
-import { findPostgres, startPostgres } from './lib/postgres.ts';
-import { fail } from './lib/run.ts';
+import { requirePostgres, startPostgres } from './lib/postgres.ts';
 import { exitOnSignals } from './lib/signals.ts';
 import { conclude, runVitest } from './lib/test-runners.ts';
 
-if (!findPostgres()) fail('Install PostgreSQL 15 or later, and put its initdb on PATH.');
+requirePostgres();
 exitOnSignals();
 
 const cluster = await startPostgres({ fsync: 'off', full_page_writes: 'off' });

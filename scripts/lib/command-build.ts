@@ -49,9 +49,8 @@ export async function buildCommand(): Promise<void> {
     absWorkingDir: ROOT,
     entryPoints: ['bin/hantar.ts'],
     outdir: OUT,
+    // One file: with splitting, an `import()` of a CommonJS library loses its named exports.
     bundle: true,
-    // So that production never loads the stand-ins.
-    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',

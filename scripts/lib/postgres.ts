@@ -13,6 +13,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import which from 'which';
+import { fail } from './run.ts';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -38,6 +39,10 @@ export function findPostgres(): string | undefined {
     .sort((a, b) => Number(b) - Number(a))
     .map((version) => path.join(DEBIAN_VERSIONS, version, 'bin'))
     .find((folder) => existsSync(path.join(folder, 'initdb')));
+}
+
+export function requirePostgres(): void {
+  if (!findPostgres()) fail('Install PostgreSQL 15 or later, and put its initdb on PATH.');
 }
 
 /** PostgreSQL refuses to run as root. */
