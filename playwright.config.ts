@@ -1,15 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/lib/chromium.ts';
-
-/** Stops Chromium from calling out to anything but the page under test. */
-const QUIET_FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-gpu',
-  '--disable-quic',
-  '--disable-sync',
-  '--no-first-run',
-];
+import { launchOptions } from './scripts/lib/chromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -27,6 +17,6 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: QUIET_FLAGS },
+    launchOptions: launchOptions(),
   },
 });

@@ -1,10 +1,25 @@
 import { existsSync } from 'node:fs';
+import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { fail, run } from './run.ts';
+
+/** Stops Chromium from calling out to anything but the page under test. */
+const QUIET_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
 
 /** The Chromium that this machine has. Without one, Playwright uses its own download. */
 export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH || (which.sync('chromium', { nothrow: true }) ?? undefined);
+}
+
+export function launchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: QUIET_FLAGS };
 }
 
 async function installDebianChromium(): Promise<void> {
