@@ -1,7 +1,7 @@
 import type { LatLng, Leg, MapInfo, MapTile, Place, TileAddress } from '@hantar/core';
 
 /** Why a point cannot be a stop. `no_road` is only ever said of a full pack. */
-export type Unserved = 'sea' | 'abroad' | 'no_road';
+export type Unserved = 'sea' | 'abroad' | 'island' | 'no_road';
 
 export interface Trip {
   /** Indexes into the entered points, in driving order. Starts at 0, the pickup. */

@@ -7,6 +7,7 @@ import { planTrip } from './routing/plan.ts';
 import { Router } from './routing/router.ts';
 import { createGazetteer } from './search/index.ts';
 import { starterSource } from './starter/index.ts';
+import { DRIVABLE_ISLANDS } from './starter/outline.ts';
 import { cutTile } from './view/tile.ts';
 
 const MAX_METRES_FROM_ROAD = 500;
@@ -25,8 +26,10 @@ export function createGeo(pack: Pack): Geo {
     ...createGazetteer({ ...pack, kind: info.kind }),
     whyUnserved(point) {
       const offLand = whyOffLand(land, point);
+      if (offLand) return offLand;
+      if (whyOffLand(DRIVABLE_ISLANDS, point)) return 'island';
       // The starter map has main roads only, so distance from them says nothing.
-      if (offLand || info.kind === 'starter') return offLand;
+      if (info.kind === 'starter') return null;
       return router.metresToRoad(point) > MAX_METRES_FROM_ROAD ? 'no_road' : null;
     },
     plan: (points, { optimise }) => planTrip(router, points, optimise),

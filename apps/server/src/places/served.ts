@@ -4,6 +4,7 @@ import type { Geo, Unserved } from '@hantar/geo';
 const REASONS: Record<Unserved, string> = {
   sea: 'is in the sea. Move it onto land',
   abroad: 'is outside Singapore. We deliver within Singapore only',
+  island: 'is on an island that no road reaches. Choose its ferry terminal instead',
   no_road: 'is more than 500 m from any road that we can reach. Move it nearer to one',
 };
 

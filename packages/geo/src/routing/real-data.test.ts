@@ -21,6 +21,6 @@ describe.skipIf(!folder)('routes on real roads (skipped unless GEO_DATA names it
   });
 
   it('do not reach an island that has no bridge', () => {
-    expect(geo.whyUnserved({ lat: 1.412, lng: 103.958 })).toMatch(/^(no_road|sea)$/);
+    expect(geo.whyUnserved({ lat: 1.412, lng: 103.958 })).toBe('island');
   });
 });

@@ -171,4 +171,12 @@ describe('planning a trip', () => {
     const inTheForest = { lat: 1.36, lng: 103.8 };
     expect((await loadGeo()).whyUnserved(inTheForest)).toBeNull();
   });
+
+  it('refuses Ubin and Tekong, but not Sentosa or the Changi shore', async () => {
+    const { whyUnserved } = await loadGeo();
+    expect(whyUnserved({ lat: 1.403, lng: 103.97 })).toBe('island');
+    expect(whyUnserved({ lat: 1.41, lng: 104.05 })).toBe('island');
+    expect(whyUnserved({ lat: 1.25, lng: 103.83 })).toBeNull();
+    expect(whyUnserved({ lat: 1.3915, lng: 103.9875 })).toBeNull();
+  });
 });

@@ -42,11 +42,11 @@ const PULAU_TEKONG = `
 4300,10280 4380,10380 4410,10500 4370,10630 4280,10730 4150,10800 4000,10850 3850,10800
 3740,10680 3720,10520 3810,10380 3930,10270 4060,10200 4200,10210`;
 
+/** The main island, and those that a bridge or a causeway joins to it. */
+export const DRIVABLE_ISLANDS: LatLng[][] = [MAIN_ISLAND, SENTOSA, JURONG_ISLAND].map(readLine);
+
 /** Singapore's larger islands, the main one first, drawn to within a few hundred metres. */
 export const ISLANDS: LatLng[][] = [
-  MAIN_ISLAND,
-  SENTOSA,
-  JURONG_ISLAND,
-  PULAU_UBIN,
-  PULAU_TEKONG,
-].map(readLine);
+  ...DRIVABLE_ISLANDS,
+  ...[PULAU_UBIN, PULAU_TEKONG].map(readLine),
+];
