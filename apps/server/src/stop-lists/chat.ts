@@ -11,11 +11,12 @@ const NOTICE =
 
 export interface Message {
   text: string;
+  sender?: string;
   /** WhatsApp wrote it, not a person. */
   isNotice: boolean;
 }
 
-/** The messages of a chat without their times and senders, or undefined if this is no chat. */
+/** The messages of a chat without their times, or undefined if this is no chat. */
 export function messagesOf(text: string): Message[] | undefined {
   const [preamble = '', ...stamped] = text.split(STAMP);
   if (stamped.length === 0) return undefined;
@@ -23,7 +24,9 @@ export function messagesOf(text: string): Message[] | undefined {
     const sender = SENDER.exec(message);
     if (sender?.index !== 0) return { text: message.trim(), isNotice: !/\d{4}/.test(message) };
     const body = message.slice(sender[0].length).replace('<This message was edited>', '').trim();
-    return { text: body, isNotice: NOTICE.test(body) };
+    // WhatsApp puts a tilde before the name of someone who is not a contact.
+    const name = sender[0].replace(/^~ ?|: ?$/g, '');
+    return { text: body, sender: name, isNotice: NOTICE.test(body) };
   });
   return [{ text: preamble.trim(), isNotice: false }, ...messages].filter(({ text }) => text);
 }

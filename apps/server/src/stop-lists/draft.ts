@@ -8,6 +8,8 @@ export interface Draft {
   units: string[];
   postalCodes: string[];
   note: string;
+  /** Who sent it in a chat, as a name or a number. They may not be the recipient. */
+  sender?: string;
 }
 
 /** What a list holds: its stops, and the titles and column headings around them. */

@@ -6,7 +6,7 @@ export type Field = 'name' | 'phone' | 'address' | 'block' | 'unit' | 'postalCod
 const HEADINGS: [Field | null, RegExp][] = [
   [null, /\b(e ?mail|sender|billing|pick ?up|product|item|price|cost|id|date|time|fax)\b/],
   ['postalCode', /\b(post(al)? ?code|postal|zip ?code|zip|poskod)\b/],
-  ['note', /\b(notes?|remarks?|instructions?|comments?|memo|requests?)\b/],
+  ['note', /\b(notes?|remarks?|instructions?|comments?|memo|requests?|anything else)\b/],
   ['phone', /\b((hand|tele|cell)? ?phone|mobile|h ?p|tel|whatsapp|contact (no|num|number))\b/],
   ['unit', /\b(unit|apartment|apt)\b/],
   ['address', /\b(address|addr|street|road|building|location|destination|alamat)\b/],
@@ -18,6 +18,8 @@ const HEADINGS: [Field | null, RegExp][] = [
 /** The field that a column heading or a label names, in any case or punctuation. */
 export function fieldNamed(label: string): Field | undefined {
   const words = label
+    // A form's aside, as in "Address (with unit number)", may name other fields.
+    .replace(/(?<=\w) ?(\(.*\)|\b(incl|including|with)\b.*)/i, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/#/g, ' no ')

@@ -2,6 +2,7 @@ import { isLoose } from './assemble.ts';
 import { hasListMarker, piecesOfLine, type IsPlace, type Piece } from './pieces.ts';
 
 const MAX_LINES = 15;
+const DETAILS = ['phone', 'address', 'unit', 'postalCode'] as const;
 
 /** The lines that make up one stop. */
 export interface Passage {
@@ -36,6 +37,20 @@ export function passagesOf(text: string, isPlace: IsPlace): Passage[] {
   return groups.map(joined);
 }
 
+/** Whether a later message gives what an earlier one lacks, and nothing that could be another stop's. */
+export function completes(later: Passage, earlier: Passage): boolean {
+  const both = (test: (passage: Passage) => boolean): boolean => test(later) && test(earlier);
+  const mayName = (passage: Passage): boolean =>
+    has(passage, 'name') || passage.pieces.some(isLoose);
+  return (
+    both((passage) => DETAILS.some((kind) => has(passage, kind))) &&
+    !DETAILS.some((kind) => both((passage) => has(passage, kind))) &&
+    !both(mayName) &&
+    // Beside a whole stop, a lone street or postal code may be another one.
+    !(both(hasAddress) && [later, earlier].some((passage) => has(passage, 'phone')))
+  );
+}
+
 function hasAddress(passage: Passage): boolean {
   return has(passage, 'address') || has(passage, 'postalCode');
 }
@@ -64,7 +79,7 @@ function isBareName(line: Passage | undefined): boolean {
   return line?.pieces.length === 1 && line.pieces.every(isLoose);
 }
 
-function joined(lines: Passage[]): Passage {
+export function joined(lines: Passage[]): Passage {
   return {
     source: lines.map((line) => line.source).join('\n'),
     pieces: lines.flatMap((line) => line.pieces),

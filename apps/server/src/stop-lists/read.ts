@@ -3,7 +3,7 @@ import { MAX_STOP_LIST_ROWS, Refusal, STOP_LIST_TOO_LONG } from '@hantar/core';
 import { draftOf } from './assemble.ts';
 import { messagesOf, type Message } from './chat.ts';
 import type { Draft, Reading } from './draft.ts';
-import { passagesOf } from './lines.ts';
+import { completes, joined, passagesOf, type Passage } from './lines.ts';
 import { piecesOfCells, piecesOfLine, type IsPlace } from './pieces.ts';
 import { columnsOf, draftOfRow, plainNumber, rowsOf, type Columns, type Row } from './table.ts';
 
@@ -48,7 +48,9 @@ function readRows(rows: Row[], isPlace: IsPlace): Reading {
       columns = named;
       reading.headings.push(row.source);
     } else if (columns && filled.length > 1 && !row.cells.slice(columns.length).some(Boolean)) {
-      reading.drafts.push(draftOfRow(row, columns));
+      const draft = draftOfRow(row, columns);
+      if (isTotal(draft)) reading.headings.push(row.source);
+      else reading.drafts.push(draft);
     } else {
       // No headings, or cells that do not line up with them, as when a comma went unquoted.
       const pieces =
@@ -57,7 +59,8 @@ function readRows(rows: Row[], isPlace: IsPlace): Reading {
           : piecesOfLine(filled.join(), isPlace);
       const draft = draftOf(row.source, pieces, isPlace);
       const mayBeTitle = at < firstHeadings || (reading.drafts.length === 0 && filled.length === 1);
-      if (mayBeTitle && !hasStopDetails(draft)) reading.headings.push(row.source);
+      if ((mayBeTitle && !hasStopDetails(draft)) || isTotal(draft))
+        reading.headings.push(row.source);
       else reading.drafts.push(draft);
     }
   }
@@ -65,14 +68,38 @@ function readRows(rows: Row[], isPlace: IsPlace): Reading {
 }
 
 function readMessages(messages: Message[], isPlace: IsPlace): Reading {
-  const headings = messages.filter(({ isNotice }) => isNotice).map(({ text }) => text);
-  const drafts = messages
-    .filter(({ isNotice }) => !isNotice)
-    .flatMap(({ text }) => passagesOf(text, isPlace))
-    .map(({ source, pieces }) => draftOf(source, pieces, isPlace));
-  const firstStop = drafts.findIndex((draft) => hasStopDetails(draft) || draft.address);
-  const titles = drafts.splice(0, Math.max(0, firstStop)).map(({ source }) => source);
-  return { drafts, headings: [...titles, ...headings] };
+  const passages: (Passage & Pick<Message, 'sender'>)[] = [];
+  for (const { text, sender } of messages.filter(({ isNotice }) => !isNotice)) {
+    const found = passagesOf(text, isPlace);
+    const [only] = found.length === 1 ? found : [];
+    const last = passages.at(-1);
+    if (only && sender && last?.sender === sender && completes(only, last)) {
+      Object.assign(last, joined([last, only]));
+    } else {
+      passages.push(...found.map((passage) => ({ ...passage, sender })));
+    }
+  }
+
+  const drafts = passages.map(({ source, pieces, sender }) => ({
+    ...draftOf(source, pieces, isPlace),
+    sender,
+  }));
+  const mayBeStop = (draft: Draft): boolean => hasStopDetails(draft) || draft.address !== '';
+  const firstStop = drafts.findIndex(mayBeStop);
+  const isAside = (draft: Draft, at: number): boolean =>
+    at < firstStop || isTotal(draft) || (draft.sender !== undefined && !mayBeStop(draft));
+  return {
+    drafts: drafts.filter((draft, at) => !isAside(draft, at)),
+    headings: [
+      ...drafts.filter(isAside).map(({ source }) => source),
+      ...messages.filter(({ isNotice }) => isNotice).map(({ text }) => text),
+    ],
+  };
+}
+
+/** The sum under a list, as in "Total: 18 cakes". */
+function isTotal(draft: Draft): boolean {
+  return /^\W*(?:grand |sub-?)?total\P{L}*?\d/iu.test(draft.source) && !hasStopDetails(draft);
 }
 
 function hasStopDetails({ phones, postalCodes, units, address }: Draft): boolean {

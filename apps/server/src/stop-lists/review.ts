@@ -66,14 +66,18 @@ async function readWithMap(text: string, atlas: Atlas): Promise<Reading> {
 
 function reviewStop(draft: Draft, atlas: Atlas): StopListRow {
   const inAddress = liftUnit(draft.address);
-  const contactName = checkName(draft.name);
-  const contactPhone = checkPhones(draft.phones);
+  const senderPhone = parsePhone(draft.sender ?? '');
+  const senderName = /\p{L}/u.test(draft.sender ?? '') ? draft.sender : undefined;
+  const contactName = checkName(draft.name, senderName);
+  const contactPhone = checkPhones(draft.phones, senderPhone);
+  const note = checkNote(draft.note);
   const unit = checkUnits([...draft.units, inAddress.value ?? []].flat());
   const place = checkAddress(inAddress.rest, draft.postalCodes, atlas);
   const checks = [
     ['contactName', contactName],
     ['contactPhone', contactPhone],
     ['unit', unit],
+    ['note', note],
     ['place', place],
   ] as const;
   return {
@@ -81,7 +85,7 @@ function reviewStop(draft: Draft, atlas: Atlas): StopListRow {
     contactName: contactName.contactName,
     contactPhone: contactPhone.contactPhone,
     unit: unit.unit,
-    note: draft.note.replace(/\s+/g, ' ').trim() || null,
+    note: note.note,
     address: place.address,
     place: place.place,
     candidates: place.candidates,
@@ -89,26 +93,35 @@ function reviewStop(draft: Draft, atlas: Atlas): StopListRow {
   };
 }
 
-function checkName(name: string): Checked<'contactName'> {
+function checkName(name: string, sender: string | undefined): Checked<'contactName'> {
   const { data, error } = contactFields.shape.contactName.safeParse(name);
   if (data) return { contactName: data };
   const message = error?.issues[0]?.message ?? 'Enter a contact name.';
-  return { contactName: null, problem: { code: 'no_name', message } };
+  const suggestions = sender ? [sender] : undefined;
+  return { contactName: null, problem: { code: 'no_name', message, suggestions } };
 }
 
-function checkPhones(typed: string[]): Checked<'contactPhone'> {
+function checkPhones(typed: string[], sender: string | null): Checked<'contactPhone'> {
   const [phone, ...others] = new Set(typed.flatMap((text) => parsePhone(text) ?? []));
   if (phone && others.length === 0) return { contactPhone: phone };
+  const likely = phone ? [phone, ...others] : sender && [sender];
+  const suggestions = likely ? likely.map(formatPhone) : undefined;
   const refused = (code: StopListProblem['code'], message: string): Checked<'contactPhone'> => ({
     contactPhone: null,
-    problem: { code, message },
+    problem: { code, message, suggestions },
   });
   if (phone) {
-    const all = [phone, ...others].map(formatPhone).join(' or ');
-    return refused('several_phones', `Enter the one number to call: ${all}.`);
+    return refused('several_phones', `Enter the one number to call: ${suggestions?.join(' or ')}.`);
   }
   if (typed.length === 0) return refused('no_phone', 'Enter a phone number.');
   return refused('bad_phone', `"${typed.join(' ')}" is not a Singapore phone number.`);
+}
+
+/** A note that is too long keeps its text, for the customer to shorten. */
+function checkNote(typed: string): Checked<'note'> {
+  const note = typed.replace(/\s+/g, ' ').trim();
+  const [issue] = stopFields.shape.note.safeParse(note).error?.issues ?? [];
+  return { note: note || null, problem: issue && { code: 'long_note', message: issue.message } };
 }
 
 function checkUnits(typed: string[]): Checked<'unit'> {

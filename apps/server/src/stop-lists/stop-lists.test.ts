@@ -53,6 +53,29 @@ describe('the same three stops', () => {
         '2\tHafiz\t62220002\t1\tHarbourFront Walk\t#02-33\t98585',
         '3\tDevi\t83330003\tPlaza Singapura\t\t\tFragile',
       ],
+      'a form’s answers': [
+        'Timestamp,Your name,Mobile (for delivery),Full address (incl. unit no.),Anything else we should know?',
+        '3/6/2027 10:11:12,Mei Ling,91110001,"78 Airport Blvd, #B1-201","Ring twice, then wait"',
+        '3/6/2027 10:12:40,Hafiz,62220002,1 HarbourFront Walk 02-33,',
+        '3/6/2027 11:02:05,Devi,83330003,68 Orchard Road,Fragile',
+      ],
+      'a shop’s export that also names the buyer': [
+        'Name,Customer,Phone,Shipping Name,Shipping Zip,Shipping Phone,Unit,Floor,Notes',
+        '#1001,Bob,90000001,Mei Ling,819666,91110001,201,B1,"Ring twice, then wait"',
+        '#1002,Cy,90000002,Hafiz,098585,62220002,33,2,',
+        '#1003,Di,90000003,Devi,238839,83330003,,,Fragile',
+        ',Total,,3,,,,,',
+      ],
+      'a conversation': [
+        '03/06/2027, 08:01 - Mei: Mei Ling, S819666 #B1-201, Ring twice, then wait',
+        '03/06/2027, 08:01 - Mei: 91110001',
+        '03/06/2027, 08:02 - Shop: ok thanks',
+        '03/06/2027, 08:05 - Haf: Hafiz 62220002',
+        '03/06/2027, 08:05 - Haf: 1 HarbourFront Walk',
+        '03/06/2027, 08:06 - Haf: #02-33',
+        '03/06/2027, 08:09 - Haf: Devi, 83330003, 238839, Fragile',
+        '03/06/2027, 08:10 - Shop: Total: 3 hampers',
+      ],
       'a Markdown table': [
         '| Name | Phone | Postal code | Unit | Note |',
         '|---|---|---|---|---|',
@@ -132,6 +155,25 @@ describe('a doubtful row', () => {
   it('offers both places when the address and the postal code disagree', async () => {
     const [{ candidates }] = await rowsOf('Ann, 9111 0001, 68 Orchard Road 819666');
     expect(candidates.map(({ postalCode }) => postalCode)).toEqual(['238839', '819666']);
+  });
+
+  it('offers a message’s sender as the contact, without assuming it', async () => {
+    const rows = await rowsOf(
+      '03/06/2027, 08:01 - Ann Lee: 238839 hp 91110001',
+      '03/06/2027, 08:02 - +65 9111 0002: Ben, 819666',
+      '03/06/2027, 08:03 - Cy: 91110003',
+    );
+    expect(rows).toMatchObject([
+      { contactName: null, problems: [{ code: 'no_name', suggestions: ['Ann Lee'] }] },
+      { contactPhone: null, problems: [{ code: 'no_phone', suggestions: ['9111 0002'] }] },
+      { contactPhone: '+6591110003', place: null },
+    ]);
+  });
+
+  it('keeps a note of over 500 characters, and flags it', async () => {
+    const note = 'Ring. '.repeat(90).trim();
+    const [row] = await rowsOf(`Ann, 9111 0001, 238839, ${note}`);
+    expect(row).toMatchObject({ note, problems: [{ code: 'long_note', field: 'note' }] });
   });
 
   it('does not borrow from the row beside it', async () => {

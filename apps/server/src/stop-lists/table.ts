@@ -1,9 +1,11 @@
-import { parsePhone } from '@hantar/core';
+import { parsePhone, parseUnit } from '@hantar/core';
 import Papa from 'papaparse';
 import type { Draft } from './draft.ts';
 import { fieldNamed, type Field } from './labels.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+const FLOOR = /^(floor|level|storey)( no\.?)?$/i;
+const RECIPIENT = /recipient|receiver|consignee|shipping|delivery/i;
 
 export interface Row {
   source: string;
@@ -11,7 +13,8 @@ export interface Row {
 }
 
 /** What each column holds, where its heading says. */
-export type Columns = (Field | undefined)[];
+export type Columns = Column[];
+type Column = Field | 'floor' | undefined;
 
 /** The rows that are not blank, if the text came from a spreadsheet. */
 export function rowsOf(text: string): Row[] | undefined {
@@ -33,29 +36,45 @@ export function rowsOf(text: string): Row[] | undefined {
 /** The columns that a row of headings names, or undefined for any other row. */
 export function columnsOf({ cells }: Row): Columns | undefined {
   if (cells.some((cell) => /\d{3}/.test(cell))) return undefined;
-  const columns = cells.map(fieldNamed);
+  const columns = withoutBuyer(
+    cells.map((cell) => (FLOOR.test(cell) ? 'floor' : fieldNamed(cell))),
+    cells,
+  );
   const named = columns.filter(Boolean);
   const hasPlace = named.includes('address') || named.includes('postalCode');
   return hasPlace && new Set(named).size >= 2 && !/:./.test(cells[0] ?? '') ? columns : undefined;
 }
 
+/** A shop's sheet may name both who ordered and who receives. The driver meets the second. */
+function withoutBuyer(columns: Columns, headings: string[]): Columns {
+  const isRecipients = (at: number): boolean => RECIPIENT.test(headings[at] ?? '');
+  return columns.map((column, at) => {
+    const isContact = column === 'name' || column === 'phone';
+    // A column headed "Contact" may hold the only phone numbers.
+    if (/^contact$/i.test(headings[at] ?? '')) return column;
+    const hasRival = columns.some((other, index) => other === column && isRecipients(index));
+    return isContact && hasRival && !isRecipients(at) ? undefined : column;
+  });
+}
+
 export function draftOfRow({ source, cells }: Row, columns: Columns): Draft {
   // A column headed "Contact" holds names in some sheets and numbers in others.
-  const fieldOf = (cell: string, at: number): Field | undefined => {
+  const fieldOf = (cell: string, at: number): Column => {
     if (columns.includes('phone')) return columns[at];
     const isPhone = columns[at]
       ? columns[at] === 'name' && /^\P{L}*\d\P{L}*$/u.test(cell)
       : parsePhone(plainNumber(cell)) !== null;
     return isPhone ? 'phone' : columns[at];
   };
-  const valuesOf = (field: Field): string[] =>
+  const valuesOf = (field: Column): string[] =>
     cells.filter((cell, at) => fieldOf(cell, at) === field && !/^(-*|n\/?a|nil|null)$/i.test(cell));
+  const [floor] = valuesOf('floor');
   return {
     source,
     name: valuesOf('name').join(' '),
     phones: valuesOf('phone').flatMap((cell) => plainNumber(cell).split(/[/,;\n]| or /)),
     address: [...valuesOf('block'), valuesOf('address').join(', ')].join(' ').trim(),
-    units: valuesOf('unit'),
+    units: valuesOf('unit').map((unit) => (floor && !parseUnit(unit) ? `${floor}-${unit}` : unit)),
     postalCodes: valuesOf('postalCode').map(plainNumber),
     note: valuesOf('note').join(', '),
   };

@@ -26,6 +26,7 @@ export const stopListProblemSchema = z.object({
     'bad_phone',
     'several_phones',
     'bad_unit',
+    'long_note',
     'no_address',
     'several_addresses',
     'address_not_found',
@@ -35,9 +36,11 @@ export const stopListProblemSchema = z.object({
     'unserved',
   ]),
   /** The field to fix. */
-  field: z.enum(['contactName', 'contactPhone', 'unit', 'place']),
+  field: z.enum(['contactName', 'contactPhone', 'unit', 'note', 'place']),
   /** A sentence to show beside that field. */
   message: z.string(),
+  /** Likely values for the field, such as a chat message's sender, for the customer to choose from. */
+  suggestions: z.array(z.string()).optional(),
 });
 export type StopListProblem = z.infer<typeof stopListProblemSchema>;
 
@@ -63,7 +66,7 @@ export type StopListRow = z.infer<typeof stopListRowSchema>;
 export const stopListSchema = z.object({
   /** One for each stop, in the order pasted. */
   rows: z.array(stopListRowSchema),
-  /** Titles and column headings, which are not stops. */
+  /** Titles, column headings, totals and small talk, which are not stops. */
   headings: z.array(z.string()),
 });
 export type StopList = z.infer<typeof stopListSchema>;
