@@ -4,8 +4,8 @@ import { loadGeo } from '../load.ts';
 import { errorsOn, readRows, referenceTrips, straightLineError } from '../testing/references.ts';
 import { starterSource } from './index.ts';
 
-/** Islands that only a boat reaches, which the outline leaves out. */
-const OFFSHORE = /^PULAU |^(KUSU|SAINT JOHN'S) ISLAND$/;
+/** Roads on islands that only a boat reaches. */
+const OFFSHORE = /^PULAU |^JALAN NOORDIN$|^(KUSU|SAINT JOHN'S) ISLAND$/;
 
 function median(values: number[]) {
   return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
