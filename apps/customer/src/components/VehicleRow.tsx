@@ -5,10 +5,11 @@ import {
   type Vehicle,
   type VehicleLimits,
 } from '@hantar/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../theme/index.ts';
-import { Card, Divider, IconBadge, Pill, Row, Stack, Text, Touchable } from '../ui/index.ts';
+import { iconSize, space } from '../theme/index.ts';
+import { Card, Divider, Icon, IconBadge, Pill, Row, Stack, Text, Touchable } from '../ui/index.ts';
 import { VEHICLE_ICONS } from './vehicle-icons.ts';
 
 interface VehicleRowProps {
@@ -25,7 +26,8 @@ interface VehicleRowProps {
   badge?: string;
   /** Why the vehicle does not suit, shown in place of its limits. */
   problem?: string;
-  /** What the row opens to while selected, such as a PriceBreakdown. */
+  open?: boolean;
+  /** What the row opens to, such as a PriceBreakdown. */
   children?: ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function VehicleRow({
   onPress,
   badge,
   problem,
+  open,
   children,
 }: VehicleRowProps): ReactElement {
   const name = VEHICLE_NAMES[vehicle];
@@ -73,6 +76,9 @@ export function VehicleRow({
                 <Text variant="control" tone={ink}>
                   {name}
                 </Text>
+                {children && !open ? (
+                  <Icon icon={ChevronDown} size={iconSize.inline} tone="secondary" />
+                ) : null}
                 {badge ? <Pill label={badge} tone="green" /> : null}
               </Row>
               <Text variant="small" tone={problem ? 'amber' : 'secondary'}>
@@ -88,7 +94,7 @@ export function VehicleRow({
           </Row>
         </Row>
       </Touchable>
-      {selected && children ? (
+      {open && children ? (
         <Stack style={styles.details}>
           <Divider />
           {children}
@@ -99,6 +105,6 @@ export function VehicleRow({
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.md },
+  summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

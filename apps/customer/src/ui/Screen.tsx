@@ -1,8 +1,30 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space, useTheme, type Space } from '../theme/index.ts';
 import { column } from './column.ts';
+
+/** For a page that directs its own scrolling, as it must while something on it is dragged. */
+export interface ScrollControl extends Pick<
+  ScrollViewProps,
+  'scrollEnabled' | 'onScroll' | 'onContentSizeChange'
+> {
+  viewRef?: Ref<ScrollView | null>;
+}
 
 interface ScreenProps {
   /** Stays at the top: a Header, and anything else that should not scroll. */
@@ -11,8 +33,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn it off when the content is a list that scrolls by itself. */
   scroll?: boolean;
-  /** Holds the page still, while something on it is dragged. */
-  scrollLocked?: boolean;
+  scrollControl?: ScrollControl;
   /** The page returns to its top when this changes, for news that appears there. */
   topKey?: string;
   gutter?: Space | 'none';
@@ -30,7 +51,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
-  scrollLocked,
+  scrollControl: { viewRef, onScroll, ...scrollControl } = {},
   topKey,
   gutter = 'lg',
   gap = 'md',
@@ -47,6 +68,7 @@ export function Screen({
   const paddingBottom = footer ? space.lg : space.xxxl + insets.bottom;
 
   const scroller = useRef<ScrollView>(null);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(viewRef, () => scroller.current);
   useEffect(() => {
     if (topKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [topKey]);
@@ -69,9 +91,12 @@ export function Screen({
         <ScrollView
           ref={scroller}
           tabIndex={0}
-          scrollEnabled={!scrollLocked}
+          {...scrollControl}
           scrollEventThrottle={SCROLL_THROTTLE_MS}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs)}
+          onScroll={(event) => {
+            setScrolled(event.nativeEvent.contentOffset.y > space.xs);
+            onScroll?.(event);
+          }}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[column, styles.content, spacing, { paddingBottom }]}

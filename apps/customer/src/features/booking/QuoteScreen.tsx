@@ -6,6 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
 import { EmptyState } from '../../ui/index.ts';
+import { EarlierOrderNotice } from '../payment/EarlierOrderNotice.tsx';
 import { ReferralPromise } from '../rewards/ReferralPromise.tsx';
 import { BookingPage } from './BookingPage.tsx';
 import { quoteRequestOf, stopsProblem, type QuoteRequest } from './draft/checks.ts';
@@ -108,6 +109,7 @@ function QuotePage({ request, navigation }: QuotePageProps): ReactElement {
           <>
             <QuoteCard quote={quote} leftMs={leftMs} />
             <VoucherCard quote={quote} />
+            <EarlierOrderNotice quoteId={quote.id} />
             <PointsPreview totalCents={quote.totalCents} />
             <ReferralPromise />
             <PriceChangeDialog

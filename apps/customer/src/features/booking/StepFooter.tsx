@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/connection.ts';
-import { Button, Footer, Text } from '../../ui/index.ts';
+import { Button, Footer, hideToast, Text } from '../../ui/index.ts';
 
 interface StepFooterProps {
   label: string;
@@ -12,11 +12,24 @@ interface StepFooterProps {
   note?: string;
 }
 
-export function StepFooter({ obstacle, disabled, note, ...button }: StepFooterProps): ReactElement {
+export function StepFooter({
+  label,
+  onPress,
+  obstacle,
+  disabled,
+  note,
+}: StepFooterProps): ReactElement {
   const reason = useOnline() ? obstacle : 'Go online to continue.';
+
+  // An offer to undo belongs to this step. On a later one it would change what is out of sight.
+  function goOn(): void {
+    hideToast();
+    onPress();
+  }
+
   return (
     <Footer note={reason ? undefined : note}>
-      <Button {...button} disabled={disabled || Boolean(reason)} />
+      <Button label={label} onPress={goOn} disabled={disabled || Boolean(reason)} />
       {reason ? (
         <Text variant="small" align="center">
           {reason}

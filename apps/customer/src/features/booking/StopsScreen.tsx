@@ -2,30 +2,32 @@ import { MAX_DROPS, stopName, TOO_MANY_DROPS } from '@hantar/core';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes.ts';
 import { messageOf } from '../../services/failures.ts';
 import { Banner, Button, Row } from '../../ui/index.ts';
-import { ApproximateNote } from './ApproximateNote.tsx';
 import { BookingPage } from './BookingPage.tsx';
 import { canOptimise, stopsProblem } from './draft/checks.ts';
 import { addDrops, roomIn, stopsOf } from './draft/draft.ts';
 import { newDrop, newPickup } from './draft/new-stop.ts';
 import { changeDraftWithUndo, useDraft } from './draft/store.ts';
+import { OptimiseSwitch } from './OptimiseSwitch.tsx';
 import { WaitingRowsNotice } from './paste/WaitingRowsNotice.tsx';
 import { PlacePicker, type PickedPlace } from './PlacePicker.tsx';
+import { RoutePreview } from './RoutePreview.tsx';
 import { StepFooter } from './StepFooter.tsx';
-import { OptimiseSwitch } from './stops/OptimiseSwitch.tsx';
 import { RouteNotice } from './stops/RouteNotice.tsx';
-import { RoutePreview } from './stops/RoutePreview.tsx';
 import { SampleTripCard } from './stops/SampleTripCard.tsx';
 import { StopList } from './stops/StopList.tsx';
+import { useDragScroller } from './stops/use-drag-scroller.ts';
 import { useDraftRoute } from './use-draft-route.ts';
 
 export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement {
   const draft = useDraft();
   const { estimate, drops } = useDraftRoute(draft);
   const [picking, setPicking] = useState<'pickup' | 'drop' | null>(null);
-  const [dragging, setDragging] = useState(false);
+  const { scroller, scrollControl } = useDragScroller();
+  const places = draft.pickup ? stopsOf(draft) : [];
   const isFull = roomIn(draft) === 0;
   const isEmpty = stopsOf(draft).length === 0;
 
@@ -43,14 +45,19 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
   }
 
   function clear(): void {
-    changeDraftWithUndo('Stops cleared', (current) => ({ ...current, pickup: null, drops: [] }));
+    changeDraftWithUndo('Stops cleared', (current) => ({
+      ...current,
+      pickup: null,
+      drops: [],
+      plannedDrops: 1,
+    }));
   }
 
   return (
     <BookingPage
       title="Stops"
       step={1}
-      scrollLocked={dragging}
+      scrollControl={scrollControl}
       footer={
         <StepFooter
           label="Choose a vehicle"
@@ -59,20 +66,31 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
         />
       }
     >
-      <RoutePreview stops={draft.pickup ? [draft.pickup, ...drops] : []} route={estimate.data} />
+      <RoutePreview places={places} route={estimate.data} />
       <RouteNotice draft={draft} estimate={estimate} onEdit={edit} />
       <WaitingRowsNotice onReview={() => navigation.navigate('PasteList')} />
+      {canOptimise(draft) && (
+        <OptimiseSwitch
+          places={places}
+          type={draft.type}
+          vehicle={draft.vehicle}
+          value={draft.optimise}
+          onChange={(optimise) => useDraft.setState({ optimise })}
+        />
+      )}
       <StopList
         pickup={draft.pickup}
         drops={drops}
+        plannedDrops={draft.plannedDrops}
         onPick={setPicking}
         onEdit={edit}
-        onDragging={setDragging}
+        scroller={scroller}
       />
-      <Row>
+      <Row wrap>
         <Button
           grow
           variant="outline"
+          style={styles.add}
           icon={Plus}
           label={`Add (${drops.length} of ${MAX_DROPS})`}
           aria-label={`Add (${drops.length} of ${MAX_DROPS}) drop-offs`}
@@ -83,6 +101,7 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
         <Button
           grow
           variant="outline"
+          style={styles.add}
           icon={ClipboardPaste}
           label="Paste a list"
           disabled={isFull}
@@ -90,8 +109,6 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
         />
       </Row>
       {isFull && <Banner kind="info" message={`${TOO_MANY_DROPS} Remove one to add another.`} />}
-      {canOptimise(draft) && <OptimiseSwitch on={draft.optimise} route={estimate.data} />}
-      {estimate.data && <ApproximateNote />}
       {isEmpty ? (
         <SampleTripCard />
       ) : (
@@ -106,3 +123,6 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
     </BookingPage>
   );
 }
+
+// On a narrow screen the two buttons stack, and their labels stay on one line.
+const styles = StyleSheet.create({ add: { minWidth: 156 } });

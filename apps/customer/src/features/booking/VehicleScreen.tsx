@@ -1,17 +1,22 @@
-import { SECOND } from '@hantar/core';
+import { countOf, SECOND } from '@hantar/core';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useNow } from '../../services/clock.ts';
 import { useMeta } from '../../services/meta.ts';
+import { Row, Stack, Text } from '../../ui/index.ts';
+import { ApproximateNote } from './ApproximateNote.tsx';
 import { BookingPage } from './BookingPage.tsx';
+import { joinParts, tripCaption } from './captions.ts';
 import { stopsProblem, timeProblem } from './draft/checks.ts';
 import { useDraft } from './draft/store.ts';
+import { compareVehicles, misfitMessage } from './parcel/parcel.ts';
+import { ParcelEntry } from './parcel/ParcelEntry.tsx';
 import { StepFooter } from './StepFooter.tsx';
 import { UnfinishedStops } from './UnfinishedStops.tsx';
 import { useDraftRoute } from './use-draft-route.ts';
 import { TimeChoice } from './vehicle/TimeChoice.tsx';
-import { VehicleChoice } from './vehicle/VehicleChoice.tsx';
+import { VehicleOffers } from './vehicle/VehicleOffers.tsx';
 
 const TITLE = 'Vehicle and time';
 
@@ -30,7 +35,11 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElem
     );
   }
 
+  const { type, vehicle, parcel } = draft;
   const problem = timeProblem(draft, now);
+  const trip = { type, distanceKm: estimate.data?.distanceKm ?? 0, drops: drops.length };
+  const comparison = meta.data && compareVehicles(meta.data.rateCard, trip, parcel);
+  const isMisfit = comparison?.offers.some((offer) => offer.vehicle === vehicle && offer.misfit);
   return (
     <BookingPage
       title={TITLE}
@@ -38,6 +47,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElem
       footer={
         <StepFooter
           label="Get the quote"
+          obstacle={isMisfit ? `${misfitMessage(vehicle)}.` : null}
           disabled={problem !== null}
           onPress={() => navigation.navigate('Quote')}
         />
@@ -47,8 +57,32 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElem
         {({ rateCard }) => (
           <>
             <TimeChoice draft={draft} card={rateCard} now={now} problem={problem} />
+            <ParcelEntry
+              parcel={parcel}
+              onChange={(typed) => useDraft.setState({ parcel: typed })}
+            />
             <QueryState query={estimate}>
-              {(route) => <VehicleChoice draft={draft} card={rateCard} route={route} />}
+              {(route) => (
+                <Stack gap="sm">
+                  <Row justify="space-between">
+                    <Text variant="overline" heading>
+                      Vehicle
+                    </Text>
+                    <Text variant="caption">
+                      {joinParts(countOf(drops.length, 'drop-off'), tripCaption(route))}
+                    </Text>
+                  </Row>
+                  {comparison && (
+                    <VehicleOffers
+                      card={rateCard}
+                      comparison={comparison}
+                      selected={vehicle}
+                      onSelect={(chosen) => useDraft.setState({ vehicle: chosen })}
+                    />
+                  )}
+                  <ApproximateNote />
+                </Stack>
+              )}
             </QueryState>
           </>
         )}

@@ -1,4 +1,4 @@
-import type { Order, OrderType, Vehicle } from '@hantar/core';
+import type { Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { continueAfterSignIn } from '../../services/after-sign-in.ts';
 import { serverNow } from '../../services/clock.ts';
@@ -9,12 +9,9 @@ import { changeDraftWithUndo, useDraft } from './draft/store.ts';
 import { useHeldQuote } from './quote/held-quote.ts';
 
 /** What a booking starts with. Whatever is left out stays as the draft has it. */
-export interface BookingStart {
-  type?: OrderType;
-  vehicle?: Vehicle;
-  optimise?: boolean;
-  /** The pickup, then the drop-offs. They replace the draft's stops. */
-  stops?: readonly StopSeed[];
+export interface BookingStart extends Partial<Omit<Draft, 'pickup' | 'drops' | 'scheduledAt'>> {
+  /** Replaces the draft's stops. */
+  route?: { pickup: StopSeed | null; drops: readonly StopSeed[] };
 }
 
 /** Returns the function that opens Stops. A visitor signs up on the way. */
@@ -34,7 +31,10 @@ export function useStartBooking(): (start: BookingStart) => void {
 
 /** The start for "Book again". */
 export function rebookingOf({ type, vehicle, optimised, stops }: Order): BookingStart {
-  return { type, vehicle, optimise: optimised, stops };
+  const [pickup = null, ...drops] = stops;
+  const { voucherId, parcel, plannedDrops } = EMPTY_DRAFT;
+  const route = { pickup, drops };
+  return { type, vehicle, optimise: optimised, route, voucherId, parcel, plannedDrops };
 }
 
 /** Call it when an order is paid. A draft that has since become another booking is kept. */
@@ -44,17 +44,16 @@ export function clearPaidDraft({ quoteId }: Pick<Order, 'quoteId'>): void {
   useHeldQuote.setState({ held: null });
 }
 
-export function fillDraft({ type, vehicle, optimise, stops = [] }: BookingStart): void {
-  const [pickup, ...drops] = stops;
-  const fill = (draft: Draft): Draft => ({
-    ...withType(draft, type ?? draft.type, serverNow()),
-    vehicle: vehicle ?? draft.vehicle,
-    optimise: optimise ?? draft.optimise,
-    ...(pickup && { pickup: newPickup(pickup), drops: drops.map(newDrop), voucherId: null }),
-  });
+export function fillDraft({ route, ...choices }: BookingStart): void {
+  const stops = route && {
+    pickup: route.pickup && newPickup(route.pickup),
+    drops: route.drops.map(newDrop),
+  };
+  const fill = (draft: Draft): Draft =>
+    withType({ ...draft, ...choices, ...stops }, choices.type ?? draft.type, serverNow());
 
-  if (pickup) useHeldQuote.setState({ held: null });
-  if (pickup && stopsOf(useDraft.getState()).length > 0) {
+  if (route) useHeldQuote.setState({ held: null });
+  if (route && stopsOf(useDraft.getState()).length > 0) {
     changeDraftWithUndo('Your earlier stops were replaced', fill);
   } else {
     useDraft.setState(fill);

@@ -1,9 +1,11 @@
-import { formatMoney, vehicleNoun, type Offer } from '@hantar/core';
+import { bestVoucher, formatMoney, formatRoundMoney, vehicleNoun, type Offer } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/connection.ts';
-import { Button, Footer } from '../../ui/index.ts';
+import { Button, Footer, Text } from '../../ui/index.ts';
+import { misfitMessage } from '../booking/parcel/parcel.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
-import { placesOf, type Calculation } from './calculation.ts';
+import { useVouchers } from '../rewards/use-vouchers.ts';
+import { bookingOf, type Calculation } from './calculation.ts';
 
 interface BookFooterProps {
   calculation: Calculation;
@@ -14,25 +16,34 @@ interface BookFooterProps {
 
 function labelOf({ offer, isPriced }: BookFooterProps): string {
   if (!offer) return 'No vehicle fits';
-  const vehicle = vehicleNoun(offer.vehicle);
-  if (offer.misfit) return `This ${vehicle} cannot take the parcel`;
-  return `Book this ${vehicle}${isPriced ? ` · ${formatMoney(offer.price.totalCents)}` : ''}`;
+  if (offer.misfit) return misfitMessage(offer.vehicle);
+  const price = isPriced ? ` · ${formatMoney(offer.price.totalCents)}` : '';
+  return `Book this ${vehicleNoun(offer.vehicle)}${price}`;
 }
 
 /** It carries the price, which then stays in view above the keyboard. */
 export function BookFooter(props: BookFooterProps): ReactElement {
-  const { calculation, offer } = props;
-  const { mode, type, optimise } = calculation;
+  const { calculation, isPriced } = props;
+  const offer = props.offer?.misfit ? undefined : props.offer;
   const online = useOnline();
   const startBooking = useStartBooking();
-  const route = mode === 'route' && { stops: placesOf(calculation), optimise };
+  const vouchers = useVouchers().data?.items ?? [];
+  const voucher = offer && isPriced ? bestVoucher(vouchers, offer.price.priceCents) : undefined;
+
+  function book(): void {
+    if (!offer) return;
+    const voucherId = voucher?.id ?? null;
+    startBooking({ ...bookingOf(calculation), vehicle: offer.vehicle, voucherId });
+  }
+
   return (
     <Footer>
-      <Button
-        label={labelOf(props)}
-        disabled={!online || !offer || Boolean(offer.misfit)}
-        onPress={() => startBooking({ type, vehicle: offer?.vehicle, ...route })}
-      />
+      <Button label={labelOf(props)} disabled={!online || !offer} onPress={book} />
+      {voucher && (
+        <Text variant="small" align="center" tone="green">
+          Your {formatRoundMoney(voucher.valueCents)} voucher comes off on the quote
+        </Text>
+      )}
     </Footer>
   );
 }

@@ -3,24 +3,26 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
+import { PriceBreakdown } from '../../components/PriceBreakdown.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useApi } from '../../services/queries.ts';
 import { shareText } from '../../services/share.ts';
 import { Banner, RoundButton, Segments, showToast } from '../../ui/index.ts';
+import { OptimiseSwitch } from '../booking/OptimiseSwitch.tsx';
+import { compareVehicles } from '../booking/parcel/parcel.ts';
+import { ParcelEntry } from '../booking/parcel/ParcelEntry.tsx';
+import { RoutePreview } from '../booking/RoutePreview.tsx';
+import { VehicleOffers } from '../booking/vehicle/VehicleOffers.tsx';
 import { BookFooter } from './BookFooter.tsx';
-import { placesOf } from './calculation.ts';
-import { compare } from './comparison.ts';
+import { placesOf, shortestTripOf } from './calculation.ts';
 import { DistanceEntry } from './DistanceEntry.tsx';
 import { HowPricesWork } from './HowPricesWork.tsx';
 import { linkTo } from './link.ts';
-import { OptimiseSwitch } from './OptimiseSwitch.tsx';
-import { ParcelEntry } from './ParcelEntry.tsx';
+import { MemberValue } from './MemberValue.tsx';
 import { RouteEntry } from './RouteEntry.tsx';
-import { RoutePreview } from './RoutePreview.tsx';
 import { RouteProblem } from './RouteProblem.tsx';
 import { useCalculation } from './use-calculation.ts';
 import { useTrip } from './use-trip.ts';
-import { VehicleOffers } from './VehicleOffers.tsx';
 
 const MODES = [
   { value: 'route', label: 'By route' },
@@ -40,8 +42,13 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
   const meta = useApi(api.meta.get, {}, { staleTime: 0 });
   const { unreadable, ...entry } = useCalculation(screen);
   const { calculation, onChange } = entry;
-  const { trip, isBlank, route, shortest } = useTrip(calculation);
-  const comparison = meta.data && compare(meta.data.rateCard, calculation, trip);
+  const { trip, isBlank, route } = useTrip(calculation);
+  const comparison =
+    meta.data &&
+    compareVehicles(meta.data.rateCard, trip ?? shortestTripOf(calculation), calculation);
+  const selected =
+    comparison?.offers.find(({ vehicle }) => vehicle === calculation.vehicle) ??
+    comparison?.cheapest;
   const link = meta.data && linkTo(calculation, meta.data.publicUrl);
   const byRoute = calculation.mode === 'route';
   const places = placesOf(calculation);
@@ -62,11 +69,7 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
       }
       footer={
         comparison && (
-          <BookFooter
-            calculation={calculation}
-            offer={comparison.selected}
-            isPriced={Boolean(trip)}
-          />
+          <BookFooter calculation={calculation} offer={selected} isPriced={Boolean(trip)} />
         )
       }
     >
@@ -98,15 +101,11 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
             ) : (
               <DistanceEntry {...entry} />
             )}
-            {byRoute && places.length > 2 && comparison?.selected && (
-              <OptimiseSwitch
-                {...entry}
-                card={card}
-                vehicle={comparison.selected.vehicle}
-                shortest={shortest}
-              />
-            )}
-            <ParcelEntry {...entry} />
+            <ParcelEntry
+              parcel={calculation}
+              // Another parcel may need another vehicle, so the choice goes back to the calculator.
+              onChange={(parcel) => onChange({ ...parcel, vehicle: null })}
+            />
             <Segments
               label="When"
               options={TYPES}
@@ -115,11 +114,30 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
             />
             {comparison && (
               <VehicleOffers
-                {...comparison}
                 card={card}
-                trip={trip}
-                isBlank={isBlank}
+                comparison={comparison}
+                prices={trip ? 'exact' : isBlank ? 'starting' : 'unknown'}
+                selected={selected?.vehicle}
                 onSelect={(vehicle) => onChange({ vehicle })}
+                // A route's places take the room that the arithmetic would, so it waits for a tap.
+                open={!byRoute || calculation.vehicle !== null}
+                detailsOf={({ vehicle, price }) =>
+                  trip && (
+                    <>
+                      <PriceBreakdown price={price} type={trip.type} />
+                      <MemberValue card={card} trip={{ ...trip, vehicle }} />
+                    </>
+                  )
+                }
+              />
+            )}
+            {byRoute && places.length > 2 && selected && (
+              <OptimiseSwitch
+                places={places}
+                type={calculation.type}
+                vehicle={selected.vehicle}
+                value={calculation.optimise}
+                onChange={(optimise) => onChange({ optimise })}
               />
             )}
             {byRoute && !isBlank && <RoutePreview places={places} route={route.data} />}

@@ -2,8 +2,8 @@ import { billableKm, formatKm, MAX_DROPS, readDistance } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { makeStyles, radius, space } from '../../theme/index.ts';
 import { Row, Stack, Stepper, Text } from '../../ui/index.ts';
+import { MeasureRow, worded, type Measure } from '../booking/parcel/MeasureRow.tsx';
 import type { CalculationProps } from './calculation.ts';
-import { MeasureRow, worded, type Measure } from './MeasureRow.tsx';
 
 export function DistanceEntry({ calculation, onChange }: CalculationProps): ReactElement {
   const styles = useStyles();

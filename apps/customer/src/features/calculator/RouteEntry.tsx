@@ -1,18 +1,13 @@
-import {
-  formatDuration,
-  formatKm,
-  MAX_DROPS,
-  stopName,
-  TOO_MANY_DROPS,
-  type PlannedRoute,
-} from '@hantar/core';
+import { MAX_DROPS, stopName, TOO_MANY_DROPS, type PlannedRoute } from '@hantar/core';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
-import { sizes, space } from '../../theme/index.ts';
-import { Button, Card, Divider, RoundButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { iconSize, sizes, space } from '../../theme/index.ts';
+import { Button, Card, Divider, Icon, RoundButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { tripCaption } from '../booking/captions.ts';
 import { PlacePicker, type PickedPlace } from '../booking/PlacePicker.tsx';
 import type { CalculationProps } from './calculation.ts';
 
@@ -37,6 +32,9 @@ export function RouteEntry({
   const places = [pickup, ...(drops.length > 0 ? drops : [null])];
   const order = route?.order ?? places.map((_, entered) => entered);
   const next = { entered: drops.length + 1, seq: drops.length + 1 };
+  // A long route shows only its ends, which leaves room for the prices.
+  const [unfolded, setUnfolded] = useState(false);
+  const isFolded = !unfolded && drops.length > 2;
   const isFull = drops.length >= MAX_DROPS;
 
   function pick(place: PickedPlace, { entered }: Slot): void {
@@ -52,15 +50,24 @@ export function RouteEntry({
 
   return (
     <Card padding="none" gap="none">
-      {order.map((entered, seq) => (
-        <PlaceLine
-          key={entered}
-          seq={seq}
-          line={places[entered]?.line}
-          onPress={() => setPicking({ entered, seq })}
-          onRemove={seq > 0 && drops.length > 1 ? () => remove(entered) : undefined}
-        />
-      ))}
+      {order.map((entered, seq) => {
+        if (isFolded && seq > 0 && seq < drops.length) {
+          return (
+            seq === 1 && (
+              <FoldedLine key="folded" count={drops.length - 1} onPress={() => setUnfolded(true)} />
+            )
+          );
+        }
+        return (
+          <PlaceLine
+            key={entered}
+            seq={seq}
+            line={places[entered]?.line}
+            onPress={() => setPicking({ entered, seq })}
+            onRemove={seq > 0 && drops.length > 1 ? () => remove(entered) : undefined}
+          />
+        );
+      })}
       {drops.length > 0 && (
         <>
           <Divider />
@@ -79,7 +86,7 @@ export function RouteEntry({
               aria-live="polite"
               testID="route-summary"
             >
-              {route && `${formatKm(route.distanceKm)} · ${formatDuration(route.durationSeconds)}`}
+              {route && tripCaption(route)}
               {isLoading && 'Finding the route…'}
             </Text>
           </Row>
@@ -101,6 +108,19 @@ export function RouteEntry({
         />
       )}
     </Card>
+  );
+}
+
+function FoldedLine({ count, onPress }: { count: number; onPress: () => void }): ReactElement {
+  return (
+    <Row>
+      <Touchable onPress={onPress} style={styles.place}>
+        <Icon icon={ChevronsUpDown} size={iconSize.tab} tone="secondary" />
+        <Text variant="control" tone="strong">
+          Show {count} more drop-offs
+        </Text>
+      </Touchable>
+    </Row>
   );
 }
 
@@ -139,7 +159,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: sizes.control,
+    minHeight: sizes.target,
     paddingHorizontal: space.md,
   },
   foot: { paddingHorizontal: space.md },

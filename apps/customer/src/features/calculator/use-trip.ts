@@ -1,4 +1,4 @@
-import { readDistance, type OpenTrip, type PlannedRoute } from '@hantar/core';
+import { readDistance, type OpenTrip } from '@hantar/core';
 import { useRouteEstimate, type RouteEstimate } from '../booking/use-route-estimate.ts';
 import { placesOf, type Calculation } from './calculation.ts';
 
@@ -8,22 +8,18 @@ export interface CalculatedTrip {
   /** Missing until the distance is known, so that no price outlives the places it was for. */
   trip: OpenTrip | undefined;
   route: RouteEstimate;
-  /** The optimised route, known even with the switch off so that the saving can be offered. */
-  shortest: PlannedRoute | undefined;
 }
 
 /** What to price. By distance it needs no network. */
 export function useTrip(calculation: Calculation): CalculatedTrip {
   const { mode, type, optimise, distance, dropCount } = calculation;
   const places = mode === 'route' ? placesOf(calculation) : [];
-  const canReorder = places.length > 2;
-  const route = useRouteEstimate(places, optimise && canReorder);
-  const shortest = useRouteEstimate(canReorder ? places : [], true).data;
+  const route = useRouteEstimate(places, optimise && places.length > 2);
 
   const [distanceKm, drops, isBlank] =
     mode === 'route'
       ? [route.data?.distanceKm, places.length - 1, places.length < 2]
       : [readDistance(distance).value, dropCount, distance.trim() === ''];
   const trip = distanceKm === undefined ? undefined : { type, distanceKm, drops };
-  return { isBlank, trip, route, shortest };
+  return { isBlank, trip, route };
 }

@@ -44,9 +44,11 @@ export function MapView(props: MapViewProps): ReactElement | null {
   const zoom = settledZoom ?? camera.zoom;
   const context = useMemo(() => engine && { engine, zoom }, [engine, zoom]);
 
+  // Lines are not redrawn during a flight, so a still map would show new stops without their route.
+  const flies = !reducedMotion && props.mode !== 'still';
   useEffect(() => {
-    if (!free) surface.current?.moveTo(camera, !reducedMotion);
-  }, [camera, free, reducedMotion]);
+    if (!free) surface.current?.moveTo(camera, flies);
+  }, [camera, free, flies]);
 
   if (!engine) return null;
   return (

@@ -8,6 +8,7 @@ import {
   type OrderType,
 } from '@hantar/core';
 import { z } from 'zod';
+import { NO_PARCEL, typedParcelSchema } from '../parcel/parcel.ts';
 import type { PickedPlace } from '../picker/picked-place.ts';
 
 /** A stop as entered so far: its contact may still be blank or mistyped. */
@@ -29,6 +30,10 @@ export const draftSchema = z.object({
   /** Epoch milliseconds. It counts only for a scheduled delivery. */
   scheduledAt: z.number().nullable(),
   voucherId: z.string().nullable(),
+  /** It guides the choice of vehicle, and is not part of the order. */
+  parcel: typedParcelSchema.default(NO_PARCEL),
+  /** How many drop-offs the customer priced by distance, and so is expected to enter. */
+  plannedDrops: z.int().default(1),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -40,6 +45,8 @@ export const EMPTY_DRAFT: Draft = {
   type: 'now',
   scheduledAt: null,
   voucherId: null,
+  parcel: NO_PARCEL,
+  plannedDrops: 1,
 };
 
 export function stopsOf({ pickup, drops }: Draft): DraftStop[] {

@@ -1,14 +1,15 @@
 import { countOf, TOO_MANY_DROPS } from '@hantar/core';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { Page } from '../../../components/Page.tsx';
-import { Banner, Button, Text } from '../../../ui/index.ts';
+import { Banner, Button, Card, Text } from '../../../ui/index.ts';
 import { roomIn } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';
 import { StepFooter } from '../StepFooter.tsx';
 import { ConfirmPinsSheet } from './ConfirmPinsSheet.tsx';
-import { hasFaults, repeats, reviewProblem } from './review.ts';
+import { MergeNotices } from './MergeNotices.tsx';
+import { hasFaults, reviewProblem, tidySource } from './review.ts';
 import { ReviewCard } from './ReviewCard.tsx';
-import { addRowsToDraft, discardList, mergeRows, usePastedList } from './store.ts';
+import { addRowsToDraft, discardList, usePastedList } from './store.ts';
 import { WaitingRow } from './WaitingRow.tsx';
 
 export function ListReview({ onLeave }: { onLeave: () => void }): ReactElement {
@@ -16,55 +17,55 @@ export function ListReview({ onLeave }: { onLeave: () => void }): ReactElement {
   const room = useDraft(roomIn);
   const [confirming, setConfirming] = useState(false);
   const fitting = rows.slice(0, room);
+  // Rows to fix come first, and keep that place once fixed, so that none moves while it is typed in.
+  const [flagged] = useState(() => new Set(fitting.filter(hasFaults).map(({ id }) => id)));
   const waiting = rows.slice(room);
   const approximate = fitting.filter(({ place }) => place?.approximate);
   const faulty = fitting.filter(hasFaults).length;
+
+  const obstacle = room === 0 ? 'This booking is full.' : reviewProblem(fitting);
+  const sections = [
+    { title: 'To fix', rows: fitting.filter(({ id }) => flagged.has(id)) },
+    { title: 'Other rows', rows: fitting.filter(({ id }) => !flagged.has(id)) },
+  ].filter((section) => section.rows.length > 0);
 
   function add(): void {
     onLeave();
     addRowsToDraft();
   }
 
+  const next =
+    approximate.length > 0 && !obstacle
+      ? { label: `Check ${countOf(approximate.length, 'pin')}`, onPress: () => setConfirming(true) }
+      : { label: `Add ${countOf(fitting.length, 'drop-off')}`, onPress: add };
   return (
     <Page
       title="Review the list"
       caption={`${countOf(rows.length, 'row')}${faulty > 0 ? `, ${faulty} to fix` : ''}`}
       onBack={onLeave}
       offlineNote="Your corrections are kept."
-      footer={
-        <StepFooter
-          label={`Add ${countOf(fitting.length, 'drop-off')}`}
-          obstacle={room === 0 ? 'This booking is full.' : reviewProblem(fitting)}
-          onPress={add}
-        />
-      }
+      footer={<StepFooter {...next} obstacle={obstacle} />}
     >
       {approximate.length > 0 && (
         <Banner
           kind="warning"
           title={countOf(approximate.length, 'approximate pin')}
           message="Placed by postal sector, road or town. The driver also sees the address."
-          action={{ label: 'Check pins', onPress: () => setConfirming(true) }}
         />
       )}
-      {fitting.flatMap((row, index) => {
-        const previous = fitting[index - 1];
-        const card = <ReviewCard key={row.id} row={row} />;
-        if (!previous || !repeats(row, previous)) return card;
-        const canMerge = !hasFaults(row) && !hasFaults(previous);
-        return [
-          <Banner
-            key={`merge-${row.id}`}
-            kind="warning"
-            title={`Rows ${previous.number} and ${row.number} are at the same place`}
-            message={`${canMerge ? 'Merge' : 'Fix them, then merge'} them into one stop that keeps both units and contacts.`}
-            action={
-              canMerge ? { label: 'Merge', onPress: () => mergeRows(previous, row) } : undefined
-            }
-          />,
-          card,
-        ];
-      })}
+      <MergeNotices rows={fitting} />
+      {sections.map((section) => (
+        <Fragment key={section.title}>
+          {sections.length > 1 && (
+            <Text variant="overline" heading>
+              {section.title}
+            </Text>
+          )}
+          {section.rows.map((row) => (
+            <ReviewCard key={row.id} row={row} />
+          ))}
+        </Fragment>
+      ))}
       {waiting.length > 0 && (
         <Banner
           kind="info"
@@ -76,7 +77,14 @@ export function ListReview({ onLeave }: { onLeave: () => void }): ReactElement {
         <WaitingRow key={row.id} row={row} />
       ))}
       {headings.length > 0 && (
-        <Text variant="small">Read as headings, not as stops: {headings.join(' / ')}</Text>
+        <Card variant="inset" padding="md" gap="xs">
+          <Text variant="overline" heading>
+            Not read as stops
+          </Text>
+          <Text variant="caption" tone="strong" selectable>
+            {headings.map(tidySource).join('\n')}
+          </Text>
+        </Card>
       )}
       <Button variant="link" label="Discard this list" onPress={discardList} />
       {confirming && <ConfirmPinsSheet rows={approximate} onClose={() => setConfirming(false)} />}

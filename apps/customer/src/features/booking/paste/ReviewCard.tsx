@@ -1,10 +1,20 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useState, type ReactElement } from 'react';
-import { Button, Card, Field, ListRow, Pill, RoundButton, Row, Text } from '../../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Chip,
+  Field,
+  ListRow,
+  RoundButton,
+  Row,
+  Stack,
+  Text,
+} from '../../../ui/index.ts';
 import { contactCaption } from '../captions.ts';
 import { CONTACT_INPUTS } from '../stops/contact-inputs.ts';
-import { faultsOf, TEXT_FIELDS, titleOf, withText, type ReviewRow } from './review.ts';
+import { faultsOf, TEXT_FIELDS, tidySource, titleOf, withText, type ReviewRow } from './review.ts';
 import { RowNumber } from './RowNumber.tsx';
 import { RowPlace } from './RowPlace.tsx';
 import { changeRow, removeRow } from './store.ts';
@@ -13,6 +23,7 @@ import { changeRow, removeRow } from './store.ts';
 export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }): ReactElement {
   const faults = faultsOf(row);
   const isFaulty = Object.keys(faults).length > 0;
+  const isApproximate = row.place?.approximate;
   const [open, setOpen] = useState(false);
   // A field stays once it is right, or it would vanish under the customer's fingers.
   const [firstFaults] = useState(faults);
@@ -23,9 +34,20 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
   return (
     <Card padding="md" gap="md" testID={`row-${row.number}`}>
       <ListRow
-        leading={<RowNumber number={row.number} tone={isFaulty ? 'red' : 'green'} />}
+        leading={
+          <RowNumber
+            number={row.number}
+            tone={isFaulty ? 'red' : isApproximate ? 'amber' : 'green'}
+          />
+        }
         title={titleOf(row)}
-        caption={[contactCaption(row), row.note].filter(Boolean).join('\n')}
+        caption={[
+          contactCaption(row),
+          !fields.includes('note') && row.note,
+          isApproximate && 'Approximate pin',
+        ]
+          .filter(Boolean)
+          .join('\n')}
         trailing={
           <RoundButton
             variant="plain"
@@ -35,23 +57,30 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
           />
         }
       />
-      {row.place?.approximate && <Pill tone="amber" label="Approximate pin" />}
       {(open || isFaulty || fields.length > 0) && (
         <Card variant="inset" padding="sm">
           <Text variant="small" tone="strong" selectable>
-            {row.source}
+            {tidySource(row.source)}
           </Text>
         </Card>
       )}
       {(open || faults.place) && <RowPlace row={row} fault={faults.place} />}
       {fields.map((field) => (
-        <Field
-          key={field}
-          {...CONTACT_INPUTS[field]}
-          value={row[field] ?? ''}
-          error={faults[field]}
-          onChangeText={(text) => type(field, text)}
-        />
+        <Stack key={field} gap="xs">
+          <Field
+            {...CONTACT_INPUTS[field]}
+            value={row[field] ?? ''}
+            error={faults[field]}
+            onChangeText={(text) => type(field, text)}
+          />
+          {row.doubts
+            .find((doubt) => doubt.field === field)
+            ?.suggestions?.map((text) => (
+              <Row key={text}>
+                <Chip label={`Use ${text}`} onPress={() => type(field, text)} />
+              </Row>
+            ))}
+        </Stack>
       ))}
       {(open || isFaulty) && (
         <Row gap="xxl">

@@ -78,13 +78,12 @@ export function repeats(row: ReviewRow, previous: ReviewRow | undefined): boolea
   return Boolean(row.place && previous?.place && isSamePoint(row.place, previous.place));
 }
 
-/** Why these rows cannot be added yet, or null. */
+/** What must be fixed in these rows before their pins are confirmed and they are added, or null. */
 export function reviewProblem(rows: ReviewRow[]): string | null {
   const faulty = rows.find(hasFaults);
   if (faulty) return `Fix or remove row ${faulty.number}.`;
   const repeat = rows.find((row, index) => repeats(row, rows[index - 1]));
-  if (repeat) return `Merge or remove row ${repeat.number}.`;
-  return rows.some(({ place }) => place?.approximate) ? 'Confirm the approximate pins.' : null;
+  return repeat ? `Merge or remove row ${repeat.number}.` : null;
 }
 
 /** The stop of a row that has no problem left. */
@@ -94,4 +93,9 @@ export function stopOf(row: ReviewRow): DraftStop {
 
 export function titleOf({ place, address }: ReviewRow): string {
   return place?.line ?? address ?? 'No address';
+}
+
+/** Pasted text for reading back, with a spreadsheet's cells set apart and its empty ones left out. */
+export function tidySource(source: string): string {
+  return source.trim().replace(/\t+/g, ' · ');
 }

@@ -6,7 +6,7 @@ import { Page } from '../../../components/Page.tsx';
 import { PinMap } from '../../../components/PinMap.tsx';
 import { messageOf } from '../../../services/failures.ts';
 import { useApi } from '../../../services/queries.ts';
-import { sizes } from '../../../theme/index.ts';
+import { sizes, space } from '../../../theme/index.ts';
 import { Banner, Button, Footer, IconBadge, ListRow } from '../../../ui/index.ts';
 import type { PickedPlace } from './picked-place.ts';
 
@@ -71,4 +71,7 @@ export function PinStep({ start, onConfirm, onBack }: PinStepProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 }, summary: { minHeight: sizes.row } });
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  summary: { minHeight: sizes.row, marginBottom: space.xs },
+});

@@ -1,4 +1,4 @@
-import { countOf, pointsFor, TIERS } from '@hantar/core';
+import { countOf, formatMultiplier, pointsFor } from '@hantar/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useMe } from '../../../services/account.ts';
@@ -15,7 +15,7 @@ export function PointsPreview({ totalCents }: { totalCents: number }): ReactElem
         title={`You will earn ${points > 0 ? countOf(points, 'point') : 'a scratch card'}`}
         caption={
           points > 0
-            ? `${tier} × ${TIERS[tier].percent / 100}, plus a scratch card`
+            ? `${tier} ${formatMultiplier(tier)}, plus a scratch card`
             : 'Points are earned on what you pay'
         }
       />

@@ -1,11 +1,9 @@
 import { bestVoucher, formatRoundMoney, type Quote } from '@hantar/core';
-import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { Banner, Button, Card, IconBadge, ListRow } from '../../../ui/index.ts';
 import { useVouchers } from '../../rewards/use-vouchers.ts';
 import { useDraft } from '../draft/store.ts';
-import { useRecentOrders } from '../use-recent-orders.ts';
 import { VoucherSheet } from './VoucherSheet.tsx';
 
 /** The voucher on this quote, or the offer of one. None is spent unless the customer chooses it. */
@@ -75,7 +73,6 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
           />
         )}
       </Card>
-      <HeldVoucherNotice quote={quote} />
       <VoucherSheet
         visible={choosing}
         vouchers={usable}
@@ -85,25 +82,5 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
         onClose={() => setChoosing(false)}
       />
     </>
-  );
-}
-
-/** A booking that was changed after a failed payment leaves its voucher with the unpaid order. */
-function HeldVoucherNotice({ quote }: { quote: Quote }): ReactElement | null {
-  const navigation = useNavigation();
-  const holder = useRecentOrders().data?.items.find(
-    ({ status, voucherId, quoteId }) =>
-      status === 'pending_payment' && voucherId !== null && quoteId !== quote.id,
-  );
-  if (!holder) return null;
-  return (
-    <Banner
-      kind="info"
-      message="An unpaid order holds one of your vouchers. Cancel that order to use it here."
-      action={{
-        label: 'Open order',
-        onPress: () => navigation.navigate('OrderDetail', { orderId: holder.id }),
-      }}
-    />
   );
 }

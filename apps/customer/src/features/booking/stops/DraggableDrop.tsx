@@ -1,6 +1,6 @@
 import { stopName } from '@hantar/core';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Animated, PanResponder, View } from 'react-native';
 import { makeStyles, radius, shadows } from '../../../theme/index.ts';
 import { haptic, RoundButton } from '../../../ui/index.ts';
@@ -14,16 +14,18 @@ export interface DropActions {
   measure: (stopId: string, height: number) => void;
   /** A finger is on a handle, or has left it. */
   grip: (gripped: boolean) => void;
-  drag: (index: number, distance: number) => void;
-  /** A distance of 0 puts the row back. */
-  drop: (index: number, distance: number) => void;
+  /** The finger has moved by `dy`, to `y` in the window. */
+  drag: (index: number, dy: number, y: number) => void;
+  drop: (index: number, dy: number) => void;
+  cancel: () => void;
 }
 
 interface DraggableDropProps {
   stop: DraftStop;
   index: number;
   lifted: boolean;
-  shift: number;
+  /** How far the row is from its place: under the finger if lifted, or standing aside. */
+  shift: Animated.Value | number;
   actions: DropActions;
 }
 
@@ -38,29 +40,23 @@ export const DraggableDrop = memo(function DraggableDrop({
   actions,
 }: DraggableDropProps): ReactElement {
   const styles = useStyles();
-  const [distance] = useState(() => new Animated.Value(0));
-  const { panHandlers } = useMemo(() => {
-    function letGo(dy: number): void {
-      distance.setValue(0);
-      actions.drop(index, dy);
-    }
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_event, { dy }) => Math.abs(dy) > DRAG_TO_START,
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderGrant: () => haptic('light'),
-      onPanResponderMove(_event, { dy }) {
-        distance.setValue(dy);
-        actions.drag(index, dy);
-      },
-      onPanResponderRelease: (_event, { dy }) => letGo(dy),
-      onPanResponderTerminate: () => letGo(0),
-    });
-  }, [actions, distance, index]);
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_event, { dy }) => Math.abs(dy) > DRAG_TO_START,
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderGrant: () => haptic('light'),
+        onPanResponderMove: (_event, { dy, moveY }) => actions.drag(index, dy, moveY),
+        onPanResponderRelease: (_event, { dy }) => actions.drop(index, dy),
+        onPanResponderTerminate: actions.cancel,
+      }),
+    [actions, index],
+  );
 
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => actions.measure(stop.id, nativeEvent.layout.height)}
-      style={[lifted && styles.lifted, { transform: [{ translateY: lifted ? distance : shift }] }]}
+      style={[lifted && styles.lifted, { transform: [{ translateY: shift }] }]}
     >
       <StopRow
         seq={index + 1}

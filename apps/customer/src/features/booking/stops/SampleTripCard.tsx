@@ -28,11 +28,15 @@ const DROP: StopSeed = {
 export function SampleTripCard(): ReactElement | null {
   if (!useIsDemo()) return null;
   return (
-    <Card variant="inset" padding="md" onPress={() => fillDraft({ stops: [PICKUP, DROP] })}>
+    <Card
+      variant="inset"
+      padding="md"
+      onPress={() => fillDraft({ route: { pickup: PICKUP, drops: [DROP] } })}
+    >
       <ListRow
         leading={<IconBadge icon={WandSparkles} tone="orange" />}
         title="Try a sample trip"
-        caption={`${PICKUP.line} to ${DROP.line}, with contacts filled in`}
+        caption={`${PICKUP.line} to ${DROP.line}, with contacts`}
       />
     </Card>
   );

@@ -20,7 +20,9 @@ export function StopAddress({ stop, seq, onChange }: StopAddressProps): ReactEle
         <MenuRow
           leading={<StopBadge seq={seq} />}
           title={stop.line}
-          caption={stop.postalCode && `Singapore ${stop.postalCode}`}
+          caption={
+            stop.line.includes(stop.postalCode ?? '') ? undefined : `Singapore ${stop.postalCode}`
+          }
           trailing={
             <Text variant="label" tone="red">
               Change

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useFieldArray, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Page } from '../../../components/Page.tsx';
-import { Button, Footer, FormField, Row, SectionTitle, Stack } from '../../../ui/index.ts';
+import { Button, Footer, FormField, SectionTitle, Stack } from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';
 import type { PickedPlace } from '../PlacePicker.tsx';
@@ -135,10 +135,8 @@ function ContactFields({ control, prefix, onSubmit }: ContactFieldsProps): React
   return (
     <Stack gap="lg">
       {field('contactName')}
-      <Row align="flex-start">
-        <Stack grow>{field('contactPhone')}</Stack>
-        <Stack grow>{field('unit')}</Stack>
-      </Row>
+      {field('contactPhone')}
+      {field('unit')}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { space } from '../../../theme/index.ts';
 import { Card } from '../../../ui/index.ts';
 import type { DraftStop } from '../draft/draft.ts';
@@ -8,26 +8,30 @@ import { DraggableDrop, type DropActions } from './DraggableDrop.tsx';
 import { reorderDrop } from './drop-actions.ts';
 import { DropMenu } from './DropMenu.tsx';
 import { StopRow } from './StopRow.tsx';
+import type { DragScroller } from './use-drag-scroller.ts';
 
 interface StopListProps {
   pickup: DraftStop | null;
   /** In the order to show. */
   drops: DraftStop[];
+  /** The list asks for another drop-off until it has this many. */
+  plannedDrops: number;
   onPick: (kind: 'pickup' | 'drop') => void;
   onEdit: (stopId: string) => void;
-  /** The page must not scroll under a drag. */
-  onDragging: (dragging: boolean) => void;
+  scroller: DragScroller;
 }
 
 export function StopList({
   pickup,
   drops,
+  plannedDrops,
   onPick,
   onEdit,
-  onDragging,
+  scroller,
 }: StopListProps): ReactElement {
   const [drag, setDrag] = useState<Drag | null>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
+  const [lift] = useState(() => new Animated.Value(0));
   const [heights] = useState(() => new Map<string, number>());
   // As text, the order stays equal while a stop is edited, and so the other rows do not render.
   const order = drops.map(({ id }) => id).join();
@@ -40,22 +44,26 @@ export function StopList({
         index,
         distance,
       );
+    function letGo(): number {
+      setDrag(null);
+      scroller.lock(false);
+      return scroller.stop();
+    }
     return {
       edit: onEdit,
       openMenu: setMenuFor,
       measure: (id, height) => heights.set(id, height),
-      grip: onDragging,
-      drag(index, distance) {
-        const next = dragAt(index, distance);
-        setDrag((current) => (current?.to === next.to ? current : next));
-      },
-      drop(index, distance) {
-        setDrag(null);
-        onDragging(false);
-        reorderDrop(ids, index, dragAt(index, distance).to);
-      },
+      grip: scroller.lock,
+      drag: (index, dy, y) =>
+        scroller.follow(y, (scrolled) => {
+          lift.setValue(dy + scrolled);
+          const next = dragAt(index, dy + scrolled);
+          setDrag((current) => (current?.to === next.to ? current : next));
+        }),
+      drop: (index, dy) => reorderDrop(ids, index, dragAt(index, dy + letGo()).to),
+      cancel: letGo,
     };
-  }, [heights, onDragging, onEdit, order]);
+  }, [heights, lift, onEdit, order, scroller]);
 
   return (
     <Card padding="none" style={styles.card}>
@@ -64,17 +72,27 @@ export function StopList({
         stop={pickup}
         onPress={() => (pickup ? onEdit(pickup.id) : onPick('pickup'))}
       />
-      {drops.length === 0 && <StopRow seq={1} onPress={() => onPick('drop')} />}
       {drops.map((stop, index) => (
         <DraggableDrop
           key={stop.id}
           stop={stop}
           index={index}
           lifted={drag?.from === index}
-          shift={shiftOf(index, drag)}
+          shift={drag?.from === index ? lift : shiftOf(index, drag)}
           actions={actions}
         />
       ))}
+      {drops.length < plannedDrops && (
+        <StopRow
+          seq={drops.length + 1}
+          hint={
+            plannedDrops > 1
+              ? `${plannedDrops - drops.length} to add, of the ${plannedDrops} that you priced`
+              : undefined
+          }
+          onPress={() => onPick('drop')}
+        />
+      )}
       <DropMenu drops={drops} stopId={menuFor} onClose={() => setMenuFor(null)} />
     </Card>
   );

@@ -11,15 +11,17 @@ interface StopRowProps {
   seq: number;
   /** Without one, the row asks for it. */
   stop?: DraftStop | null;
+  /** The caption of a row that has no stop yet. */
+  hint?: string;
   onPress: () => void;
   /** A control of its own, beside the row. */
   trailing?: ReactNode;
 }
 
-export function StopRow({ seq, stop, onPress, trailing }: StopRowProps): ReactElement {
+export function StopRow({ seq, stop, hint, onPress, trailing }: StopRowProps): ReactElement {
   const styles = useStyles();
   const title = stop?.line ?? (seq === 0 ? 'Where do we collect?' : 'Where is it going?');
-  const caption = stop && contactCaption(stop);
+  const caption = stop ? contactCaption(stop) : hint;
   const problem = stop && stopProblem(stop);
   return (
     <Row gap="none">

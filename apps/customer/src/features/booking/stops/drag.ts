@@ -24,3 +24,12 @@ export function shiftOf(index: number, drag: Drag | null): number {
   if (index > drag.from && index <= drag.to) return -drag.height;
   return index < drag.from && index >= drag.to ? drag.height : 0;
 }
+
+const EDGE = 72;
+const TOP_SPEED = 0.9;
+
+/** How fast to scroll, in points a millisecond, with a finger `y` down a page that is `height` high. */
+export function edgeSpeed(y: number, height: number): number {
+  const depthIn = (fromEdge: number): number => Math.min(1, Math.max(0, 1 - fromEdge / EDGE));
+  return TOP_SPEED * (depthIn(height - y) - depthIn(y));
+}

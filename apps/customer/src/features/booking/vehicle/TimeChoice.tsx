@@ -1,4 +1,5 @@
 import {
+  formatDateTime,
   ORDER_TYPE_NAMES,
   ORDER_TYPES,
   SLOT_HORIZON,
@@ -22,6 +23,13 @@ interface TimeChoiceProps {
   problem: string | null;
 }
 
+/** A browser may write the date month first, so it is repeated in words. */
+function hintFor(slot: number | null): string {
+  return slot === null
+    ? 'From 30 minutes to 14 days ahead.'
+    : `${formatDateTime(slot)}, Singapore time.`;
+}
+
 export function TimeChoice({ draft, card, now, problem }: TimeChoiceProps): ReactElement {
   return (
     <>
@@ -34,7 +42,7 @@ export function TimeChoice({ draft, card, now, problem }: TimeChoiceProps): Reac
       {draft.type === 'scheduled' && (
         <DateTimeField
           label="Pickup time"
-          hint="Singapore time, from 30 minutes to 14 days ahead."
+          hint={hintFor(draft.scheduledAt)}
           error={problem ?? undefined}
           value={draft.scheduledAt}
           min={now + SLOT_NOTICE}

@@ -1,11 +1,17 @@
 import { formatSize, formatWeight, readSize, readWeight } from '@hantar/core';
 import type { ReactElement } from 'react';
-import type { CalculationProps } from './calculation.ts';
 import { MeasureRow, worded } from './MeasureRow.tsx';
+import type { TypedParcel } from './parcel.ts';
 
-/** Another parcel may need another vehicle, so a change hands the choice back to the calculator. */
-export function ParcelEntry({ calculation, onChange }: CalculationProps): ReactElement {
-  const { weight, size } = calculation;
+interface ParcelEntryProps {
+  parcel: TypedParcel;
+  onChange: (parcel: TypedParcel) => void;
+}
+
+export function ParcelEntry({
+  parcel: { weight, size },
+  onChange,
+}: ParcelEntryProps): ReactElement {
   return (
     <MeasureRow
       measures={[
@@ -15,7 +21,7 @@ export function ParcelEntry({ calculation, onChange }: CalculationProps): ReactE
           keyboardType: 'numbers-and-punctuation',
           flex: 2,
           text: weight,
-          onChangeText: (text) => onChange({ weight: text, vehicle: null }),
+          onChangeText: (text) => onChange({ weight: text, size }),
           reading: worded(readWeight(weight), formatWeight),
         },
         {
@@ -24,7 +30,7 @@ export function ParcelEntry({ calculation, onChange }: CalculationProps): ReactE
           keyboardType: 'numbers-and-punctuation',
           flex: 3,
           text: size,
-          onChangeText: (text) => onChange({ size: text, vehicle: null }),
+          onChangeText: (text) => onChange({ weight, size: text }),
           reading: worded(readSize(size), formatSize),
         },
       ]}

@@ -1,7 +1,7 @@
 import type { Reading } from '@hantar/core';
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
-import { Row, Stack, Text } from '../../ui/index.ts';
+import { Row, Stack, Text } from '../../../ui/index.ts';
 import { MeasureTile } from './MeasureTile.tsx';
 
 export interface Measure {

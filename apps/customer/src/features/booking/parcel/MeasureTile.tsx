@@ -1,8 +1,8 @@
 import { MAX_MEASURE_LENGTH } from '@hantar/core';
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-import { makeStyles, radius, sizes, space, typography } from '../../theme/index.ts';
-import { BareInput, Stack, Text } from '../../ui/index.ts';
+import { makeStyles, radius, sizes, space, typography } from '../../../theme/index.ts';
+import { BareInput, Stack, Text } from '../../../ui/index.ts';
 
 interface MeasureTileProps extends Omit<TextInputProps, 'style'> {
   label: string;
