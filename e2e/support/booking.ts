@@ -28,3 +28,16 @@ export async function getQuote(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Get the quote' }).click();
   await expect(page.getByTestId('quote')).toBeVisible();
 }
+
+/** From Home to a complete Stops screen: AMK Hub to Sengkang MRT, which is 10.0 km. */
+export async function startSampleTrip(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Book now' }).click();
+  await page.getByRole('button', { name: 'Try a sample trip' }).click();
+}
+
+/** From Stops, has these lines read as a list. */
+export async function pasteList(page: Page, lines: string[]): Promise<void> {
+  await page.getByRole('button', { name: 'Paste a list' }).click();
+  await page.getByLabel('Your list').fill(lines.join('\n'));
+  await page.getByRole('button', { name: 'Review the list' }).click();
+}

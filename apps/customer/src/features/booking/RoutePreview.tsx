@@ -2,7 +2,7 @@ import type { Place, PlannedRoute } from '@hantar/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../components/RouteMap.tsx';
-import { radius, space } from '../../theme/index.ts';
+import { radius, shadows, space } from '../../theme/index.ts';
 import { Pill, Stack, Text } from '../../ui/index.ts';
 import { ApproximateNote } from './ApproximateNote.tsx';
 import { tripCaption } from './captions.ts';
@@ -43,5 +43,5 @@ export const RoutePreview = memo(
 
 const styles = StyleSheet.create({
   map: { height: HEIGHT, borderRadius: radius.map },
-  summary: { position: 'absolute', top: space.sm, left: space.sm },
+  summary: { position: 'absolute', top: space.sm, left: space.sm, boxShadow: shadows.floating },
 });

@@ -5,8 +5,18 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
-import { iconSize, sizes, space } from '../../theme/index.ts';
-import { Button, Card, Divider, Icon, RoundButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { sizes, space } from '../../theme/index.ts';
+import {
+  Button,
+  Card,
+  Divider,
+  Icon,
+  RoundButton,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { tripCaption } from '../booking/captions.ts';
 import { PlacePicker, type PickedPlace } from '../booking/PlacePicker.tsx';
 import type { CalculationProps } from './calculation.ts';
@@ -115,7 +125,9 @@ function FoldedLine({ count, onPress }: { count: number; onPress: () => void }):
   return (
     <Row>
       <Touchable onPress={onPress} style={styles.place}>
-        <Icon icon={ChevronsUpDown} size={iconSize.tab} tone="secondary" />
+        <Stack style={styles.fold}>
+          <Icon icon={ChevronsUpDown} tone="secondary" />
+        </Stack>
         <Text variant="control" tone="strong">
           Show {count} more drop-offs
         </Text>
@@ -162,6 +174,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     paddingHorizontal: space.md,
   },
+  // As wide as a stop's badge.
+  fold: { paddingHorizontal: space.xs },
   foot: { paddingHorizontal: space.md },
   limit: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

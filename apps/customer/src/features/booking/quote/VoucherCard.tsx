@@ -18,10 +18,11 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
     useDraft.setState({ voucherId });
   };
 
+  const open = (label: string): ReactElement => (
+    <Button variant="link" label={label} onPress={() => setChoosing(true)} />
+  );
+
   function row(): ReactElement {
-    const open = (label: string): ReactElement => (
-      <Button variant="link" label={label} onPress={() => setChoosing(true)} />
-    );
     if (quote.voucherId) {
       return (
         <ListRow
@@ -66,6 +67,7 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
     <>
       <Card padding="md" testID="voucher">
         {row()}
+        {!quote.voucherId && usable.length > 1 && open('Choose another')}
         {voucherLostCents > 0 && (
           <Banner
             kind="warning"

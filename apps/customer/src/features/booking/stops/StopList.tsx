@@ -1,14 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme/index.ts';
 import { Card } from '../../../ui/index.ts';
 import type { DraftStop } from '../draft/draft.ts';
-import { dragOf, shiftOf, type Drag } from './drag.ts';
-import { DraggableDrop, type DropActions } from './DraggableDrop.tsx';
-import { reorderDrop } from './drop-actions.ts';
+import { shiftOf } from './drag.ts';
+import { DraggableDrop } from './DraggableDrop.tsx';
 import { DropMenu } from './DropMenu.tsx';
 import { StopRow } from './StopRow.tsx';
 import type { DragScroller } from './use-drag-scroller.ts';
+import { useRowDrag } from './use-row-drag.ts';
 
 interface StopListProps {
   pickup: DraftStop | null;
@@ -29,41 +29,11 @@ export function StopList({
   onEdit,
   scroller,
 }: StopListProps): ReactElement {
-  const [drag, setDrag] = useState<Drag | null>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
-  const [lift] = useState(() => new Animated.Value(0));
-  const [heights] = useState(() => new Map<string, number>());
-  // As text, the order stays equal while a stop is edited, and so the other rows do not render.
-  const order = drops.map(({ id }) => id).join();
-
-  const actions = useMemo((): DropActions => {
-    const ids = order.split(',');
-    const dragAt = (index: number, distance: number): Drag =>
-      dragOf(
-        ids.map((id) => heights.get(id) ?? 0),
-        index,
-        distance,
-      );
-    function letGo(): number {
-      setDrag(null);
-      scroller.lock(false);
-      return scroller.stop();
-    }
-    return {
-      edit: onEdit,
-      openMenu: setMenuFor,
-      measure: (id, height) => heights.set(id, height),
-      grip: scroller.lock,
-      drag: (index, dy, y) =>
-        scroller.follow(y, (scrolled) => {
-          lift.setValue(dy + scrolled);
-          const next = dragAt(index, dy + scrolled);
-          setDrag((current) => (current?.to === next.to ? current : next));
-        }),
-      drop: (index, dy) => reorderDrop(ids, index, dragAt(index, dy + letGo()).to),
-      cancel: letGo,
-    };
-  }, [heights, lift, onEdit, order, scroller]);
+  const { drag, lift, handles, listProps } = useRowDrag(
+    drops.map(({ id }) => id),
+    scroller,
+  );
 
   return (
     <Card padding="none" style={styles.card}>
@@ -72,16 +42,20 @@ export function StopList({
         stop={pickup}
         onPress={() => (pickup ? onEdit(pickup.id) : onPick('pickup'))}
       />
-      {drops.map((stop, index) => (
-        <DraggableDrop
-          key={stop.id}
-          stop={stop}
-          index={index}
-          lifted={drag?.from === index}
-          shift={drag?.from === index ? lift : shiftOf(index, drag)}
-          actions={actions}
-        />
-      ))}
+      <View {...listProps}>
+        {drops.map((stop, index) => (
+          <DraggableDrop
+            key={stop.id}
+            stop={stop}
+            index={index}
+            lifted={drag?.from === index}
+            shift={drag?.from === index ? lift : shiftOf(index, drag)}
+            handles={handles}
+            onEdit={onEdit}
+            onOpenMenu={setMenuFor}
+          />
+        ))}
+      </View>
       {drops.length < plannedDrops && (
         <StopRow
           seq={drops.length + 1}
