@@ -220,7 +220,7 @@ test('a customer sees their points and best voucher, and books with it by distan
   await button(page, 'Increase drop-offs').click();
   await button(page, 'Book this motorcycle').click();
   await fillStops(page);
-  await button(page, /^Drop-off 2, .*1 to add, of the 2 that you priced/).click();
+  await button(page, /^Drop-off 2, .*You priced 2 drop-offs: 1 to go/).click();
   await pick(page, 'Jewel');
   await giveContact(page, 'Ben');
   await getQuote(page);

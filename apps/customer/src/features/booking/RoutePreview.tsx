@@ -43,5 +43,11 @@ export const RoutePreview = memo(
 
 const styles = StyleSheet.create({
   map: { height: HEIGHT, borderRadius: radius.map },
-  summary: { position: 'absolute', top: space.sm, left: space.sm, boxShadow: shadows.floating },
+  summary: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    borderRadius: radius.pill,
+    boxShadow: shadows.floating,
+  },
 });

@@ -1,5 +1,12 @@
 import { quoteRequestOf, stopsProblem } from './checks.ts';
-import { addDrops, EMPTY_DRAFT, moveDrop, type Draft, type DraftStop } from './draft.ts';
+import {
+  addDrops,
+  draftSchema,
+  EMPTY_DRAFT,
+  moveDrop,
+  type Draft,
+  type DraftStop,
+} from './draft.ts';
 import { merged } from './merge.ts';
 
 function stop(n: number, changes: Partial<DraftStop> = {}): DraftStop {
@@ -9,6 +16,11 @@ function stop(n: number, changes: Partial<DraftStop> = {}): DraftStop {
 }
 
 const draftOf = (...drops: DraftStop[]): Draft => ({ ...EMPTY_DRAFT, pickup: stop(0), drops });
+
+test('a stored draft that has no parcel or planned drop-offs still loads', () => {
+  const { parcel, plannedDrops, ...stored } = draftOf(stop(1));
+  expect(draftSchema.parse(stored)).toEqual({ ...stored, parcel, plannedDrops });
+});
 
 test('a 25th drop-off is refused', () => {
   const full = draftOf(...Array.from({ length: 24 }, (_, n) => stop(n + 1)));

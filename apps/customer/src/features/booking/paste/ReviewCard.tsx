@@ -14,7 +14,15 @@ import {
 } from '../../../ui/index.ts';
 import { contactCaption } from '../captions.ts';
 import { CONTACT_INPUTS } from '../stops/contact-inputs.ts';
-import { faultsOf, TEXT_FIELDS, tidySource, titleOf, withText, type ReviewRow } from './review.ts';
+import {
+  faultsOf,
+  TEXT_FIELDS,
+  tidySource,
+  titleOf,
+  withText,
+  type ReviewRow,
+  type TextField,
+} from './review.ts';
 import { RowNumber } from './RowNumber.tsx';
 import { RowPlace } from './RowPlace.tsx';
 import { changeRow, removeRow } from './store.ts';
@@ -28,7 +36,7 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
   // A field stays once it is right, or it would vanish under the customer's fingers.
   const [firstFaults] = useState(faults);
   const fields = TEXT_FIELDS.filter((field) => open || firstFaults[field] || faults[field]);
-  const type = (field: (typeof fields)[number], text: string): void =>
+  const type = (field: TextField, text: string): void =>
     changeRow(row.id, (current) => withText(current, field, text));
 
   return (
@@ -73,13 +81,7 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
             error={faults[field]}
             onChangeText={(text) => type(field, text)}
           />
-          {row.doubts
-            .find((doubt) => doubt.field === field)
-            ?.suggestions?.map((text) => (
-              <Row key={text}>
-                <Chip label={`Use ${text}`} onPress={() => type(field, text)} />
-              </Row>
-            ))}
+          <Suggestions row={row} field={field} onChoose={(text) => type(field, text)} />
         </Stack>
       ))}
       {(open || isFaulty) && (
@@ -97,3 +99,21 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
     </Card>
   );
 });
+
+interface SuggestionsProps {
+  row: ReviewRow;
+  field: TextField;
+  onChoose: (text: string) => void;
+}
+
+function Suggestions({ row, field, onChoose }: SuggestionsProps): ReactElement | null {
+  const suggestions = row.doubts.find((doubt) => doubt.field === field)?.suggestions;
+  if (!suggestions) return null;
+  return (
+    <Row wrap gap="sm">
+      {suggestions.map((text) => (
+        <Chip key={text} label={`Use ${text}`} onPress={() => onChoose(text)} />
+      ))}
+    </Row>
+  );
+}

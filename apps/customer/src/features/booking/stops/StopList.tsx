@@ -61,7 +61,7 @@ export function StopList({
           seq={drops.length + 1}
           hint={
             plannedDrops > 1
-              ? `${plannedDrops - drops.length} to add, of the ${plannedDrops} that you priced`
+              ? `You priced ${plannedDrops} drop-offs: ${plannedDrops - drops.length} to go`
               : undefined
           }
           onPress={() => onPick('drop')}
