@@ -56,7 +56,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `hantar://${path.replace(/^\//, '')}` }));
 

@@ -40,6 +40,13 @@ export function formatDate(instant: Instant, now?: Instant): string {
   return date.format(isThisYear ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "Today", "Yesterday" or "4 Jan" */
+export function formatDay(instant: Instant, now: Instant): string {
+  const date = singaporeDate(instant);
+  if (date === singaporeDate(now)) return 'Today';
+  return date === singaporeDate(epochOf(now) - DAY) ? 'Yesterday' : formatDate(instant, now);
+}
+
 /** "Wed 6 Jan, 2:04 pm" */
 export function formatDateTime(instant: Instant): string {
   return inSingapore(instant).format('ddd D MMM, h:mm a');

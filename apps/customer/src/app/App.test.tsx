@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setNetwork } from '../../testing/network.js';
 import { continueAfterSignIn } from '../services/after-sign-in.ts';
 import { beginSession, expireSession, useSession } from '../services/session.ts';
@@ -31,4 +31,15 @@ test('signing in continues to where the visitor was going', async () => {
   await act(async () => beginSession('aisha', 'secret'));
   expect(await screen.findByTestId('tab-orders')).toBeSelected();
   expect(prepare).toHaveReturnedWith('aisha');
+});
+
+test('a message written without a network waits to send', async () => {
+  await startOffline();
+  continueAfterSignIn('/chat/support');
+  await act(async () => beginSession('aisha', 'secret'));
+
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Gate B');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  expect(await screen.findByText('Gate B')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 });

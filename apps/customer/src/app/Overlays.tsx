@@ -1,18 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { keepChatFlowing } from '../features/chat/outbox.ts';
 import { Celebrations } from '../features/rewards/celebration/Celebrations.tsx';
+import { notificationService } from '../services/push.ts';
 
 /**
  * What floats above every screen, or runs beside them, while someone is signed in. It is mounted
  * afresh for each user, and can navigate with `useNavigation` and `useLinkTo`.
  */
 export function Overlays(): ReactElement {
-  return (
-    <>
-      <Celebrations />
-
-      {/* Chat */}
-
-      {/* Notifications */}
-    </>
-  );
+  useEffect(keepChatFlowing, []);
+  useEffect(() => void notificationService.register(), []);
+  return <Celebrations />;
 }

@@ -37,8 +37,8 @@ export type Routes = {
   Tracking: { orderId: string };
 
   // Chat
-  /** The support thread's id is `support`. */
-  Chat: { threadId: string };
+  /** The support thread's id is `support`, and with an `orderId` it reports that order. */
+  Chat: { threadId: string; orderId?: string };
 
   // Orders
   OrderDetail: { orderId: string };

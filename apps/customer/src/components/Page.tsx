@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Header, Screen } from '../ui/index.ts';
+import { NotificationBanner } from './NotificationBanner.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
 import { useGoBack } from './use-go-back.ts';
 
-interface PageProps extends ComponentProps<typeof Screen>, ComponentProps<typeof Header> {
+interface PageProps
+  extends ComponentProps<typeof Screen>, Omit<ComponentProps<typeof Header>, 'overTitle'> {
   /** A tab, or another screen with nothing behind it, which has no back button. */
   root?: boolean;
   /** What being offline means here, such as "Booking needs a connection." */
@@ -34,6 +36,7 @@ export function Page({
             caption={caption}
             step={step}
             actions={actions}
+            overTitle={<NotificationBanner />}
             onBack={onBack ?? (root || onClose ? undefined : goBack)}
             onClose={onClose}
           />

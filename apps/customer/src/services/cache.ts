@@ -77,6 +77,24 @@ export function updateCachedItems<E extends ListEndpoint>(
   });
 }
 
+/**
+ * Shows a new item at the head of a `usePagedApi` list at once. The list is then fetched again,
+ * since a reply that is already on its way may lack the item.
+ */
+export function prependCached<E extends ListEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  item: ItemOf<E> & { id: string },
+): void {
+  const queryKey = [...keyOf(endpoint, input), PAGED];
+  queryClient.setQueryData<InfiniteData<Page<{ id: string }>>>(queryKey, (list) => {
+    const [first, ...rest] = list?.pages ?? [];
+    if (!list || !first || first.items.some(({ id }) => id === item.id)) return undefined;
+    return { ...list, pages: [{ ...first, items: [item, ...first.items] }, ...rest] };
+  });
+  void refreshMatching({ queryKey });
+}
+
 /** Fetches these endpoints' queries again: at once if on screen, otherwise when next shown. */
 export function refresh(...endpoints: Endpoint[]): void {
   for (const endpoint of endpoints) void refreshMatching({ queryKey: endpointKey(endpoint) });

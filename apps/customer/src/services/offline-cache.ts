@@ -8,8 +8,12 @@ import { readStored, removeStored, writeStored } from './storage.ts';
 /** The endpoints whose replies are kept on the device, to show on a start without a network. */
 const KEPT_OFFLINE: Endpoint[] = [
   api.birthday.status,
+  api.chat.messages,
+  api.chat.unread,
   api.me.get,
   api.meta.get,
+  api.notifications.list,
+  api.notifications.unread,
   api.orders.get,
   api.orders.list,
   api.orders.route,

@@ -4,6 +4,7 @@ import { call } from './api.ts';
 import { isOnline, onOnlineChange, watchConnection } from './connection.ts';
 import { applyLiveUpdates } from './live-updates.ts';
 import { keepCachePerUser } from './offline-cache.ts';
+import { keepPageOffline } from './offline-page';
 import { restoreSession } from './session.ts';
 import { keepSocketOpen } from './socket.ts';
 
@@ -24,6 +25,7 @@ export function startServices(): () => void {
     applyLiveUpdates(),
     keepSocketOpen(probeServer),
   ];
+  keepPageOffline();
   void restoreSession();
   return () => stops.forEach((stop) => stop());
 }

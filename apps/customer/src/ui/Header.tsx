@@ -19,6 +19,8 @@ interface HeaderProps {
   step?: { current: number; total: number };
   /** One or two RoundButtons, or a Pill. */
   actions?: ReactNode;
+  /** Floats over the title and the caption. */
+  overTitle?: ReactNode;
 }
 
 export function Header({
@@ -28,6 +30,7 @@ export function Header({
   onClose,
   step,
   actions,
+  overTitle,
 }: HeaderProps): ReactElement {
   const isCramped = useIsCramped();
   return (
@@ -44,7 +47,12 @@ export function Header({
               {title}
             </Text>
           ) : null}
-          {caption ? <Text variant="caption" maxFontSizeMultiplier={1.4}>{caption}</Text> : null}
+          {caption ? (
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {caption}
+            </Text>
+          ) : null}
+          {overTitle}
         </Stack>
         <Row gap="sm">
           {step && !isCramped && <Pill label={`${step.current} of ${step.total}`} />}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, shadows, sizes, space, useTheme } from '../theme/index.ts';
+import { Count } from './Count.tsx';
 import { Icon, type IconComponent } from './Icon.tsx';
-import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
 interface RoundButtonProps {
@@ -18,8 +18,6 @@ interface RoundButtonProps {
   testID?: string;
 }
 
-const LARGEST_COUNT = 9;
-
 export function RoundButton({
   icon,
   label,
@@ -33,13 +31,7 @@ export function RoundButton({
     <Touchable {...rest} aria-label={label} style={[styles.button, styles[variant]]}>
       <Icon icon={icon} color={variant === 'primary' ? colors.red.onFill : colors.text} />
       {badge === true && <View style={styles.dot} />}
-      {typeof badge === 'number' && badge > 0 && (
-        <View aria-hidden style={styles.count}>
-          <Text variant="tab" color={colors.red.onFill} align="center" allowFontScaling={false}>
-            {badge > LARGEST_COUNT ? `${LARGEST_COUNT}+` : badge}
-          </Text>
-        </View>
-      )}
+      {typeof badge === 'number' && <Count value={badge} tone="red" />}
     </Touchable>
   );
 }
@@ -61,16 +53,6 @@ const useStyles = makeStyles(({ colors }) => ({
     top: space.sm,
     right: space.sm,
     padding: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.red.fill,
-  },
-  count: {
-    position: 'absolute',
-    top: -space.xxs,
-    right: -space.xxs,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.xxs,
     borderRadius: radius.pill,
     backgroundColor: colors.red.fill,
   },

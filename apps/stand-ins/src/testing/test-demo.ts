@@ -40,7 +40,7 @@ export interface TestDemo extends Demo {
   givePoints(customer: TestCustomer, points: number): Promise<void>;
   giveVoucher(customer: TestCustomer, valueCents: number): Promise<Voucher>;
   /** Stops the server and the stand-ins, and starts them again on the same data and port. */
-  restart(): Promise<void>;
+  restart(whileDown?: () => Promise<void>): Promise<void>;
 }
 
 const packs = new Map<string | undefined, Promise<Geo>>();
@@ -106,8 +106,9 @@ export async function startTestDemo(options: TestDemoOptions = {}): Promise<Test
     },
     givePoints: ({ user }, points) => givePoints(demo.server.services, user.id, points),
     giveVoucher: ({ user }, valueCents) => giveVoucher(demo.server.services, user.id, valueCents),
-    async restart() {
+    async restart(whileDown) {
       await demo.close();
+      await whileDown?.();
       // Two turns of the event loop hold one poll, in which `fetch` sees its kept connections close.
       await setImmediate();
       await setImmediate();

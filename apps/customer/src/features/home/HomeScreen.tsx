@@ -9,6 +9,7 @@ import { queryClient } from '../../services/cache.ts';
 import { useNow } from '../../services/clock.ts';
 import { makeStyles, radius, sizes, space } from '../../theme/index.ts';
 import { Icon, Row, Text, Touchable } from '../../ui/index.ts';
+import { NotificationsButton } from '../notifications/NotificationsButton.tsx';
 import { PointsCard } from '../rewards/PointsCard.tsx';
 import { ReferralPromise } from '../rewards/ReferralPromise.tsx';
 import { BookingActions } from './BookingActions.tsx';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactElement {
       root
       title={greetingAt(useNow(MINUTE))}
       caption="Where is it going today?"
+      actions={<NotificationsButton />}
       offlineNote="Booking needs a connection."
     >
       <Touchable onPress={() => navigation.navigate('Calculator')} style={styles.priceBar}>

@@ -12,6 +12,7 @@ import { useOrder } from '../../services/orders.ts';
 import { useApi } from '../../services/queries.ts';
 import { radius } from '../../theme/index.ts';
 import { Row, SectionTitle, Stack, Text } from '../../ui/index.ts';
+import { OrderChats } from '../chat/OrderChats.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DriverCard } from '../tracking/DriverCard.tsx';
@@ -61,6 +62,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       <OrderMoney order={order} />
       {order.timeline.length > 0 && <SectionTitle title="Timeline" />}
       <Timeline order={order} />
+      <OrderChats order={order} />
       <CancelOrderButton order={order} />
     </>
   );

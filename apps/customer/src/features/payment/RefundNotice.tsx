@@ -16,7 +16,7 @@ export function RefundNotice({ order }: { order: Order }): ReactElement {
   };
   const chat = {
     label: 'Chat',
-    onPress: () => navigation.navigate('Chat', { threadId: 'support' }),
+    onPress: () => navigation.navigate('Chat', { threadId: 'support', orderId: order.id }),
   };
   return (
     <>

@@ -54,7 +54,7 @@ export function NextAction({ order, phase }: { order: Order; phase: Phase }): Re
       return (
         <Button
           label="Chat with support"
-          onPress={() => navigation.navigate('Chat', { threadId: 'support' })}
+          onPress={() => navigation.navigate('Chat', { threadId: 'support', orderId: order.id })}
         />
       );
     default:

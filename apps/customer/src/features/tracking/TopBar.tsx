@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NotificationBanner } from '../../components/NotificationBanner.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { darkColors, makeStyles, radius, shadows, sizes, space } from '../../theme/index.ts';
@@ -35,30 +36,33 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
   const { top } = useSafeAreaInsets();
   return (
     <Stack gap="xs" style={[column, styles.bar, { top: top + space.md }]}>
-      <Row justify="space-between" gap="sm" style={styles.row}>
+      <Row style={styles.row}>
         <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
-        <Row gap="sm" role="status" style={styles.capsule}>
-          <View style={[styles.dot, { backgroundColor: darkColors[phase.tone].text }]} />
-          <Text
-            variant="label"
-            color={darkColors.text}
-            maxFontSizeMultiplier={CAPSULE_GROWTH}
-            testID="tracking-phase"
-          >
-            {phase.label}
-          </Text>
-          <View style={styles.divider} />
-          <Text
-            variant="label"
-            color={darkColors.text}
-            tabular
-            maxFontSizeMultiplier={CAPSULE_GROWTH}
-            style={styles.total}
-          >
-            {formatMoney(order.totalCents)}
-          </Text>
+        <Row grow justify="center" style={styles.title}>
+          <Row gap="sm" role="status" style={styles.capsule}>
+            <View style={[styles.dot, { backgroundColor: darkColors[phase.tone].text }]} />
+            <Text
+              variant="label"
+              color={darkColors.text}
+              maxFontSizeMultiplier={CAPSULE_GROWTH}
+              testID="tracking-phase"
+            >
+              {phase.label}
+            </Text>
+            <View style={styles.divider} />
+            <Text
+              variant="label"
+              color={darkColors.text}
+              tabular
+              maxFontSizeMultiplier={CAPSULE_GROWTH}
+              style={styles.total}
+            >
+              {formatMoney(order.totalCents)}
+            </Text>
+          </Row>
+          <View style={styles.balance} />
+          <NotificationBanner />
         </Row>
-        <View style={styles.balance} />
       </Row>
       <LastUpdated order={order} />
       <OfflineBanner note="This is the last that we knew." />
@@ -69,6 +73,7 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
 const useStyles = makeStyles(() => ({
   bar: { position: 'absolute', pointerEvents: 'box-none' },
   row: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  title: { pointerEvents: 'box-none' },
   capsule: {
     flexShrink: 1,
     paddingHorizontal: space.md,

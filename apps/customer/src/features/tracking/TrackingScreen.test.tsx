@@ -1,5 +1,6 @@
 import { api, encodeLine, pointBetween } from '@hantar/core';
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { queryClient, setCached } from '../../services/cache.ts';
@@ -7,6 +8,7 @@ import { noteDriverLocation, useDriverLocations } from '../../services/driver-lo
 import { storeOrder } from '../../services/orders.ts';
 import { TrackingScreen } from './TrackingScreen.tsx';
 
+const Stack = createNativeStackNavigator();
 const id = '0b0e7c52-6c4f-4a39-9a51-3d0f6f1f2a10';
 const PICKUP = { lat: 1.304, lng: 103.832, line: 'ION Orchard', kind: 'pickup' };
 const DROP = { lat: 1.334, lng: 103.849, line: 'HDB Hub', kind: 'drop' };
@@ -50,7 +52,14 @@ async function show(order) {
   render(
     <QueryClientProvider client={queryClient}>
       <NavigationContainer>
-        <TrackingScreen route={{ params: { orderId: id } }} />
+        <Stack.Navigator>
+          <Stack.Screen
+            name="Tracking"
+            component={TrackingScreen}
+            initialParams={{ orderId: id }}
+            options={{ headerShown: false }}
+          />
+        </Stack.Navigator>
       </NavigationContainer>
     </QueryClientProvider>,
   );

@@ -1,9 +1,9 @@
 import { api, type Celebration } from '@hantar/core';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { AppState } from 'react-native';
 import { useMe } from '../../../services/account.ts';
 import { refresh } from '../../../services/cache.ts';
+import { useIsForeground } from '../../../services/foreground.ts';
 import { newId } from '../../../services/ids.ts';
 import { useApi } from '../../../services/queries.ts';
 import { CelebrationSheet } from './CelebrationSheet.tsx';
@@ -11,19 +11,11 @@ import { CelebrationSheet } from './CelebrationSheet.tsx';
 /** Whether someone is looking at the app, and is not in the middle of paying. */
 function useIsGoodMoment(): boolean {
   const container = use(NavigationContainerRefContext);
-  return useSyncExternalStore(
-    (onChange) => {
-      const foreground = AppState.addEventListener('change', onChange);
-      const stopFollowingRoute = container?.addListener('state', onChange);
-      return () => {
-        foreground.remove();
-        stopFollowingRoute?.();
-      };
-    },
-    () =>
-      AppState.currentState !== 'background' &&
-      !(container?.isReady() && container.getCurrentRoute()?.name === 'Payment'),
+  const isPaying = useSyncExternalStore(
+    (onChange) => container?.addListener('state', onChange) ?? (() => undefined),
+    () => container?.isReady() && container.getCurrentRoute()?.name === 'Payment',
   );
+  return useIsForeground() && !isPaying;
 }
 
 /** Shows each bonus once, on the first of the customer's devices that is ready for it. */

@@ -1,0 +1,100 @@
+import {
+  api,
+  idSchema,
+  SECOND,
+  type Message,
+  type NewMessage,
+  type RefusalCode,
+} from '@hantar/core';
+import { z } from 'zod';
+import { prependCached, refresh } from '../../services/cache.ts';
+import { newId } from '../../services/ids.ts';
+import { onEvent, send, type EventOf } from '../../services/socket.ts';
+import { createStoredStore } from '../../services/stored-store.ts';
+
+const RESEND_MS = 5 * SECOND;
+/** Refusals that time may lift. */
+const PASSING: RefusalCode[] = ['rate_limited', 'unavailable', 'fault', 'signed_out'];
+
+const unsentSchema = z.object({
+  clientId: idSchema,
+  threadId: z.string(),
+  body: z.string(),
+  orderId: z.string().optional(),
+  /** Why the server will not take it. It is kept for the customer to send again or remove. */
+  refusal: z.string().optional(),
+});
+export type Unsent = z.infer<typeof unsentSchema>;
+
+/** The messages that the server has not acknowledged, oldest first. */
+export const useOutbox = createStoredStore({
+  name: 'chat-outbox',
+  scope: 'user',
+  schema: z.object({ unsent: z.array(unsentSchema) }),
+  initial: { unsent: [] },
+});
+
+function changeUnsent(change: (unsent: Unsent[]) => Unsent[]): void {
+  useOutbox.setState(({ unsent }) => ({ unsent: change(unsent) }));
+}
+
+export function queueMessage(message: Omit<NewMessage, 'clientId'>): void {
+  changeUnsent((unsent) => [...unsent, { ...message, clientId: newId() }]);
+}
+
+export function removeUnsent(clientId: string): void {
+  changeUnsent((unsent) => unsent.filter((each) => each.clientId !== clientId));
+}
+
+export function sendAgain({ refusal, ...message }: Unsent): void {
+  removeUnsent(message.clientId);
+  changeUnsent((unsent) => [...unsent, message]);
+}
+
+function receive(message: Message): void {
+  prependCached(api.chat.messages, { params: { id: message.threadId }, query: {} }, message);
+  if (message.senderRole === 'customer') removeUnsent(message.clientId);
+  else refresh(api.chat.unread);
+}
+
+function noteRefusal({ code, message: refusal, clientId }: EventOf<'refused'>): void {
+  if (PASSING.includes(code)) return;
+  changeUnsent((unsent) =>
+    unsent.map((each) => (each.clientId === clientId ? { ...each, refusal } : each)),
+  );
+}
+
+/**
+ * Sends the outbox and takes in messages, until the returned function is called. Only the oldest
+ * message is ever under way, which keeps the order. It is repeated until it is answered, and the
+ * server stores each `clientId` once.
+ */
+export function keepChatFlowing(): () => void {
+  let underWay: string | undefined;
+  let resend: ReturnType<typeof setTimeout> | undefined;
+
+  function oldest(): Unsent | undefined {
+    return useOutbox.getState().unsent.find(({ refusal }) => refusal === undefined);
+  }
+
+  function sendOldest(): void {
+    clearTimeout(resend);
+    const message = oldest();
+    underWay = message?.clientId;
+    if (message && send({ type: 'chat:message', ...message })) {
+      resend = setTimeout(sendOldest, RESEND_MS);
+    }
+  }
+
+  const stops = [
+    onEvent('ready', sendOldest),
+    onEvent('chat:message', ({ message }) => receive(message)),
+    onEvent('refused', noteRefusal),
+    useOutbox.subscribe(() => {
+      if (oldest()?.clientId !== underWay) sendOldest();
+    }),
+    () => clearTimeout(resend),
+  ];
+  sendOldest();
+  return () => stops.forEach((stop) => stop());
+}
