@@ -1,10 +1,19 @@
+import world from 'libphonenumber-js/min/metadata';
 import { describe, expect, it } from 'vitest';
 import { emailField } from './email.ts';
+import metadata from './phone-metadata.json';
 import { parseMobile, parsePhone } from './phone.ts';
 import { lineField, optionalField, paragraphField } from './text.ts';
 import { parseUnit, unitField } from './unit.ts';
 
 describe('a phone number', () => {
+  it('is judged by the library’s current rules for Singapore', () => {
+    expect(metadata).toMatchObject({
+      version: world.version,
+      countries: { SG: world.countries.SG },
+    });
+  });
+
   it.each([
     '8123 4501',
     '+6581234501',

@@ -1,10 +1,16 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
+// Singapore's entry from the library's own metadata, which covers the world and is 80 KB.
+import metadata from './phone-metadata.json' with { type: 'json' };
 import { parsedField } from './text.ts';
 
 /** A Singapore number, however it is spaced or prefixed, in E.164; or null. */
 export function parsePhone(text: string): string | null {
   const digits = text.normalize('NFKC').replace(/[\p{Cf}\p{Pd}\s().']/gu, '');
-  const phone = parsePhoneNumberFromString(digits, { defaultCountry: 'SG', extract: false });
+  const phone = parsePhoneNumberFromString(
+    digits,
+    { defaultCountry: 'SG', extract: false },
+    metadata,
+  );
   const isLocal = phone?.country === 'SG' && phone.nationalNumber.length === 8;
   return isLocal && phone.isValid() ? phone.number : null;
 }
