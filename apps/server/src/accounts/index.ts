@@ -1,7 +1,6 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { api } from '@hantar/core';
-import type { FastifyRequest } from 'fastify';
 import { createSenders } from '../outbound/senders.ts';
+import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
 import { signInByEmail, signUpByEmail } from './by-email.ts';
 import { changePhone, signInByPhone } from './by-phone.ts';
@@ -13,11 +12,6 @@ import { sweepSignIns } from './sweep.ts';
 /** Spares each process a flood of hashing. The limits that guard accounts are in `limits.ts`. */
 const COSTLY = { perMinute: 30 };
 const DONE = { done: true } as const;
-
-/** One subscriber holds a whole IPv6 subnet, so it counts as one address. */
-function addressOf(request: FastifyRequest): string {
-  return normalizeIP(request.ip);
-}
 
 export const accountsSubject: Subject = {
   mount(router, services) {

@@ -1,4 +1,8 @@
-import { api, firstNameOf, hasEnded } from '@hantar/core';
+import { api, firstNameOf, hasEnded, MINUTE } from '@hantar/core';
+import type { FastifyRequest } from 'fastify';
+import { spend } from '../accounts/attempts.ts';
+import type { Limits } from '../accounts/limits.ts';
+import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
 import { addCode, joinThrough } from './join.ts';
 import { eraseMentions } from './news.ts';
@@ -8,13 +12,23 @@ import { findReferral, saveReferral } from './store.ts';
 import { getInviter } from './terms.ts';
 
 /** A code gives away a first name, so nobody may try many. */
+const CODES_TRIED: Limits = {
+  name: 'referral_codes_tried',
+  reason: 'There have been too many tries. Try again in',
+  each: [{ per: 'address', max: 20, window: MINUTE }],
+};
+/** Keeps a flood away from the count above, which is in the database. */
 const GUESSABLE = { perMinute: 20 };
 
 export const referralsSubject: Subject = {
   mount(router, { db, transact }) {
+    const countTry = (request: FastifyRequest): Promise<unknown> =>
+      transact((work) => spend(work, CODES_TRIED, { identity: '', address: addressOf(request) }));
+
     router.handle(
       api.referrals.check,
-      async ({ query }) => {
+      async ({ query, request }) => {
+        await countTry(request);
         const inviter = await getInviter(db, query.referralCode);
         return { code: inviter.referralCode, inviterName: firstNameOf(inviter.name) };
       },
@@ -23,7 +37,8 @@ export const referralsSubject: Subject = {
 
     router.handle(
       api.referrals.addCode,
-      async ({ userId, body }) => {
+      async ({ userId, body, request }) => {
+        await countTry(request);
         await transact((work) => addCode(work, userId, body.referralCode));
         return referralStatus(db, userId);
       },
