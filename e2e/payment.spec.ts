@@ -183,6 +183,17 @@ test('a card is saved in Profile and at Payment, paid with in one tap, and remov
   await expect(page.getByText('Visa ending 7726')).toBeVisible();
 });
 
+test('a device that reaches only the demo’s own port can pay', async ({ customer, demo }) => {
+  const { page } = customer;
+  await page.route(
+    (url) => url.origin !== demo.url,
+    (route) => route.abort('internetdisconnected'),
+  );
+  await openPayment(customer);
+  await payByTestCard(page);
+  await expectTracking(page);
+});
+
 test('a charge whose reply is lost is checked, and made once', async ({ customer, demo }) => {
   const { page } = customer;
   const { id, totalCents } = await openPayment(customer);

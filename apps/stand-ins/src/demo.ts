@@ -31,6 +31,14 @@ export interface Demo {
   close(): Promise<void>;
 }
 
+/** Lets a device that reaches only the demo's port pay, with no card passing through the server. */
+function sharePort({ router: { app } }: Server, standIns: readonly StandIn[]): void {
+  app.server.removeAllListeners('request').on('request', (request, response) => {
+    const isTaken = standIns.some((standIn) => standIn.intercept?.(request, response));
+    if (!isTaken) app.routing(request, response);
+  });
+}
+
 /** The real server, with a stand-in for every outside party. */
 export function startDemo(options: DemoOptions): Promise<Demo> {
   const { environment, realTime = Date.now, ...parts } = options;
@@ -69,6 +77,8 @@ export function startDemo(options: DemoOptions): Promise<Demo> {
       return { now: clock.now().toISOString() };
     });
     for (const standIn of standIns) standIn.mount?.(sandbox);
+
+    sharePort(server, standIns);
 
     const url = await server.listen();
     for (const standIn of standIns) {

@@ -1,3 +1,4 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Clock, Config, Log } from '@hantar/server';
 import type { Sandbox } from './sandbox.ts';
 
@@ -18,6 +19,8 @@ export interface StandIn {
   settings?: Record<string, string>;
   /** Adds its `/sandbox` controls. */
   mount?(sandbox: Sandbox): void;
+  /** Sees each request to the demo's port before the server does. True if it is answering it. */
+  intercept?(request: IncomingMessage, response: ServerResponse): boolean;
   /** Called once the server is listening. What it returns is closed before the server is. */
   connect?(serverUrl: string): Promise<{ close(): Promise<void> } | undefined>;
   /** Finishes what it has pending, such as webhooks. True if there was any. */

@@ -34,6 +34,8 @@ export async function startGateways(context: StandInContext): Promise<StandIn> {
       ...(await bankService.listen()),
     },
     settle,
+    intercept: (request, response) =>
+      services.some((service) => service.takePayerCall(request, response)),
 
     mount(sandbox) {
       sandbox.handle(sandboxApi.settlePayment, async ({ params, body }) => {

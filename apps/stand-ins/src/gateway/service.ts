@@ -1,9 +1,11 @@
 import { mkdirSync } from 'node:fs';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import cors from '@fastify/cors';
 import {
   isRefusal,
+  payerApi,
   Refusal,
   type Endpoint,
   type GatewayName,
@@ -48,6 +50,7 @@ export class GatewayService {
   readonly context: StandInContext;
   readonly #app = Fastify({ forceCloseConnections: true });
   readonly #journals: { close(): void }[] = [];
+  readonly #payerPaths = new Set<string | undefined>();
   readonly #accounts: Journal<Account>;
   readonly #account: Account;
 
@@ -69,6 +72,7 @@ export class GatewayService {
         : new Refusal('invalid', 'The request is not valid.');
       return reply.status(refusal.status).send(refusal.toJSON());
     });
+    this.handlePayer(payerApi.ping, () => ({ done: true }) as const);
   }
 
   openJournal<T>(title: string): Journal<T> {
@@ -81,7 +85,15 @@ export class GatewayService {
 
   /** A call from the payer's device. */
   handlePayer<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
+    this.#payerPaths.add(endpoint.path);
     this.#app.post(endpoint.path, async (request) => answer(endpoint, handler, request));
+  }
+
+  /** Answers a payer's call that arrived on another port. False for any other request. */
+  takePayerCall(request: IncomingMessage, response: ServerResponse): boolean {
+    if (!this.#payerPaths.has(request.url)) return false;
+    this.#app.routing(request, response);
+    return true;
   }
 
   /** A call from the server, which needs the key and can be made to go wrong. */

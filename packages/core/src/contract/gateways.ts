@@ -171,6 +171,14 @@ const sheetReplySchema = z.discriminatedUnion('status', [
 
 /** What the payer's device calls, with no key. These never touch our server. */
 export const payerApi = {
+  ping: {
+    method: 'POST',
+    path: '/payer/ping',
+    access: 'public',
+    summary: 'Learn whether the stand-ins can be reached at this address',
+    body: z.object({}),
+    reply: doneSchema,
+  },
   confirm: {
     method: 'POST',
     path: '/payer/confirm',

@@ -2,6 +2,7 @@ import { api, SOCKET_SIGNED_OUT } from '@hantar/core';
 import {
   startTestDemo,
   STOPS,
+  submitCard,
   TEST_PASSWORD,
   TestDriver,
   TestSocket,
@@ -160,6 +161,22 @@ describe('a socket', () => {
     for (let count = 0; count < 301; count++) flooding.send({ type: 'ping' });
     expect([await large.closed, await flooding.closed]).toEqual([1009, POLICY_VIOLATION]);
   });
+});
+
+test('a card sent to the demo’s port goes to the processor, unseen by the server', async () => {
+  const customer = await demo.signUp();
+  const { id: orderId } = await customer.book();
+  const { sheet } = await customer.call(api.payments.create, { body: { orderId, method: 'card' } });
+  const seen = logged.length;
+  expect(await submitCard({ ...sheet!, url: demo.url })).toEqual({ status: 'succeeded' });
+  await expect.poll(() => customer.order(orderId)).toMatchObject({ status: 'searching' });
+
+  const routes = logged
+    .slice(seen)
+    .flatMap((line) => JSON.parse(line).req ?? [])
+    .map(({ route }) => route);
+  expect(routes).toContain('/webhooks/processor');
+  expect(routes, 'a request that matched no route').not.toContain(undefined);
 });
 
 test('logs hold no personal data, even in full detail and when a query fails', async () => {
