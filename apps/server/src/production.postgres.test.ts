@@ -43,6 +43,7 @@ describe('production', () => {
       const url = cluster.url + path.replace(':id', randomUUID());
       expect(await statusOf(url, { method }), path).toBe(404);
     }
+    expect(await statusOf(`${cluster.url}/payer/ping`, { method: 'POST' })).toBe(404);
     expect(await statusOf(`${cluster.url}/metrics`)).toBe(404);
     expect(await (await fetch(`${cluster.url}/openapi.json`)).text()).not.toContain('/sandbox');
 
@@ -123,6 +124,24 @@ describe('two servers', () => {
       headers: { authorization: `Bearer ${customer.token}` },
     });
     expect(photo.headers.get('content-type')).toBe('image/png');
+  });
+
+  test('guesses from one address count together', async () => {
+    const settings = { RATE_LIMIT_SCALE: '1', TRUSTED_PROXIES: '127.0.0.1' };
+    const servers = [await addServer(settings), await addServer(settings)];
+    const headers = { 'x-forwarded-for': '192.0.2.1', 'content-type': 'application/json' };
+    async function refusedOf(tries: number, path: string, options?: RequestInit) {
+      const statuses = await Promise.all(
+        Array.from({ length: tries }, (_, index) =>
+          statusOf(servers[index % 2].url + path, { headers, ...options }),
+        ),
+      );
+      return statuses.filter((status) => status === 429).length;
+    }
+
+    expect(await refusedOf(24, `${api.referrals.check.path}?referralCode=AAAAAAAA`)).toBe(4);
+    const body = JSON.stringify({ email: 'nobody@example.com', password: 'a wrong guess' });
+    expect(await refusedOf(12, api.auth.signIn.path, { method: 'POST', body })).toBe(2);
   });
 
   test('a 24-stop order, a long message in Chinese and a sign-out all cross', async () => {

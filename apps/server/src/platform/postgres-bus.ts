@@ -94,7 +94,7 @@ export class PostgresBus implements Bus {
     clearInterval(this.#beat);
     await this.#local.close();
     await this.#sending;
-    await this.#send(true);
+    await this.#send();
     await this.#client?.end();
     this.#client = undefined;
   }
@@ -146,10 +146,10 @@ export class PostgresBus implements Bus {
   }
 
   /** One statement is one transaction, so a batch's pieces arrive together or not at all. */
-  async #send(isLast = false): Promise<void> {
+  async #send(): Promise<void> {
     const client = this.#client;
     if (!client) return;
-    const batch: Batch = { signals: this.#outbox.splice(0), isLast };
+    const batch: Batch = { signals: this.#outbox.splice(0), isLast: this.#isClosed };
     const payloads = cutIntoPieces(JSON.stringify(batch)).map(
       (piece, index, { length }) => `${this.#id} ${length - 1 - index} ${piece}`,
     );
