@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { z } from 'zod';
 import { setNetwork } from '../../testing/network.js';
-import { continueAfterSignIn } from '../services/after-sign-in.ts';
+import { continueAfterSignIn, defineErrand } from '../services/after-sign-in.ts';
 import { beginSession, expireSession, useSession } from '../services/session.ts';
 import { App } from './App.tsx';
 
@@ -23,14 +24,14 @@ test('a start without a network stays signed in, until the token is refused', as
   expect(screen.queryByTestId('tab-orders', { includeHiddenElements: true })).toBeNull();
 });
 
-test('signing in continues to where the visitor was going', async () => {
+test('signing in continues to where the visitor was going, even after a restart', async () => {
+  const prepare = jest.fn((note) => [note, useSession.getState().userId]);
+  continueAfterSignIn('/orders', defineErrand('note', z.string(), prepare)('Gate B'));
   await startOffline();
-  const prepare = jest.fn(() => useSession.getState().userId);
-  continueAfterSignIn('/orders', prepare);
 
   await act(async () => beginSession('aisha', 'secret'));
   expect(await screen.findByTestId('tab-orders')).toBeSelected();
-  expect(prepare).toHaveReturnedWith('aisha');
+  expect(prepare).toHaveReturnedWith(['Gate B', 'aisha']);
 });
 
 test('a message written without a network waits to send', async () => {

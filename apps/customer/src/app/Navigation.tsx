@@ -52,10 +52,8 @@ export function Navigation(): ReactElement {
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
 
   useEffect(() => {
-    const destination = userId === null ? undefined : takeDestination();
-    if (!destination) return;
-    destination.prepare?.();
-    container.resetRoot(stackFor(destination.path, true));
+    const path = userId === null ? undefined : takeDestination();
+    if (path !== undefined && container.isReady()) container.resetRoot(stackFor(path, true));
   }, [container, userId]);
 
   useEffect(() => {

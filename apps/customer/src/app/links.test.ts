@@ -3,7 +3,7 @@ import { stackFor } from './links.ts';
 
 const namesFor = (path, signedIn) => stackFor(path, signedIn).routes.map(({ name }) => name);
 
-afterEach(takeDestination);
+afterEach(() => void takeDestination());
 
 test('a link opens its screen, with its params, over the tabs', () => {
   expect(stackFor('/orders/42/receipt', true).routes).toMatchObject([
@@ -14,7 +14,7 @@ test('a link opens its screen, with its params, over the tabs', () => {
 
 test.each(['/track/42', '/orders'])('%s asks a visitor to sign in, then continues', (path) => {
   expect(namesFor(path, false)).toEqual(['Welcome', 'SignIn']);
-  expect(takeDestination()).toEqual({ path });
+  expect(takeDestination()).toBe(path);
 });
 
 test.each([

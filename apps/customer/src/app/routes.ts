@@ -16,7 +16,9 @@ export type Routes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: { token: string };
+  EnterCode: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token?: string } | undefined;
 
   // Calculator
   /** A calculation, as `features/calculator/link.ts` writes and checks it. */

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { EnterCodeScreen } from '../features/auth/EnterCodeScreen.tsx';
+import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen.tsx';
 import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen.tsx';
 import { SignInScreen } from '../features/auth/SignInScreen.tsx';
 import { SignUpScreen } from '../features/auth/SignUpScreen.tsx';
@@ -59,6 +61,8 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   Welcome: signedOut('welcome', 'Welcome', WelcomeScreen),
   SignIn: signedOut('sign-in', 'Sign in', SignInScreen),
   SignUp: signedOut('sign-up', 'Create an account', SignUpScreen),
+  EnterCode: signedOut('enter-code', 'Enter your code', EnterCodeScreen),
+  ForgotPassword: anyone('forgot-password', 'Forgot your password?', ForgotPasswordScreen),
   ResetPassword: anyone('reset-password', 'Reset password', ResetPasswordScreen),
 
   // Calculator

@@ -1,4 +1,5 @@
 import {
+  api,
   Refusal,
   refusalSchema,
   SERVER_TIME_HEADER,
@@ -69,6 +70,12 @@ export async function request<E extends Endpoint>(
 export async function tokenRefused(token: string): Promise<void> {
   await Promise.all(writesUnderWay);
   expireSession(token);
+}
+
+/** Signs out a token that is no longer the session's. False if that must be tried again. */
+export async function requestRevocation(token: string): Promise<boolean> {
+  const response = await exchange(api.auth.signOut, {}, token);
+  return response?.status === 200 || response?.status === 401;
 }
 
 /** Resolves to nothing when the server was not reached. */

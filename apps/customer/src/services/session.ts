@@ -45,16 +45,23 @@ export function onUserChange(listener: (previousUserId: string | null) => void):
   });
 }
 
-/** Asks the server nothing, so that a start without a network stays signed in. */
-export async function restoreSession(): Promise<void> {
+/**
+ * Asks the server nothing, so that a start without a network stays signed in. A token that an
+ * earlier installation left behind is erased, and given to `onAbandoned`.
+ */
+export async function restoreSession(onAbandoned?: (token: string) => unknown): Promise<void> {
   useSession.setState(useSession.getInitialState());
   try {
     await loadStorage();
     // The iOS keychain outlives a reinstall and the user id does not, so both are needed.
     const userId = readStored(USER_ID_KEY, z.string());
     const token = await readToken();
-    if (userId && token) useSession.setState({ userId, token });
-    else await deleteToken();
+    if (userId && token) {
+      useSession.setState({ userId, token });
+    } else if (token) {
+      onAbandoned?.(token);
+      await deleteToken();
+    }
   } catch (error) {
     warnOfStorageFailure(error);
   }

@@ -5,6 +5,7 @@ import { isOnline, onOnlineChange, watchConnection } from './connection.ts';
 import { applyLiveUpdates } from './live-updates.ts';
 import { keepCachePerUser } from './offline-cache.ts';
 import { keepPageOffline } from './offline-page';
+import { retryRevocations, revoke } from './revocations.ts';
 import { restoreSession } from './session.ts';
 import { keepSocketOpen } from './socket.ts';
 
@@ -21,11 +22,13 @@ export function startServices(): () => void {
   });
   const stops = [
     watchConnection(probeServer),
+    onOnlineChange((online) => online && retryRevocations()),
     keepCachePerUser(),
     applyLiveUpdates(),
     keepSocketOpen(probeServer),
   ];
   keepPageOffline();
-  void restoreSession();
+  void restoreSession(revoke);
+  retryRevocations();
   return () => stops.forEach((stop) => stop());
 }

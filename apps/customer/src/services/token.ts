@@ -1,15 +1,16 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-const KEY = 'hantar.token';
+/** The session's token, or those that the server has yet to revoke. */
+export type Slot = 'token' | 'to-revoke';
 
-export function readToken(): Promise<string | null> {
-  return getItemAsync(KEY);
+export function readToken(slot: Slot = 'token'): Promise<string | null> {
+  return getItemAsync(`hantar.${slot}`);
 }
 
-export function saveToken(token: string): Promise<void> {
-  return setItemAsync(KEY, token);
+export function saveToken(token: string, slot: Slot = 'token'): Promise<void> {
+  return setItemAsync(`hantar.${slot}`, token);
 }
 
-export function deleteToken(): Promise<void> {
-  return deleteItemAsync(KEY);
+export function deleteToken(slot: Slot = 'token'): Promise<void> {
+  return deleteItemAsync(`hantar.${slot}`);
 }

@@ -1,14 +1,15 @@
-// A browser has no keychain, so the token sits in the origin's local storage.
-const KEY = 'hantar.token';
+import type { Slot } from './token.ts';
 
-export async function readToken(): Promise<string | null> {
-  return localStorage.getItem(KEY);
+// A browser has no keychain, so tokens sit in the origin's local storage.
+
+export async function readToken(slot: Slot = 'token'): Promise<string | null> {
+  return localStorage.getItem(`hantar.${slot}`);
 }
 
-export async function saveToken(token: string): Promise<void> {
-  localStorage.setItem(KEY, token);
+export async function saveToken(token: string, slot: Slot = 'token'): Promise<void> {
+  localStorage.setItem(`hantar.${slot}`, token);
 }
 
-export async function deleteToken(): Promise<void> {
-  localStorage.removeItem(KEY);
+export async function deleteToken(slot: Slot = 'token'): Promise<void> {
+  localStorage.removeItem(`hantar.${slot}`);
 }

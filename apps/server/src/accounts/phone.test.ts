@@ -6,6 +6,7 @@ import {
   type TestDemo,
 } from '@hantar/stand-ins/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { sendCode } from './phone-codes.ts';
 import { phoneCodes } from './tables.ts';
 
 let demo: TestDemo;
@@ -162,6 +163,20 @@ describe('a code', () => {
     await expect(ask(phone)).rejects.toMatchObject(refusal('rate_limited'));
     expect((await demo.call(sandboxApi.outbox, { query: { to: phone } })).items).toHaveLength(5);
     await demo.advance(HOUR);
+    await expect(ask(phone)).resolves.toEqual({ done: true });
+  });
+
+  it('that cannot be sent costs no wait, and leaves the earlier one working', async () => {
+    const phone = newPhone();
+    const code = await requestCode(demo, phone);
+    await demo.advance(MINUTE);
+    const down = () => Promise.reject(new Error('The webhook is down'));
+    for (let i = 0; i < 6; i++) {
+      await expect(
+        sendCode(demo.server.services, { sendSms: down, sendMail: down }, phone, '127.0.0.1'),
+      ).rejects.toThrow('The webhook is down');
+    }
+    expect((await verify(phone, code)).user.phone).toBe(phone);
     await expect(ask(phone)).resolves.toEqual({ done: true });
   });
 

@@ -1,5 +1,6 @@
 import world from 'libphonenumber-js/min/metadata';
 import { describe, expect, it } from 'vitest';
+import { codeIn } from '../sign-in.ts';
 import { emailField } from './email.ts';
 import metadata from './phone-metadata.json';
 import { parseMobile, parsePhone } from './phone.ts';
@@ -61,8 +62,35 @@ describe('text', () => {
       undefined,
     ]);
   });
+});
 
-  it('is trimmed and lower-cased in an email address', () => {
-    expect(emailField.parse(' Mei.Lin+cakes@Example.COM ')).toBe('mei.lin+cakes@example.com');
-  });
+describe('an email address', () => {
+  it.each([
+    ' Mei.Lin+cakes@Example.COM ',
+    'Mei Lin <mei.lin+cakes@example.com>;',
+    'mailto:mei.lin+cakes@example.com',
+    'mei.lin+cakes@example.com.',
+    '\u200bmei.lin+cakes＠example．com\u00a0',
+  ])('is the same address when typed as %j', (text) =>
+    expect(emailField.parse(text)).toBe('mei.lin+cakes@example.com'),
+  );
+
+  it.each(['mei', 'mei@example', 'mei lin@example.com', 'a@example.com, Ben <b@example.com>'])(
+    'is refused as %j',
+    (text) => expect(emailField.safeParse(text).success).toBe(false),
+  );
+});
+
+describe('a one-time code', () => {
+  it.each([
+    '012345',
+    ' 012 345 ',
+    '012-345',
+    '０１２３４５',
+    '012345 is your code. It lasts 10 minutes.',
+  ])('is found in %j', (text) => expect(codeIn(text)).toBe('012345'));
+
+  it.each(['12345', '1234567', '012345 or 543210'])('is not guessed from %j', (text) =>
+    expect(codeIn(text)).toBeUndefined(),
+  );
 });

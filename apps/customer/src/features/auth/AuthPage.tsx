@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Page } from '../../components/Page.tsx';
-import { sizes, space } from '../../theme/index.ts';
+import { sizes } from '../../theme/index.ts';
 import { Stack, Text } from '../../ui/index.ts';
 
 interface AuthPageProps {
@@ -13,6 +13,12 @@ interface AuthPageProps {
   children: ReactNode;
 }
 
+export const narrowColumn: ViewStyle = {
+  width: '100%',
+  maxWidth: sizes.dialog,
+  alignSelf: 'center',
+};
+
 /** The frame of the signed-out forms: a narrow column under a large heading. */
 export function AuthPage({
   emblem,
@@ -23,7 +29,7 @@ export function AuthPage({
 }: AuthPageProps): ReactElement {
   return (
     <Page gutter="xxl" offlineNote={offlineNote}>
-      <Stack gap="xl" style={styles.column}>
+      <Stack gap="xl" style={narrowColumn}>
         {emblem}
         <Stack gap="xs">
           <Text variant="pageTitle" heading={1}>
@@ -36,7 +42,3 @@ export function AuthPage({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.dialog, alignSelf: 'center', paddingTop: space.xs },
-});

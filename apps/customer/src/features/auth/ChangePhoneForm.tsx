@@ -9,7 +9,7 @@ import { messageOf } from '../../services/failures.ts';
 import { Banner, Button, FormField, Stack, Text } from '../../ui/index.ts';
 import { CodeEntry } from './CodeEntry.tsx';
 import { MOBILE_INPUT } from './inputs.ts';
-import { useSendCode } from './use-send-code.ts';
+import { useSendCode } from './send-code.ts';
 
 /** Takes a new number for the signed-in customer, proves it by code, and saves it. */
 export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): ReactElement {
@@ -35,9 +35,9 @@ export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): React
         <CodeEntry
           {...sent}
           onResent={(sentAt) => setSent({ ...sent, sentAt })}
+          onOtherNumber={() => setSent(undefined)}
           check={(code) => save(sent.phone, code)}
         />
-        <Button variant="outline" label="Use another number" onPress={() => setSent(undefined)} />
       </Stack>
     );
   }

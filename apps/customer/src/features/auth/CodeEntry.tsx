@@ -11,12 +11,19 @@ interface CodeEntryProps {
   phone: string;
   sentAt: number;
   onResent: (sentAt: number) => void;
+  onOtherNumber: () => void;
   /** Has the server check the code. What it throws is shown. */
   check: (code: string) => Promise<unknown>;
 }
 
 /** Takes the code that was texted to a number, checks it on its last digit, and offers another. */
-export function CodeEntry({ phone, sentAt, onResent, check }: CodeEntryProps): ReactElement {
+export function CodeEntry({
+  phone,
+  sentAt,
+  onResent,
+  onOtherNumber,
+  check,
+}: CodeEntryProps): ReactElement {
   const [code, setCode] = useState('');
   const [isChecking, setIsChecking] = useState(false);
   const [error, setError] = useState<unknown>();
@@ -85,6 +92,7 @@ export function CodeEntry({ phone, sentAt, onResent, check }: CodeEntryProps): R
           busy={resend.isPending}
           onPress={() => resend.mutate({ body: { phone } })}
         />
+        <Button variant="link" label="Use another number" onPress={onOtherNumber} />
       </Stack>
     </Stack>
   );

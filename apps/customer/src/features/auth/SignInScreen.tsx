@@ -1,44 +1,127 @@
 import { api } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes.ts';
-import { Page } from '../../components/Page.tsx';
 import { signIn } from '../../services/account.ts';
 import { messageOf } from '../../services/failures.ts';
 import { useApiMutation } from '../../services/queries.ts';
 import { useSession } from '../../services/session.ts';
-import { Banner, Button, FormField } from '../../ui/index.ts';
-import { EMAIL_INPUT } from './inputs.ts';
+import { Banner, BrandMark, Button, FormField, Stack, Text } from '../../ui/index.ts';
+import { AuthPage } from './AuthPage.tsx';
+import { EMAIL_INPUT, MOBILE_INPUT } from './inputs.ts';
+import { MethodSwitch } from './MethodSwitch.tsx';
+import { useSendCode } from './send-code.ts';
+import { keepSentCode, useKeepTyped, useTyped, type Method } from './visitor.ts';
+
+const fields = z.discriminatedUnion('method', [
+  api.auth.signIn.body.extend({ method: z.literal('email') }),
+  api.auth.requestCode.body.extend({ method: z.literal('phone') }),
+]);
+
+function Wordmark(): ReactElement {
+  return (
+    <Stack align="center">
+      <BrandMark />
+      <Text variant="cardTitle" aria-hidden style={styles.wordmark}>
+        HANTAR
+      </Text>
+    </Stack>
+  );
+}
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const hasExpired = useSession((session) => session.expired);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(api.auth.signIn.body),
-    defaultValues: { email: '', password: '' },
+  const { control, handleSubmit, setValue, setFocus, clearErrors } = useForm({
+    resolver: zodResolver(fields),
+    defaultValues: { ...useTyped.getState(), password: '' },
   });
-  const attempt = useApiMutation(api.auth.signIn, { onSuccess: signIn });
-  const submit = handleSubmit((body) => attempt.mutate({ body }));
+  useKeepTyped(control);
+  const method = useWatch({ control, name: 'method' });
+  const byEmail = useApiMutation(api.auth.signIn, { onSuccess: signIn });
+  const byPhone = useSendCode();
+  const attempt = method === 'email' ? byEmail : byPhone;
+
+  const submit = handleSubmit((body) => {
+    if (attempt.isPending) return;
+    if (body.method === 'email') return byEmail.mutate({ body });
+    byPhone.mutate(body.phone, {
+      onSuccess() {
+        keepSentCode(body.phone);
+        navigation.navigate('EnterCode');
+      },
+    });
+  });
+
+  function choose(chosen: Method): void {
+    clearErrors();
+    setValue('method', chosen);
+  }
 
   return (
-    <Page title="Sign in" offlineNote="Signing in needs a connection.">
+    <AuthPage
+      emblem={<Wordmark />}
+      title="Sign in"
+      subline="Welcome back. Your orders and points are waiting."
+      offlineNote="Signing in needs a connection."
+    >
       {hasExpired && <Banner kind="info" message="Your session has ended. Sign in to carry on." />}
-      <FormField control={control} name="email" {...EMAIL_INPUT} />
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        secure
-        autoComplete="current-password"
-        onSubmitEditing={() => submit()}
-      />
+      <MethodSwitch value={method} onChange={choose} />
+      {method === 'email' ? (
+        <>
+          <FormField
+            control={control}
+            name="email"
+            {...EMAIL_INPUT}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <Stack gap="none">
+            <FormField
+              control={control}
+              name="password"
+              label="Password"
+              secure
+              autoComplete="current-password"
+              enterKeyHint="go"
+              onSubmitEditing={() => submit()}
+            />
+            <Button
+              label="Forgot your password?"
+              variant="link"
+              style={styles.forgot}
+              onPress={() => navigation.navigate('ForgotPassword')}
+            />
+          </Stack>
+        </>
+      ) : (
+        <FormField
+          control={control}
+          name="phone"
+          {...MOBILE_INPUT}
+          onSubmitEditing={() => submit()}
+        />
+      )}
       {attempt.error && <Banner kind="error" message={messageOf(attempt.error)} />}
-      <Button label="Sign in" busy={attempt.isPending} onPress={() => submit()} />
-      <Button
-        label="New here? Create an account"
-        variant="link"
-        onPress={() => navigation.replace('SignUp')}
-      />
-    </Page>
+      <Stack gap="xs">
+        <Button
+          label={method === 'email' ? 'Sign in' : 'Send code'}
+          busy={attempt.isPending}
+          onPress={() => submit()}
+        />
+        <Button
+          label="New here? Create an account"
+          variant="link"
+          onPress={() => navigation.replace('SignUp')}
+        />
+      </Stack>
+    </AuthPage>
   );
 }
+
+const styles = StyleSheet.create({
+  wordmark: { fontWeight: '700', letterSpacing: 1.6 },
+  forgot: { alignSelf: 'flex-end' },
+});

@@ -1,73 +1,123 @@
-import { api, isRefusal } from '@hantar/core';
+import { isRefusal } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import type { z } from 'zod';
+import { useForm, useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes.ts';
-import { Page } from '../../components/Page.tsx';
-import { signIn } from '../../services/account.ts';
 import { messageOf } from '../../services/failures.ts';
-import { useApiMutation } from '../../services/queries.ts';
-import { Banner, Button, FormField } from '../../ui/index.ts';
+import { Banner, Button, FormField, Stack } from '../../ui/index.ts';
 import { BirthdayField } from '../birthday/BirthdayField.tsx';
 import { ConfirmBirthdayDialog } from '../birthday/ConfirmBirthdayDialog.tsx';
 import { ReferralCodeField } from '../referral/ReferralCodeField.tsx';
-import { EMAIL_INPUT } from './inputs.ts';
+import { AuthPage } from './AuthPage.tsx';
+import { EMAIL_INPUT, MOBILE_INPUT, NEW_PASSWORD_INPUT } from './inputs.ts';
+import { MethodSwitch } from './MethodSwitch.tsx';
+import { signUpFields, useSignUp, type SignUpDetails } from './use-sign-up.ts';
+import { useKeepTyped, useSentCode, useTyped, type Method } from './visitor.ts';
 
-const fields = api.auth.signUp.body;
-type Details = z.output<typeof fields>;
+const FIELDS = ['name', 'email', 'password', 'phone', 'birthday', 'referralCode'] as const;
 
 /** The field that a refusal is about, if the form has it. */
-function fieldOf(error: unknown): keyof Details | undefined {
-  return isRefusal(error) ? fields.keyof().safeParse(error.field).data : undefined;
+function fieldOf(error: unknown): (typeof FIELDS)[number] | undefined {
+  return FIELDS.find((field) => isRefusal(error) && error.field === field);
 }
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(fields),
-    defaultValues: { name: '', email: '', password: '', birthday: '', referralCode: '' },
+  const { control, handleSubmit, setError, setValue, setFocus, clearErrors } = useForm({
+    resolver: zodResolver(signUpFields),
+    defaultValues: { ...useTyped.getState(), password: '', referralCode: '' },
   });
-  const [unconfirmed, setUnconfirmed] = useState<Details>();
-  const attempt = useApiMutation(api.auth.signUp, {
-    onSuccess: signIn,
-    onError(error) {
-      const field = fieldOf(error);
-      if (field) setError(field, { message: error.message }, { shouldFocus: true });
-    },
+  useKeepTyped(control);
+  const method = useWatch({ control, name: 'method' });
+  const accepted = useSentCode(({ sent }) => (method === 'phone' ? sent?.accepted : undefined));
+  const [unconfirmed, setUnconfirmed] = useState<SignUpDetails>();
+  const [confirmedBirthday, setConfirmedBirthday] = useState<string>();
+  const attempt = useSignUp();
+
+  function create(details: SignUpDetails): void {
+    setUnconfirmed(undefined);
+    setConfirmedBirthday(details.birthday);
+    attempt.mutate(details, {
+      onSuccess(outcome) {
+        if (outcome === 'code_sent') navigation.navigate('EnterCode');
+      },
+      onError(error) {
+        const field = fieldOf(error);
+        if (field) setError(field, { message: error.message }, { shouldFocus: true });
+      },
+    });
+  }
+
+  const submit = handleSubmit((details) => {
+    if (attempt.isPending) return;
+    if (details.birthday && details.birthday !== confirmedBirthday) setUnconfirmed(details);
+    else create(details);
   });
 
-  function create(body: Details): void {
-    setUnconfirmed(undefined);
-    attempt.mutate({ body });
+  function choose(chosen: Method): void {
+    clearErrors();
+    attempt.reset();
+    setValue('method', chosen);
   }
-  const submit = handleSubmit((details) =>
-    details.birthday ? setUnconfirmed(details) : create(details),
-  );
 
   return (
-    <Page title="Create an account" offlineNote="Signing up needs a connection.">
-      <FormField control={control} name="name" label="Name" autoComplete="name" />
-      <FormField control={control} name="email" {...EMAIL_INPUT} />
+    <AuthPage
+      title="Create an account"
+      subline="It takes a minute, and every delivery earns points."
+      offlineNote="Signing up needs a connection."
+    >
+      {accepted && <Banner kind="info" title="Your code was right" message={accepted.advice} />}
+      <MethodSwitch value={method} onChange={choose} />
       <FormField
         control={control}
-        name="password"
-        label="Password"
-        hint="At least 8 characters."
-        secure
-        autoComplete="new-password"
-        onSubmitEditing={() => submit()}
+        name="name"
+        label="Name"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus(method)}
       />
-      <BirthdayField control={control} name="birthday" />
+      {method === 'email' ? (
+        <>
+          <FormField
+            control={control}
+            name="email"
+            {...EMAIL_INPUT}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <FormField
+            control={control}
+            name="password"
+            label="Password"
+            {...NEW_PASSWORD_INPUT}
+            onSubmitEditing={() => submit()}
+          />
+        </>
+      ) : (
+        <FormField
+          control={control}
+          name="phone"
+          {...MOBILE_INPUT}
+          onSubmitEditing={() => submit()}
+        />
+      )}
+      <BirthdayField control={control} name="birthday" onSubmitEditing={() => submit()} />
       <ReferralCodeField control={control} name="referralCode" onSubmitEditing={() => submit()} />
       {attempt.error && !fieldOf(attempt.error) && (
         <Banner kind="error" message={messageOf(attempt.error)} />
       )}
-      <Button label="Create account" busy={attempt.isPending} onPress={() => submit()} />
-      <Button
-        label="Have an account? Sign in"
-        variant="link"
-        onPress={() => navigation.replace('SignIn')}
-      />
+      <Stack gap="xs">
+        <Button
+          label={method === 'email' || accepted ? 'Create account' : 'Send code'}
+          busy={attempt.isPending}
+          onPress={() => submit()}
+        />
+        <Button
+          label="Have an account? Sign in"
+          variant="link"
+          onPress={() => navigation.replace('SignIn')}
+        />
+      </Stack>
       {unconfirmed && (
         <ConfirmBirthdayDialog
           birthday={unconfirmed.birthday}
@@ -75,6 +125,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           onCancel={() => setUnconfirmed(undefined)}
         />
       )}
-    </Page>
+    </AuthPage>
   );
 }

@@ -11,6 +11,7 @@ export const EMAIL_INPUT = {
 export const MOBILE_INPUT = {
   label: 'Mobile number',
   prefix: '+65',
+  hint: 'We text it a code, so you need no password.',
   keyboardType: 'phone-pad',
   autoComplete: 'tel-national',
 } as const;

@@ -1,6 +1,8 @@
+import type { Newcomer } from '@hantar/core';
 import { useEffect } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import { serverNow } from '../../services/clock.ts';
 import { createStoredStore } from '../../services/stored-store.ts';
 
 const typedSchema = z.object({
@@ -56,3 +58,7 @@ export const useSentCode = createStoredStore({
   schema: z.object({ sent: sentCodeSchema.nullable() }),
   initial: { sent: null },
 });
+
+export function keepSentCode(phone: string, newcomer?: Newcomer): void {
+  useSentCode.setState({ sent: sentCodeSchema.parse({ phone, sentAt: serverNow(), newcomer }) });
+}

@@ -1,9 +1,17 @@
 import type { Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
-import { continueAfterSignIn } from '../../services/after-sign-in.ts';
+import { z } from 'zod';
+import { continueAfterSignIn, defineErrand } from '../../services/after-sign-in.ts';
 import { serverNow } from '../../services/clock.ts';
 import { useSignedIn } from '../../services/session.ts';
-import { EMPTY_DRAFT, stopsOf, withType, type Draft } from './draft/draft.ts';
+import {
+  draftSchema,
+  draftStopSchema,
+  EMPTY_DRAFT,
+  stopsOf,
+  withType,
+  type Draft,
+} from './draft/draft.ts';
 import { newDrop, newPickup, type StopSeed } from './draft/new-stop.ts';
 import { changeDraftWithUndo, useDraft } from './draft/store.ts';
 import { useHeldQuote } from './quote/held-quote.ts';
@@ -14,6 +22,18 @@ export interface BookingStart extends Partial<Omit<Draft, 'pickup' | 'drops' | '
   route?: { pickup: StopSeed | null; drops: readonly StopSeed[] };
 }
 
+const seedSchema = draftStopSchema.partial().required({ line: true, lat: true, lng: true });
+const startSchema: z.ZodType<BookingStart> = draftSchema
+  .omit({ pickup: true, drops: true, scheduledAt: true })
+  .extend({
+    // Without their defaults, which would overwrite what the draft has.
+    parcel: draftSchema.shape.parcel.unwrap(),
+    plannedDrops: draftSchema.shape.plannedDrops.unwrap(),
+    route: z.object({ pickup: seedSchema.nullable(), drops: z.array(seedSchema) }),
+  })
+  .partial();
+const fillDraftLater = defineErrand('booking', startSchema, fillDraft);
+
 /** Returns the function that opens Stops. A visitor signs up on the way. */
 export function useStartBooking(): (start: BookingStart) => void {
   const navigation = useNavigation();
@@ -23,7 +43,7 @@ export function useStartBooking(): (start: BookingStart) => void {
       fillDraft(start);
       navigation.navigate('Stops');
     } else {
-      continueAfterSignIn('/book', () => fillDraft(start));
+      continueAfterSignIn('/book', fillDraftLater(start));
       navigation.navigate('SignUp');
     }
   };
