@@ -38,6 +38,11 @@ export function continueAfterSignIn(path: string, errand?: Errand): void {
   writeStored(KEY, { path, errand, until: Date.now() + KEPT_FOR });
 }
 
+export function dropDestinationUnder(prefix: string): void {
+  if (readStored(KEY, destinationSchema)?.path.startsWith(prefix))
+    removeStored((key) => key === KEY);
+}
+
 /** Does the waiting errand and gives the path to open. Call it once the user's stores are in place. */
 export function takeDestination(): string | undefined {
   const destination = readStored(KEY, destinationSchema);

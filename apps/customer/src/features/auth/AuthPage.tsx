@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page.tsx';
-import { sizes } from '../../theme/index.ts';
+import { space } from '../../theme/index.ts';
 import { Stack, Text } from '../../ui/index.ts';
+import { narrowColumn, useHasRoomForArt } from './layout.ts';
 
 interface AuthPageProps {
   /** Stands above the heading. */
@@ -13,12 +14,6 @@ interface AuthPageProps {
   children: ReactNode;
 }
 
-export const narrowColumn: ViewStyle = {
-  width: '100%',
-  maxWidth: sizes.dialog,
-  alignSelf: 'center',
-};
-
 /** The frame of the signed-out forms: a narrow column under a large heading. */
 export function AuthPage({
   emblem,
@@ -27,10 +22,11 @@ export function AuthPage({
   offlineNote,
   children,
 }: AuthPageProps): ReactElement {
+  const hasRoom = useHasRoomForArt();
   return (
     <Page gutter="xxl" offlineNote={offlineNote}>
       <Stack gap="xl" style={narrowColumn}>
-        {emblem}
+        {hasRoom && emblem ? <View style={styles.emblem}>{emblem}</View> : null}
         <Stack gap="xs">
           <Text variant="pageTitle" heading={1}>
             {title}
@@ -42,3 +38,5 @@ export function AuthPage({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ emblem: { paddingTop: space.lg } });

@@ -1,9 +1,11 @@
 import { api, codeIn, formatCountdown, isRefusal, PHONE_CODE, SECOND } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { serverNow, useNow } from '../../services/clock.ts';
 import { messageOf } from '../../services/failures.ts';
 import { useApiMutation } from '../../services/queries.ts';
-import { Banner, Button, Stack } from '../../ui/index.ts';
+import { sizes } from '../../theme/index.ts';
+import { Banner, Button, Stack, Text } from '../../ui/index.ts';
 import { CodeInput } from './CodeInput.tsx';
 import { DemoOutbox } from './DemoOutbox.tsx';
 
@@ -85,13 +87,20 @@ export function CodeEntry({
           disabled={code.length < PHONE_CODE.digits}
           onPress={() => void submit(code)}
         />
-        <Button
-          variant="link"
-          label={wait > 0 ? `Send a new code in ${formatCountdown(wait)}` : 'Send a new code'}
-          disabled={wait > 0}
-          busy={resend.isPending}
-          onPress={() => resend.mutate({ body: { phone } })}
-        />
+        {wait > 0 ? (
+          <Stack justify="center" style={styles.wait}>
+            <Text tone="secondary" align="center" tabular>
+              You can ask for a new code in {formatCountdown(wait)}
+            </Text>
+          </Stack>
+        ) : (
+          <Button
+            variant="link"
+            label="Send a new code"
+            busy={resend.isPending}
+            onPress={() => resend.mutate({ body: { phone } })}
+          />
+        )}
         <Button variant="link" label="Use another number" onPress={onOtherNumber} />
       </Stack>
     </Stack>
@@ -101,3 +110,5 @@ export function CodeEntry({
 function isAboutCode(error: unknown): boolean {
   return isRefusal(error) && error.field === 'code';
 }
+
+const styles = StyleSheet.create({ wait: { minHeight: sizes.target } });

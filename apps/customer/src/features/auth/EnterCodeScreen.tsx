@@ -8,6 +8,7 @@ import { call } from '../../services/api.ts';
 import { EmptyState, IconBadge } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
 import { CodeEntry } from './CodeEntry.tsx';
+import { signInNewcomer } from './use-sign-up.ts';
 import { useSentCode, type SentCode } from './visitor.ts';
 
 /** What to mend on Sign up, if the server took the code and refused a newcomer's details. */
@@ -25,7 +26,9 @@ export function EnterCodeScreen({ navigation }: ScreenProps<'EnterCode'>): React
   async function verify(pending: SentCode, code: string): Promise<void> {
     try {
       const body = { ...pending.newcomer, phone: pending.phone, code };
-      signIn(await call(api.auth.verifyCode, { body }));
+      const session = await call(api.auth.verifyCode, { body });
+      if (pending.newcomer) signInNewcomer(session);
+      else signIn(session);
     } catch (error) {
       const advice = adviceFor(error);
       if (!advice) throw error;

@@ -1,4 +1,4 @@
-import { isRefusal } from '@hantar/core';
+import { isRefusal, parseMobile } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -28,7 +28,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   });
   useKeepTyped(control);
   const method = useWatch({ control, name: 'method' });
-  const accepted = useSentCode(({ sent }) => (method === 'phone' ? sent?.accepted : undefined));
+  const phone = parseMobile(useTyped((typed) => typed.phone));
+  const accepted = useSentCode(
+    ({ sent }) => method === 'phone' && sent?.phone === phone && sent.accepted,
+  );
   const [unconfirmed, setUnconfirmed] = useState<SignUpDetails>();
   const [confirmedBirthday, setConfirmedBirthday] = useState<string>();
   const attempt = useSignUp();

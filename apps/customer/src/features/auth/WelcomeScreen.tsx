@@ -6,14 +6,15 @@ import { DemoLabel } from '../../components/DemoLabel.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { OnDarkContext, space } from '../../theme/index.ts';
 import { BrandMark, Button, Row, Screen, Stack, Text } from '../../ui/index.ts';
-import { narrowColumn } from './AuthPage.tsx';
+import { narrowColumn, useHasRoomForArt } from './layout.ts';
 import { WelcomeArt } from './WelcomeArt.tsx';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const hasRoom = useHasRoomForArt();
   return (
     <OnDarkContext value>
       <Screen header={<OfflineBanner />} gutter="xxl">
-        <Stack gap="lg" style={[narrowColumn, styles.page]}>
+        <Stack gap="lg" justify="space-between" style={[narrowColumn, styles.page]}>
           <Row justify="space-between" wrap>
             <Row>
               <BrandMark size={40} />
@@ -23,7 +24,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             </Row>
             <DemoLabel />
           </Row>
-          <WelcomeArt />
+          {hasRoom && <WelcomeArt />}
           <Stack>
             <Text variant="display" heading={1} maxFontSizeMultiplier={1.5}>
               Send a parcel across Singapore

@@ -1,7 +1,8 @@
-import { api, isRefusal, mobileField, newcomerFields } from '@hantar/core';
+import { api, isRefusal, mobileField, newcomerFields, type Session } from '@hantar/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { signIn } from '../../services/account.ts';
+import { dropDestinationUnder } from '../../services/after-sign-in.ts';
 import { call } from '../../services/api.ts';
 import { sendCode } from './send-code.ts';
 import { keepSentCode, useSentCode } from './visitor.ts';
@@ -14,16 +15,24 @@ export type SignUpDetails = z.output<typeof signUpFields>;
 
 type Outcome = 'signed_in' | 'code_sent';
 
+/** Sign up has already offered an invitation's code, so its page has nothing more to say. */
+export function signInNewcomer(session: Session): void {
+  dropDestinationUnder('/invite/');
+  signIn(session);
+}
+
 async function signUp(details: SignUpDetails): Promise<Outcome> {
   if (details.method === 'email') {
-    signIn(await call(api.auth.signUp, { body: details }));
+    signInNewcomer(await call(api.auth.signUp, { body: details }));
     return 'signed_in';
   }
 
   const { sent } = useSentCode.getState();
   if (sent?.accepted && sent.phone === details.phone) {
     try {
-      signIn(await call(api.auth.verifyCode, { body: { ...details, code: sent.accepted.code } }));
+      signInNewcomer(
+        await call(api.auth.verifyCode, { body: { ...details, code: sent.accepted.code } }),
+      );
       return 'signed_in';
     } catch (error) {
       // A code that has lapsed meanwhile is replaced below.
