@@ -1,5 +1,11 @@
 import { formatCode, MINUTE } from '@hantar/core';
-import { latestCode, requestResetToken, STOPS, TEST_PASSWORD } from '@hantar/stand-ins/testing';
+import {
+  latestCode,
+  requestResetToken,
+  signUpByPhone,
+  STOPS,
+  TEST_PASSWORD,
+} from '@hantar/stand-ins/testing';
 import type { Page, Route } from '@playwright/test';
 import { fillStops } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
@@ -77,9 +83,9 @@ test('a referral code is not lost on the way through Sign in, a restart and a sw
   await button(page, 'Fill in the code').click();
 
   await expect(page.getByText('300 points after your first delivery').first()).toBeVisible();
-  await page.getByTestId('tab-profile').click();
-  await expect(page.getByText('Daniel Lim').first()).toBeVisible();
-  await expect(page.getByText('29 February 2000').first()).toBeVisible();
+  await demo.advance(MINUTE);
+  const { user } = await signUpByPhone(demo, '81234501');
+  expect(user).toMatchObject({ name: 'Daniel Lim', birthday: '2000-02-29' });
 });
 
 test('"Book this" outlasts a restart and a first code, and the number then signs in however it is typed', async ({
@@ -182,7 +188,7 @@ test('the next account sees nothing of the last, whose token is revoked although
   await context.setOffline(true);
   await expect(page.getByTestId('offline-banner')).toBeVisible();
   const traces = new RegExp(
-    [customer.user.id, customer.user.email, order.id, order.stops[0].line, 'AMK Hub'].join('|'),
+    [customer.user.id, customer.user.email, order.id, order.stops[0].line, 'Contact 0'].join('|'),
   );
   await expect(page.locator('body')).not.toContainText(traces);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(traces);
