@@ -2,6 +2,7 @@ import { api, DAY, TEST_CARDS } from '@hantar/core';
 import {
   deliver,
   refund,
+  requestResetToken,
   STOPS,
   submitCard,
   trip,
@@ -77,5 +78,6 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
     quote: (await call(api.quotes.create, { body: trip(LONG_TRIP) })).id,
     scratchCard: (await call(api.scratchCards.list, { query: {} })).items[0].id,
     referralCode,
+    resetToken: await requestResetToken(demo, customer.user.email),
   };
 }

@@ -6,19 +6,29 @@ export interface Visit {
   name: string;
   /** Without it, the visit carries on from the one before. */
   path?: string;
+  /** What to type first, by each field's name. */
+  fill?: Record<string, string>;
   /** The buttons, tabs and choices that lead from there to what is toured. */
   press?: (string | RegExp)[];
   /** Text that is there once everything has loaded. */
   shows: string | RegExp;
 }
 
-export function visitorsTour({ referralCode }: Story): Visit[] {
+export function visitorsTour({ referralCode, resetToken }: Story): Visit[] {
   return [
     { name: 'Welcome', path: '/', shows: 'Check a price' },
     { name: 'SignIn', path: '/sign-in', shows: 'Password' },
     { name: 'InviteLanding', path: `/invite/${referralCode}`, shows: /invited you/ },
     { name: 'SignUp', press: ['Create an account'], shows: /^Invited by/ },
-    { name: 'ResetPassword', path: '/reset-password?token=unknown', shows: /password/i },
+    { name: 'ForgotPassword', path: '/forgot-password', shows: 'Send the link' },
+    { name: 'ResetPassword', path: `/reset-password?token=${resetToken}`, shows: 'Save password' },
+    { name: 'SignIn by phone', path: '/sign-in', press: ['Phone'], shows: 'Send code' },
+    {
+      name: 'EnterCode',
+      fill: { 'Mobile number': '8123 4501' },
+      press: ['Send code'],
+      shows: 'Fill in the code',
+    },
     { name: 'Calculator', path: '/calculator?km=10&drops=3', shows: 'S$22.00' },
   ];
 }
@@ -63,8 +73,13 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
   ];
 }
 
-export async function arrive(page: Page, { path, press = [], shows }: Visit): Promise<void> {
+export async function arrive(
+  page: Page,
+  { path, fill = {}, press = [], shows }: Visit,
+): Promise<void> {
   if (path) await page.goto(path);
+  for (const [name, text] of Object.entries(fill))
+    await page.getByRole('textbox', { name }).fill(text);
   for (const name of press) {
     await page
       .getByRole('button', { name })
