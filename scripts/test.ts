@@ -9,8 +9,7 @@ const SUITES = {
   Browser: runPlaywright,
 };
 
-await ensureChromium();
-await buildWeb();
+await Promise.all([ensureChromium(), buildWeb()]);
 
 const tallies: Tally[] = [];
 const summary: string[] = [];
