@@ -14,7 +14,7 @@ const QUIET_FLAGS = [
 ];
 
 /** The Chromium that this machine has. Without one, Playwright uses its own download. */
-export function findChromium(): string | undefined {
+function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH || (which.sync('chromium', { nothrow: true }) ?? undefined);
 }
 

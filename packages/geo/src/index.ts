@@ -1,4 +1,4 @@
-export type { Geo, Located, Trip, Unserved } from './geo.ts';
+export type { Geo, Located, Unserved } from './geo.ts';
 export { loadGeo } from './load.ts';
 export { MapError } from './map-error.ts';
 export { bestDropOrder } from './ordering/best-drop-order.ts';

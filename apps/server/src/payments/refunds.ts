@@ -48,7 +48,7 @@ export async function startRefund(
   return refund;
 }
 
-export async function findRefund(
+async function findRefund(
   db: Db,
   id: string,
 ): Promise<{ refund: RefundRow; payment: PaymentRow } | undefined> {

@@ -83,7 +83,7 @@ export const INVITE_PATH = '/rewards/invite';
 export const BIRTHDAY_PATH = '/rewards/birthday';
 export const REDEEMED_PATH = '/rewards/redeemed';
 
-export function cardPath(cardId: string): string {
+function cardPath(cardId: string): string {
   return `/rewards/cards/${cardId}`;
 }
 

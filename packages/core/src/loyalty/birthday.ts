@@ -5,7 +5,7 @@ import { DAY, epochOf } from '../time.ts';
 
 export const BIRTHDAY_POINTS = 200;
 /** Someone who deletes their account and rejoins waits this long after their last bonus. */
-export const REJOINING_WAIT_DAYS = 365;
+const REJOINING_WAIT_DAYS = 365;
 
 export function yearOf(date: string): number {
   return Number(date.slice(0, 4));
@@ -25,7 +25,7 @@ export function daysBetween(from: string, to: string): number {
 }
 
 /** The day of a year on which the bonus falls due. 29 February gives way to the 28th. */
-export function bonusDateIn(birthday: string, year: number): string {
+function bonusDateIn(birthday: string, year: number): string {
   const date = `${year}${birthday.slice(4)}`;
   return z.regexes.date.test(date) ? date : `${year}-02-28`;
 }

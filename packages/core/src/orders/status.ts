@@ -58,7 +58,7 @@ export const STATUS_NAMES: Record<OrderStatus, string> = {
 };
 
 /** A driver holds the order from assignment to its end, which is when it can be tracked. */
-export const UNDER_WAY = ['assigned', 'picked_up', 'in_transit'] as const;
+const UNDER_WAY = ['assigned', 'picked_up', 'in_transit'] as const;
 
 export function isUnderWay(status: OrderStatus): boolean {
   return UNDER_WAY.some((each) => each === status);

@@ -57,7 +57,7 @@ const UNDELIVERED: Omit<Phase, 'tone'> = {
 };
 
 /** "17 of 18 delivered" */
-export function deliveredCount({ stops }: Order): string {
+function deliveredCount({ stops }: Order): string {
   const drops = stops.slice(1);
   return `${drops.filter(({ status }) => status === 'done').length} of ${drops.length} delivered`;
 }
