@@ -4,7 +4,7 @@ import type { BrowserContext } from '@playwright/test';
 type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>;
 
 /** What the app's session and token services store for a customer who has signed in. */
-export function signedInState(demo: TestDemo, account: TestCustomer): StorageState {
+export function signedInState(demo: Pick<TestDemo, 'url'>, account: TestCustomer): StorageState {
   const localStorage = [
     { name: 'hantar.token', value: account.token },
     { name: 'hantar/user-id', value: JSON.stringify(account.user.id) },

@@ -12,3 +12,4 @@ export * from './server-process.ts';
 export * from './outbox.ts';
 export * from './bad-input/run.ts';
 export { SPOILERS } from './bad-input/values.ts';
+export * from './cluster/balancer.ts';
