@@ -1,9 +1,10 @@
 import { api, driverChatApi } from '@hantar/core';
 import { createClient } from '@hantar/server';
-import { TEST_PASSWORD, TestDriver } from '@hantar/stand-ins/testing';
+import { TestDriver } from '@hantar/stand-ins/testing';
 import type { Page } from '@playwright/test';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { signInByEmail } from './support/accounts.ts';
 
 const banner = (page: Page) => page.getByTestId('offline-banner');
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -12,12 +13,6 @@ const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
 /** Waits until the browser can load the page without the server. */
 async function pageKept(page: Page) {
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
-}
-
-async function signIn(page: Page, email: string) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await page.getByLabel('Password', { exact: true }).press('Enter');
 }
 
 test('Acceptance 12: offline, Orders shows its saved list under a banner, and Book is disabled', async ({
@@ -114,14 +109,14 @@ test('a queued message waits out a 401 for its writer, and is never sent for ano
 
   await page.goto('/chat/support');
   await queueThenLoseSession('Kept for me');
-  await signIn(page, customer.user.email);
+  await signInByEmail(page, customer.user.email);
   await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
   await page.goto('/chat/support');
   await expect(messages(page, 'You')).toHaveText([/Kept for me/]);
   await expect(composer(page)).toHaveValue('A draft');
 
   await queueThenLoseSession('Not for others');
-  await signIn(page, other.user.email);
+  await signInByEmail(page, other.user.email);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   expect(await stored(page)).not.toMatch(/Kept for me|Not for others|A draft/);
   await page.goto('/chat/support');

@@ -9,8 +9,11 @@ import {
   supportChatApi,
 } from '@hantar/core';
 import { startTestDemo, STOPS, TestDriver } from '@hantar/stand-ins/testing';
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it, vi } from 'vitest';
+import { notifications } from '../notifications/tables.ts';
 import { createClient } from '../platform/http/client.ts';
+import { messages } from './tables.ts';
 
 const demo = await startTestDemo({ frozenClock: true });
 afterAll(() => demo.close());
@@ -192,6 +195,23 @@ describe('privacy', () => {
     expect((await customer.call(api.chat.unread)).items).toContainEqual({ threadId: id, count: 1 });
     const { items } = await driver.call(driverChatApi.inbox, { query: { limit: 100 } });
     expect(items.map(({ threadId }) => threadId)).not.toContain('support');
+  });
+
+  it('erases a deleted account’s messages and notifications, and takes no more', async () => {
+    const { customer, id, driver, socket } = await underWay();
+    const userId = customer.user.id;
+    await socket.say('support', 'My number is 8123 4501');
+    await driver.say(id, 'Here');
+    await driver.finish(id, 0);
+    await driver.deliver(id, 1);
+    await customer.call(api.me.remove);
+
+    const body = { clientId: randomUUID(), body: 'Hello?' };
+    const late = support(supportChatApi.send, { params: { id: userId }, body });
+    await expect(late).rejects.toMatchObject({ code: 'not_found' });
+    for (const table of [messages, notifications]) {
+      expect(await demo.server.services.db.$count(table, eq(table.userId, userId))).toBe(0);
+    }
   });
 
   it('closes a revoked token’s socket, which hears nothing more', async () => {
