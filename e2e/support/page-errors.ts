@@ -4,6 +4,8 @@ import type { BrowserContext } from '@playwright/test';
 const NETWORK_LOG = [
   /^Failed to load resource: the server responded with a status of 4\d\d/,
   /^Failed to load resource: net::ERR_INTERNET_DISCONNECTED$/,
+  // The same, for a script that was asked for through the service worker.
+  /^Failed to load resource: net::ERR_FAILED$/,
   /^WebSocket connection to .* net::ERR_INTERNET_DISCONNECTED$/,
 ];
 
