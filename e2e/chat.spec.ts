@@ -1,5 +1,6 @@
 import { api, MAX_MESSAGE_LENGTH } from '@hantar/core';
 import { TestDriver } from '@hantar/stand-ins/testing';
+import { holdBanners } from './support/banners.ts';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
 import { signedInState } from './support/session.ts';
@@ -16,6 +17,7 @@ test('Acceptance 8: the driver receives a message from Tracking, and the reply s
   await expect(page.getByRole('heading', { name: /Demo driver \d+/ })).toBeVisible();
   await expect(page.getByText('No messages yet')).toBeVisible();
 
+  await holdBanners(page);
   await write(page, 'Gate B <b>please</b>');
   await expect(messages(page, 'You')).toHaveText([/Gate B <b>please<\/b>10:\d\d am · Read/]);
   await expect(messages(page, 'Driver')).toHaveText([/to the pickup.*stand-in driver/]);
@@ -54,6 +56,7 @@ test('unread messages show on every device until one reads them, with their hist
   await tablet.goto(`/track/${id}`);
   await expect(tablet.getByRole('button', { name: 'Chat, 35 unread' })).toBeVisible();
 
+  await holdBanners(page);
   await driver.say(id, 'I am outside');
   await page.getByRole('button', { name: 'Message from your driver I am outside' }).click();
   await expect(messages(page, 'Driver').filter({ hasText: 'I am outside' })).toBeInViewport();

@@ -1,4 +1,5 @@
 import { TestDriver } from '@hantar/stand-ins/testing';
+import { holdBanners } from './support/banners.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
 
 test('notifications raise a banner, are counted, and open their order or reward', async ({
@@ -8,12 +9,14 @@ test('notifications raise a banner, are counted, and open their order or reward'
   const { page } = customer;
   const button = (name: string | RegExp) => page.getByRole('button', { name });
   const banner = page.getByTestId('notification-banner');
+  await holdBanners(page);
   await button('Notifications').click();
   await expect(page.getByText('No notifications yet')).toBeVisible();
   const { id } = await customer.bookPaid();
   await expect(button(/^Unread. Booking confirmed/)).toBeVisible();
   await expect(banner).toBeHidden();
   await button('Back').click();
+  await expect(button('Notifications, 1 unread')).toBeVisible();
 
   const driver = new TestDriver(demo);
   await driver.take(id);
@@ -27,7 +30,7 @@ test('notifications raise a banner, are counted, and open their order or reward'
   await driver.arrive(id, 0);
   await driver.finish(id, 0);
   await expect(page.getByTestId('tracking-phase')).toHaveText('Picked up');
-  expect(await banner.count()).toBe(0);
+  await expect(banner).toBeHidden();
 
   await demo.givePoints(customer, 1000);
   await page.goto('/notifications');

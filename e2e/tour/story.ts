@@ -62,6 +62,7 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
   await customer.bookPaid({ ...LONG_TRIP, type: 'scheduled', scheduledAt });
   const underWay = await customer.bookPaid(LONG_TRIP);
   await demo.drive(underWay.id, 'assigned');
+  await (await customer.connect()).say(underWay.id, LONG_STOPS[0].note);
 
   const { line, contactName, contactPhone } = LONG_STOPS[3];
   const rewards = (await call(api.rewards.list)).items;

@@ -38,7 +38,7 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
     { name: 'Home birthday', shows: /^Happy birthday/ },
     { name: 'Home referral', press: ['Later'], shows: /sent a first parcel/ },
     { name: 'Home', press: ['Later'], shows: 'Lorry, 3 drop-offs' },
-    { name: 'Notifications', path: '/notifications', shows: 'Notifications' },
+    { name: 'Notifications', path: '/notifications', shows: 'Driver on the way' },
 
     { name: 'Orders', path: '/orders', press: [/^Past/], shows: 'Cancelled' },
     { name: 'Receipt', path: `/orders/${delivered}/receipt`, shows: /^R-\d+/ },
@@ -56,7 +56,8 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
 
     { name: 'Tracking', path: `/track/${underWay}`, shows: /^Demo driver/ },
     { name: 'Tracking cancel', press: ['Cancel order'], shows: 'Goes back to' },
-    { name: 'Chat', path: '/chat/support', shows: /chat/i },
+    { name: 'Chat', path: `/chat/${underWay}`, shows: /stand-in driver/ },
+    { name: 'Chat report', press: ['Report to support'], shows: /^Reporting order/ },
 
     { name: 'Rewards', path: '/rewards', shows: 'S$10 off' },
     { name: 'Rewards shipping', press: ['Merchandise', /^Redeem Canvas/], shows: /address/ },
