@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
+import { parsePhoneNumberFromString, type MetadataJson } from 'libphonenumber-js/core';
 // Singapore's entry from the library's own metadata, which covers the world and is 80 KB.
 import metadata from './phone-metadata.json' with { type: 'json' };
 import { parsedField } from './text.ts';
@@ -9,7 +9,7 @@ export function parsePhone(text: string): string | null {
   const phone = parsePhoneNumberFromString(
     digits,
     { defaultCountry: 'SG', extract: false },
-    metadata,
+    metadata as MetadataJson,
   );
   const isLocal = phone?.country === 'SG' && phone.nationalNumber.length === 8;
   return isLocal && phone.isValid() ? phone.number : null;
