@@ -1,6 +1,5 @@
 import { formatCode, Refusal, type DeletionBlock } from '@hantar/core';
 import { and, eq, isNull, ne } from 'drizzle-orm';
-import { endSessions } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
 import { getUser } from '../accounts/users.ts';
 import { orders } from '../orders/tables.ts';
@@ -75,5 +74,4 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     .update(users)
     .set({ ...NOBODY, deletedAt: now })
     .where(eq(users.id, userId));
-  await endSessions(work, userId);
 }

@@ -29,7 +29,12 @@ export const trackingSubject: Subject = {
     router.app.get<{ Params: z.output<typeof stopParams> }>(
       '/orders/:id/stops/:seq/proof',
       {
-        schema: { summary: 'A finished stop’s photo', tags: ['orders'], params: stopParams },
+        schema: {
+          summary: 'A finished stop’s photo',
+          tags: ['orders'],
+          security: [{ customer: [] }],
+          params: stopParams,
+        },
         preParsing: (request) => router.admit(request, 'customer'),
       },
       async ({ params: { id, seq }, caller }, reply) => {

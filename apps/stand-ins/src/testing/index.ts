@@ -13,3 +13,4 @@ export * from './outbox.ts';
 export * from './bad-input/run.ts';
 export { SPOILERS } from './bad-input/values.ts';
 export * from './cluster/balancer.ts';
+export { buildWorld } from './bad-input/world.ts';
