@@ -1,31 +1,88 @@
+import { PHONE_APP_ID, PHONE_APP_PATHS } from '@hantar/core/phone-app';
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
-const APP_ID = 'sg.hantar.customer';
 const BRAND_RED = '#D62828';
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
-const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const MARK = './assets/mark.png';
+
+const {
+  BUILD_NUMBER,
+  EXPO_PUBLIC_LINK_HOST: linkHost,
+  EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
+  GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
+  GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
+} = process.env;
+
+const buildNumber = BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
+if (linkHost && !/^[a-z\d.-]+$/.test(linkHost)) {
+  throw new Error('EXPO_PUBLIC_LINK_HOST must be a bare host name, such as hantar.example.');
+}
 
 export default {
   name: 'Hantar',
   slug: 'hantar',
   scheme: 'hantar',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: PHONE_APP_ID,
+    buildNumber,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+  },
+  android: {
+    package: PHONE_APP_ID,
+    versionCode: Number(buildNumber),
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: BRAND_RED },
+    // The cached orders hold addresses and phone numbers.
+    allowBackup: false,
+    // Expo's template and modules ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: PHONE_APP_PATHS.map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
+  },
   web: { bundler: 'metro', output: 'single' },
   extra: {
     googleMaps: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
   },
   plugins: [
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
-    'expo-secure-store',
-    ['expo-splash-screen', { backgroundColor: BRAND_RED }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { backgroundColor: BRAND_RED, image: './assets/splash.png', imageWidth: 108 },
+    ],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Hantar uses your location to fill in the pickup address.' },
+      {
+        locationWhenInUsePermission:
+          'Hantar uses your location to fill in an address when you ask it to.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
     ],
+    // It uploads source maps during a store build, which fails without an account at Sentry.
+    ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
   ],
 } satisfies ExpoConfig;

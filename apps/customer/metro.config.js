@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+// Sentry's version stamps each bundle with an id, by which its source map is found.
+const config = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? require('@sentry/react-native/metro').getSentryExpoConfig(__dirname)
+  : getDefaultConfig(__dirname);
 
 // A release build inlines the public settings, but Metro's cache does not know that, and would
 // put one build's server address into the next.

@@ -1,5 +1,6 @@
 import { accountsSubject } from './accounts/index.ts';
 import { addressesSubject } from './addresses/index.ts';
+import { appLinksSubject } from './app-links/index.ts';
 import { birthdaysSubject } from './birthdays/index.ts';
 import { chatSubject } from './chat/index.ts';
 import { identitiesSubject } from './identities/index.ts';
@@ -21,6 +22,7 @@ import { stopListsSubject } from './stop-lists/index.ts';
 /** Reactions to an event run in this order. */
 export const SUBJECTS: readonly Subject[] = [
   metaSubject,
+  appLinksSubject,
   placesSubject,
   stopListsSubject,
   mapSubject,

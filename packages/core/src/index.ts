@@ -60,3 +60,4 @@ export * from './time.ts';
 export * from './html.ts';
 export * from './payments/wording.ts';
 export * from './sign-in.ts';
+export * from './phone-app.ts';

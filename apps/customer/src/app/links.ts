@@ -9,6 +9,8 @@ import { continueAfterSignIn } from '../services/after-sign-in.ts';
 import type { Routes, TabRoutes } from './routes.ts';
 import { screenNames, screens } from './screens.ts';
 
+const LINK_HOST = process.env.EXPO_PUBLIC_LINK_HOST;
+
 const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Home: '',
   Orders: 'orders',
@@ -52,7 +54,7 @@ export function signInStack(): PartialState<NavigationState> {
 
 export function linkingFor(signedIn: boolean): LinkingOptions<Routes> {
   return {
-    prefixes: [createURL('/')],
+    prefixes: [createURL('/'), ...(LINK_HOST ? [`https://${LINK_HOST}`] : [])],
     config: configFor(signedIn),
     getStateFromPath: (path) => stackFor(path, signedIn),
   };

@@ -2,6 +2,7 @@ import { join, resolve } from 'node:path';
 import type { RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
+import { appLinkSettingsSchema, type AppLinkSettings } from '../app-links/settings.ts';
 import { loadRateCard } from './rate-card-file.ts';
 import {
   outboundSettingsSchema,
@@ -54,6 +55,7 @@ const settingsSchema = z.object({
   SUPPORT_API_KEY: z.string().min(32).optional(),
   ...paymentSettingsSchema.shape,
   ...outboundSettingsSchema.shape,
+  ...appLinkSettingsSchema.shape,
 });
 
 export const SETTING_NAMES = Object.keys(settingsSchema.shape);
@@ -95,6 +97,7 @@ export interface Config {
   partnerKeys: { driver: string; support: string };
   payments: PaymentSettings;
   outbound: OutboundSettings;
+  appLinks: AppLinkSettings;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -143,6 +146,7 @@ export function readConfig(environment: Environment): Config {
     secret: settings.SECRET,
     payments: paymentSettingsSchema.parse(given),
     outbound: outboundSettingsSchema.parse(given),
+    appLinks: appLinkSettingsSchema.parse(given),
     partnerKeys: {
       driver: settings.DRIVER_API_KEY ?? newToken(),
       support: settings.SUPPORT_API_KEY ?? newToken(),
