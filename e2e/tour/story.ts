@@ -73,6 +73,12 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
     });
   }
 
+  for (const [seq, label] of ['Head office and central kitchen', 'Mum'].entries()) {
+    await call(api.addresses.create, {
+      body: { ...LONG_STOPS[seq], label, isFavourite: seq === 0 },
+    });
+  }
+
   return {
     delivered: delivered.id,
     underWay: underWay.id,

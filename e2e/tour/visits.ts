@@ -69,7 +69,10 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
     { name: 'RewardRules', press: ['Official rules'], shows: 'Tiers' },
 
     { name: 'Profile', path: '/profile', shows: 'Sign out' },
-    { name: 'Addresses', path: '/profile/addresses', shows: /Addresses/i },
+    { name: 'DeleteAccount', press: ['Delete account'], shows: 'An order is still open' },
+    { name: 'Addresses', path: '/profile/addresses', shows: /^Starred addresses/ },
+    { name: 'EditAddress', press: [/^Head office/], shows: 'Delete this address' },
+    { name: 'NewAddress', path: '/profile/addresses/new', shows: 'Favourites' },
     { name: 'PaymentMethods', path: '/profile/cards', shows: 'Visa ending 4242' },
   ];
 }

@@ -7,6 +7,7 @@ import { queryClient } from '../services/cache.ts';
 import { useSession } from '../services/session.ts';
 import { startServices } from '../services/start.ts';
 import { ToastHost } from '../ui/index.ts';
+import { CrashBoundary } from './CrashBoundary.tsx';
 import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation.tsx';
 
@@ -23,7 +24,9 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <Navigation />
+          <CrashBoundary>
+            <Navigation />
+          </CrashBoundary>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -12,6 +12,7 @@ import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react
 import { takeDestination } from '../services/after-sign-in.ts';
 import { useSession } from '../services/session.ts';
 import { useTheme, type Theme } from '../theme/index.ts';
+import { guardScreen } from './CrashBoundary.tsx';
 import { linkingFor, signInStack, stackFor } from './links.ts';
 import { Overlays } from './Overlays.tsx';
 import type { Routes } from './routes.ts';
@@ -68,7 +69,10 @@ export function Navigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
       onReady={hideSplash}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Navigator
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      >
         {/* The key drops every open screen, public ones too, when the user changes. */}
         <Stack.Group navigationKey={userId ?? 'visitor'}>
           {screensFor(signedIn ? 'signedIn' : 'signedOut')}

@@ -14,6 +14,7 @@ import { ProfileScreen } from '../features/profile/ProfileScreen.tsx';
 import { RewardsScreen } from '../features/rewards/RewardsScreen.tsx';
 import { iconSize, sizes, space, typography, useTheme } from '../theme/index.ts';
 import { haptic } from '../ui/index.ts';
+import { guardScreen } from './CrashBoundary.tsx';
 import type { TabRoutes } from './routes.ts';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are behind.
@@ -38,6 +39,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
+      screenLayout={guardScreen}
       screenListeners={{ tabPress: () => haptic('selection') }}
       screenOptions={({ route }) => {
         const Icon = ICONS[route.name];

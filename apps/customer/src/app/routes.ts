@@ -60,6 +60,9 @@ export type Routes = {
 
   // Profile
   Addresses: undefined;
+  NewAddress: undefined;
+  EditAddress: { addressId: string };
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -17,7 +17,10 @@ import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
 import { ReceiptScreen } from '../features/payment/receipt/ReceiptScreen.tsx';
 import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
 import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
-import { AddressesScreen } from '../features/profile/AddressesScreen.tsx';
+import { AddressesScreen } from '../features/profile/addresses/AddressesScreen.tsx';
+import { EditAddressScreen } from '../features/profile/addresses/EditAddressScreen.tsx';
+import { NewAddressScreen } from '../features/profile/addresses/NewAddressScreen.tsx';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen.tsx';
 import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
 import { InviteLandingScreen } from '../features/referral/InviteLandingScreen.tsx';
 import { InviteScreen } from '../features/referral/InviteScreen.tsx';
@@ -103,6 +106,9 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
 
   // Profile
   Addresses: signedIn('profile/addresses', 'Addresses', AddressesScreen),
+  NewAddress: signedIn('profile/addresses/new', 'New address', NewAddressScreen),
+  EditAddress: signedIn('profile/addresses/:addressId', 'Edit address', EditAddressScreen),
+  DeleteAccount: signedIn('profile/delete', 'Delete account', DeleteAccountScreen),
 };
 
 export const screenNames = Object.keys(screens) as (keyof Routes)[];

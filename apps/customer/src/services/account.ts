@@ -17,6 +17,11 @@ export function signOut(): void {
   endSession();
 }
 
+export async function deleteAccount(): Promise<void> {
+  await call(api.me.remove);
+  endSession();
+}
+
 export function useMe(): UseQueryResult<User> {
   return useApi(api.me.get);
 }

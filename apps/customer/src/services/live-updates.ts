@@ -7,7 +7,7 @@ import { onEvent } from './socket.ts';
 
 /** The paths, with all that lies under them, to fetch again when the server calls a topic stale. */
 const TOPIC_PATHS: Record<Topic, string[]> = {
-  me: ['/me'],
+  me: ['/me', '/addresses'],
   orders: ['/orders'],
   payments: ['/payments'],
   rewards: ['/me', '/rewards', '/points', '/vouchers'],

@@ -7,6 +7,7 @@ import { readStored, removeStored, writeStored } from './storage.ts';
 
 /** The endpoints whose replies are kept on the device, to show on a start without a network. */
 const KEPT_OFFLINE: Endpoint[] = [
+  api.addresses.list,
   api.birthday.status,
   api.chat.messages,
   api.chat.unread,

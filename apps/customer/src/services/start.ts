@@ -2,6 +2,7 @@ import { api } from '@hantar/core';
 import { onlineManager } from '@tanstack/react-query';
 import { call } from './api.ts';
 import { isOnline, onOnlineChange, watchConnection } from './connection.ts';
+import { startCrashReports } from './crash/index.ts';
 import { applyLiveUpdates } from './live-updates.ts';
 import { keepCachePerUser } from './offline-cache.ts';
 import { keepPageOffline } from './offline-page';
@@ -21,6 +22,7 @@ export function startServices(): () => void {
     return onOnlineChange(setOnline);
   });
   const stops = [
+    startCrashReports(),
     watchConnection(probeServer),
     onOnlineChange((online) => online && retryRevocations()),
     keepCachePerUser(),

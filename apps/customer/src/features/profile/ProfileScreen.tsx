@@ -1,13 +1,32 @@
+import { formatPhone, formatPlainDate, SUPPORT_THREAD, type User } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
+import Headset from 'lucide-react-native/icons/headset';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash-2';
+import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { signOut, useMe } from '../../services/account.ts';
-import { Avatar, Button, Card, Dialog, ListRow, MenuGroup, MenuRow } from '../../ui/index.ts';
+import { useOnline } from '../../services/connection.ts';
+import {
+  Avatar,
+  Card,
+  Dialog,
+  MenuGroup,
+  MenuRow,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '../../ui/index.ts';
+import { ChangePhoneForm } from '../auth/ChangePhoneForm.tsx';
+import { NameForm } from './NameForm.tsx';
 
 export function ProfileScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -15,38 +34,106 @@ export function ProfileScreen(): ReactElement {
   const [isLeaving, setIsLeaving] = useState(false);
 
   return (
-    <Page title="Profile" root>
+    <Page root title="Profile" gap="xl" offlineNote="Changes need a connection.">
       <QueryState query={me}>
-        {({ name, email }) => (
-          <Card>
-            <ListRow
-              title={name}
-              caption={email ?? undefined}
-              leading={<Avatar name={name} tone="red" />}
-            />
-          </Card>
+        {(user) => (
+          <>
+            <Identity user={user} />
+            <Details user={user} />
+          </>
         )}
       </QueryState>
-      <MenuGroup title="Account">
+      <MenuGroup title="Deliveries">
+        <MenuRow icon={MapPin} title="Addresses" onPress={() => navigate('Addresses')} />
         <MenuRow
           icon={CreditCard}
           title="Payment methods"
           onPress={() => navigate('PaymentMethods')}
         />
-        <MenuRow icon={Cake} title="Birthday" onPress={() => navigate('Birthday')} />
         <MenuRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
+        <MenuRow
+          icon={Headset}
+          title="Support chat"
+          onPress={() => navigate('Chat', { threadId: SUPPORT_THREAD })}
+        />
       </MenuGroup>
-      <Button label="Sign out" variant="outline" icon={LogOut} onPress={() => setIsLeaving(true)} />
+      <MenuGroup title="Account">
+        <MenuRow icon={LogOut} title="Sign out" onPress={() => setIsLeaving(true)} />
+        <MenuRow
+          danger
+          icon={Trash}
+          title="Delete account"
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </MenuGroup>
       <Dialog
         visible={isLeaving}
         icon={LogOut}
         title="Sign out?"
-        message="Any booking that you have not finished is cleared from this device."
+        message="Any booking that you have not finished, and any message waiting to send, is cleared from this device."
         confirmLabel="Sign out"
         cancelLabel="Stay"
         onConfirm={signOut}
         onCancel={() => setIsLeaving(false)}
       />
     </Page>
+  );
+}
+
+function Identity({ user: { name, email, phone } }: { user: User }): ReactElement {
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={name} tone="red" size={64} />
+        <Stack grow gap="xxs">
+          <Text variant="section">{name}</Text>
+          <Text variant="caption">{email ?? formatPhone(phone ?? '')}</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function Details({ user: { name, phone, birthday } }: { user: User }): ReactElement {
+  const { navigate } = useNavigation();
+  const offline = !useOnline();
+  const [editing, setEditing] = useState<'name' | 'phone' | null>(null);
+  const close = (): void => setEditing(null);
+
+  return (
+    <>
+      <MenuGroup title="Your details">
+        <MenuRow
+          icon={UserIcon}
+          title="Name"
+          value={name}
+          disabled={offline}
+          onPress={() => setEditing('name')}
+        />
+        <MenuRow
+          icon={Smartphone}
+          title="Mobile number"
+          value={phone ? formatPhone(phone) : 'Add'}
+          disabled={offline}
+          onPress={() => setEditing('phone')}
+        />
+        <MenuRow
+          icon={Cake}
+          title="Birthday"
+          value={birthday ? formatPlainDate(birthday) : 'Add'}
+          onPress={() => navigate('Birthday')}
+        />
+      </MenuGroup>
+      <Sheet visible={editing === 'name'} title="Your name" onClose={close}>
+        <NameForm name={name} onSaved={close} />
+      </Sheet>
+      <Sheet
+        visible={editing === 'phone'}
+        title={phone ? 'Change your number' : 'Add your number'}
+        onClose={close}
+      >
+        <ChangePhoneForm onChanged={close} />
+      </Sheet>
+    </>
   );
 }

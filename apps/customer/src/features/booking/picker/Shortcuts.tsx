@@ -11,6 +11,7 @@ import { Banner, MenuGroup, MenuRow } from '../../../ui/index.ts';
 import { contactCaption } from '../captions.ts';
 import { useRecentOrders } from '../use-recent-orders.ts';
 import { recentStops, type PickedPlace } from './picked-place.ts';
+import { SavedAddresses } from './SavedAddresses.tsx';
 
 interface ShortcutsProps {
   onChoose: (place: PickedPlace) => void;
@@ -57,6 +58,7 @@ export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement
         <MenuRow icon={MapIcon} title="Choose on the map" onPress={() => onDropPin()} />
       </MenuGroup>
       {here.data && 'problem' in here.data && <Banner kind="warning" message={here.data.problem} />}
+      <SavedAddresses starred onChoose={onChoose} />
       {recents.length > 0 && (
         <MenuGroup title="Recent stops">
           {recents.map((place, index) => (
@@ -70,6 +72,7 @@ export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement
           ))}
         </MenuGroup>
       )}
+      <SavedAddresses starred={false} onChoose={onChoose} />
     </>
   );
 }

@@ -4,13 +4,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useFieldArray, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Page } from '../../../components/Page.tsx';
+import { StopBadge } from '../../../components/StopBadge.tsx';
 import { Button, Footer, FormField, SectionTitle, Stack } from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';
 import type { PickedPlace } from '../PlacePicker.tsx';
 import { CONTACT_INPUTS } from './contact-inputs.ts';
 import { removeDropWithUndo } from './drop-actions.ts';
-import { StopAddress } from './StopAddress.tsx';
+import { PlaceChoice } from './PlaceChoice.tsx';
 
 const FIELDS = {
   contactName: true,
@@ -96,7 +97,12 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
         </Footer>
       }
     >
-      <StopAddress stop={stop} seq={seq} onChange={relocate} />
+      <PlaceChoice
+        title={stopName(seq)}
+        place={stop}
+        leading={<StopBadge seq={seq} />}
+        onChange={relocate}
+      />
       <ContactFields control={control} prefix="" onSubmit={() => void done()} />
       {others.fields.map((field, index) => (
         <Stack key={field.id} gap="sm">

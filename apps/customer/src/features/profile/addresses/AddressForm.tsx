@@ -1,0 +1,143 @@
+import {
+  addressFields,
+  api,
+  formatPhone,
+  isSamePoint,
+  type Address,
+  type AddressFields,
+} from '@hantar/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Star from 'lucide-react-native/icons/star';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Page } from '../../../components/Page.tsx';
+import { call } from '../../../services/api.ts';
+import { refresh } from '../../../services/cache.ts';
+import { useOnline } from '../../../services/connection.ts';
+import { messageOf } from '../../../services/failures.ts';
+import { Banner, Button, Footer, FormField, Icon, SwitchRow } from '../../../ui/index.ts';
+import type { PickedPlace } from '../../booking/PlacePicker.tsx';
+import { CONTACT_INPUTS } from '../../booking/stops/contact-inputs.ts';
+import { PlaceChoice } from '../../booking/stops/PlaceChoice.tsx';
+import { DeleteAddressButton } from './DeleteAddressButton.tsx';
+import { DiscardGuard } from './DiscardGuard.tsx';
+
+const formFields = addressFields.omit({ line: true, lat: true, lng: true, postalCode: true });
+
+interface AddressFormProps {
+  /** Absent for a new address. */
+  saved?: Address;
+  place: PickedPlace;
+}
+
+async function saveAddress(saved: Address | undefined, fields: AddressFields): Promise<void> {
+  // JSON leaves `undefined` out, and a field that is left out keeps its old value.
+  const { postalCode = null, unit = null, contactName = null, contactPhone = null } = fields;
+  const body = { ...fields, postalCode, unit, contactName, contactPhone };
+  if (saved) await call(api.addresses.update, { params: { id: saved.id }, body });
+  else await call(api.addresses.create, { body });
+  refresh(api.addresses.list);
+}
+
+export function AddressForm({ saved, place: firstPlace }: AddressFormProps): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const [place, setPlace] = useState(firstPlace);
+  const [isDone, setIsDone] = useState(false);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(formFields),
+    defaultValues: {
+      label: saved?.label ?? '',
+      unit: place.unit ?? '',
+      contactName: place.contactName ?? '',
+      contactPhone: formatPhone(place.contactPhone ?? ''),
+      isFavourite: saved?.isFavourite ?? true,
+    },
+  });
+  const save = useMutation({
+    mutationFn: (fields: AddressFields) => saveAddress(saved, fields),
+    onSuccess: () => setIsDone(true),
+  });
+
+  // Leaves in an effect, so that the guard has stood down first.
+  useEffect(() => {
+    if (isDone) navigation.dispatch(StackActions.popTo('Addresses'));
+  }, [isDone, navigation]);
+
+  const submit = handleSubmit((fields) => {
+    const { line, lat, lng, postalCode } = place;
+    if (!save.isPending) save.mutate({ ...fields, line, lat, lng, postalCode });
+  });
+  const field = { control, onSubmitEditing: () => void submit() };
+
+  const isMoved = place.line !== firstPlace.line || !isSamePoint(place, firstPlace);
+
+  function relocate(picked: PickedPlace): void {
+    if (picked.line !== place.line) setValue('unit', picked.unit ?? '');
+    setPlace(picked);
+  }
+
+  return (
+    <Page
+      title={saved ? 'Edit address' : 'New address'}
+      gap="lg"
+      offlineNote="Saving needs a connection."
+      footer={
+        <Footer>
+          {save.error && <Banner kind="error" message={messageOf(save.error)} />}
+          <Button
+            label="Save address"
+            busy={save.isPending}
+            disabled={!online}
+            onPress={() => submit()}
+          />
+        </Footer>
+      }
+    >
+      <PlaceChoice
+        title="Address"
+        place={place}
+        leading={<Icon icon={MapPin} tone="red" />}
+        onChange={relocate}
+      />
+      <FormField
+        {...field}
+        name="label"
+        label="Label"
+        placeholder="Home, Office, Mum"
+        autoCapitalize="words"
+      />
+      <FormField
+        {...field}
+        name="contactName"
+        {...CONTACT_INPUTS.contactName}
+        label="Contact name (optional)"
+      />
+      <FormField
+        {...field}
+        name="contactPhone"
+        {...CONTACT_INPUTS.contactPhone}
+        label="Contact phone (optional)"
+      />
+      <FormField {...field} name="unit" {...CONTACT_INPUTS.unit} />
+      <Controller
+        control={control}
+        name="isFavourite"
+        render={({ field: { value = false, onChange } }) => (
+          <SwitchRow
+            icon={Star}
+            title="Favourite"
+            caption="Comes first when you choose a stop"
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      {saved && <DeleteAddressButton address={saved} onDeleted={() => setIsDone(true)} />}
+      <DiscardGuard hasChanges={!isDone && (formState.isDirty || isMoved)} />
+    </Page>
+  );
+}

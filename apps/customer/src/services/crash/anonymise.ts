@@ -1,0 +1,41 @@
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+
+const SCRIPT = /^[^\s?#]+\.([jt]sx?|(js)?bundle)$/;
+
+/** An error with no stack is given the page's address, and a message can be mistaken for a frame. */
+function isInCode({ filename = '' }: StackFrame): boolean {
+  return SCRIPT.test(filename);
+}
+
+/** The message is left out, since any error may quote what it was working on. */
+function whatAndWhere({ type, mechanism, stacktrace }: Exception): Exception {
+  const frames = (stacktrace?.frames ?? []).filter(isInCode);
+  return {
+    type: type ?? 'Error',
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+    stacktrace: { frames },
+  };
+}
+
+/** Copies the fields that are known to be safe, so that whatever the SDK adds later stays out. */
+export function anonymised(event: ErrorEvent): ErrorEvent {
+  const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } =
+    event;
+  const { os, device } = event.contexts ?? {};
+  return {
+    type: undefined,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    dist,
+    environment,
+    sdk,
+    debug_meta,
+    user: event.user && { id: event.user.id },
+    // A device's name is often its owner's.
+    contexts: { os: { name: os?.name, version: os?.version }, device: { model: device?.model } },
+    exception: { values: event.exception?.values?.map(whatAndWhere) },
+  };
+}
