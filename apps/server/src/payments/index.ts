@@ -13,6 +13,9 @@ import { getPayment, paymentFor } from './store.ts';
 import { mountSupportCalls } from './support.ts';
 import { mountWebhooks, noticeSweep } from './webhooks.ts';
 
+/** Most rows repeat the one above. Naming that PNG filter, "up", is five times faster than trying all. */
+const QR_IMAGE = { scale: 12, rendererOpts: { filterType: 2, deflateLevel: 6 } };
+
 export const paymentsSubject: Subject = {
   mount(router, services) {
     const { db } = services;
@@ -32,7 +35,7 @@ export const paymentsSubject: Subject = {
     router.handle(api.payments.qrImage, async ({ userId, params: { id } }) => {
       const qr = (await checkAttempts(services, { id, userId }))?.qr;
       if (!qr) throw new Refusal('not_found', 'This order has no PayNow code to pay.');
-      return { pngBase64: (await QRCode.toBuffer(qr.payload, { scale: 12 })).toString('base64') };
+      return { pngBase64: (await QRCode.toBuffer(qr.payload, QR_IMAGE)).toString('base64') };
     });
 
     router.handle(api.payments.receipt, async ({ userId, params: { id } }) =>

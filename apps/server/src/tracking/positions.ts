@@ -1,9 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 import { epochOf, MINUTE, type DriverLocation, type PositionReport } from '@hantar/core';
-import { and, inArray } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { IS_HELD } from '../dispatch/jobs.ts';
 import { orders, type OrderRow } from '../orders/tables.ts';
+import { isAnyOf, prepared } from '../platform/database/prepared.ts';
 import type { Services } from '../platform/services.ts';
 
 /** Far more orders than are ever under way. It bounds memory if the bus loses their endings. */
@@ -25,6 +26,13 @@ interface Lookup {
   released: Set<string>;
   spansGap: boolean;
 }
+
+const selectHolders = prepared((db, { orderIds }: { orderIds: string[] }) =>
+  db
+    .select({ id: orders.id, userId: orders.userId, driverId: orders.driverId })
+    .from(orders)
+    .where(and(isAnyOf(orders.id, orderIds), IS_HELD)),
+);
 
 /**
  * Carries drivers' fixes to their orders' owners. Every process hears every fix over the bus and
@@ -105,11 +113,9 @@ export class Positions {
   async #lookUp(orderIds: string[]): Promise<Map<string, Holder>> {
     const lookup: Lookup = { released: new Set(), spansGap: false };
     this.#lookups.add(lookup);
-    const rows = await this.#services.db
-      .select({ id: orders.id, userId: orders.userId, driverId: orders.driverId })
-      .from(orders)
-      .where(and(inArray(orders.id, orderIds), IS_HELD))
-      .finally(() => this.#lookups.delete(lookup));
+    const rows = await selectHolders(this.#services.db, { orderIds }).finally(() =>
+      this.#lookups.delete(lookup),
+    );
     if (lookup.spansGap) return this.#lookUp(orderIds);
 
     const held = rows.filter(({ id }) => !lookup.released.has(id));
