@@ -51,7 +51,7 @@ export class TestSocket {
     for (;;) {
       const event = this.received(type).find(matches);
       if (event) return event;
-      await once(this.raw, 'message', { signal });
+      await this.#nextEvent(signal);
     }
   }
 
@@ -61,7 +61,7 @@ export class TestSocket {
     this.send({ type: 'chat:message', threadId, clientId, body });
     const signal = AbortSignal.timeout(30_000);
     for (;;) {
-      await once(this.raw, 'message', { signal });
+      await this.#nextEvent(signal);
       for (const event of this.events.slice(start)) {
         if (event.type === 'chat:message' && event.message.clientId === clientId)
           return event.message;
@@ -76,5 +76,10 @@ export class TestSocket {
     const seen = new Set(this.received('pong'));
     this.send({ type: 'ping' });
     await this.waitFor('pong', (pong) => !seen.has(pong));
+  }
+
+  async #nextEvent(signal: AbortSignal): Promise<void> {
+    const closed = this.closed.then((code) => Promise.reject(new Error(`Closed with ${code}.`)));
+    await Promise.race([once(this.raw, 'message', { signal }), closed]);
   }
 }

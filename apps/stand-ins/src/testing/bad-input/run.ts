@@ -1,7 +1,6 @@
 import { clientEventSchema } from '@hantar/core';
 import { createLog, readConfig } from '@hantar/server';
 import { seededRandom } from '../../random.ts';
-import type { TestSocket } from '../socket.ts';
 import type { TestDemo } from '../test-demo.ts';
 import { draftOf, MANGLERS, OVERSIZE, send, type Draft } from './http.ts';
 import { startWatchedDemo, type Route } from './routes.ts';
@@ -111,10 +110,11 @@ class BadInputRun {
 
   /** Whatever goes wrong with an event is logged, so the replies need no check. */
   async #emit(text: string | Buffer): Promise<void> {
-    const socket: TestSocket = await this.#world.customer.connect();
+    const socket = await this.#world.customer.connect();
     socket.raw.send(text, { binary: false });
     socket.send({ type: 'ping' });
-    await Promise.race([socket.waitFor('pong').catch(() => undefined), socket.closed]);
+    // Some events close the socket.
+    await socket.waitFor('pong').catch(() => socket.closed);
     socket.raw.terminate();
     this.report.socketEvents++;
   }

@@ -1,31 +1,27 @@
-import { setTimeout } from 'node:timers/promises';
+import { randomUUID } from 'node:crypto';
 import {
   api,
   DAY,
-  isRefusal,
   payerApi,
+  SUPPORT_THREAD,
   TEST_CARDS,
   type Attempt,
+  type Order,
   type PaymentMethod,
 } from '@hantar/core';
-import { createClient, type Call } from '@hantar/server';
+import { createClient } from '@hantar/server';
+import type { TestCustomer } from '../customer.ts';
+import { TestDriver } from '../driver.ts';
 import { submitCard } from '../payer.ts';
 import { STOPS, trip } from '../trips.ts';
+import type { Acknowledged } from './acknowledged.ts';
+import { persist } from './persist.ts';
 
-const RETRY_AFTER = 100;
-const MAX_TRIES = 3000;
-
-/** Repeats a call until it is answered, through outages and restarts. */
-export async function persist<T>(send: () => Promise<T>): Promise<T> {
-  for (let tries = 1; ; tries++) {
-    try {
-      return await send();
-    } catch (error) {
-      const isFinal = isRefusal(error) && error.code !== 'unavailable';
-      if (isFinal || tries === MAX_TRIES) throw error;
-      await setTimeout(RETRY_AFTER);
-    }
-  }
+/** Whom a journey is made by, and where it notes what the server acknowledges. */
+export interface Traveller {
+  customer: TestCustomer;
+  fleet: { url: string; driverKey: string };
+  acknowledged: Acknowledged;
 }
 
 async function payAttempt({ sheet, qr }: Attempt, number?: string): Promise<void> {
@@ -35,8 +31,32 @@ async function payAttempt({ sheet, qr }: Attempt, number?: string): Promise<void
   await persist(() => bank(payerApi.scanQr, { body: { payload: qr.payload } }));
 }
 
+/** On a socket of its own each time, since the last may have died with the server. */
+async function say({ customer, acknowledged }: Traveller, threadId: string): Promise<void> {
+  const clientId = randomUUID();
+  const message = await persist(async () => {
+    const socket = await customer.connect();
+    return socket.say(threadId, 'Hello', clientId).finally(() => socket.raw.terminate());
+  });
+  acknowledged.message(message);
+}
+
+async function deliver(traveller: Traveller, { id, vehicle }: Order): Promise<void> {
+  const { customer, fleet, acknowledged } = traveller;
+  const driver = new TestDriver(fleet, vehicle);
+  const clientId = randomUUID();
+  await persist(() => driver.take(id));
+  await say(traveller, id);
+  acknowledged.message(await persist(() => driver.say(id, 'On my way', clientId)));
+  await persist(() => driver.finish(id, 0));
+  await persist(() => driver.deliver(id, 1));
+  acknowledged.order(await persist(() => customer.order(id)));
+}
+
 /** One impatient customer's order. `random` decides every choice that is not a race. */
-export async function takeJourney(call: Call, random: () => number): Promise<void> {
+export async function takeJourney(traveller: Traveller, random: () => number): Promise<void> {
+  const { customer, acknowledged } = traveller;
+  const { call } = customer;
   const happens = (chance: number): boolean => random() < chance;
 
   /** Taps once or twice, and sometimes loses the reply and taps again. */
@@ -46,20 +66,27 @@ export async function takeJourney(call: Call, random: () => number): Promise<voi
     return isLost ? persist(send) : reply;
   }
 
-  // A scheduled order keeps its money to the end of the run. The rest find no driver.
+  // A scheduled order keeps its money to the end of the run. The rest are delivered, or find no driver.
   const body = trip({
     vehicle: happens(0.5) ? 'motorcycle' : 'van',
     stops: [STOPS.orchard, happens(0.5) ? STOPS.serangoon : STOPS.tampines],
-    ...(happens(0.6) && {
+    ...(happens(0.4) && {
       type: 'scheduled',
       scheduledAt: new Date(Date.now() + 7 * DAY).toISOString(),
     }),
   });
   const quote = await persist(() => call(api.quotes.create, { body }));
-  const { id } = await tap(() => call(api.orders.create, { body: { quoteId: quote.id } }));
-  const start = (method: PaymentMethod): Promise<Attempt> =>
-    tap(() => call(api.payments.create, { body: { orderId: id, method } }));
+  const booked = await tap(() => call(api.orders.create, { body: { quoteId: quote.id } }));
+  acknowledged.order(booked);
+  const { id } = booked;
 
+  async function start(method: PaymentMethod): Promise<Attempt> {
+    const attempt = await tap(() => call(api.payments.create, { body: { orderId: id, method } }));
+    acknowledged.payment(attempt);
+    return attempt;
+  }
+
+  if (happens(0.3)) await say(traveller, SUPPORT_THREAD);
   if (happens(0.2)) await payAttempt(await start('card'), TEST_CARDS.declined);
   // A sheet left open on another device, whose button is pressed at the worst moment.
   const stale = happens(0.15) ? await start('google_pay') : undefined;
@@ -73,4 +100,10 @@ export async function takeJourney(call: Call, random: () => number): Promise<voi
     cancels && tap(() => call(api.orders.cancel, { params: { id } })),
   ]);
   if (happens(0.5)) await persist(() => call(api.payments.check, { params: { id } }));
+
+  const order = await persist(() => customer.order(id));
+  acknowledged.order(order);
+  if (order.status === 'searching' && order.type === 'now' && happens(0.7)) {
+    await deliver(traveller, order);
+  }
 }

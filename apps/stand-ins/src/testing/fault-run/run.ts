@@ -3,12 +3,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, HOUR, MINUTE, sandboxApi, supportPaymentsApi } from '@hantar/core';
-import { createClient, type Call } from '@hantar/server';
+import { createClient, openDatabase, readConfig, type Call, type Db } from '@hantar/server';
+import { createPostgresDatabase } from '@hantar/server/testing';
 import { seededRandom } from '../../random.ts';
+import { TestCustomer } from '../customer.ts';
 import { startDemoProcess } from '../server-process.ts';
 import { TEST_PASSWORD } from '../test-demo.ts';
+import { Acknowledged, type Tally } from './acknowledged.ts';
 import { audit, type Audit } from './audit.ts';
-import { persist, takeJourney } from './journey.ts';
+import { takeJourney } from './journey.ts';
+import { persist } from './persist.ts';
 
 const CUSTOMERS = 8;
 const FAULTS = {
@@ -27,11 +31,13 @@ export interface FaultRun {
   seed: number;
   orders: number;
   kills: number;
+  /** A PostgreSQL server to make a database on, in place of the embedded one. */
+  postgresUrl: string | undefined;
 }
 
-async function signUp(url: string): Promise<Call> {
+async function signUp(url: string): Promise<TestCustomer> {
   const body = { name: 'Test', email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
-  return createClient(url, (await createClient(url)(api.auth.signUp, { body })).token);
+  return new TestCustomer(url, await createClient(url)(api.auth.signUp, { body }));
 }
 
 /** Mends the gateways, lets time pass, and has support retry the refunds that reached it. */
@@ -49,13 +55,23 @@ async function recover(support: Call): Promise<void> {
 }
 
 /** Takes orders through unreliable gateways and a demo that is killed mid-flight, then audits. */
-export async function runFaults({ seed, orders, kills }: FaultRun): Promise<Audit> {
+export async function runFaults(run: FaultRun): Promise<Audit & { tally: Tally }> {
+  const { seed, orders, kills, postgresUrl } = run;
   const dataDir = await mkdtemp(join(tmpdir(), 'hantar-faults-'));
-  const env = { SUPPORT_API_KEY: randomUUID(), GATEWAY_TIMEOUT_MS: '1000', LOG_LEVEL: 'silent' };
+  const postgres = postgresUrl ? await createPostgresDatabase(postgresUrl) : undefined;
+  const env = {
+    DATABASE_URL: postgres?.url ?? '',
+    DRIVER_API_KEY: randomUUID(),
+    SUPPORT_API_KEY: randomUUID(),
+    GATEWAY_TIMEOUT_MS: '1000',
+    LOG_LEVEL: 'silent',
+  };
   let demo = await startDemoProcess(dataDir, env);
   const { url } = demo;
   const support = createClient(url, env.SUPPORT_API_KEY);
   const killEvery = Math.ceil(orders / (kills + 1));
+  const fleet = { url, driverKey: env.DRIVER_API_KEY };
+  const acknowledged = new Acknowledged();
   let restarting = Promise.resolve();
   let started = 0;
 
@@ -74,12 +90,18 @@ export async function runFaults({ seed, orders, kills }: FaultRun): Promise<Audi
     await breakGateways();
   }
 
-  async function keepOrdering(call: Call): Promise<void> {
+  async function inspect<T>(read: (db: Db) => Promise<T>): Promise<T> {
+    await kill();
+    const database = await openDatabase(readConfig({ ...env, DATA_DIR: dataDir }));
+    return read(database.db).finally(database.close);
+  }
+
+  async function keepOrdering(customer: TestCustomer): Promise<void> {
     while (started < orders) {
       if (started > 0 && started % killEvery === 0) restarting = restarting.then(restart);
       started++;
       // Each order gets a sequence to itself, whatever the others are doing.
-      await takeJourney(call, seededRandom(seed * orders + started));
+      await takeJourney({ customer, fleet, acknowledged }, seededRandom(seed * orders + started));
     }
   }
 
@@ -88,11 +110,13 @@ export async function runFaults({ seed, orders, kills }: FaultRun): Promise<Audi
     await breakGateways();
     await Promise.all(customers.map(keepOrdering));
     await restarting;
+    const tally = await inspect((db) => acknowledged.tally(db));
+    await restart();
     await recover(support);
-    await kill();
-    return await audit(dataDir, orders);
+    return { ...(await inspect((db) => audit(db, dataDir))), tally };
   } finally {
     await restarting.finally(kill);
+    await postgres?.drop();
     await rm(dataDir, { recursive: true, force: true });
   }
 }
