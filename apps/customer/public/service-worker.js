@@ -1,5 +1,3 @@
-/* global self, caches */
-
 // Keeps the app's page and its first scripts, to load when the server cannot be reached. It keeps
 // nothing of any user: the app does that, and erases it on sign-out.
 

@@ -10,7 +10,7 @@ import {
 } from '@hantar/core';
 import { startTestDemo, STOPS, TestDriver } from '@hantar/stand-ins/testing';
 import { eq } from 'drizzle-orm';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { notifications } from '../notifications/tables.ts';
 import { createClient } from '../platform/http/client.ts';
 import { messages } from './tables.ts';
@@ -227,7 +227,8 @@ describe('the limit on messages', () => {
   it('counts across a customer’s sockets, lets repeats through and lifts after a minute', async () => {
     const { customer, id, socket } = await underWay();
     const { config } = demo.server.services;
-    using _scale = vi.spyOn(config, 'rateLimitScale', 'get').mockReturnValue(1);
+    const scale = vi.spyOn(config, 'rateLimitScale', 'get').mockReturnValue(1);
+    onTestFinished(() => scale.mockRestore());
     const tablet = await customer.connect();
 
     const first = await socket.say(id, 'Hello');
