@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro implements `import()` for the app, and Jest has nothing that does.
+  env: { test: { plugins: ['dynamic-import-node'] } },
+};

@@ -3,8 +3,24 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { setNetwork } from '../../testing/network.js';
 import { continueAfterSignIn, defineErrand } from '../services/after-sign-in.ts';
+import { reportCrash } from '../services/crash/index.ts';
 import { beginSession, expireSession, useSession } from '../services/session.ts';
 import { App } from './App.tsx';
+
+let mockCrash: Error | undefined;
+jest.mock('../services/crash/index.ts', () => ({
+  startCrashReports: () => () => undefined,
+  reportCrash: jest.fn(),
+}));
+jest.mock('../features/profile/addresses/AddressesScreen.tsx', () => {
+  const actual = jest.requireActual('../features/profile/addresses/AddressesScreen.tsx');
+  return {
+    AddressesScreen(props) {
+      if (mockCrash) throw mockCrash;
+      return <actual.AddressesScreen {...props} />;
+    },
+  };
+});
 
 async function startOffline() {
   render(<App />);
@@ -43,4 +59,22 @@ test('a message written without a network waits to send', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('Gate B')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('a screen that crashes is reported, and can be left or tried again', async () => {
+  const press = async (label) => fireEvent.press(await screen.findByText(label));
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  mockCrash = new Error('Broken screen');
+  await startOffline();
+  await act(async () => beginSession('aisha', 'secret'));
+  fireEvent.press(await screen.findByTestId('tab-profile'));
+
+  await press('Addresses');
+  await press('Go back');
+  expect(reportCrash).toHaveBeenCalledWith(mockCrash, expect.anything());
+  await press('Addresses');
+  mockCrash = undefined;
+  await press('Try again');
+  expect(await screen.findByText('Add an address')).toBeOnTheScreen();
+  logged.mockRestore();
 });

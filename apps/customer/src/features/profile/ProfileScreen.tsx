@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
-import Headset from 'lucide-react-native/icons/headset';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -26,6 +25,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { ChangePhoneForm } from '../auth/ChangePhoneForm.tsx';
+import { ChatRow } from '../chat/ChatRow.tsx';
 import { NameForm } from './NameForm.tsx';
 
 export function ProfileScreen(): ReactElement {
@@ -51,11 +51,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigate('PaymentMethods')}
         />
         <MenuRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
-        <MenuRow
-          icon={Headset}
-          title="Support chat"
-          onPress={() => navigate('Chat', { threadId: SUPPORT_THREAD })}
-        />
+        <ChatRow title="Support chat" threadId={SUPPORT_THREAD} />
       </MenuGroup>
       <MenuGroup title="Account">
         <MenuRow icon={LogOut} title="Sign out" onPress={() => setIsLeaving(true)} />

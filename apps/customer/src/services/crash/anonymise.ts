@@ -2,14 +2,19 @@ import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
 const SCRIPT = /^[^\s?#]+\.([jt]sx?|(js)?bundle)$/;
 
-/** An error with no stack is given the page's address, and a message can be mistaken for a frame. */
+/** An error with no stack is given the page's address as its file. */
 function isInCode({ filename = '' }: StackFrame): boolean {
   return SCRIPT.test(filename);
 }
 
+/** A line of the message can be mistaken for a function's name. The source map has the real ones. */
+function positionOf({ filename, lineno, colno, in_app }: StackFrame): StackFrame {
+  return { filename, lineno, colno, in_app };
+}
+
 /** The message is left out, since any error may quote what it was working on. */
 function whatAndWhere({ type, mechanism, stacktrace }: Exception): Exception {
-  const frames = (stacktrace?.frames ?? []).filter(isInCode);
+  const frames = (stacktrace?.frames ?? []).filter(isInCode).map(positionOf);
   return {
     type: type ?? 'Error',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
