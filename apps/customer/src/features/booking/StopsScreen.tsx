@@ -10,7 +10,7 @@ import { BookingPage } from './BookingPage.tsx';
 import { canOptimise, stopsProblem } from './draft/checks.ts';
 import { addDrops, roomIn, stopsOf } from './draft/draft.ts';
 import { newDrop, newPickup } from './draft/new-stop.ts';
-import { changeDraftWithUndo, useDraft } from './draft/store.ts';
+import { changeDraftWithUndo, useDraft, useDraftWhileFocused } from './draft/store.ts';
 import { OptimiseSwitch } from './OptimiseSwitch.tsx';
 import { WaitingRowsNotice } from './paste/WaitingRowsNotice.tsx';
 import { PlacePicker, type PickedPlace } from './PlacePicker.tsx';
@@ -23,7 +23,7 @@ import { useDragScroller } from './stops/use-drag-scroller.ts';
 import { useDraftRoute } from './use-draft-route.ts';
 
 export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement {
-  const draft = useDraft();
+  const draft = useDraftWhileFocused();
   const { estimate, drops } = useDraftRoute(draft);
   const [picking, setPicking] = useState<'pickup' | 'drop' | null>(null);
   const { scroller, scrollControl } = useDragScroller();

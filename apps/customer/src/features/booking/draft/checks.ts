@@ -6,17 +6,18 @@ import {
   type api,
   type InputOf,
 } from '@hantar/core';
+import { oncePer } from '../once-per.ts';
 import { stopsOf, type Draft, type DraftStop } from './draft.ts';
 
 export type QuoteRequest = InputOf<typeof api.quotes.create>['body'];
 
 /** What the customer must still do to a stop, or null. */
-export function stopProblem(stop: DraftStop): string | null {
+export const stopProblem = oncePer((stop: DraftStop): string | null => {
   if (stop.approximate) return 'Confirm the pin.';
   if (!stop.contactName.trim() && !stop.contactPhone.trim()) return 'Add a contact.';
   if (!stop.contactPhone.trim()) return 'Add a phone number.';
   return stopFields.safeParse(stop).error?.issues[0]?.message ?? null;
-}
+});
 
 /** Why the stops cannot be priced yet, or null. `shown` is the drop-offs as the screen numbers them. */
 export function stopsProblem(draft: Draft, shown = draft.drops): string | null {

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { useSession } from '../../../services/session.ts';
 import { createStoredStore } from '../../../services/stored-store.ts';
 import { showToast } from '../../../ui/index.ts';
@@ -9,6 +11,14 @@ export const useDraft = createStoredStore({
   schema: draftSchema,
   initial: EMPTY_DRAFT,
 });
+
+const ignoreChanges = (): (() => void) => () => {};
+
+/** The draft, for a screen that need not render while the customer types on another above it. */
+export function useDraftWhileFocused(): Draft {
+  const subscribe = useIsFocused() ? useDraft.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, useDraft.getState);
+}
 
 /** Says what happened, with a way to take it back that only the same user can use. */
 export function offerUndo(message: string, undo: () => void): void {

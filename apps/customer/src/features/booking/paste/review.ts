@@ -10,6 +10,7 @@ import {
 } from '@hantar/core';
 import { z } from 'zod';
 import { draftStopSchema, type DraftStop } from '../draft/draft.ts';
+import { oncePer } from '../once-per.ts';
 
 export const TEXT_FIELDS = ['contactName', 'contactPhone', 'unit', 'note'] as const;
 export type TextField = (typeof TEXT_FIELDS)[number];
@@ -59,7 +60,7 @@ export function withPinConfirmed(row: ReviewRow): ReviewRow {
 }
 
 /** What is wrong with a row, by field. An approximate pin is not a fault, but awaits confirming. */
-export function faultsOf(row: ReviewRow): Partial<Record<RowField, string>> {
+export const faultsOf = oncePer((row: ReviewRow): Partial<Record<RowField, string>> => {
   const faults: Partial<Record<RowField, string>> = {};
   for (const field of TEXT_FIELDS) {
     const [issue] = stopFields.shape[field].safeParse(row[field]).error?.issues ?? [];
@@ -67,7 +68,7 @@ export function faultsOf(row: ReviewRow): Partial<Record<RowField, string>> {
   }
   for (const { field, message } of row.doubts) faults[field] = message;
   return faults;
-}
+});
 
 export function hasFaults(row: ReviewRow): boolean {
   return Object.keys(faultsOf(row)).length > 0;
