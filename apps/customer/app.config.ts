@@ -5,15 +5,12 @@ import { version } from './package.json';
 const BRAND_RED = '#D62828';
 const MARK = './assets/mark.png';
 
-const {
-  BUILD_NUMBER,
-  EXPO_PUBLIC_LINK_HOST: linkHost,
-  EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
-  GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
-  GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
-} = process.env;
+const buildNumber = process.env.BUILD_NUMBER || '1';
+const linkHost = process.env.EXPO_PUBLIC_LINK_HOST;
+const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
-const buildNumber = BUILD_NUMBER || '1';
 if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
 if (linkHost && !/^[a-z\d.-]+$/.test(linkHost)) {
   throw new Error('EXPO_PUBLIC_LINK_HOST must be a bare host name, such as hantar.example.');
