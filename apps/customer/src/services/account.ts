@@ -1,5 +1,6 @@
 import { api, type Session, type User } from '@hantar/core';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { call } from './api.ts';
 import { setCached } from './cache.ts';
 import { useApi } from './queries.ts';
 import { revoke } from './revocations.ts';
