@@ -4,7 +4,7 @@ import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
 import { signInByEmail, signUpByEmail } from './by-email.ts';
 import { changePhone, signInByPhone } from './by-phone.ts';
-import { emailOfLink, resetPassword, sendResetLink } from './password-reset.ts';
+import { accountOfLink, resetPassword, sendResetLink } from './password-reset.ts';
 import { sendCode } from './phone-codes.ts';
 import { endSessions, revokeAccess } from './sessions.ts';
 import { sweepSignIns } from './sweep.ts';
@@ -59,9 +59,9 @@ export const accountsSubject: Subject = {
       },
       COSTLY,
     );
-    router.handle(api.auth.checkReset, async ({ query }) => ({
-      email: await emailOfLink(services.db, services.clock.now(), query.token),
-    }));
+    router.handle(api.auth.checkReset, ({ query }) =>
+      accountOfLink(services.db, services.clock.now(), query.token),
+    );
     router.handle(
       api.auth.resetPassword,
       async ({ body, request }) => {

@@ -58,36 +58,46 @@ export function sendResetLink(
   });
 }
 
-/** The email address of the account that a link would reset. */
-export async function emailOfLink(db: Db, now: Date, token: string): Promise<string> {
+/** The account that a link would reset. Its phone number may be a stranger's, so most is hidden. */
+export async function accountOfLink(
+  db: Db,
+  now: Date,
+  token: string,
+): Promise<{ email: string; phoneEnding: string | null }> {
   const [link] = await db
-    .select({ email: users.email })
+    .select({ email: users.email, phone: users.phone })
     .from(resetLinks)
     .innerJoin(users, eq(users.id, resetLinks.userId))
     .where(and(eq(resetLinks.tokenHash, hashToken(token)), gt(resetLinks.expiresAt, now)));
   if (!link?.email) throw linkExpired();
-  return link.email;
+  return { email: link.email, phoneEnding: link.phone?.slice(-4) ?? null };
 }
 
 function linkExpired(): Refusal {
   return new Refusal('link_expired', 'This link has expired or has been used. Ask for a new one.');
 }
 
-/** Signs the account out everywhere, and signs nobody in. */
+/**
+ * Signs the account out everywhere, and signs nobody in. Whoever knew the old password could have
+ * added their own phone number as a way back in, so the number stays only on request.
+ */
 export async function resetPassword(
   { db, clock, transact }: Services,
-  { token, password }: { token: string; password: string },
+  { token, password, keepPhone }: { token: string; password: string; keepPhone: boolean },
   address: string,
 ): Promise<void> {
-  const email = await emailOfLink(db, clock.now(), token);
+  const { email } = await accountOfLink(db, clock.now(), token);
   const passwordHash = await hashNewPassword(password);
   await transact(async (work) => {
     await forgive(work, WRONG_PASSWORDS, { identity: email, address });
-    const user = await lockUserBy(work, 'email', email);
-    if (!user) throw linkExpired();
+    const before = await lockUserBy(work, 'email', email);
+    if (!before) throw linkExpired();
     // Another request may have used the link while the password was being hashed.
-    await emailOfLink(work.db, work.now, token);
-    await work.db.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+    await accountOfLink(work.db, work.now, token);
+    const changes = { passwordHash, phone: keepPhone ? before.phone : null };
+    const user = { ...before, ...changes };
+    await work.db.update(users).set(changes).where(eq(users.id, user.id));
+    if (user.phone !== before.phone) await work.raise('account.changed', { user, before });
     await revokeAccess(work, user.id);
     await rememberAddress(work, user, address);
   });

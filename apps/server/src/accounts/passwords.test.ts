@@ -71,7 +71,10 @@ describe('a reset', () => {
     expect((await mailsTo(email))[0]?.text).toContain(
       `https://hantar.example/reset-password?token=${token}\n`,
     );
-    expect(await demo.call(api.auth.checkReset, { query: { token } })).toEqual({ email });
+    expect(await demo.call(api.auth.checkReset, { query: { token } })).toEqual({
+      email,
+      phoneEnding: null,
+    });
     expect(JSON.stringify(await demo.server.services.db.select().from(resetLinks))).not.toContain(
       token,
     );
@@ -93,6 +96,32 @@ describe('a reset', () => {
     const tries = await Promise.allSettled([first, first, second].map((token) => reset(token)));
     expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
     await expect(reset(second)).rejects.toMatchObject(EXPIRED);
+  });
+
+  it('removes a phone number that an intruder may have added, unless told to keep it', async () => {
+    const [email, phone] = ['intruded@example.com', '+6581237788'];
+    const customer = await demo.signUp({ email });
+    await customer.call(api.auth.changePhone, {
+      body: { phone, code: await requestCode(demo, phone) },
+    });
+    const token = await requestResetToken(demo, email);
+    expect(await demo.call(api.auth.checkReset, { query: { token } })).toEqual({
+      email,
+      phoneEnding: '7788',
+    });
+
+    await demo.call(api.auth.resetPassword, {
+      body: { token, password: NEW_PASSWORD, keepPhone: true },
+    });
+    expect((await signIn(email, NEW_PASSWORD)).user.phone).toBe(phone);
+
+    await reset(await requestResetToken(demo, email));
+    expect((await signIn(email, NEW_PASSWORD)).user.phone).toBeNull();
+    await demo.advance(HOUR);
+    const body = { phone, code: await requestCode(demo, phone) };
+    await expect(demo.call(api.auth.verifyCode, { body })).rejects.toMatchObject({
+      code: 'name_needed',
+    });
   });
 
   it('must be made within the hour', async () => {

@@ -117,14 +117,18 @@ export const authApi = {
     access: 'public',
     summary: 'Whose password a link would reset',
     query: z.object({ token: resetTokenField }),
-    reply: z.object({ email: z.string() }),
+    reply: z.object({ email: z.string(), phoneEnding: z.string().nullable() }),
   },
   resetPassword: {
     method: 'POST',
     path: '/auth/reset',
     access: 'public',
     summary: 'Set a new password with a link’s token, and end every session',
-    body: z.object({ token: resetTokenField, password: newPasswordField }),
+    body: z.object({
+      token: resetTokenField,
+      password: newPasswordField,
+      keepPhone: z.boolean().default(false),
+    }),
     reply: doneSchema,
   },
 } as const satisfies Endpoints;

@@ -3,14 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Unlink from 'lucide-react-native/icons/unlink';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
 import { messageOf } from '../../services/failures.ts';
 import { useApi, useApiMutation } from '../../services/queries.ts';
 import { useSignedIn } from '../../services/session.ts';
-import { Banner, Button, FormField, IconBadge, Text } from '../../ui/index.ts';
+import { Banner, Button, FormField, IconBadge, SwitchRow, Text } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
 import { NEW_PASSWORD_INPUT } from './inputs.ts';
 import { useTyped } from './visitor.ts';
@@ -24,6 +24,7 @@ export function ResetPasswordScreen({
   const token = route.params?.token ?? '';
   const signedIn = useSignedIn();
   const link = useApi(api.auth.checkReset, { query: { token } });
+  const [keepPhone, setKeepPhone] = useState(false);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(api.auth.resetPassword.body.pick({ password: true })),
     defaultValues: { password: '' },
@@ -36,7 +37,7 @@ export function ResetPasswordScreen({
     },
   });
   const submit = handleSubmit(({ password }) => {
-    if (!reset.isPending) reset.mutate({ body: { token, password } });
+    if (!reset.isPending) reset.mutate({ body: { token, password, keepPhone } });
   });
 
   function leave(): void {
@@ -77,7 +78,7 @@ export function ResetPasswordScreen({
       offlineNote={OFFLINE_NOTE}
     >
       <QueryState query={link}>
-        {({ email }) => (
+        {({ email, phoneEnding }) => (
           <>
             <Text variant="bodyStrong">For {email}</Text>
             <FormField
@@ -88,6 +89,14 @@ export function ResetPasswordScreen({
               enterKeyHint="done"
               onSubmitEditing={() => submit()}
             />
+            {phoneEnding && (
+              <SwitchRow
+                title={`Keep the number ending ${phoneEnding}`}
+                caption="It can sign in to this account. Keep it only if it is yours."
+                value={keepPhone}
+                onChange={setKeepPhone}
+              />
+            )}
             {reset.error && !isRefusal(reset.error, 'common_password') && (
               <Banner kind="error" message={messageOf(reset.error)} />
             )}
