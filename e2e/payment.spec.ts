@@ -121,8 +121,9 @@ test('Apple Pay and Google Pay are recorded as such', async ({ customer }) => {
   }
 });
 
-test('a PayNow code scans, saves, survives a restart and moves on when paid', async ({
+test('a PayNow code scans, saves, survives a restart and leads to a receipt', async ({
   customer,
+  demo,
 }) => {
   const { page } = customer;
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -147,6 +148,13 @@ test('a PayNow code scans, saves, survives a restart and moves on when paid', as
 
   await button(page, 'Demo: pay from a test bank app').click();
   expect((await customer.order(await expectTracking(page))).payment.method).toBe('paynow');
+
+  await demo.drive(orderId, 'completed');
+  await button(page, 'Get the receipt').click();
+  await expect(page.getByText(customer.user.name)).toBeVisible();
+
+  await openPayment(customer);
+  await expect(page.getByRole('radio', { name: 'PayNow' })).toBeChecked();
 });
 
 test('a card is saved in Profile and at Payment, paid with in one tap, and removed', async ({

@@ -13,7 +13,7 @@ interface OfflineBannerProps {
 
 /** Shows only on the screen in front, so that a screen reader announces it once. */
 export function OfflineBanner({
-  note = 'What you see may be out of date.',
+  note = 'This may be out of date.',
 }: OfflineBannerProps): ReactElement | null {
   const online = useOnline();
   const focused = useIsFocused();

@@ -30,6 +30,8 @@ export const sizes = {
   /** Wide screens centre their content in a column. */
   column: 720,
   dialog: 400,
+  /** What is a sheet on a phone is a panel on a wide screen. */
+  panel: 440,
   /** Centred explanations wrap at this width. */
   prose: 320,
 } as const;

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes, space, useIsCramped } from '../theme/index.ts';
 import { Pill } from './Pill.tsx';
 import { Progress } from './Progress.tsx';
@@ -23,6 +23,9 @@ interface HeaderProps {
   overTitle?: ReactNode;
 }
 
+/** Below this, a full-sized title between two buttons would need a second line. */
+const NARROW_WIDTH = 360;
+
 export function Header({
   title,
   caption,
@@ -33,6 +36,7 @@ export function Header({
   overTitle,
 }: HeaderProps): ReactElement {
   const isCramped = useIsCramped();
+  const innerTitle = useWindowDimensions().width < NARROW_WIDTH ? 'section' : 'title';
   return (
     <Stack style={styles.header}>
       <Row style={styles.bar}>
@@ -40,7 +44,7 @@ export function Header({
         <Stack grow gap="none">
           {title ? (
             <Text
-              variant={onBack || onClose ? 'title' : 'pageTitle'}
+              variant={onBack || onClose ? innerTitle : 'pageTitle'}
               heading={1}
               maxFontSizeMultiplier={1.2}
             >

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { makeStyles, sizes, space } from '../theme/index.ts';
+import { makeStyles, sizes, space, useIsCramped } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
 import { ListRow, type RowText } from './ListRow.tsx';
 import { Row } from './Row.tsx';
@@ -29,10 +29,12 @@ export function MenuRow({
   ...text
 }: MenuRowProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const caption = isCramped ? [text.caption, value].filter(Boolean).join('\n') : text.caption;
   const end = (
     <>
-      {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
+      {value && !isCramped ? (
+        <Text tone="secondary" align="right" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -43,7 +45,13 @@ export function MenuRow({
     testID,
     style: styles.row,
     children: (
-      <ListRow {...text} tone={danger ? 'red' : 'neutral'} trailing={end} style={styles.content} />
+      <ListRow
+        {...text}
+        caption={caption}
+        tone={danger ? 'red' : 'neutral'}
+        trailing={end}
+        style={styles.content}
+      />
     ),
   };
   return onPress ? (

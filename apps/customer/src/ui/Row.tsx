@@ -25,7 +25,7 @@ function PlainRow({ align = 'center', wrap, style, ...rest }: RowProps): ReactEl
 function StackingRow({ wrap, ...row }: RowProps): ReactElement {
   if (!useIsCramped()) return <PlainRow {...row} wrap={wrap} />;
   return (
-    <Stack {...row} gap={row.gap ?? 'sm'} align="stretch">
+    <Stack {...row} gap="sm" align="stretch">
       {/* A child that grows still fills the width, rather than the height. */}
       {Children.map(row.children, (child) => child && <PlainRow>{child}</PlainRow>)}
     </Stack>

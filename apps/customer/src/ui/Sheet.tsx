@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, radius, shadows, sizes, space } from '../theme/index.ts';
+import { makeStyles, radius, shadows, sizes, space, useIsWide } from '../theme/index.ts';
 import { column } from './column.ts';
 import { Overlay } from './Overlay.tsx';
 import { RoundButton } from './RoundButton.tsx';
@@ -27,9 +27,10 @@ const DRAG_TO_START = 4;
 const DRAG_TO_CLOSE = 80;
 
 export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
+  const isWide = useIsWide();
   if (!visible) return null;
   return (
-    <Overlay label={panel.title} position="flex-end" onClose={panel.onClose}>
+    <Overlay label={panel.title} position={isWide ? 'center' : 'flex-end'} onClose={panel.onClose}>
       <Panel {...panel} />
     </Overlay>
   );
@@ -45,6 +46,7 @@ function Panel({
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const translateY = useAnimatedNumber(0, useWindowDimensions().height / 2);
   const drag = useMemo(
     () =>
@@ -66,11 +68,12 @@ function Panel({
       style={[
         column,
         styles.panel,
+        isWide && styles.floating,
         { paddingBottom: Math.max(bottom, space.lg), transform: [{ translateY }] },
       ]}
     >
       <View {...drag.panHandlers} style={styles.top}>
-        <View style={styles.handle} />
+        <View style={[styles.handle, isWide && styles.unseen]} />
         {!hideTitle && (
           <Row style={styles.title}>
             <Text variant="section" heading>
@@ -106,6 +109,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.sheet,
   },
+  floating: {
+    maxWidth: sizes.panel,
+    marginBottom: space.xxl,
+    borderRadius: radius.sheet,
+  },
+  unseen: { opacity: 0 },
   top: { paddingHorizontal: space.lg, paddingVertical: space.sm, userSelect: 'none' },
   title: { minHeight: sizes.target, paddingRight: sizes.target + space.md },
   close: { position: 'absolute', top: space.md, right: space.lg, zIndex: 1 },

@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </Row>
           {hasRoom && <WelcomeArt />}
           <Stack>
-            <Text variant="display" heading={1} maxFontSizeMultiplier={1.5}>
+            <Text variant="display" heading={1}>
               Send a parcel across Singapore
             </Text>
             <Text variant="input" tone="strong" style={styles.subline}>

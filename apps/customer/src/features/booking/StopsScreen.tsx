@@ -86,7 +86,7 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
         onEdit={edit}
         scroller={scroller}
       />
-      <Row wrap>
+      <Row wrap stacks>
         <Button
           grow
           variant="outline"

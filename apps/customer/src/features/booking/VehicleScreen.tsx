@@ -64,7 +64,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElem
             <QueryState query={estimate}>
               {(route) => (
                 <Stack gap="sm">
-                  <Row justify="space-between">
+                  <Row wrap gap="xs" justify="space-between">
                     <Text variant="overline" heading>
                       Vehicle
                     </Text>

@@ -81,7 +81,7 @@ export function RouteEntry({
       {drops.length > 0 && (
         <>
           <Divider />
-          <Row justify="space-between" style={styles.foot}>
+          <Row wrap justify="space-between" style={styles.foot}>
             <Button
               variant="link"
               icon={Plus}

@@ -89,7 +89,7 @@ export function UnsentBubble({ message, open }: { message: Unsent; open: boolean
       status={`Not sent. ${message.refusal}`}
       icon={CircleAlert}
     >
-      <Row gap="lg">
+      <Row wrap gap="lg">
         {open && <Button variant="link" label="Try again" onPress={() => sendAgain(message)} />}
         <Button variant="link" label="Remove" onPress={() => removeUnsent(message.clientId)} />
       </Row>

@@ -35,7 +35,7 @@ export function BookingActions(): ReactElement {
           <Icon icon={ArrowRight} size={iconSize.inline} />
         </Row>
       </Hero>
-      <Row>
+      <Row stacks>
         <ActionTile
           icon={CalendarClock}
           title="Schedule"

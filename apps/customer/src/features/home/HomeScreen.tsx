@@ -38,9 +38,9 @@ export function HomeScreen(): ReactElement {
         </Text>
       </Touchable>
       <BookingActions />
+      <ReferralPromise />
       <HomeOrders />
       <PointsCard />
-      <ReferralPromise />
       <Row justify="center">
         <DemoLabel />
       </Row>

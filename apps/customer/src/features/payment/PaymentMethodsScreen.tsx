@@ -44,7 +44,7 @@ export function PaymentMethodsScreen(): ReactElement {
     <Page
       title="Payment methods"
       footer={
-        <Footer note="The card processor keeps your cards. We never see a number.">
+        <Footer note="Only the card processor sees your number">
           <Button
             label="Add a card"
             icon={Plus}

@@ -46,7 +46,9 @@ export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): Re
 
   const terms = source.data;
   const deadline = order?.payBy ?? quote.data?.expiresAt;
-  const leftMs = deadline ? epochOf(deadline) - now : Infinity;
+  // The last tick can be older than a new order, which must not show more time than it has.
+  const since = order ? Math.max(now, epochOf(order.createdAt)) : now;
+  const leftMs = deadline ? epochOf(deadline) - since : Infinity;
   const requote = (): void => navigation.popTo('Quote');
 
   if (leftMs <= 0 || isRefusal(source.error, 'not_found') || !(quoteId ?? orderId)) {

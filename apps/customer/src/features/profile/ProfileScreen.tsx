@@ -79,7 +79,7 @@ export function ProfileScreen(): ReactElement {
 function Identity({ user: { name, email, phone } }: { user: User }): ReactElement {
   return (
     <Card>
-      <Row gap="lg">
+      <Row stacks gap="lg">
         <Avatar name={name} tone="red" size={64} />
         <Stack grow gap="xxs">
           <Text variant="section">{name}</Text>

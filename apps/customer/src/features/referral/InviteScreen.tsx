@@ -67,7 +67,7 @@ export function InviteScreen(): ReactElement {
           <StatTile value={formatCount(status.pointsEarned)} label="Points earned" />
         </Row>
       )}
-      <Friends />
+      {code ? <Friends /> : null}
       {status?.canAddCode ? <AddCode /> : <ReferralPromise />}
       <Terms title="How it works" terms={TERMS} />
     </Page>

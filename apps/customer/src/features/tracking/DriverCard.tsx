@@ -7,7 +7,7 @@ import { Avatar, Card, ListRow, Text } from '../../ui/index.ts';
 
 export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const styles = useStyles();
-  const pace = useIsDemo() ? ' · sped up for the demo' : '';
+  const pace = useIsDemo() ? ' · sped up' : '';
   return (
     <Card padding="md" testID="driver-card">
       <ListRow

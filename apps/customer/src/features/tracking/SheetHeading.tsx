@@ -1,20 +1,27 @@
 import { hasEnded, isUnderWay, type Order } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '../../theme/index.ts';
 import { Row, Stack, Text } from '../../ui/index.ts';
 import { ChatButton } from '../chat/ChatButton.tsx';
 import { NextStopEta } from './NextStopEta.tsx';
 import type { Phase } from './phase.ts';
 import { ShareStops } from './ShareStops.tsx';
 
+/** The heading does not scroll, so it must leave room for what does. */
+const GROWTH = 1.25;
+
 export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): ReactElement {
   const isShareable =
     order.status === 'completed' || (phase.kind !== 'unpaid' && !hasEnded(order.status));
+  const isCramped = useIsCramped();
   return (
-    <Row gap="sm" style={styles.row}>
-      <Stack grow gap="none" style={styles.words}>
-        <NextStopEta order={order} variant="section" heading={1} />
-        <Text variant="caption">{phase.detail}</Text>
+    <Row gap="sm" wrap={isCramped} style={styles.row}>
+      <Stack gap="none" style={[styles.words, isCramped ? styles.ownLine : styles.shared]}>
+        <NextStopEta order={order} variant="section" heading={1} maxFontSizeMultiplier={GROWTH} />
+        <Text variant="caption" maxFontSizeMultiplier={GROWTH}>
+          {phase.detail}
+        </Text>
       </Stack>
       {isUnderWay(order.status) && <ChatButton orderId={order.id} />}
       {isShareable && <ShareStops order={order} />}
@@ -26,4 +33,6 @@ export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'box-none' },
   words: { pointerEvents: 'none' },
+  shared: { flex: 1 },
+  ownLine: { width: '100%' },
 });

@@ -8,7 +8,7 @@ import { NotificationBanner } from '../../components/NotificationBanner.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { darkColors, makeStyles, radius, shadows, sizes, space } from '../../theme/index.ts';
-import { column, Pill, RoundButton, Row, Stack, Text } from '../../ui/index.ts';
+import { Pill, RoundButton, Row, Stack, Text } from '../../ui/index.ts';
 import type { Phase } from './phase.ts';
 import { useLiveDriver } from './use-live-driver.ts';
 
@@ -35,7 +35,7 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   return (
-    <Stack gap="xs" style={[column, styles.bar, { top: top + space.md }]}>
+    <Stack gap="xs" style={[styles.bar, { top: top + space.md }]}>
       <Row style={styles.row}>
         <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
         <Row grow justify="center" style={styles.title}>
@@ -71,7 +71,7 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
 }
 
 const useStyles = makeStyles(() => ({
-  bar: { position: 'absolute', pointerEvents: 'box-none' },
+  bar: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
   row: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   title: { pointerEvents: 'box-none' },
   capsule: {

@@ -8,10 +8,12 @@ import { QueryState } from '../../components/QueryState.tsx';
 import { RouteMap } from '../../components/RouteMap.tsx';
 import { useOrder } from '../../services/orders.ts';
 import { useApi } from '../../services/queries.ts';
+import { useIsWide } from '../../theme/index.ts';
 import { MapSheet } from './MapSheet';
 import { FIRST_REST, heightAt } from './sheet-layout.ts';
 import { SheetBody } from './SheetBody.tsx';
 import { SheetHeading } from './SheetHeading.tsx';
+import { SidePanel } from './SidePanel.tsx';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar.tsx';
 import { useApproach, useDriverFeed } from './use-live-driver.ts';
 import { usePhase } from './use-phase.ts';
@@ -34,41 +36,48 @@ function Tracking({ order }: { order: Order }): ReactElement {
   const approach = useApproach(order);
   const driver = useDriverFeed(order);
   const [height, setHeight] = useState(useWindowDimensions().height);
+  const isWide = useIsWide();
+  const Details = isWide ? SidePanel : MapSheet;
   const [rest, setRest] = useState(FIRST_REST);
 
   const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   // The camera stays put under a full sheet, which leaves it nothing to frame.
-  const bottom = heightAt(Math.min(rest, FIRST_REST), height);
+  const bottom = isWide ? 0 : heightAt(Math.min(rest, FIRST_REST), height);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
     <View
       testID="tracking-screen"
-      style={styles.screen}
+      style={[styles.screen, isWide && styles.wide]}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      <RouteMap
-        variant="tracking"
-        interactive
-        stops={order.stops}
-        legs={legs}
-        approach={approach}
-        driver={driver}
-        searching={phase.kind === 'searching'}
-        insets={insets}
-        style={StyleSheet.absoluteFill}
-      />
-      <TopBar order={order} phase={phase} />
-      <MapSheet
+      <View style={styles.screen}>
+        <RouteMap
+          variant="tracking"
+          interactive
+          stops={order.stops}
+          legs={legs}
+          approach={approach}
+          driver={driver}
+          searching={phase.kind === 'searching'}
+          insets={insets}
+          style={StyleSheet.absoluteFill}
+        />
+        <TopBar order={order} phase={phase} />
+      </View>
+      <Details
         height={height}
         rest={rest}
         onRest={setRest}
         header={<SheetHeading order={order} phase={phase} />}
       >
         <SheetBody order={order} phase={phase} />
-      </MapSheet>
+      </Details>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  wide: { flexDirection: 'row' },
+});

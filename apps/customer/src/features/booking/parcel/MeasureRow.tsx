@@ -41,7 +41,7 @@ export function MeasureRow({
 
   return (
     <Stack gap="xs">
-      <Row gap="sm" align="stretch">
+      <Row stacks gap="sm" align="stretch">
         {fields.map(({ text, reading: _, messageId, message, ...field }) => (
           <MeasureTile
             {...field}

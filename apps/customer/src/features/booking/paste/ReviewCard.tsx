@@ -85,7 +85,7 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
         </Stack>
       ))}
       {(open || isFaulty) && (
-        <Row gap="xxl">
+        <Row stacks gap="xxl">
           {faults.unit && (
             <Button variant="link" label="Leave the unit out" onPress={() => type('unit', '')} />
           )}

@@ -51,14 +51,6 @@ export function receiptWording(
       ],
     },
     {
-      title: 'Route',
-      isWordy: true,
-      lines: order.stops.map(({ seq, line, unit }) => ({
-        label: stopName(seq),
-        value: unit ? `${line}, ${unit}` : line,
-      })),
-    },
-    {
       title: 'Price',
       lines: [
         ...charges.map(({ label, amount }) => ({ label, value: amount })),
@@ -75,6 +67,14 @@ export function receiptWording(
           value: formatMoney(-amountCents),
         })),
       ],
+    },
+    {
+      title: 'Route',
+      isWordy: true,
+      lines: order.stops.map(({ seq, line, unit }) => ({
+        label: stopName(seq),
+        value: unit ? `${line}, ${unit}` : line,
+      })),
     },
   ];
   return { title: `Receipt ${number}`, operatorName, sections };

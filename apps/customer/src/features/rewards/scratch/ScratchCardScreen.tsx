@@ -22,7 +22,12 @@ import { useUnscratchedCards } from './use-unscratched-cards.ts';
 export function ScratchCardScreen({ route, navigation }: ScreenProps<'ScratchCard'>): ReactElement {
   const query = useApi(api.scratchCards.get, { params: { id: route.params.cardId } });
   return (
-    <Page title="Scratch card" onClose={useGoBack()} offlineNote="Scratching needs a connection.">
+    <Page
+      title="Scratch card"
+      gap="lg"
+      onClose={useGoBack()}
+      offlineNote="Scratching needs a connection."
+    >
       <QueryState query={query}>
         {(card) =>
           card.status === 'expired' ? (
@@ -97,7 +102,7 @@ function Scratching({ card }: { card: ScratchCard }): ReactElement {
       <Text role="status" aria-live="polite" tone="secondary" align="center">
         {isShown
           ? outcomeOf(prize)
-          : `Rub the card to see your prize. It expires on ${formatDate(card.expiresAt)}.`}
+          : `Rub the card to see your prize.\nIt expires on ${formatDate(card.expiresAt)}.`}
       </Text>
       {reveal.error && <Banner kind="error" message={messageOf(reveal.error)} />}
       {isShown ? (
