@@ -24,7 +24,9 @@ export const meApi = {
     path: '/me',
     access: 'customer',
     summary: 'Change the name, set the birthday once, or add a referral code',
-    body: newcomerFields.partial(),
+    body: newcomerFields.partial().extend({
+      phone: z.never('A phone number must be proved by a code. Use PUT /me/phone.').optional(),
+    }),
     reply: userSchema,
   },
   deletionCheck: {

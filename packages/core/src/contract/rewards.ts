@@ -114,13 +114,11 @@ export const rewardsApi = {
     access: 'customer',
     summary: 'Spend points on a voucher, or on merchandise for an address',
     params: rewardParams,
-    body: z
-      .object({
-        /** Calls with the same key redeem once, and get the same reply. */
-        key: idSchema.optional(),
-        address: shippingFields.optional(),
-      })
-      .nullish(),
+    body: z.object({
+      /** Calls with the same key redeem once, and get the same reply. */
+      key: idSchema.optional(),
+      address: shippingFields.optional(),
+    }),
     reply: z.union([voucherSchema, shipmentSchema]),
   },
   shipments: {

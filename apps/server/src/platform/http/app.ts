@@ -11,6 +11,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Services } from '../services.ts';
 import { SERVICE_RESTART } from '../sockets.ts';
+import { readBodiesAsJson } from './bodies.ts';
 import { refusalFor } from './errors.ts';
 import { addressLimit } from './rate-limit.ts';
 import { setSecurityHeaders } from './security-headers.ts';
@@ -25,18 +26,6 @@ const DRAIN_LIMIT = 15 * SECOND;
 /** How long a socket has to answer the closing handshake. */
 const GOODBYE_LIMIT = SECOND;
 const RETRY_AFTER_SECONDS = 2;
-
-/** Clients often name JSON on a call that needs no body, so an empty one reads as `{}`. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
-      void parse(request, text || '{}', done);
-    },
-  );
-}
 
 async function describeApi(app: FastifyInstance): Promise<void> {
   const bearer = { type: 'http', scheme: 'bearer' } as const;
@@ -86,7 +75,7 @@ export async function createHttpApp({
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  acceptEmptyJson(app);
+  readBodiesAsJson(app);
 
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(error, request.log);

@@ -82,6 +82,37 @@ test.each([
   expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
 });
 
+describe('a client’s habits', () => {
+  test.each<InjectOptions>([
+    {},
+    { headers: { 'content-type': 'application/json' } },
+    { headers: { 'content-type': 'application/json' }, payload: 'null' },
+    { headers: { 'content-type': 'application/x-www-form-urlencoded' } },
+    { headers: { 'content-type': 'text/plain;charset=UTF-8' }, payload: '{"amountCents":null}' },
+  ])('a call whose fields are all optional takes %j', async (options) => {
+    const customer = await demo.signUp();
+    const { id } = await customer.bookPaid();
+    await demo.drive(id, 'completed');
+    await inject({ method: 'POST', url: `/sandbox/orders/${id}/refund`, ...options });
+    expect((await customer.order(id)).payment?.status).toBe('refunded');
+  });
+
+  test('a null leaves out an optional field, and does not excuse a required one', async () => {
+    const estimate = async (payload: object) =>
+      (await inject({ method: 'POST', url: '/estimates', payload })).json();
+    const trip = { distanceKm: 10, drops: null, stops: null, optimise: null };
+    expect((await estimate({ ...trip, type: 'emergency' })).items[0].totalCents).toBe(1650);
+    expect(await estimate({ ...trip, type: null })).toMatchObject({ field: 'type' });
+  });
+
+  test('a phone number sent with the profile is refused, and not dropped in silence', async () => {
+    const headers = { authorization: `Bearer ${(await demo.signUp()).token}` };
+    const payload = { name: 'Mei', phone: '8123 4501' };
+    const reply = await inject({ method: 'PATCH', url: '/me', headers, payload });
+    expect(reply.json()).toMatchObject({ code: 'invalid', field: 'phone' });
+  });
+});
+
 test('/openapi.json describes every call that the app makes, with its access', async () => {
   const { openapi, paths } = (await inject({ url: '/openapi.json' })).json();
   expect(openapi).toBe('3.1.0');

@@ -10,6 +10,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Config } from '../config.ts';
 import { isSameSecret } from '../secrets.ts';
 import type { Authenticate, Caller } from '../services.ts';
+import { tidyBody } from './bodies.ts';
 import { addressLimit } from './rate-limit.ts';
 
 declare module 'fastify' {
@@ -87,6 +88,7 @@ export class Router {
         response: { 200: reply, '4xx': refusalSchema },
       },
       preParsing: access === 'public' ? [] : async (request) => this.admit(request, access),
+      preValidation: body ? tidyBody(body) : [],
       // The cast stands on Fastify having run the endpoint's own schemas over each part.
       handler: async (request) => {
         const { params, query, body, caller } = request;
