@@ -11,6 +11,7 @@ import type { Clock } from '@hantar/server';
 import { reportOf, requireNextStop, type DriverApp } from './driver-app.ts';
 import { poseOnRoadTo, timetableFor } from './journey.ts';
 import { isOwnDriver } from './roster.ts';
+import { Turns } from './turns.ts';
 
 const ACCEPT_DELAY = 4 * SECOND;
 
@@ -22,7 +23,7 @@ export class Autopilot {
   readonly #clock: Clock;
   /** Null when they must be fetched again. */
   #jobs: Map<string, Job> | null = null;
-  #turn: Promise<unknown> = Promise.resolve();
+  readonly #turns = new Turns();
 
   constructor(app: DriverApp, clock: Clock) {
     this.#app = app;
@@ -50,9 +51,7 @@ export class Autopilot {
   }
 
   #inTurn<T>(act: () => Promise<T>): Promise<T> {
-    const result = this.#turn.then(act, act);
-    this.#turn = result;
-    return result;
+    return this.#turns.take('every job', act);
   }
 
   async #resume(): Promise<Map<string, Job>> {

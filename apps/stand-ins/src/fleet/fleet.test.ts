@@ -24,6 +24,14 @@ async function play(autopilot: Autopilot, seconds: number) {
 const mishap = (id: string, mishap: string, on = demo) =>
   on.call(sandboxApi.playMishap, { params: { id }, body: { mishap } });
 
+it('delivers once when told to by many calls at the same moment, and refuses none', async () => {
+  const customer = await demo.signUp();
+  const { id } = await customer.bookPaid();
+  await Promise.all(Array.from({ length: 8 }, () => demo.drive(id, 'completed')));
+  const { timeline } = await customer.order(id);
+  expect(timeline.filter(({ move }) => move === 'complete')).toHaveLength(1);
+});
+
 describe('automatic drivers', () => {
   it('accept after a few seconds, leave 30 before pickup, and deliver 4 km in about a minute', async () => {
     const customer = await demo.signUp();

@@ -5,6 +5,7 @@ import type { StandIn, StandInContext } from '../stand-in.ts';
 import { Autopilot } from './autopilot.ts';
 import { DriverApp, reportOf } from './driver-app.ts';
 import { driveTo, failNextDrop } from './scenes.ts';
+import { Turns } from './turns.ts';
 
 /** The fleet's connection to the server. */
 interface Crew {
@@ -30,25 +31,31 @@ const MISHAPS: Record<Mishap, (crew: Crew, id: string) => Promise<unknown>> = {
 
 /** Drivers for all five vehicles, who use the partner API as a real fleet's system would. */
 export function startFleet({ config, clock, log, isManual }: StandInContext): StandIn {
+  const turns = new Turns();
   let crew: Crew | undefined;
 
-  async function direct(scene: (crew: Crew) => Promise<unknown>): Promise<{ done: true }> {
+  /** An order has one driver, so its scenes play one at a time. */
+  async function direct(
+    id: string,
+    scene: (crew: Crew) => Promise<unknown>,
+  ): Promise<{ done: true }> {
     const ready = crew;
     if (!ready) throw new Refusal('unavailable', 'The drivers are still starting.');
-    await (isManual ? scene(ready) : ready.autopilot.interrupt(() => scene(ready)));
+    const play = (): Promise<unknown> => scene(ready);
+    await (isManual ? turns.take(id, play) : ready.autopilot.interrupt(play));
     return { done: true };
   }
 
   return {
     mount(sandbox) {
       sandbox.handle(sandboxApi.driveOrder, ({ params: { id }, body }) =>
-        direct(async ({ app, autopilot }) => {
+        direct(id, async ({ app, autopilot }) => {
           await driveTo(app, id, body.status);
           autopilot.neglected.delete(id);
         }),
       );
       sandbox.handle(sandboxApi.moveDriver, ({ params: { id }, body }) =>
-        direct(async ({ app }) => {
+        direct(id, async ({ app }) => {
           const job = await driveTo(app, id, 'assigned');
           await ('share' in body
             ? app.reportShare(job, body.share)
@@ -56,7 +63,7 @@ export function startFleet({ config, clock, log, isManual }: StandInContext): St
         }),
       );
       sandbox.handle(sandboxApi.playMishap, ({ params, body }) =>
-        direct((ready) => MISHAPS[body.mishap](ready, params.id)),
+        direct(params.id, (ready) => MISHAPS[body.mishap](ready, params.id)),
       );
     },
 
