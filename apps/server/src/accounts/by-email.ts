@@ -1,6 +1,7 @@
 import { Refusal, type Newcomer, type Session } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../platform/services.ts';
+import { limitCodeGuesses } from '../referrals/guesses.ts';
 import { guess } from './guarded.ts';
 import { TAKEN_EMAILS, WRONG_PASSWORDS } from './limits.ts';
 import { hashNewPassword, isPassword } from './passwords.ts';
@@ -18,6 +19,7 @@ export async function signUpByEmail(
   { email, password, ...newcomer }: Newcomer & Credentials,
   address: string,
 ): Promise<Session> {
+  await limitCodeGuesses(services, newcomer.referralCode, address);
   const passwordHash = await hashNewPassword(password);
   return guess(services, TAKEN_EMAILS, { identity: email, address }, async (work) => {
     const user = await createUser(work, newcomer, { email, passwordHash });

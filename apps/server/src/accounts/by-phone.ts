@@ -1,6 +1,7 @@
 import { Refusal, type Newcomer, type Session, type User } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../platform/services.ts';
+import { limitCodeGuesses } from '../referrals/guesses.ts';
 import { rememberAddress } from './attempts.ts';
 import { withProvenPhone, type PhoneProof } from './phone-codes.ts';
 import { startSession } from './sessions.ts';
@@ -12,11 +13,12 @@ function phoneTaken(): Refusal {
 }
 
 /** Signs in to the number's account, or makes one from the newcomer's details if it has none. */
-export function signInByPhone(
+export async function signInByPhone(
   services: Services,
   { phone, code, name, ...details }: PhoneProof & Partial<Newcomer>,
   address: string,
 ): Promise<Session> {
+  await limitCodeGuesses(services, details.referralCode, address);
   return withProvenPhone(services, { phone, code }, address, async (work) => {
     const owner = await lockUserBy(work, 'phone', phone);
     if (owner) return startSession(work, owner, address);

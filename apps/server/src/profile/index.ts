@@ -1,16 +1,21 @@
 import { api } from '@hantar/core';
 import { getUser, presentUser } from '../accounts/users.ts';
+import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
+import { limitCodeGuesses } from '../referrals/guesses.ts';
 import { deleteAccount, findDeletionBlock } from './deletion.ts';
 import { updateUser } from './update.ts';
 
 export const profileSubject: Subject = {
-  mount(router, { db, transact }) {
+  mount(router, services) {
+    const { db, transact } = services;
+
     router.handle(api.me.get, async ({ userId }) => presentUser(await getUser(db, userId)));
 
-    router.handle(api.me.update, async ({ userId, body }) =>
-      presentUser(await transact((work) => updateUser(work, userId, body))),
-    );
+    router.handle(api.me.update, async ({ userId, body, request }) => {
+      await limitCodeGuesses(services, body.referralCode, addressOf(request));
+      return presentUser(await transact((work) => updateUser(work, userId, body)));
+    });
 
     router.handle(api.me.deletionCheck, async ({ userId }) => ({
       block: await findDeletionBlock(db, userId),

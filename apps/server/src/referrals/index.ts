@@ -1,9 +1,7 @@
-import { api, firstNameOf, hasEnded, MINUTE } from '@hantar/core';
-import type { FastifyRequest } from 'fastify';
-import { spend } from '../accounts/attempts.ts';
-import type { Limits } from '../accounts/limits.ts';
+import { api, firstNameOf, hasEnded } from '@hantar/core';
 import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
+import { limitCodeGuesses } from './guesses.ts';
 import { addCode, joinThrough } from './join.ts';
 import { eraseMentions } from './news.ts';
 import { payReward, reverseReward, reviewReferral } from './payout.ts';
@@ -11,24 +9,17 @@ import { listFriends, referralStatus } from './present.ts';
 import { findReferral, saveReferral } from './store.ts';
 import { getInviter } from './terms.ts';
 
-/** A code gives away a first name, so nobody may try many. */
-const CODES_TRIED: Limits = {
-  name: 'referral_codes_tried',
-  reason: 'There have been too many tries. Try again in',
-  each: [{ per: 'address', max: 20, window: MINUTE }],
-};
-/** Keeps a flood away from the count above, which is in the database. */
+/** Keeps a flood away from the count of guesses, which is in the database. */
 const GUESSABLE = { perMinute: 20 };
 
 export const referralsSubject: Subject = {
-  mount(router, { db, transact }) {
-    const countTry = (request: FastifyRequest): Promise<unknown> =>
-      transact((work) => spend(work, CODES_TRIED, { identity: '', address: addressOf(request) }));
+  mount(router, services) {
+    const { db, transact } = services;
 
     router.handle(
       api.referrals.check,
       async ({ query, request }) => {
-        await countTry(request);
+        await limitCodeGuesses(services, query.referralCode, addressOf(request));
         const inviter = await getInviter(db, query.referralCode);
         return { code: inviter.referralCode, inviterName: firstNameOf(inviter.name) };
       },
@@ -38,7 +29,7 @@ export const referralsSubject: Subject = {
     router.handle(
       api.referrals.addCode,
       async ({ userId, body, request }) => {
-        await countTry(request);
+        await limitCodeGuesses(services, body.referralCode, addressOf(request));
         await transact((work) => addCode(work, userId, body.referralCode));
         return referralStatus(db, userId);
       },

@@ -10,7 +10,7 @@ import {
   type TestDemo,
 } from '@hantar/stand-ins/testing';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { notifications } from '../notifications/tables.ts';
 
 let demo: TestDemo;
@@ -103,14 +103,29 @@ describe('a code', () => {
     }
   });
 
-  it('cannot be guessed at speed', async () => {
-    const limited = await startTestDemo({ environment: { RATE_LIMIT_SCALE: '1' } });
-    const guess = () =>
-      limited
-        .call(api.referrals.check, { query: { referralCode: 'AAAAAAAA' } })
-        .catch((e) => e.code);
-    const codes = await Promise.all(Array.from({ length: 25 }, guess)).finally(limited.close);
-    expect(codes.filter((code) => code === 'rate_limited')).toHaveLength(5);
+  it('cannot be guessed at speed, by any mix of the calls that take one', async () => {
+    const limited = await startTestDemo({
+      frozenClock: true,
+      environment: { RATE_LIMIT_SCALE: '1' },
+    });
+    onTestFinished(limited.close);
+    const [inviter, customer] = [await limited.signUp(), await limited.signUp()];
+    const tryEveryCall = (referralCode: string) =>
+      [
+        limited.call(api.referrals.check, { query: { referralCode } }),
+        customer.call(api.referrals.addCode, { body: { referralCode } }),
+        customer.call(api.me.update, { body: { referralCode } }),
+        limited.signUp({ referralCode }),
+        limited.call(api.auth.verifyCode, {
+          body: { phone: '8123 4501', code: '000000', referralCode },
+        }),
+      ].map((call) => call.catch((refusal) => refusal.code));
+    const limitedOf = async (...codes: string[]) =>
+      (await Promise.all(codes.flatMap(tryEveryCall))).filter((code) => code === 'rate_limited');
+
+    expect(await limitedOf(inviter.user.referralCode)).toHaveLength(0);
+    expect(await limitedOf(...Array(5).fill('AAAAAAAA'))).toHaveLength(5);
+    expect(await limitedOf(inviter.user.referralCode)).toHaveLength(5);
   });
 });
 

@@ -21,13 +21,18 @@ export function refusalOf(code: keyof typeof REASONS): Refusal {
 }
 
 /** The customer whose code is in `text`. A code ends with its account. */
-export async function getInviter(db: Db, text: string): Promise<UserRow> {
+export async function findInviter(db: Db, text: string): Promise<UserRow | undefined> {
   const code = parseReferralCode(text);
-  if (code === null) throw refusalOf('unknown_code');
+  if (code === null) return undefined;
   const [inviter] = await db
     .select()
     .from(users)
     .where(and(eq(users.referralCode, code), isNull(users.deletedAt)));
+  return inviter;
+}
+
+export async function getInviter(db: Db, text: string): Promise<UserRow> {
+  const inviter = await findInviter(db, text);
   if (!inviter) throw refusalOf('unknown_code');
   return inviter;
 }
