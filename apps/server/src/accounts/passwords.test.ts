@@ -17,7 +17,7 @@ let demo: TestDemo;
 beforeAll(async () => {
   demo = await startTestDemo({
     frozenClock: true,
-    environment: { PUBLIC_URL: 'https://hantar.example' },
+    environment: { PUBLIC_URL: 'https://hantar.example', SESSION_IDLE_DAYS: '400' },
   });
 });
 afterAll(() => demo.close());
@@ -177,6 +177,15 @@ describe('what is kept', () => {
     }
     await demo.signUp({ email });
     await expect(reset(token)).rejects.toMatchObject(EXPIRED);
+  });
+
+  it('keeps a session that is in use, and ends one that has lain idle', async () => {
+    const [busy, idle] = [await demo.signUp(), await demo.signUp()];
+    await demo.advance(399 * DAY);
+    await busy.call(api.me.get);
+    await demo.advance(2 * DAY);
+    expect((await busy.call(api.me.get)).id).toBe(busy.user.id);
+    await expect(idle.call(api.me.get)).rejects.toMatchObject({ code: 'signed_out' });
   });
 
   it('is swept once it has expired', async () => {

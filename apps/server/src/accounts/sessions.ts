@@ -8,9 +8,6 @@ import { forgetAddresses, rememberAddress } from './attempts.ts';
 import { resetLinks, sessions, type UserRow } from './tables.ts';
 import { presentUser } from './users.ts';
 
-/** Long enough for someone who sends one parcel a year. */
-export const IDLE_LIMIT = 400 * DAY;
-
 /** Signs a customer in from a network address. The token is stored only as a hash. */
 export async function startSession(work: Work, user: UserRow, address: string): Promise<Session> {
   const token = newToken();
@@ -41,13 +38,13 @@ const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db.select().from(sessions).where(eq(sessions.tokenHash, tokenHash)),
 );
 
-export function authenticator({ db, clock }: Services): Authenticate {
+export function authenticator({ config, db, clock }: Services): Authenticate {
   return async (token) => {
     const [session] = await selectSession(db, { tokenHash: hashToken(token) });
     if (!session) return null;
     const now = clock.now();
     const idle = now.getTime() - session.usedAt.getTime();
-    if (idle > IDLE_LIMIT) return null;
+    if (idle > config.sessionIdleLimit) return null;
     if (idle > DAY)
       await db.update(sessions).set({ usedAt: now }).where(eq(sessions.id, session.id));
     return { userId: session.userId, sessionId: session.id };

@@ -1,9 +1,9 @@
 import { HOUR } from '@hantar/core';
 import { inArray, lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { after } from '../platform/clock.ts';
 import type { Db } from '../platform/database/database.ts';
 import type { Timer } from '../platform/timers.ts';
-import { IDLE_LIMIT } from './sessions.ts';
 import { familiarAddresses, limitCounts, phoneCodes, resetLinks, sessions } from './tables.ts';
 
 /** Rows that a sign-in holds are left for the next sweep, so that neither waits for the other. */
@@ -19,12 +19,12 @@ async function deleteUpTo(db: Db, key: PgColumn, time: PgColumn, limit: Date): P
 export const sweepSignIns: Timer = {
   kind: 'sweep_sign_ins',
   every: HOUR,
-  async run({ db, clock }) {
+  async run({ config, db, clock }) {
     const now = clock.now();
     await deleteUpTo(db, phoneCodes.phoneHash, phoneCodes.expiresAt, now);
     await deleteUpTo(db, resetLinks.tokenHash, resetLinks.expiresAt, now);
     await deleteUpTo(db, limitCounts.key, limitCounts.expiresAt, now);
     await deleteUpTo(db, familiarAddresses.key, familiarAddresses.expiresAt, now);
-    await deleteUpTo(db, sessions.id, sessions.usedAt, new Date(now.getTime() - IDLE_LIMIT));
+    await deleteUpTo(db, sessions.id, sessions.usedAt, after(now, -config.sessionIdleLimit));
   },
 };

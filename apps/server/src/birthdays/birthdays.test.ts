@@ -6,8 +6,7 @@ import {
   leave,
   ledgerOf,
   startTestDemo,
-  TEST_PASSWORD,
-  TestCustomer,
+  type TestCustomer,
   type TestDemo,
 } from '@hantar/stand-ins/testing';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
@@ -110,12 +109,9 @@ describe('the bonus', () => {
   });
 
   it('catches up on every year that the server missed, with one greeting', async () => {
-    const email = 'mei@example.com';
-    await demo.signUp({ email, birthday: '1990-03-01' });
+    const customer = await demo.signUp({ birthday: '1990-03-01' });
     await demo.jumpTo(startOfDate('2077-02-01'));
 
-    const body = { email, password: TEST_PASSWORD };
-    const customer = new TestCustomer(demo.url, await demo.call(api.auth.signIn, { body }));
     const { bonuses, nextBonusOn } = await customer.call(api.birthday.status);
     expect([bonuses.length, bonuses[0].dueOn, nextBonusOn]).toEqual([
       50,

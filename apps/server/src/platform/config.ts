@@ -1,5 +1,5 @@
 import { join, resolve } from 'node:path';
-import type { RateCard } from '@hantar/core';
+import { DAY, type RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
 import { appLinkSettingsSchema, type AppLinkSettings } from '../app-links/settings.ts';
@@ -16,6 +16,11 @@ import {
 } from '../payments/settings.ts';
 import { newToken } from './secrets.ts';
 import { StartupError } from './startup-error.ts';
+
+/** Long enough for someone who sends one parcel a year. */
+const IDLE_DAYS = 400;
+/** The demo's default, since moving its clock on by years should sign nobody out. */
+const LONGEST_IDLE_DAYS = 365_000;
 
 const port = z.coerce.number().int().min(0).max(65_535);
 
@@ -49,6 +54,7 @@ const settingsSchema = z.object({
   GEO_PACK: z.string().optional(),
   RATE_CARD: z.string().optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  SESSION_IDLE_DAYS: z.coerce.number().positive().max(LONGEST_IDLE_DAYS).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
   SECRET: z.string().min(32).optional(),
   DRIVER_API_KEY: z.string().min(32).optional(),
@@ -91,6 +97,8 @@ export interface Config {
   geoPack: string | undefined;
   rateCard: RateCard;
   rateLimitScale: number;
+  /** Milliseconds without use after which a session ends. */
+  sessionIdleLimit: number;
   logLevel: z.infer<typeof settingsSchema>['LOG_LEVEL'];
   /** Keys the hashes that recognise a person who rejoins. Without it, the demo keeps its own. */
   secret: string | undefined;
@@ -142,6 +150,8 @@ export function readConfig(environment: Environment): Config {
     geoPack: settings.GEO_PACK,
     rateCard: loadRateCard(settings.RATE_CARD),
     rateLimitScale: settings.RATE_LIMIT_SCALE,
+    sessionIdleLimit:
+      DAY * (settings.SESSION_IDLE_DAYS ?? (mode === 'demo' ? LONGEST_IDLE_DAYS : IDLE_DAYS)),
     logLevel: settings.LOG_LEVEL,
     secret: settings.SECRET,
     payments: paymentSettingsSchema.parse(given),
