@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { PNG } from 'pngjs';
 
 const WIDTH = 320;
@@ -39,5 +40,7 @@ export function drawProofPhoto(seq: number): string {
       image.data.fill(pixel, (y * WIDTH + left) * 4, (y * WIDTH + left + width) * 4);
     }
   }
-  return PNG.sync.write(image, { filterType: 0 }).toString('base64');
+  // The library's own strategy finds only runs of one byte, which flat colours do not have.
+  const packing = { filterType: 0, deflateStrategy: constants.Z_DEFAULT_STRATEGY };
+  return PNG.sync.write(image, packing).toString('base64');
 }

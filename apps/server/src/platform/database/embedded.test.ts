@@ -44,6 +44,13 @@ test('a commit is synced to the write-ahead log before it is acknowledged', asyn
   expect(synced.some((file) => segments.includes(file))).toBe(true);
 });
 
+test('every byte of a photo comes back as it went in', async () => {
+  const { db } = await open();
+  const bytes = Buffer.from(Array.from({ length: 256 }, (_, value) => value));
+  const [row] = await db.select({ bytes: sql`${bytes}::bytea` }).from(sql`(select) as one`);
+  expect(row.bytes).toEqual(bytes);
+});
+
 test('it is vacuumed every hour', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => void vi.useRealTimers());
