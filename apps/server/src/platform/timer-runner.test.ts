@@ -21,9 +21,9 @@ beforeEach(async () => {
 });
 afterAll(() => database.close());
 
-function runnerOf(timer: Timer) {
+function runnerOf(timer: Timer, config: object = { databaseUrl: 'postgres://shared' }) {
   const clock = { now: () => new Date(now) };
-  const services = { db: database.db, clock, log: pino({ level: 'silent' }) } as Services;
+  const services = { db: database.db, clock, config, log: pino({ level: 'silent' }) } as Services;
   return new TimerRunner(services, [timer]);
 }
 
@@ -100,6 +100,21 @@ test('a timer whose server has died passes to another when its lease ends', asyn
   now += 1;
   await runnerOf(timer).runDue();
   expect(timer.run).toHaveBeenCalledOnce();
+});
+
+test('on the embedded database, a restart takes up at once what a kill interrupted', async () => {
+  const stuck = { kind: 'test', run: vi.fn(() => new Promise<void>(() => undefined)) };
+  const timer = { kind: 'test', run: vi.fn(async () => undefined) };
+  await set(timer, 'refund');
+  await set(timer, 'later', now + HOUR);
+  void runnerOf(stuck).runDue();
+  await expect.poll(() => stuck.run).toHaveBeenCalled();
+
+  const restarted = runnerOf(timer, {});
+  await restarted.start();
+  onTestFinished(() => restarted.stop());
+  await restarted.runDue();
+  expect(timer.run).toHaveBeenCalledExactlyOnceWith(expect.anything(), 'refund');
 });
 
 test('a timer that is set again while it runs is kept, as is one of an unknown kind', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, SECOND } from '@hantar/core';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { after } from './clock.ts';
 import type { Services } from './services.ts';
 import { timers } from './tables.ts';
@@ -30,10 +30,15 @@ export class TimerRunner {
   }
 
   async start(): Promise<void> {
-    const dueAt = this.#services.clock.now();
+    const { clock, config, db } = this.#services;
+    const dueAt = clock.now();
+    // The embedded database has one server, so any lease on it belongs to a process that has died.
+    if (!config.databaseUrl) {
+      await db.update(timers).set({ dueAt, claim: null }).where(isNotNull(timers.claim));
+    }
     for (const { kind, every } of this.#timers.values()) {
       if (every === undefined) continue;
-      await this.#services.db.insert(timers).values({ kind, key: '', dueAt }).onConflictDoNothing();
+      await db.insert(timers).values({ kind, key: '', dueAt }).onConflictDoNothing();
     }
     this.#poll = setInterval(() => void this.runDue(), POLL_INTERVAL);
   }
