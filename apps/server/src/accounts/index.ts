@@ -1,4 +1,4 @@
-import { api } from '@hantar/core';
+import { api, DONE } from '@hantar/core';
 import { createSenders } from '../outbound/senders.ts';
 import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
@@ -11,7 +11,6 @@ import { sweepSignIns } from './sweep.ts';
 
 /** Spares each process a flood of hashing. The limits that guard accounts are in `limits.ts`. */
 const COSTLY = { perMinute: 30 };
-const DONE = { done: true } as const;
 
 export const accountsSubject: Subject = {
   mount(router, services) {

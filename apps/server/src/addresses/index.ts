@@ -1,4 +1,4 @@
-import { api } from '@hantar/core';
+import { api, DONE } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Subject } from '../platform/services.ts';
 import { addAddress, changeAddress, listAddresses, removeAddress } from './store.ts';
@@ -21,7 +21,7 @@ export const addressesSubject: Subject = {
 
     router.handle(api.addresses.remove, async ({ userId, params: { id } }) => {
       await transact((work) => removeAddress(work, { id, userId }));
-      return { done: true } as const;
+      return DONE;
     });
   },
   reactions: {

@@ -1,4 +1,4 @@
-import { api, driverChatApi, SUPPORT_THREAD, supportChatApi } from '@hantar/core';
+import { api, DONE, driverChatApi, SUPPORT_THREAD, supportChatApi } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { getOrder } from '../orders/store.ts';
 import type { Router } from '../platform/http/router.ts';
@@ -14,8 +14,6 @@ import {
   presentMessage,
   readUpTo,
 } from './threads.ts';
-
-const DONE = { done: true } as const;
 
 /** Takes what customers send on the socket. */
 export function chatHandler({ transact }: Services): ChatHandler {

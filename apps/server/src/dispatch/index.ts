@@ -1,4 +1,4 @@
-import { dispatchApi, MAX_PROOF_BYTES, type Job, type LatLng, type Leg } from '@hantar/core';
+import { dispatchApi, DONE, MAX_PROOF_BYTES, type Job, type LatLng, type Leg } from '@hantar/core';
 import type { Services, Subject } from '../platform/services.ts';
 import type { Work } from '../platform/work.ts';
 import { readPhoto } from '../tracking/proofs.ts';
@@ -13,7 +13,6 @@ import {
 } from './matching.ts';
 import { arrive, attachProof, depart, failDrop, finishStop } from './steps.ts';
 
-const DONE = { done: true } as const;
 /** Room for the largest photo in Base64. */
 const PROOF_BODY_LIMIT = MAX_PROOF_BYTES * 1.5;
 

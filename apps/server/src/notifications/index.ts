@@ -1,4 +1,4 @@
-import { api, Refusal } from '@hantar/core';
+import { api, DONE, Refusal } from '@hantar/core';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import { newestFirst } from '../platform/database/paging.ts';
 import type { Subject } from '../platform/services.ts';
@@ -36,13 +36,13 @@ export const notificationsSubject: Subject = {
     }));
 
     router.handle(api.notifications.markRead, async ({ userId, params }) => {
-      if (await markRead(userId, eq(notifications.id, params.id))) return { done: true } as const;
+      if (await markRead(userId, eq(notifications.id, params.id))) return DONE;
       throw new Refusal('not_found', 'There is no such notification.');
     });
 
     router.handle(api.notifications.markAllRead, async ({ userId }) => {
       await markRead(userId, isUnread);
-      return { done: true } as const;
+      return DONE;
     });
   },
 

@@ -1,5 +1,5 @@
 /** Saved cards live at the processor, under the customer's id. We store nothing of them. */
-import { api, type Card } from '@hantar/core';
+import { api, DONE, type Card } from '@hantar/core';
 import { hasLeft } from '../accounts/users.ts';
 import type { Router } from '../platform/http/router.ts';
 import type { Services } from '../platform/services.ts';
@@ -24,7 +24,7 @@ export function mountCards(router: Router, services: Services): void {
 
   router.handle(api.cards.remove, async ({ userId, params }) => {
     await processor.removeCard(userId, params.id);
-    return { done: true } as const;
+    return DONE;
   });
 }
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, webhookPath, type GatewayName, type GatewayNotice } from '@hantar/core';
+import { DAY, DONE, HOUR, webhookPath, type GatewayName, type GatewayNotice } from '@hantar/core';
 import { lt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { after } from '../platform/clock.ts';
@@ -45,7 +45,7 @@ export function mountWebhooks(app: FastifyInstance, services: Services): void {
       scope.post<{ Body?: string }>(webhookPath(name), options, async ({ body = '', headers }) => {
         const notice = gateways[name].readNotice(body, headers, services.clock.now());
         await services.transact((work) => actOn(work, name, notice));
-        return { done: true };
+        return DONE;
       });
     }
   });

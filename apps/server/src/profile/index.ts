@@ -1,4 +1,4 @@
-import { api } from '@hantar/core';
+import { api, DONE } from '@hantar/core';
 import { getUser, presentUser } from '../accounts/users.ts';
 import { addressOf } from '../platform/http/rate-limit.ts';
 import type { Subject } from '../platform/services.ts';
@@ -23,7 +23,7 @@ export const profileSubject: Subject = {
 
     router.handle(api.me.remove, async ({ userId }) => {
       await transact((work) => deleteAccount(work, userId));
-      return { done: true } as const;
+      return DONE;
     });
   },
 };

@@ -1,4 +1,4 @@
-import { bankApi, payerApi, Refusal, sgqrChecksum, type Credit } from '@hantar/core';
+import { bankApi, DONE, payerApi, Refusal, sgqrChecksum, type Credit } from '@hantar/core';
 import { idForKey, newId } from '../gateway/ids.ts';
 import type { Journal } from '../gateway/journal.ts';
 import { Payouts } from '../gateway/payouts.ts';
@@ -36,7 +36,7 @@ export class Bank {
       }
       const amountCents = Math.round(Number(fieldOf(payload, '54')) * 100);
       this.credit(fieldOf(fieldOf(payload, '62'), '01'), amountCents);
-      return { done: true } as const;
+      return DONE;
     });
   }
 

@@ -1,4 +1,4 @@
-import { dispatchApi, Refusal, sandboxApi, type Mishap } from '@hantar/core';
+import { dispatchApi, DONE, Refusal, sandboxApi, type Mishap } from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
 import { everySecond } from '../every-second.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
@@ -35,15 +35,12 @@ export function startFleet({ config, clock, log, isManual }: StandInContext): St
   let crew: Crew | undefined;
 
   /** An order has one driver, so its scenes play one at a time. */
-  async function direct(
-    id: string,
-    scene: (crew: Crew) => Promise<unknown>,
-  ): Promise<{ done: true }> {
+  async function direct(id: string, scene: (crew: Crew) => Promise<unknown>): Promise<typeof DONE> {
     const ready = crew;
     if (!ready) throw new Refusal('unavailable', 'The drivers are still starting.');
     const play = (): Promise<unknown> => scene(ready);
     await (isManual ? turns.take(id, play) : ready.autopilot.interrupt(play));
-    return { done: true };
+    return DONE;
   }
 
   return {

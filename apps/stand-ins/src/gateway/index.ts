@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sandboxApi, SECOND, supportPaymentsApi, webhookPath } from '@hantar/core';
+import { DONE, sandboxApi, SECOND, supportPaymentsApi, webhookPath } from '@hantar/core';
 import { createClient } from '@hantar/server';
 import { Bank } from '../bank/bank.ts';
 import { Processor } from '../processor/processor.ts';
@@ -7,7 +7,6 @@ import type { StandIn, StandInContext } from '../stand-in.ts';
 import { Faults } from './faults.ts';
 import { GatewayService } from './service.ts';
 
-const DONE = { done: true } as const;
 /** No UEN begins with a year 0000, so no real bank can pay the demo's codes. */
 const OPERATOR = { PAYNOW_UEN: '000000000X', OPERATOR_NAME: 'Hantar Demo' };
 

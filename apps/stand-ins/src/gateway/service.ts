@@ -4,6 +4,7 @@ import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import cors from '@fastify/cors';
 import {
+  DONE,
   isRefusal,
   payerApi,
   Refusal,
@@ -72,7 +73,7 @@ export class GatewayService {
         : new Refusal('invalid', 'The request is not valid.');
       return reply.status(refusal.status).send(refusal.toJSON());
     });
-    this.handlePayer(payerApi.ping, () => ({ done: true }) as const);
+    this.handlePayer(payerApi.ping, () => DONE);
   }
 
   openJournal<T>(title: string): Journal<T> {

@@ -1,4 +1,5 @@
 import {
+  DONE,
   intentSchema,
   MINIMUM_CHARGE_CENTS,
   payerApi,
@@ -16,8 +17,6 @@ import type { Journal } from '../gateway/journal.ts';
 import { Payouts, type Charge } from '../gateway/payouts.ts';
 import type { GatewayService } from '../gateway/service.ts';
 import { declineOf, GOOD_CARD, holdCard, type HeldCard } from './issuer.ts';
-
-const DONE = { done: true } as const;
 
 type Request = ParsedInputOf<typeof processorApi.createIntent>['body'];
 type Source = ParsedInputOf<typeof payerApi.confirm>['body']['source'];

@@ -51,6 +51,8 @@ export const instantSchema = z.iso.datetime({
 });
 
 export const doneSchema = z.object({ done: z.literal(true) });
+/** The reply of a call that has nothing else to say. */
+export const DONE = { done: true } as const;
 
 export const pageQuery = z.object({
   cursor: z.string().max(100).optional(),
