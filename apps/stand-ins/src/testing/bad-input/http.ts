@@ -45,7 +45,7 @@ function escaped(value: unknown): string {
   return new URLSearchParams({ '': word }).toString().slice(1, MAX_URL_PART);
 }
 
-export function draftOf({ url }: Route, input: unknown): Draft {
+export function draftOf({ url, bodyLimit }: Route, input: unknown): Draft {
   const { params, query, body }: Record<string, unknown> = Object(input);
   const values = new Map(Object.entries(params ?? {}));
   const path = url.replace(
@@ -58,7 +58,8 @@ export function draftOf({ url }: Route, input: unknown): Draft {
   return {
     path: pairs.length > 0 ? `${path}?${pairs.join('&').slice(0, MAX_URL_PART)}` : path,
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
+    // A thousand photos would time the sending, and `OVERSIZE` has a body that claims a gigabyte.
+    body: JSON.stringify(body)?.slice(0, bodyLimit + 1),
   };
 }
 
