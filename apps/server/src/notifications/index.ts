@@ -13,6 +13,10 @@ export const notificationsSubject: Subject = {
   mount(router, { db, transact }) {
     const isUnread = not(notifications.read);
 
+    function countUnread(userId: string): Promise<number> {
+      return db.$count(notifications, ownedBy(userId, isUnread));
+    }
+
     /** Resolves to whether any notification matched. */
     function markRead(userId: string, where: SQL): Promise<boolean> {
       return transact(async (work) => {
@@ -32,7 +36,7 @@ export const notificationsSubject: Subject = {
     });
 
     router.handle(api.notifications.unread, async ({ userId }) => ({
-      count: await db.$count(notifications, ownedBy(userId, isUnread)),
+      count: await countUnread(userId),
     }));
 
     router.handle(api.notifications.markRead, async ({ userId, params }) => {
@@ -41,7 +45,8 @@ export const notificationsSubject: Subject = {
     });
 
     router.handle(api.notifications.markAllRead, async ({ userId }) => {
-      await markRead(userId, isUnread);
+      // Counting retires the index entries of those read earlier. The update alone would visit them all.
+      if ((await countUnread(userId)) > 0) await markRead(userId, isUnread);
       return DONE;
     });
   },
