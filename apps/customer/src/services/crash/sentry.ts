@@ -1,6 +1,9 @@
 import { captureException, init, setUser } from '@sentry/react-native';
 import { anonymised } from './anonymise.ts';
 
+/** They would hear again what `watch.web.ts` has reported. Phones have other handlers. */
+const BROWSER_HANDLERS = ['GlobalHandlers', 'BrowserApiErrors'];
+
 export function start(dsn: string): void {
   init({
     dsn,
@@ -10,6 +13,7 @@ export function start(dsn: string): void {
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     sendClientReports: false,
+    integrations: (defaults) => defaults.filter(({ name }) => !BROWSER_HANDLERS.includes(name)),
     beforeSend: anonymised,
   });
 }
@@ -18,6 +22,6 @@ export function identify(userId: string | null): void {
   setUser(userId === null ? null : { id: userId });
 }
 
-export function report(error: unknown): void {
-  captureException(error);
+export function report(error: unknown, handled: boolean): void {
+  captureException(error, { mechanism: { handled } });
 }
