@@ -1,6 +1,7 @@
 import { PHONE_APP_ID, PHONE_APP_PATHS } from '@hantar/core/phone-app';
 import type { ExpoConfig } from 'expo/config';
-import { version } from './package.json';
+// eslint-disable-next-line import/no-relative-packages -- The root package has no name to import.
+import { version } from '../../package.json';
 
 const BRAND_RED = '#D62828';
 const MARK = './assets/mark.png';
