@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -98,6 +99,8 @@ export async function createHttpApp({
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
+  // Routes ask for it one by one, since files and map tiles are kept compressed.
+  await app.register(compress, { global: false, encodings: ['gzip'] });
   await app.register(rateLimit, addressLimit(REQUESTS_PER_MINUTE, config));
   await app.register(websocket, {
     options: { maxPayload: SOCKET_EVENT_LIMIT },

@@ -9,6 +9,7 @@ import {
   type TestDemo,
 } from '@hantar/stand-ins/testing';
 import { once } from 'node:events';
+import { gunzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { InjectOptions } from 'fastify';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -31,6 +32,19 @@ beforeAll(async () => {
 afterAll(() => demo.close());
 
 const inject = (options: InjectOptions) => demo.server.router.app.inject(options);
+
+test('a large reply is compressed for a caller that takes gzip, and a small one is not', async () => {
+  const customer = await demo.signUp();
+  const authorization = `Bearer ${customer.token}`;
+  const list = (accepted: string) =>
+    inject({ url: '/orders', headers: { authorization, 'accept-encoding': accepted } });
+  expect((await list('gzip')).headers).not.toHaveProperty('content-encoding');
+
+  for (let made = 0; made < 8; made++) await customer.bookPaid();
+  const [packed, plain] = [await list('br, gzip'), await list('identity')];
+  expect(packed.headers['content-encoding']).toBe('gzip');
+  expect(gunzipSync(packed.rawPayload).toString()).toBe(plain.body);
+});
 
 describe('the limit on an address', () => {
   /** How many of 25 guesses at a referral code are refused. Twenty are allowed. */

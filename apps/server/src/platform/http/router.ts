@@ -35,6 +35,9 @@ interface RouteOptions {
   bodyLimit?: number;
 }
 
+/** In bytes. A smaller reply arrives in one round trip as it is, so compressing gains it little. */
+const COMPRESSED_FROM = 8 * 1024;
+
 function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
@@ -76,6 +79,7 @@ export class Router {
       method,
       url: path,
       bodyLimit,
+      compress: { threshold: COMPRESSED_FROM },
       // A partner speaks for a whole fleet from one address.
       config: { access, rateLimit: isPartner ? false : ownLimit },
       schema: {
