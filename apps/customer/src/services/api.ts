@@ -64,11 +64,15 @@ export async function request<E extends Endpoint>(
 }
 
 /**
- * Signs out, after the writes under way: one of them, such as deleting the account, may be what
- * revoked the token, and its reply must still reach the screen.
+ * Wait for this before dropping a token: a write under way, such as deleting the account, may be
+ * what revoked it, and its reply must still reach the screen.
  */
+export function writesAnswered(): Promise<unknown> {
+  return Promise.all(writesUnderWay);
+}
+
 export async function tokenRefused(token: string): Promise<void> {
-  await Promise.all(writesUnderWay);
+  await writesAnswered();
   expireSession(token);
 }
 

@@ -113,6 +113,11 @@ export function refreshEverything(): void {
   void refreshMatching({ queryKey: ['GET'] });
 }
 
+/** Refreshes every GET but those under way, for a caller that knows them to be recent enough. */
+export function refreshIdle(): void {
+  void queryClient.invalidateQueries({ queryKey: ['GET'] }, { cancelRefetch: false });
+}
+
 async function refreshMatching(filters: QueryFilters): Promise<void> {
   // Invalidating alone would settle for a first fetch that began before the change.
   await queryClient.cancelQueries({

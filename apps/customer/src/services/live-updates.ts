@@ -1,7 +1,8 @@
 import { api, type Topic } from '@hantar/core';
-import { refresh, refreshEverything, refreshPaths } from './cache.ts';
+import { refresh, refreshEverything, refreshIdle, refreshPaths } from './cache.ts';
 import { noteServerTime } from './clock.ts';
 import { noteDriverLocation } from './driver-locations.ts';
+import { releaseReads } from './first-reads.ts';
 import { storeOrder } from './orders.ts';
 import { onEvent } from './socket.ts';
 
@@ -21,7 +22,8 @@ export function applyLiveUpdates(): () => void {
     onEvent('ready', ({ now }) => {
       noteServerTime(now);
       // Events sent while there was no socket are not replayed.
-      refreshEverything();
+      if (releaseReads()) refreshIdle();
+      else refreshEverything();
     }),
     onEvent('pong', ({ now }) => noteServerTime(now)),
     onEvent('order:status', ({ order }) => {

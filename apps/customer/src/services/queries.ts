@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { request, type AnyInput } from './api.ts';
 import { keyOf, PAGED, refresh, type ItemOf, type ListEndpoint } from './cache.ts';
+import { readsReleased } from './first-reads.ts';
 import { useSignedIn } from './session.ts';
 
 type QueryOptions<E extends Endpoint> = Omit<
@@ -38,6 +39,11 @@ function useMayCall(endpoint: Endpoint): boolean {
   return useSignedIn() || endpoint.access === 'public';
 }
 
+async function read<E extends Endpoint>(endpoint: E, input: AnyInput): Promise<ReplyOf<E>> {
+  if (endpoint.method === 'GET') await readsReleased();
+  return request(endpoint, input);
+}
+
 /** An endpoint's reply, cached. It waits while the input is null or a needed sign-in is missing. */
 export function useApi<E extends Endpoint>(
   endpoint: E,
@@ -51,7 +57,7 @@ export function useApi<E extends Endpoint>(
   return useQuery({
     ...options,
     queryKey: keyOf(endpoint, input ?? {}),
-    queryFn: () => request(endpoint, input ?? {}),
+    queryFn: () => read(endpoint, input ?? {}),
     enabled: useMayCall(endpoint) && input !== null,
   });
 }
@@ -77,7 +83,7 @@ export function usePagedApi(
   const result = useInfiniteQuery({
     queryKey: [...keyOf(endpoint, input), PAGED],
     queryFn: ({ pageParam: cursor }) =>
-      request(endpoint, { ...input, query: { ...input.query, cursor } }),
+      read(endpoint, { ...input, query: { ...input.query, cursor } }),
     initialPageParam: null,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
     select: itemsOf,

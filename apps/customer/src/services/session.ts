@@ -87,6 +87,14 @@ export function expireSession(refusedToken: string): void {
   if (refusedToken === useSession.getState().token) forgetToken({ expired: true });
 }
 
+/** Follows another tab, which has stored or erased all that goes with its token. */
+export function adoptSession(token: string | null): void {
+  const userId = readStored(USER_ID_KEY, z.string());
+  useSession.setState(
+    token && userId ? { userId, token, expired: false } : { userId: null, token: null },
+  );
+}
+
 function forgetToken({ expired }: Pick<SessionState, 'expired'>): void {
   removeStored((key) => key === USER_ID_KEY);
   deleteToken().catch(warnOfStorageFailure);

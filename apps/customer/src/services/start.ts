@@ -3,9 +3,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { call } from './api.ts';
 import { isOnline, onOnlineChange, watchConnection } from './connection.ts';
 import { startCrashReports } from './crash/index.ts';
+import { holdFirstReads, releaseReads } from './first-reads.ts';
 import { applyLiveUpdates } from './live-updates.ts';
 import { keepCachePerUser } from './offline-cache.ts';
 import { keepPageOffline } from './offline-page';
+import { followOtherTabs } from './other-tabs';
 import { retryRevocations, revoke } from './revocations.ts';
 import { restoreSession } from './session.ts';
 import { keepSocketOpen } from './socket.ts';
@@ -27,7 +29,12 @@ export function startServices(): () => void {
     onOnlineChange((online) => online && retryRevocations()),
     keepCachePerUser(),
     applyLiveUpdates(),
-    keepSocketOpen(probeServer),
+    holdFirstReads(),
+    keepSocketOpen(() => {
+      releaseReads();
+      probeServer();
+    }),
+    followOtherTabs(),
   ];
   keepPageOffline();
   void restoreSession(revoke);

@@ -5,6 +5,7 @@ const NAMESPACE = 'hantar/';
 
 /** A copy of everything stored, so that reads are synchronous and no screen renders half restored. */
 const texts = new Map<string, string>();
+const outsideListeners = new Set<(key: string) => void>();
 
 /** A full or unavailable disk must not stop the app: it carries on from memory. */
 export function warnOfStorageFailure(error: unknown): void {
@@ -30,6 +31,13 @@ export function readStored<T>(key: string, schema: z.ZodType<T>): T | undefined 
   }
 }
 
+/** Every value under a prefix that fits the schema, in no particular order. */
+export function readAllStored<T>(prefix: string, schema: z.ZodType<T>): T[] {
+  return [...texts.keys()]
+    .filter((key) => key.startsWith(prefix))
+    .flatMap((key) => readStored(key, schema) ?? []);
+}
+
 export function writeStored(key: string, value: unknown): void {
   const text = JSON.stringify(value);
   if (text === texts.get(key)) return;
@@ -42,4 +50,17 @@ export function removeStored(matches: (key: string) => boolean): void {
     texts.delete(key);
     AsyncStorage.removeItem(NAMESPACE + key).catch(warnOfStorageFailure);
   }
+}
+
+/** Takes in what another tab has stored or, with no text, removed. */
+export function noteOutsideChange(storageKey: string, text: string | null): void {
+  if (!storageKey.startsWith(NAMESPACE)) return;
+  const key = storageKey.slice(NAMESPACE.length);
+  if (text === null) texts.delete(key);
+  else texts.set(key, text);
+  outsideListeners.forEach((listener) => listener(key));
+}
+
+export function onOutsideChange(listener: (key: string) => void): void {
+  outsideListeners.add(listener);
 }

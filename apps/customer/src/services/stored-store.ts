@@ -26,8 +26,18 @@ export function createStoredStore<State extends object>({
   const read = (): State => readStored(key(), schema) ?? initial;
 
   const store = create<State>(() => initial);
-  store.setState(read(), true);
-  store.subscribe((state) => writeStored(key(), state));
-  onUserChange(() => store.setState(read(), true));
+  let isLoading = false;
+  function load(): void {
+    isLoading = true;
+    store.setState(read(), true);
+    isLoading = false;
+  }
+
+  load();
+  store.subscribe((state) => {
+    // Writing back what was only read could undo what another tab has stored meanwhile.
+    if (!isLoading) writeStored(key(), state);
+  });
+  onUserChange(load);
   return store;
 }

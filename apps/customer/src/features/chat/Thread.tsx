@@ -26,7 +26,7 @@ interface ThreadProps {
 export function Thread({ id, open, hint }: ThreadProps): ReactElement {
   const history = usePagedApi(api.chat.messages, { params: { id }, query: {} });
   const unsent = useOutbox(
-    useShallow((outbox) => outbox.unsent.filter(({ threadId }) => threadId === id)),
+    useShallow((outbox) => outbox.filter(({ threadId }) => threadId === id)),
   );
   const entries = entriesOf(history.data ?? [], unsent, useNow(MINUTE));
   useMarkRead(id, history.data?.[0]?.id);

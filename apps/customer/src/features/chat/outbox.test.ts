@@ -43,14 +43,14 @@ test('a message is repeated under one id until it is answered, and holds back th
   acknowledge();
   jest.runOnlyPendingTimers();
   expect(sentBodies()).toEqual(['first', 'first', 'first', 'second']);
-  expect(useOutbox.getState().unsent).toEqual([]);
+  expect(useOutbox.getState()).toEqual([]);
 });
 
 test('a refused message is kept aside until the customer sends it again', () => {
   refuse('thread_closed');
   acknowledge();
   jest.runOnlyPendingTimers();
-  const { unsent } = useOutbox.getState();
+  const unsent = useOutbox.getState();
   expect(unsent).toMatchObject([{ body: 'first', refusal: 'No.' }]);
 
   sendAgain(unsent[0]);

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { prependCached, refresh } from '../../services/cache.ts';
 import { newId } from '../../services/ids.ts';
 import { onEvent, send, type EventOf } from '../../services/socket.ts';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { createStoredQueue } from '../../services/stored-queue.ts';
 
 const RESEND_MS = 5 * SECOND;
 /** Refusals that time may lift. */
@@ -26,29 +26,22 @@ const unsentSchema = z.object({
 });
 export type Unsent = z.infer<typeof unsentSchema>;
 
-/** The messages that the server has not acknowledged, oldest first. */
-export const useOutbox = createStoredStore({
-  name: 'chat-outbox',
-  scope: 'user',
-  schema: z.object({ unsent: z.array(unsentSchema) }),
-  initial: { unsent: [] },
-});
+const outbox = createStoredQueue('chat-outbox', unsentSchema);
 
-function changeUnsent(change: (unsent: Unsent[]) => Unsent[]): void {
-  useOutbox.setState(({ unsent }) => ({ unsent: change(unsent) }));
-}
+/** The messages that the server has not acknowledged, oldest first. */
+export const useOutbox = outbox.useItems;
 
 export function queueMessage(message: Omit<NewMessage, 'clientId'>): void {
-  changeUnsent((unsent) => [...unsent, { ...message, clientId: newId() }]);
+  const clientId = newId();
+  outbox.push(clientId, { ...message, clientId });
 }
 
 export function removeUnsent(clientId: string): void {
-  changeUnsent((unsent) => unsent.filter((each) => each.clientId !== clientId));
+  outbox.remove(clientId);
 }
 
 export function sendAgain({ refusal, ...message }: Unsent): void {
-  removeUnsent(message.clientId);
-  changeUnsent((unsent) => [...unsent, message]);
+  outbox.push(message.clientId, message);
 }
 
 function receive(message: Message): void {
@@ -58,10 +51,7 @@ function receive(message: Message): void {
 }
 
 function noteRefusal({ code, message: refusal, clientId }: EventOf<'refused'>): void {
-  if (PASSING.includes(code)) return;
-  changeUnsent((unsent) =>
-    unsent.map((each) => (each.clientId === clientId ? { ...each, refusal } : each)),
-  );
+  if (clientId && !PASSING.includes(code)) outbox.change(clientId, { refusal });
 }
 
 /**
@@ -74,7 +64,7 @@ export function keepChatFlowing(): () => void {
   let resend: ReturnType<typeof setTimeout> | undefined;
 
   function oldest(): Unsent | undefined {
-    return useOutbox.getState().unsent.find(({ refusal }) => refusal === undefined);
+    return useOutbox.getState().find(({ refusal }) => refusal === undefined);
   }
 
   function sendOldest(): void {
