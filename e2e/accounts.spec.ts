@@ -9,7 +9,7 @@ import {
 import type { Page, Route } from '@playwright/test';
 import { fillStops } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
-import { signOut, submitSignUp } from './support/sign-in.ts';
+import { signOut, signUpByEmail } from './support/accounts.ts';
 
 const NEW_PASSWORD = 'durians after midnight';
 const field = (page: Page, label: string) =>
@@ -180,7 +180,7 @@ test('the next account sees nothing of the last, whose token is revoked although
   await page.route('**/auth/logout', (route) => route.abort('internetdisconnected'));
   await signOut(page);
   await button(page, 'Create an account').click();
-  await submitSignUp(page, 'Ben Tan');
+  await signUpByEmail(page, 'Ben Tan');
   await page.getByTestId('tab-orders').click();
   await page.getByRole('tab', { name: /Past/ }).click();
   await held[0].fulfill({ json: { items: [order], nextCursor: null } });

@@ -227,12 +227,17 @@ test('a customer sees their points and best voucher, and books with it by distan
   await expect(page.getByTestId('price-voucher')).toContainText('−S$10.00');
 });
 
-test('"Book this" carries a whole route through sign-up', async ({ page, demo }) => {
+test('"Book this" carries a whole calculation through sign-up and a reload', async ({
+  page,
+  demo,
+}) => {
   const stops = [orchard, tampines, toaPayoh];
   const total = formatMoney((await estimateFor(demo, stops, true)).cents[3] * 1.5);
   await page.goto(linkTo(stops, { type: 'emergency', optimise: 'yes', weight: '60' }));
   await button(page, `Book this van · ${total}`).click();
-  await signUpByEmail(page);
+  await expect(page).toHaveURL('/sign-up');
+  await page.reload();
+  await signUpByEmail(page, 'Mei Lin');
 
   await expect(page).toHaveURL('/book');
   await expect(page.getByRole('switch', { name: 'Optimise route' })).toBeChecked();
@@ -243,10 +248,27 @@ test('"Book this" carries a whole route through sign-up', async ({ page, demo })
   await button(page, 'Choose a vehicle').click();
   await expect(radio(page, 'Emergency')).toBeChecked();
   await expect(radio(page, `Van, ${total}, Cheapest fit`)).toBeChecked();
+  await expect(field(page, 'Weight')).toHaveValue('60');
   await radio(page, /^MPV.*Too heavy/).click();
   await expect(page.getByText('This MPV cannot take the parcel.')).toBeVisible();
   await expect(button(page, 'Get the quote')).toBeDisabled();
   await radio(page, /^Van/).click();
   await button(page, 'Get the quote').click();
   await expect(page.getByTestId('price-total')).toContainText(total.replace('S$', 'SGD '));
+});
+
+test('"Book this" keeps the drop-offs that were priced by distance through a reload', async ({
+  page,
+}) => {
+  await page.goto('/calculator');
+  await radio(page, 'By distance').click();
+  await field(page, 'Distance').fill('5');
+  await button(page, 'Increase drop-offs').click();
+  await button(page, 'Book this motorcycle').click();
+  await expect(page).toHaveURL('/sign-up');
+  await page.reload();
+  await signUpByEmail(page, 'Mei Lin');
+
+  await fillStops(page);
+  await expect(button(page, /^Drop-off 2, .*You priced 2 drop-offs: 1 to go/)).toBeVisible();
 });

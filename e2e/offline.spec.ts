@@ -2,9 +2,9 @@ import { api, driverChatApi } from '@hantar/core';
 import { createClient } from '@hantar/server';
 import { TestDriver } from '@hantar/stand-ins/testing';
 import type { Page } from '@playwright/test';
+import { signInByEmail, signOut } from './support/accounts.ts';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
-import { signInByEmail } from './support/accounts.ts';
 
 const banner = (page: Page) => page.getByTestId('offline-banner');
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -43,7 +43,7 @@ test('Acceptance 12: offline, Orders shows its saved list under a banner, and Bo
   await expect(card).toContainText('Assigned');
   await expect(button(page, 'Book')).toBeEnabled();
 
-  pageErrors.allow(/ERR_CONNECTION_(REFUSED|RESET)|ERR_EMPTY_RESPONSE|Connection closed/);
+  pageErrors.allowServerOutage();
   await demo.restart(async () => {
     await page.reload();
     await expectOffline();
@@ -123,4 +123,44 @@ test('a queued message waits out a 401 for its writer, and is never sent for ano
   await write(page, 'My own');
   await expect(messages(page, 'You')).toHaveText([/My own.*(Sent|Read)/]);
   expect((await bodiesIn(other, 'support'))[0]).toBe('My own');
+});
+
+test('two tabs lose none of each other’s messages, and sign out and in together', async ({
+  demo,
+  customer,
+  context,
+}) => {
+  const [first, second] = [await context.newPage(), await context.newPage()];
+  for (const tab of [first, second]) {
+    await tab.goto('/chat/support');
+    await expect(composer(tab)).toBeVisible();
+  }
+  await customer.page.close();
+  await context.setOffline(true);
+  await write(first, 'One');
+  await write(second, 'Two');
+  await expect(messages(first, 'You')).toHaveText([/^One/, /^Two/]);
+  await write(first, 'Three');
+  await first.close();
+  await second.close();
+
+  await context.setOffline(false);
+  const [home, chat] = [await context.newPage(), await context.newPage()];
+  await Promise.all([home.goto('/'), chat.goto('/chat/support')]);
+  await expect(messages(chat, 'You')).toHaveText([/^One/, /^Two/, /^Three.*(Sent|Read)$/]);
+
+  await expect(home.getByTestId('tab-profile')).toBeVisible();
+  await context.setOffline(true);
+  await write(chat, 'Not for others');
+  await signOut(home);
+  await expect(chat.getByRole('button', { name: 'Create an account' })).toBeVisible();
+  expect(await stored(chat)).not.toContain(customer.user.id);
+
+  await context.setOffline(false);
+  const other = await demo.signUp({ name: 'Ben Tan' });
+  await home.goto('/sign-in');
+  await signInByEmail(home, other.user.email);
+  await chat.getByTestId('tab-profile').click();
+  await expect(button(chat, 'Name Ben Tan')).toBeVisible();
+  expect(await bodiesIn(other, 'support')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { api } from '@hantar/core';
 import { deliver, TEST_PASSWORD, TestCustomer } from '@hantar/stand-ins/testing';
 import { expect, expectAccessible, test } from './support/index.ts';
-import { submitSignUp } from './support/sign-in.ts';
+import { signUpByEmail } from './support/accounts.ts';
 
 test.use({ customerDetails: { name: 'Aisha Rahman' } });
 
@@ -20,7 +20,7 @@ test('a referral goes from link to payout, live in both browsers', async ({
   await friendPage.goto(link);
   await friendPage.getByRole('button', { name: 'Create an account' }).click();
   await expect(friendPage.getByText(/Invited by Aisha/)).toBeVisible();
-  await submitSignUp(friendPage, 'Daniel Lim', body.email);
+  await signUpByEmail(friendPage, 'Daniel Lim', body.email);
   await expect(friendPage.getByText('300 points after your first delivery')).toBeVisible();
   await expect(page.getByTestId('friend')).toContainText(/Daniel.*No delivery yet/);
   await expectAccessible(page);

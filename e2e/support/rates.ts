@@ -23,7 +23,7 @@ export const testWithRateFile = test.extend<{ rateFile: string; raiseRates: () =
 
   raiseRates: ({ rateFile, demo, pageErrors }, use) =>
     use(async () => {
-      pageErrors.allow(/ERR_CONNECTION_(REFUSED|RESET)|ERR_EMPTY_RESPONSE|WebSocket connection/);
+      pageErrors.allowServerOutage();
       writeFileSync(rateFile, JSON.stringify(FESTIVE_RATES));
       await demo.restart();
     }),
