@@ -1,4 +1,4 @@
-import { DAY, inSingapore, MINUTE } from '@hantar/core';
+import { api, inSingapore, MINUTE } from '@hantar/core';
 import type { Locator, Page, Request } from '@playwright/test';
 import { signInByEmail } from './support/accounts.ts';
 import { fillStops, getQuote, giveContact, searchFor, startSampleTrip } from './support/booking.ts';
@@ -204,8 +204,9 @@ test('the draft outlasts a failed payment and an expired session', async ({ cust
   await button(page, 'Yes, cancel order').click();
   await expect(page.getByText('Use your S$5 voucher')).toBeVisible();
 
-  await demo.advance(2 * 365 * DAY);
-  await page.goto('/');
+  await customer.call(api.auth.signOut);
+  await expect(page).toHaveURL('/sign-in');
+  await page.reload();
   await signInByEmail(page, user.email);
   await button(page, /^Continue your booking/).click();
   await getQuote(page);
