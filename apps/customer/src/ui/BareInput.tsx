@@ -1,6 +1,15 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { growthLimitOf, makeStyles, radius, sizes, space, typography, useEnlarged, useTheme } from '../theme/index.ts';
+import {
+  growthLimitOf,
+  makeStyles,
+  radius,
+  sizes,
+  space,
+  typography,
+  useEnlarged,
+  useTheme,
+} from '../theme/index.ts';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
