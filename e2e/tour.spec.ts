@@ -7,8 +7,16 @@ import { LONG_DETAILS, tellStory } from './tour/story.ts';
 import { arrive, customersTour, visitorsTour, type Visit } from './tour/visits.ts';
 
 const { TOUR_PICTURES } = process.env;
+/** The colour of text in the light scheme. */
+const LIGHT_INK = 'rgb(17, 17, 17)';
 
 test.use({ customerDetails: LONG_DETAILS, contextOptions: { reducedMotion: 'reduce' } });
+
+function headingColours(page: Page): Promise<string[]> {
+  return page
+    .getByRole('heading')
+    .evaluateAll((headings) => headings.map((heading) => getComputedStyle(heading).color));
+}
 
 async function keepPicture(page: Page, look: string, { name }: Visit): Promise<void> {
   if (TOUR_PICTURES) await saveWholeScreen(page, `${TOUR_PICTURES}/${look}/${name}.png`);
@@ -17,6 +25,7 @@ async function keepPicture(page: Page, look: string, { name }: Visit): Promise<v
 async function inspect(page: Page, visit: Visit): Promise<void> {
   await arrive(page, visit);
   await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => headingColours(page), `${visit.name}, dark`).not.toContain(LIGHT_INK);
   await expectAccessible(page, ['color-contrast']);
   await keepPicture(page, 'dark', visit);
   await page.emulateMedia({ colorScheme: 'light' });

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors.ts';
+import { useDarkScheme } from './use-dark-scheme';
 
 export interface Theme {
   colors: Colors;
@@ -14,7 +14,7 @@ const darkTheme: Theme = { colors: darkColors, dark: true };
 export const OnDarkContext = createContext(false);
 
 export function useTheme(): Theme {
-  const scheme = useColorScheme();
+  const isDark = useDarkScheme();
   const onDark = useContext(OnDarkContext);
-  return onDark || scheme === 'dark' ? darkTheme : lightTheme;
+  return onDark || isDark ? darkTheme : lightTheme;
 }
