@@ -1,4 +1,4 @@
-import { api, SECOND, type Order } from '@hantar/core';
+import { api, QUOTE_LIFE, SECOND, type Order } from '@hantar/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -48,7 +48,10 @@ export function useQuote(request: QuoteRequest): QuoteState {
 
   const source = standing?.kind === 'lapsed' && orders.isError ? orders : fresh;
   return {
-    data: held && standing?.kind === 'open' ? { ...held, leftMs: standing.until - now } : undefined,
+    data:
+      held && standing?.kind === 'open'
+        ? { ...held, leftMs: Math.min(standing.until - now, QUOTE_LIFE) }
+        : undefined,
     paidOrder: standing?.kind === 'paid' ? standing.order : undefined,
     error: source.error,
     refetch: source.refetch,
