@@ -1,6 +1,7 @@
-import { formatCode, MINUTE } from '@hantar/core';
+import { api, formatCode, MINUTE } from '@hantar/core';
 import {
   latestCode,
+  requestCode,
   requestResetToken,
   signUpByPhone,
   STOPS,
@@ -133,6 +134,10 @@ test('a forgotten password is reset by mail, which signs other devices out', asy
   openDevice,
 }) => {
   const email = String(customer.user.email);
+  const phone = '+6581237788';
+  await customer.call(api.auth.changePhone, {
+    body: { phone, code: await requestCode(demo, phone) },
+  });
   const earlier = await requestResetToken(demo, email);
   const page = await openDevice();
   await page.goto('/sign-in');
@@ -147,6 +152,7 @@ test('a forgotten password is reset by mail, which signs other devices out', asy
   await page.reload();
   await enter(page, 'New password', 'iloveyou');
   await expect(page.getByRole('alert')).toContainText('too easy to guess');
+  await page.getByRole('switch', { name: 'Keep the number ending 7788' }).click();
   await expectAccessible(page);
   await enter(page, 'New password', NEW_PASSWORD);
   await expect(heading(page, 'Password changed')).toBeVisible();
@@ -156,6 +162,8 @@ test('a forgotten password is reset by mail, which signs other devices out', asy
   await expect(field(page, 'Email')).toHaveValue(email);
   await enter(page, 'Password', NEW_PASSWORD);
   await expect(page.getByTestId('points-card')).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('8123 7788')).toBeVisible();
 
   await customer.page.goto(`/reset-password?token=${earlier}`);
   await expect(heading(customer.page, 'This link no longer works')).toBeVisible();
