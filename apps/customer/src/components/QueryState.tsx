@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
+import { retryFailed } from '../services/cache.ts';
 import { useOnline } from '../services/connection.ts';
 import { messageOf } from '../services/failures.ts';
 import { Banner, EmptyState, Loading } from '../ui/index.ts';
@@ -24,7 +25,13 @@ function hasNoItems(data: unknown): boolean {
 export function QueryState<Data>({ query, empty, children }: QueryStateProps<Data>): ReactElement {
   const online = useOnline();
   const { data, error } = query;
-  const retry = { label: 'Try again', onPress: () => void query.refetch() };
+  const retry = {
+    label: 'Try again',
+    onPress: () => {
+      void query.refetch();
+      retryFailed();
+    },
+  };
 
   // What the server has deleted is not shown, even if a copy is cached.
   if (isRefusal(error, 'not_found')) {

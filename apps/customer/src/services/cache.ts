@@ -118,6 +118,14 @@ export function refreshIdle(): void {
   void queryClient.invalidateQueries({ queryKey: ['GET'] }, { cancelRefetch: false });
 }
 
+/** Fetches again every GET on screen that failed, since most have no "Try again" of their own. */
+export function retryFailed(): void {
+  void queryClient.refetchQueries(
+    { queryKey: ['GET'], type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 async function refreshMatching(filters: QueryFilters): Promise<void> {
   // Invalidating alone would settle for a first fetch that began before the change.
   await queryClient.cancelQueries({

@@ -13,7 +13,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const hasRoom = useHasRoomForArt();
   return (
     <OnDarkContext value>
-      <Screen header={<OfflineBanner />} gutter="xxl">
+      <Screen header={<OfflineBanner note="Signing in needs a connection." />} gutter="xxl">
         <Stack gap="lg" justify="space-between" style={[narrowColumn, styles.page]}>
           <Row justify="space-between" wrap>
             <Row>
