@@ -38,7 +38,7 @@ export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRo
 }
 
 export async function hasLeft(db: Db, id: string): Promise<boolean> {
-  return (await db.$count(users, and(eq(users.id, id), isNull(users.deletedAt)))) === 0;
+  return (await selectUser(db, { id })).length === 0;
 }
 
 /** The account with this email address or phone number, held to the end of the transaction. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, SECOND } from '@hantar/core';
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import { after } from './clock.ts';
+import { prepared } from './database/prepared.ts';
 import type { Services } from './services.ts';
 import { timers } from './tables.ts';
 import type { Timer } from './timers.ts';
@@ -14,6 +15,14 @@ const LEASE = 60 * SECOND;
 const MAX_ATTEMPTS = 36;
 
 type TimerRow = typeof timers.$inferSelect;
+type Claimed = Record<'kind' | 'key' | 'claim', string>;
+
+/** A timer that was set again while it ran is no longer under this claim. */
+function isClaimed({ kind, key, claim }: Claimed): SQL | undefined {
+  return and(eq(timers.kind, kind), eq(timers.key, key), eq(timers.claim, claim));
+}
+
+const deleteTimer = prepared((db, timer: Claimed) => db.delete(timers).where(isClaimed(timer)));
 
 /** Claims and runs due timers. Any number of servers can do so on one database. */
 export class TimerRunner {
@@ -93,21 +102,21 @@ export class TimerRunner {
   async #run({ kind, key, attempts }: TimerRow, claim: string): Promise<void> {
     const { db, clock, log } = this.#services;
     const timer = this.#timers.get(kind);
-    const stillOurs = and(eq(timers.kind, kind), eq(timers.key, key), eq(timers.claim, claim));
+    const ours = { kind, key, claim };
     try {
       await timer?.run(this.#services, key);
     } catch (err) {
       const isDead = attempts >= MAX_ATTEMPTS && timer?.every === undefined;
       log.error({ err, kind, key, attempts }, isDead ? 'Gave up on a timer' : 'A timer failed');
       const dueAt = isDead ? null : after(clock.now(), Math.min(2 ** attempts * SECOND, HOUR));
-      await db.update(timers).set({ dueAt, claim: null }).where(stillOurs);
+      await db.update(timers).set({ dueAt, claim: null }).where(isClaimed(ours));
       return;
     }
     if (timer?.every === undefined) {
-      await db.delete(timers).where(stillOurs);
+      await deleteTimer(db, ours);
     } else {
       const dueAt = after(clock.now(), timer.every);
-      await db.update(timers).set({ dueAt, claim: null, attempts: 0 }).where(stillOurs);
+      await db.update(timers).set({ dueAt, claim: null, attempts: 0 }).where(isClaimed(ours));
     }
   }
 }

@@ -6,6 +6,7 @@ import {
   type Endpoint,
   type ReplyOf,
 } from '@hantar/core';
+import { request } from 'undici';
 
 /** Makes one of the contract's calls, and throws a `Refusal` if the server refuses it. */
 export type Call = <E extends Endpoint>(
@@ -17,7 +18,7 @@ export type Call = <E extends Endpoint>(
 export function createClient(serverUrl: string, token?: string, timeout?: number): Call {
   return async <E extends Endpoint>(endpoint: E, ...[input]: ArgumentsOf<E>) => {
     const parts: { params?: unknown; query?: unknown; body?: unknown } = input ?? {};
-    const response = await fetch(serverUrl + urlOf(endpoint, parts), {
+    const response = await request(serverUrl + urlOf(endpoint, parts), {
       method: endpoint.method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
@@ -26,8 +27,8 @@ export function createClient(serverUrl: string, token?: string, timeout?: number
       body: JSON.stringify(parts.body),
       signal: timeout === undefined ? null : AbortSignal.timeout(timeout),
     });
-    const json: unknown = await response.json();
-    if (response.ok) return endpoint.reply.parse(json) as ReplyOf<E>;
+    const json: unknown = await response.body.json();
+    if (response.statusCode < 300) return endpoint.reply.parse(json) as ReplyOf<E>;
     const { code, message, field } = refusalSchema.parse(json);
     throw new Refusal(code, message, field);
   };
