@@ -10,13 +10,8 @@ import { stops, type OrderRow } from './tables.ts';
 
 const { leg, ...STOP_COLUMNS } = getTableColumns(stops);
 
-/** Sorted as the index is, or a plan made while the table was small would go on reading all of it. */
 const selectStops = prepared((db, { orderIds }: { orderIds: string[] }) =>
-  db
-    .select(STOP_COLUMNS)
-    .from(stops)
-    .where(isAnyOf(stops.orderId, orderIds))
-    .orderBy(stops.orderId, stops.seq),
+  db.select(STOP_COLUMNS).from(stops).where(isAnyOf(stops.orderId, orderIds)).orderBy(stops.seq),
 );
 
 const selectDrivers = prepared((db, { ids }: { ids: string[] }) => {
