@@ -1,3 +1,4 @@
+import { api } from '@hantar/core';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/index.ts';
 import { signedInState } from './support/session.ts';
@@ -51,6 +52,7 @@ test('each screen shows that it is loading, has failed or is offline, and one ta
   pageErrors.allow(/status of 503/);
   const customer = await demo.signUp();
   const story = await tellStory(demo, customer);
+  const [address] = (await customer.call(api.addresses.list)).items;
   const customersPaths = [
     '/',
     '/notifications',
@@ -68,6 +70,7 @@ test('each screen shows that it is loading, has failed or is offline, and one ta
     `/rewards/cards/${story.scratchCard}`,
     '/profile',
     '/profile/addresses',
+    `/profile/addresses/${address.id}`,
     '/profile/cards',
     '/profile/delete',
   ];
