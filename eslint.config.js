@@ -50,7 +50,7 @@ const forbidImports = (files, patterns, ignores = []) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
-const APP_IMPORTS = [ICON_BARREL, NODE, otherWorkspaces('geo', 'server', 'stand-ins')];
+const APP_IMPORTS = [ICON_BARREL, NODE, otherWorkspaces('geo', 'server', 'stand-ins', 'testing')];
 
 /** For each folder of the app, the folders that it must not import. */
 const LAYERS_ABOVE = {
@@ -159,9 +159,13 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
-  forbidImports('packages/core/**', [NODE, REACT, otherWorkspaces('geo', 'server', 'stand-ins')]),
-  forbidImports('packages/geo/**', [REACT, otherWorkspaces('server', 'stand-ins')]),
-  forbidImports('apps/server/**', [REACT, otherWorkspaces('stand-ins')]),
+  forbidImports('packages/core/**', [
+    NODE,
+    REACT,
+    otherWorkspaces('geo', 'server', 'stand-ins', 'testing'),
+  ]),
+  forbidImports('packages/geo/**', [REACT, otherWorkspaces('server', 'stand-ins', 'testing')]),
+  forbidImports('apps/server/**', [REACT, otherWorkspaces('stand-ins', 'testing')]),
   forbidImports(`${APP}/services/**`, APP_IMPORTS),
   forbidImports(`${APP}/**`, [...APP_IMPORTS, OUTSIDE_WORLD], [`${APP}/services/**`]),
   {

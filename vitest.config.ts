@@ -8,12 +8,12 @@ export default defineConfig({
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
     projects: [
-      { extends: true, test: { name: 'unit', include: ['packages/**/*.test.ts'] } },
+      { extends: true, test: { name: 'unit', include: ['packages/{core,geo}/**/*.test.ts'] } },
       {
         extends: true,
         test: {
           name: 'server',
-          include: ['apps/{server,stand-ins}/**/*.test.ts'],
+          include: ['{apps/server,apps/stand-ins,packages/testing}/**/*.test.ts'],
           // A few files are about one engine alone, and run with it.
           exclude: [
             `**/*${process.env.TEST_DATABASE_URL ? 'embedded' : 'postgres'}.test.ts`,

@@ -5,12 +5,7 @@ import { join } from 'node:path';
 import { api } from '@hantar/core';
 import { at, osmFile } from '@hantar/geo/testing';
 import { createClient } from '@hantar/server';
-import {
-  startCluster,
-  startServerCommand,
-  TEST_PASSWORD,
-  TestCustomer,
-} from '@hantar/stand-ins/testing';
+import { startCluster, startServerCommand, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import { execa } from 'execa';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { dependencies, version } from '../package.json';

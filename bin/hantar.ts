@@ -9,7 +9,7 @@ const USAGE = `Usage: hantar [COMMAND]
   -h, --help      Show this page.
   -v, --version   Show the version.
 
-Settings are environment variables. docs/operations.md lists them all.
+Settings are environment variables. docs/running/operations.md lists them all.
 
   PORT            The port to listen on. The default is 4000.
   HOST            The address to listen on. The default is 127.0.0.1.

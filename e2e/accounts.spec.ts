@@ -6,7 +6,7 @@ import {
   signUpByPhone,
   STOPS,
   TEST_PASSWORD,
-} from '@hantar/stand-ins/testing';
+} from '@hantar/testing';
 import type { Page, Route } from '@playwright/test';
 import { fillStops } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';

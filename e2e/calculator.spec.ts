@@ -1,6 +1,6 @@
 import { api, formatKm, formatMoney } from '@hantar/core';
 import { givePoints, giveVoucher } from '@hantar/server/testing';
-import { STOPS } from '@hantar/stand-ins/testing';
+import { STOPS } from '@hantar/testing';
 import type { Page } from '@playwright/test';
 import { signUpByEmail } from './support/accounts.ts';
 import { fillStops, getQuote, giveContact } from './support/booking.ts';

@@ -1,5 +1,5 @@
 import { api, MAX_MESSAGE_LENGTH } from '@hantar/core';
-import { TestDriver } from '@hantar/stand-ins/testing';
+import { TestDriver } from '@hantar/testing';
 import { holdBanners } from './support/banners.ts';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';
 import { expect, expectAccessible, test } from './support/index.ts';

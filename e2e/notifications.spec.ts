@@ -1,4 +1,4 @@
-import { TestDriver } from '@hantar/stand-ins/testing';
+import { TestDriver } from '@hantar/testing';
 import { holdBanners } from './support/banners.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
 

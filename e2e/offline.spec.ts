@@ -1,6 +1,6 @@
 import { api, driverChatApi } from '@hantar/core';
 import { createClient } from '@hantar/server';
-import { TestDriver } from '@hantar/stand-ins/testing';
+import { TestDriver } from '@hantar/testing';
 import type { Page } from '@playwright/test';
 import { signInByEmail, signOut } from './support/accounts.ts';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';

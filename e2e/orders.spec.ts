@@ -1,5 +1,5 @@
 import { api, DAY, formatMoney, HOUR, PAYMENT_WINDOW, sandboxApi } from '@hantar/core';
-import { STOPS } from '@hantar/stand-ins/testing';
+import { STOPS } from '@hantar/testing';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/index.ts';
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { api, formatMoney, formatTotal, MINUTE, sandboxApi, TEST_CARDS } from '@hantar/core';
-import { STOPS, trip } from '@hantar/stand-ins/testing';
+import { STOPS, trip } from '@hantar/testing';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import {

@@ -1,5 +1,5 @@
 import { api } from '@hantar/core';
-import { STOPS, TEST_PASSWORD } from '@hantar/stand-ins/testing';
+import { STOPS, TEST_PASSWORD } from '@hantar/testing';
 import type { Page } from '@playwright/test';
 import { searchFor } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';

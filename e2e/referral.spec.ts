@@ -1,5 +1,5 @@
 import { api } from '@hantar/core';
-import { deliver, TEST_PASSWORD, TestCustomer } from '@hantar/stand-ins/testing';
+import { deliver, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import { expect, expectAccessible, test } from './support/index.ts';
 import { signUpByEmail } from './support/accounts.ts';
 

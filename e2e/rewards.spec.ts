@@ -1,5 +1,5 @@
 import { api } from '@hantar/core';
-import { balanceOf, deliver, STOPS } from '@hantar/stand-ins/testing';
+import { balanceOf, deliver, STOPS } from '@hantar/testing';
 import { expect, expectAccessible, test } from './support/index.ts';
 
 /** 15.0 km from Orchard, which makes S$20.00 by car. */

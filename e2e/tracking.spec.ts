@@ -1,5 +1,5 @@
 import { sandboxApi, SECOND } from '@hantar/core';
-import { STOPS, TestDriver, type TestDemo } from '@hantar/stand-ins/testing';
+import { STOPS, TestDriver, type TestDemo } from '@hantar/testing';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test, type Customer } from './support/index.ts';
 

@@ -2,7 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { api, sandboxApi } from '@hantar/core';
-import { deliver, startTestDemo, STOPS, type TestDemo } from '@hantar/stand-ins/testing';
+import { deliver, startTestDemo, STOPS, type TestDemo } from '@hantar/testing';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import UPNG from 'upng-js';
 import { signedInState } from '../e2e/support/session.ts';

@@ -10,6 +10,7 @@ const UNTRANSPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   resolver: 'react-native-worklets/jest/resolver.js',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { TEST_PASSWORD } from '@hantar/stand-ins/testing';
+import { TEST_PASSWORD } from '@hantar/testing';
 import { expect, type Page } from '@playwright/test';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

@@ -1,5 +1,5 @@
 import { api } from '@hantar/core';
-import type { TestCustomer } from '@hantar/stand-ins/testing';
+import type { TestCustomer } from '@hantar/testing';
 import type { Locator, Page } from '@playwright/test';
 
 export function composer(page: Page): Locator {

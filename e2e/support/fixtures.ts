@@ -3,7 +3,7 @@ import {
   type TestCustomer,
   type TestDemo,
   type TestDemoOptions,
-} from '@hantar/stand-ins/testing';
+} from '@hantar/testing';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { WEB_ROOT } from '../../scripts/lib/web-build.ts';
 import { PageErrors } from './page-errors.ts';

@@ -1,4 +1,4 @@
-import type { TestCustomer, TestDemo } from '@hantar/stand-ins/testing';
+import type { TestCustomer, TestDemo } from '@hantar/testing';
 import type { BrowserContext } from '@playwright/test';
 
 type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>;

@@ -8,7 +8,7 @@ import {
   trip,
   type TestCustomer,
   type TestDemo,
-} from '@hantar/stand-ins/testing';
+} from '@hantar/testing';
 
 export const LONG_DETAILS = {
   name: 'Venkatasubramanian Balakrishnan s/o Ramachandran',

@@ -1,6 +1,6 @@
 import type { OrderMove } from '@hantar/core';
-import type { UserRow } from './accounts/tables.ts';
-import type { OrderRow } from './orders/tables.ts';
+import type { UserRow } from './customers/accounts/tables.ts';
+import type { OrderRow } from './ordering/orders/tables.ts';
 
 /**
  * What one subject tells the others. Reactions run inside the transaction that raised the event, so

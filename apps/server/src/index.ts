@@ -11,4 +11,4 @@ export { createServer, type Server, type ServerParts } from './server.ts';
 export { builtWebApp } from './platform/http/web-app.ts';
 export { createClient, type Call } from './platform/http/client.ts';
 export { isSameSecret, newToken } from './platform/secrets.ts';
-export { SIGNATURE_HEADER, signNotice } from './payments/gateways/signature.ts';
+export { SIGNATURE_HEADER, signNotice } from './money/gateways/signature.ts';

@@ -11,7 +11,7 @@ import {
   TestCustomer,
   TestDriver,
   type Cluster,
-} from '@hantar/stand-ins/testing';
+} from '@hantar/testing';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';

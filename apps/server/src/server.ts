@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { loadGeo, MapError, type Geo } from '@hantar/geo';
-import { authenticator } from './accounts/sessions.ts';
-import { chatHandler } from './chat/index.ts';
+import { authenticator } from './customers/accounts/sessions.ts';
+import { chatHandler } from './delivery/chat/index.ts';
 import { createLocalBus } from './platform/bus.ts';
 import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';

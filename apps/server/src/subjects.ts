@@ -1,23 +1,23 @@
-import { accountsSubject } from './accounts/index.ts';
-import { addressesSubject } from './addresses/index.ts';
-import { appLinksSubject } from './app-links/index.ts';
-import { birthdaysSubject } from './birthdays/index.ts';
-import { chatSubject } from './chat/index.ts';
-import { identitiesSubject } from './identities/index.ts';
-import { mapSubject } from './map/index.ts';
-import { dispatchSubject } from './dispatch/index.ts';
-import { metaSubject } from './meta/index.ts';
-import { notificationsSubject } from './notifications/index.ts';
-import { ordersSubject } from './orders/index.ts';
-import { paymentsSubject } from './payments/index.ts';
-import { placesSubject } from './places/index.ts';
+import { accountsSubject } from './customers/accounts/index.ts';
+import { addressesSubject } from './customers/addresses/index.ts';
+import { appLinksSubject } from './views/app-links/index.ts';
+import { birthdaysSubject } from './loyalty/birthdays/index.ts';
+import { chatSubject } from './delivery/chat/index.ts';
+import { identitiesSubject } from './customers/identities/index.ts';
+import { mapSubject } from './places/map/index.ts';
+import { dispatchSubject } from './delivery/dispatch/index.ts';
+import { metaSubject } from './views/meta/index.ts';
+import { notificationsSubject } from './customers/notifications/index.ts';
+import { ordersSubject } from './ordering/orders/index.ts';
+import { paymentsSubject } from './money/payments/index.ts';
+import { placesSubject } from './places/search/index.ts';
 import type { Subject } from './platform/services.ts';
-import { profileSubject } from './profile/index.ts';
-import { quotesSubject } from './quotes/index.ts';
-import { referralsSubject } from './referrals/index.ts';
-import { rewardsSubject } from './rewards/index.ts';
-import { trackingSubject } from './tracking/index.ts';
-import { stopListsSubject } from './stop-lists/index.ts';
+import { profileSubject } from './views/profile/index.ts';
+import { quotesSubject } from './ordering/quotes/index.ts';
+import { referralsSubject } from './loyalty/referrals/index.ts';
+import { rewardsSubject } from './loyalty/rewards/index.ts';
+import { trackingSubject } from './delivery/tracking/index.ts';
+import { stopListsSubject } from './places/stop-lists/index.ts';
 
 /** Reactions to an event run in this order. */
 export const SUBJECTS: readonly Subject[] = [

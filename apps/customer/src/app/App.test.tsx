@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { setNetwork } from '../../testing/network.js';
-import { continueAfterSignIn, defineErrand } from '../services/after-sign-in.ts';
+import { continueAfterSignIn, defineErrand } from '../services/session/after-sign-in.ts';
 import { reportCrash } from '../services/crash/index.ts';
-import { beginSession, expireSession, useSession } from '../services/session.ts';
+import { beginSession, expireSession, useSession } from '../services/session/session.ts';
 import { App } from './App.tsx';
 
 let mockCrash: Error | undefined;

@@ -3,7 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { refreshEverything } from '../services/cache.ts';
+import { refreshEverything } from '../services/data/cache.ts';
 import { reportCrash } from '../services/crash/index.ts';
 import { Button, EmptyState, Screen, Stack } from '../ui/index.ts';
 

@@ -9,8 +9,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
-import { takeDestination } from '../services/after-sign-in.ts';
-import { useSession } from '../services/session.ts';
+import { takeDestination } from '../services/session/after-sign-in.ts';
+import { useSession } from '../services/session/session.ts';
 import { useTheme, type Theme } from '../theme/index.ts';
 import { guardScreen } from './CrashBoundary.tsx';
 import { linkingFor, signInStack, stackFor } from './links.ts';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { keepChatFlowing } from '../features/chat/outbox.ts';
 import { Celebrations } from '../features/rewards/celebration/Celebrations.tsx';
-import { notificationService } from '../services/push.ts';
+import { notificationService } from '../services/push/push.ts';
 
 /**
  * What floats above every screen, or runs beside them, while someone is signed in. It is mounted

@@ -2,10 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api } from '@hantar/core';
-import { startDemoProcess } from '@hantar/stand-ins/testing/server-process';
+import { startDemoProcess } from '@hantar/testing/server-process';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { call } from '../services/api.ts';
-import { endSession } from '../services/session.ts';
+import { call } from '../services/server/api.ts';
+import { endSession } from '../services/session/session.ts';
 import { App } from './App.tsx';
 
 const PATIENCE = { timeout: 60_000 };

@@ -1,4 +1,4 @@
-import { takeDestination } from '../services/after-sign-in.ts';
+import { takeDestination } from '../services/session/after-sign-in.ts';
 import { stackFor } from './links.ts';
 
 const namesFor = (path, signedIn) => stackFor(path, signedIn).routes.map(({ name }) => name);

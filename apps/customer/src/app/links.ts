@@ -5,7 +5,7 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { continueAfterSignIn } from '../services/after-sign-in.ts';
+import { continueAfterSignIn } from '../services/session/after-sign-in.ts';
 import type { Routes, TabRoutes } from './routes.ts';
 import { screenNames, screens } from './screens.ts';
 

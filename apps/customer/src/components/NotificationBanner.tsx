@@ -2,7 +2,7 @@ import type { Notification } from '@hantar/core';
 import { useIsFocused, useRoutePath } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { notificationService } from '../services/push.ts';
+import { notificationService } from '../services/push/push.ts';
 import { makeStyles, OnDarkContext, radius, shadows, sizes, space } from '../theme/index.ts';
 import {
   Text,

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../services/connection.ts';
+import { useOnline } from '../services/server/connection.ts';
 import { space } from '../theme/index.ts';
 import { Banner } from '../ui/index.ts';
 

@@ -1,7 +1,7 @@
 import { SECOND, STATUS_NAMES, tabOf, type Order, type OrderStatus } from '@hantar/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useNow } from '../services/clock.ts';
+import { useNow } from '../services/server/clock.ts';
 import type { Tone } from '../theme/index.ts';
 import { Pill } from '../ui/index.ts';
 

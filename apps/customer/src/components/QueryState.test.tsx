@@ -1,7 +1,7 @@
 import { Refusal } from '@hantar/core';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { noteServerAnswers } from '../services/connection.ts';
+import { noteServerAnswers } from '../services/server/connection.ts';
 import { QueryState } from './QueryState.tsx';
 
 const fault = new Refusal('fault', 'The server failed.');

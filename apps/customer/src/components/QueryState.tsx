@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { retryFailed } from '../services/cache.ts';
-import { useOnline } from '../services/connection.ts';
-import { messageOf } from '../services/failures.ts';
+import { retryFailed } from '../services/data/cache.ts';
+import { useOnline } from '../services/server/connection.ts';
+import { messageOf } from '../services/server/failures.ts';
 import { Banner, EmptyState, Loading } from '../ui/index.ts';
 
 interface QueryStateProps<Data> {

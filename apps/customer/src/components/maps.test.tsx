@@ -4,10 +4,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import GoogleMap from 'react-native-maps';
 import { createStore } from 'zustand/vanilla';
-import { queryClient, setCached } from '../services/cache.ts';
+import { queryClient, setCached } from '../services/data/cache.ts';
 import { lightColors } from '../theme/index.ts';
 import { PinMap } from './PinMap.tsx';
-import { RouteMap } from './RouteMap.tsx';
+import { TripMap } from './TripMap.tsx';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -36,7 +36,7 @@ function show(map) {
 function showTracking() {
   const driver = createStore(() => null);
   const stops = [{ ...ORCHARD, status: 'done' }, TOA_PAYOH, NEX];
-  show(<RouteMap variant="tracking" interactive stops={stops} legs={LEGS} driver={driver} />);
+  show(<TripMap variant="tracking" interactive stops={stops} legs={LEGS} driver={driver} />);
   const updatedAt = new Date().toISOString();
   return (point) => act(() => driver.setState({ ...point, heading: 30, updatedAt }, true));
 }
@@ -55,7 +55,7 @@ describe('without a Google key', () => {
 
   test('Google’s map is never mounted, and the stops show with no tiles', () => {
     const stops = [{ ...ORCHARD, status: 'done' }, { ...TOA_PAYOH, status: 'failed' }, NEX];
-    show(<RouteMap stops={stops} legs={LEGS} />);
+    show(<TripMap stops={stops} legs={LEGS} />);
 
     expect(screen.queryByTestId('google-map')).toBeNull();
     expect(screen.getByLabelText('Pickup, ION Orchard, picked up')).toHaveTextContent('P');
@@ -65,7 +65,7 @@ describe('without a Google key', () => {
 
   test('the pack’s credits are shown', () => {
     setCached(api.meta.get, {}, { map: { id: 'a', kind: 'full', credits: ['© One', '© Two'] } });
-    show(<RouteMap stops={STOPS} />);
+    show(<TripMap stops={STOPS} />);
     expect(screen.getByText('© One · © Two')).toBeOnTheScreen();
   });
 
@@ -75,7 +75,7 @@ describe('without a Google key', () => {
       lng: NEX.lng,
       status: index < 4 ? 'done' : 'pending',
     }));
-    show(<RouteMap stops={[ORCHARD, ...drops]} />);
+    show(<TripMap stops={[ORCHARD, ...drops]} />);
 
     expect(screen.getAllByTestId(/^stop-marker/)).toHaveLength(2);
     expect(screen.getByLabelText(/^Drop-off 5;.*Drop-off 24;/)).toHaveTextContent('5 +23');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSignedIn } from '../services/session.ts';
+import { useSignedIn } from '../services/session/session.ts';
 
 /** Goes back one screen, or to the first screen when there is none behind this one. */
 export function useGoBack(): () => void {

@@ -1,6 +1,6 @@
 import { api, type Notification } from '@hantar/core';
 import { useLinkTo } from '@react-navigation/native';
-import { useApiMutation } from '../services/queries.ts';
+import { useApiMutation } from '../services/data/queries.ts';
 
 /** Opens what a notification is about. Offline it still opens, and the notification stays unread. */
 export function useOpenNotification(): (notification: Notification) => void {

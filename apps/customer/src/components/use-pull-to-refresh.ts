@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOnline } from '../services/connection.ts';
+import { useOnline } from '../services/server/connection.ts';
 
 /** The props for a Page or a list. The spinner answers a pull, never a refresh in the background. */
 export function usePullToRefresh(...refetches: (() => Promise<unknown>)[]): {

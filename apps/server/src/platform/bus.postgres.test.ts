@@ -1,4 +1,4 @@
-import { linkTo } from '@hantar/stand-ins/testing';
+import { linkTo } from '@hantar/testing';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import type { Signal } from '../signals.ts';

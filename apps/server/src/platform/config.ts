@@ -2,18 +2,18 @@ import { join, resolve } from 'node:path';
 import { DAY, type RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
 import { z } from 'zod';
-import { appLinkSettingsSchema, type AppLinkSettings } from '../app-links/settings.ts';
+import { appLinkSettingsSchema, type AppLinkSettings } from '../views/app-links/settings.ts';
 import { loadRateCard } from './rate-card-file.ts';
 import {
   outboundSettingsSchema,
   REQUIRED_OUTBOUND_SETTINGS,
   type OutboundSettings,
-} from '../outbound/settings.ts';
+} from './outbound/settings.ts';
 import {
   paymentSettingsSchema,
   REQUIRED_PAYMENT_SETTINGS,
   type PaymentSettings,
-} from '../payments/settings.ts';
+} from '../money/payments/settings.ts';
 import { newToken } from './secrets.ts';
 import { StartupError } from './startup-error.ts';
 

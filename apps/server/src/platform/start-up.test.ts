@@ -71,7 +71,7 @@ describe('settings', () => {
   );
 
   test('each is in the manual', async () => {
-    const manual = await readFile('docs/operations.md', 'utf8');
+    const manual = await readFile('docs/running/operations.md', 'utf8');
     expect(SETTING_NAMES.filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { HOUR, TEST_CARDS, type Intent, type SheetSession } from '@hantar/core';
 import { describe, expect, test } from 'vitest';
-import type { CardProcessor, IntentRequest } from '../payments/gateways/gateway.ts';
+import type { CardProcessor, IntentRequest } from '../money/gateways/gateway.ts';
 import { after } from '../platform/clock.ts';
 
 export interface Webhook {

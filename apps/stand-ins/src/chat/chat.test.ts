@@ -1,6 +1,6 @@
 import { api } from '@hantar/core';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { startTestDemo, TestDriver } from '../testing/index.ts';
+import { startTestDemo, TestDriver } from '@hantar/testing';
 
 const demo = await startTestDemo();
 afterAll(() => demo.close());

@@ -1,7 +1,7 @@
 import { api, metresBetween, sandboxApi, SEARCH_LIMIT, SECOND, VEHICLES } from '@hantar/core';
 import { createClient } from '@hantar/server';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startTestDemo, STOPS, type TestDemo } from '../testing/index.ts';
+import { startTestDemo, STOPS, type TestDemo } from '@hantar/testing';
 import { Autopilot } from './autopilot.ts';
 import { DriverApp } from './driver-app.ts';
 

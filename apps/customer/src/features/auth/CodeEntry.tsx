@@ -1,9 +1,9 @@
 import { api, codeIn, formatCountdown, isRefusal, PHONE_CODE, SECOND } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { serverNow, useNow } from '../../services/clock.ts';
-import { messageOf } from '../../services/failures.ts';
-import { useApiMutation } from '../../services/queries.ts';
+import { serverNow, useNow } from '../../services/server/clock.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { useApiMutation } from '../../services/data/queries.ts';
 import { sizes } from '../../theme/index.ts';
 import { Banner, Button, Stack, Text } from '../../ui/index.ts';
 import { CodeInput } from './CodeInput.tsx';

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes.ts';
-import { messageOf } from '../../services/failures.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, FormField, Stack } from '../../ui/index.ts';
 import { BirthdayField } from '../birthday/BirthdayField.tsx';
 import { ConfirmBirthdayDialog } from '../birthday/ConfirmBirthdayDialog.tsx';

@@ -1,6 +1,6 @@
 import { api, isRefusal } from '@hantar/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { call } from '../../services/api.ts';
+import { call } from '../../services/server/api.ts';
 
 /** Has a code texted to a number. One that was sent a moment ago will do as well. */
 export async function sendCode(phone: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { api, isRefusal, mobileField, newcomerFields, type Session } from '@hantar/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { z } from 'zod';
-import { signIn } from '../../services/account.ts';
-import { dropDestinationUnder } from '../../services/after-sign-in.ts';
-import { call } from '../../services/api.ts';
+import { signIn } from '../../services/data/account.ts';
+import { dropDestinationUnder } from '../../services/session/after-sign-in.ts';
+import { call } from '../../services/server/api.ts';
 import { sendCode } from './send-code.ts';
 import { keepSentCode, useSentCode } from './visitor.ts';
 

@@ -2,8 +2,8 @@ import type { Newcomer } from '@hantar/core';
 import { useEffect } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
-import { serverNow } from '../../services/clock.ts';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { serverNow } from '../../services/server/clock.ts';
+import { createStoredStore } from '../../services/session/stored-store.ts';
 
 const typedSchema = z.object({
   method: z.enum(['email', 'phone']),

@@ -7,7 +7,7 @@ import {
 } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { serverNow } from '../../services/clock.ts';
+import { serverNow } from '../../services/server/clock.ts';
 import { FormField } from '../../ui/index.ts';
 
 interface BirthdayFieldProps<Values extends FieldValues, Output> {

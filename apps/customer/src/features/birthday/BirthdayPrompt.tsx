@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { createStoredStore } from '../../services/session/stored-store.ts';
 import { Button, Card, RoundButton, Row, Stack, Text } from '../../ui/index.ts';
 
 const usePrompt = createStoredStore({

@@ -17,8 +17,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { useApi } from '../../services/queries.ts';
-import { Card, ListRow, MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { useApi } from '../../services/data/queries.ts';
+import { Card, ListRow, MenuGroup, LinkRow, Pill } from '../../ui/index.ts';
 import { Spotlight } from '../rewards/Spotlight.tsx';
 import { Terms } from '../rewards/Terms.tsx';
 import { AddBirthday } from './AddBirthday.tsx';
@@ -83,8 +83,8 @@ function Countdown({ status }: { status: Settled }): ReactElement {
         </Card>
       )}
       <MenuGroup title="Your birthday">
-        <MenuRow icon={Lock} title={formatPlainDate(birthday)} />
-        <MenuRow
+        <LinkRow icon={Lock} title={formatPlainDate(birthday)} />
+        <LinkRow
           icon={MessageCircle}
           title="Wrong date? Ask support"
           onPress={() => navigation.navigate('Chat', { threadId: 'support' })}
@@ -93,7 +93,7 @@ function Countdown({ status }: { status: Settled }): ReactElement {
       {bonuses.length > 0 && (
         <MenuGroup title="Past bonuses">
           {bonuses.map(({ dueOn, points }) => (
-            <MenuRow
+            <LinkRow
               key={dueOn}
               title={`${yearOf(dueOn)} bonus`}
               caption={formatPlainDate(dueOn)}

@@ -2,7 +2,7 @@ import { api, BIRTHDAY_POINTS, formatDate, startOfDate, type BirthdayStatus } fr
 import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactElement } from 'react';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { ActionTile } from '../../ui/index.ts';
 import { countdownTo, useToday, wasPaidToday } from './countdown.ts';
 

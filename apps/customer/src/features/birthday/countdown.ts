@@ -1,5 +1,5 @@
 import { countOf, daysBetween, MINUTE, singaporeDate, type BirthdayStatus } from '@hantar/core';
-import { useNow } from '../../services/clock.ts';
+import { useNow } from '../../services/server/clock.ts';
 
 /** The date in Singapore by the server's clock, wherever the device is. */
 export function useToday(): string {

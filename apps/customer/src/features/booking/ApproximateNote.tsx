@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useMeta } from '../../services/meta.ts';
+import { useMeta } from '../../services/data/meta.ts';
 import { Text } from '../../ui/index.ts';
 
 /** Shows only while the server runs on the starter map. */

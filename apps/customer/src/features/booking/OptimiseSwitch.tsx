@@ -11,7 +11,7 @@ import {
 } from '@hantar/core';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { useMeta } from '../../services/meta.ts';
+import { useMeta } from '../../services/data/meta.ts';
 import { SwitchRow } from '../../ui/index.ts';
 import { useRouteEstimate } from './use-route-estimate.ts';
 

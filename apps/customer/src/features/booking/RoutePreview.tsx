@@ -1,7 +1,7 @@
 import type { Place, PlannedRoute } from '@hantar/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RouteMap } from '../../components/RouteMap.tsx';
+import { TripMap } from '../../components/TripMap.tsx';
 import { radius, shadows, space } from '../../theme/index.ts';
 import { Pill, Stack, Text } from '../../ui/index.ts';
 import { ApproximateNote } from './ApproximateNote.tsx';
@@ -21,7 +21,7 @@ function Preview({ places, route }: RoutePreviewProps): ReactElement {
   const stops = route?.order.flatMap((index) => places[index] ?? []) ?? places;
   return (
     <Stack gap="xs">
-      <RouteMap stops={stops} legs={route?.legs} insets={INSETS} style={styles.map} />
+      <TripMap stops={stops} legs={route?.legs} insets={INSETS} style={styles.map} />
       {route && <Pill label={tripCaption(route)} style={styles.summary} />}
       {route && <ApproximateNote />}
       {places.some((place) => place.approximate) && (

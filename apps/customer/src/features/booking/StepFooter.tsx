@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
+import { useOnline } from '../../services/server/connection.ts';
 import { Button, Footer, hideToast, Text } from '../../ui/index.ts';
 
 interface StepFooterProps {

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes.ts';
-import { messageOf } from '../../services/failures.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, Row } from '../../ui/index.ts';
 import { BookingPage } from './BookingPage.tsx';
 import { canOptimise, stopsProblem } from './draft/checks.ts';

@@ -1,9 +1,9 @@
 import type { Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
-import { continueAfterSignIn, defineErrand } from '../../services/after-sign-in.ts';
-import { serverNow } from '../../services/clock.ts';
-import { useSignedIn } from '../../services/session.ts';
+import { continueAfterSignIn, defineErrand } from '../../services/session/after-sign-in.ts';
+import { serverNow } from '../../services/server/clock.ts';
+import { useSignedIn } from '../../services/session/session.ts';
 import {
   draftSchema,
   draftStopSchema,

@@ -1,6 +1,6 @@
 import { api, type Order, type Page } from '@hantar/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 
 const RECENT_ORDERS = 10;
 

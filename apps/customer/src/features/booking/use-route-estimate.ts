@@ -1,5 +1,5 @@
 import { api, repeatedStops, type LatLng, type PlannedRoute } from '@hantar/core';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 
 /** It fits `QueryState`. Price it with `priceTrip`, so that a change of vehicle or type is instant. */
 export interface RouteEstimate {

@@ -1,6 +1,6 @@
 import { bestVoucher, formatMoney, formatRoundMoney, vehicleNoun, type Offer } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
+import { useOnline } from '../../services/server/connection.ts';
 import { Button, Footer, Text } from '../../ui/index.ts';
 import { misfitMessage } from '../booking/parcel/parcel.ts';
 import { useStartBooking } from '../booking/start-booking.ts';

@@ -14,7 +14,7 @@ import {
   Card,
   IconBadge,
   ListRow,
-  MenuRow,
+  LinkRow,
   Sheet,
   Stack,
   SummaryLine,
@@ -33,7 +33,7 @@ export function HowPricesWork({ card }: { card: RateCard }): ReactElement {
   return (
     <>
       <Card padding="none">
-        <MenuRow
+        <LinkRow
           icon={Info}
           title={TITLE}
           caption="Every rate, and no hidden fees"

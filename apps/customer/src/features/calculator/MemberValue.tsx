@@ -10,7 +10,7 @@ import {
   type RateCard,
 } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { useMe } from '../../services/account.ts';
+import { useMe } from '../../services/data/account.ts';
 import { Divider, Stack, SummaryLine, Text } from '../../ui/index.ts';
 import { useVouchers } from '../rewards/use-vouchers.ts';
 

@@ -1,7 +1,7 @@
 import { latLngSchema, stopListOf, type LatLng } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
-import { messageOf } from '../../services/failures.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { Banner } from '../../ui/index.ts';
 import type { RouteEstimate } from '../booking/use-route-estimate.ts';
 

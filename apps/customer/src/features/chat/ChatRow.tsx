@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { MenuRow, Pill } from '../../ui/index.ts';
+import { LinkRow, Pill } from '../../ui/index.ts';
 import { useUnread } from './use-unread.ts';
 
 /** A menu's way into a thread. */
@@ -9,7 +9,7 @@ export function ChatRow({ title, threadId }: { title: string; threadId: string }
   const navigation = useNavigation();
   const unread = useUnread(threadId);
   return (
-    <MenuRow
+    <LinkRow
       icon={MessageCircle}
       title={title}
       trailing={unread > 0 ? <Pill tone="red" label={`${unread} unread`} /> : undefined}

@@ -2,7 +2,7 @@ import { formatCount, MAX_MESSAGE_LENGTH, newMessageFields } from '@hantar/core'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { createStoredStore } from '../../services/session/stored-store.ts';
 import { makeStyles, sizes, space } from '../../theme/index.ts';
 import { BareInput, haptic, RoundButton, Row, Text } from '../../ui/index.ts';
 import { composerKeys } from './composer-keys';

@@ -2,7 +2,7 @@ import { SUPPORT_THREAD, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { MenuGroup, MenuRow } from '../../ui/index.ts';
+import { MenuGroup, LinkRow } from '../../ui/index.ts';
 import { ChatRow } from './ChatRow.tsx';
 
 /** An order's messages, which outlast it, and the way to report it. */
@@ -13,7 +13,7 @@ export function OrderChats({ order }: { order: Order }): ReactElement {
       {order.timeline.some(({ move }) => move === 'assign') && (
         <ChatRow title="Messages with the driver" threadId={order.id} />
       )}
-      <MenuRow
+      <LinkRow
         icon={Flag}
         title="Report a problem"
         onPress={() => navigation.navigate('Chat', { threadId: SUPPORT_THREAD, orderId: order.id })}

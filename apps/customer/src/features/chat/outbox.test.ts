@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { beginSession, endSession, restoreSession } from '../../services/session.ts';
+import { beginSession, endSession, restoreSession } from '../../services/session/session.ts';
 import { keepChatFlowing, queueMessage, sendAgain, useOutbox } from './outbox.ts';
 
 const mockListeners = new Map();
 const mockSent = [];
-jest.mock('../../services/socket.ts', () => ({
+jest.mock('../../services/server/socket.ts', () => ({
   send: (event) => mockSent.push(event) > 0,
   onEvent(type, handle) {
     mockListeners.set(type, handle);

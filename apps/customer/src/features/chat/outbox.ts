@@ -7,10 +7,10 @@ import {
   type RefusalCode,
 } from '@hantar/core';
 import { z } from 'zod';
-import { prependCached, refresh } from '../../services/cache.ts';
-import { newId } from '../../services/ids.ts';
-import { onEvent, send, type EventOf } from '../../services/socket.ts';
-import { createStoredQueue } from '../../services/stored-queue.ts';
+import { prependCached, refresh } from '../../services/data/cache.ts';
+import { newId } from '../../services/device/ids.ts';
+import { onEvent, send, type EventOf } from '../../services/server/socket.ts';
+import { createStoredQueue } from '../../services/session/stored-queue.ts';
 
 const RESEND_MS = 5 * SECOND;
 /** Refusals that time may lift. */

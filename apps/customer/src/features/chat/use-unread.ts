@@ -1,9 +1,9 @@
 import { api } from '@hantar/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useOnline } from '../../services/connection.ts';
-import { useIsForeground } from '../../services/foreground.ts';
-import { useApi, useApiMutation } from '../../services/queries.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { useIsForeground } from '../../services/device/foreground.ts';
+import { useApi, useApiMutation } from '../../services/data/queries.ts';
 
 export function useUnread(threadId: string): number {
   const threads = useApi(api.chat.unread).data?.items;

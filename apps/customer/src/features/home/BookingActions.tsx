@@ -5,10 +5,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Truck from 'lucide-react-native/icons/truck';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
-import { useMeta } from '../../services/meta.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { useMeta } from '../../services/data/meta.ts';
 import { iconSize } from '../../theme/index.ts';
-import { ActionTile, Card, Hero, Icon, IconBadge, MenuRow, Row, Text } from '../../ui/index.ts';
+import { ActionTile, Card, Hero, Icon, IconBadge, LinkRow, Row, Text } from '../../ui/index.ts';
 import { joinParts } from '../booking/captions.ts';
 import { useDraft } from '../booking/draft/store.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
@@ -63,7 +63,7 @@ function SavedDraft(control: { disabled: boolean; onPress: () => void }): ReactE
   if (!from && drops === 0) return null;
   return (
     <Card padding="none">
-      <MenuRow
+      <LinkRow
         {...control}
         leading={<IconBadge icon={PencilLine} />}
         title="Continue your booking"

@@ -4,7 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { OrderCard } from '../../components/OrderCard.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { Card, IconBadge, ListRow, SectionTitle } from '../../ui/index.ts';
+import { Card, IconBadge, ListRow, BlockHeading } from '../../ui/index.ts';
 import { OrderNote } from '../orders/OrderNote.tsx';
 import { useOrders } from '../orders/use-orders.ts';
 
@@ -36,7 +36,7 @@ export function HomeOrders(): ReactElement {
 
   return (
     <>
-      <SectionTitle
+      <BlockHeading
         title={showsLast ? 'Your last order' : 'Active orders'}
         action={{
           label: 'See all',

@@ -2,7 +2,7 @@ import { api } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { RoundButton } from '../../ui/index.ts';
 
 export function NotificationsButton(): ReactElement {

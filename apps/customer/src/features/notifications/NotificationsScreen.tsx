@@ -7,10 +7,10 @@ import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useOpenNotification } from '../../components/use-open-notification.ts';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
-import { useNow } from '../../services/clock.ts';
-import { useOnline } from '../../services/connection.ts';
-import { messageOf } from '../../services/failures.ts';
-import { useApi, useApiMutation, usePagedApi } from '../../services/queries.ts';
+import { useNow } from '../../services/server/clock.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { useApi, useApiMutation, usePagedApi } from '../../services/data/queries.ts';
 import { Banner, EmptyState, Loading, RoundButton } from '../../ui/index.ts';
 import { NotificationCard } from './NotificationCard.tsx';
 

@@ -1,7 +1,7 @@
 import { formatMoney, hasEnded, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
+import { useOnline } from '../../services/server/connection.ts';
 import { Button, Footer, Row } from '../../ui/index.ts';
 import { rebookingOf, useStartBooking } from '../booking/start-booking.ts';
 

@@ -6,12 +6,12 @@ import { orderTitle } from '../../components/OrderCard.tsx';
 import { OrderStatusPill } from '../../components/OrderStatusPill.tsx';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { RouteMap } from '../../components/RouteMap.tsx';
+import { TripMap } from '../../components/TripMap.tsx';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
-import { useOrder } from '../../services/orders.ts';
-import { useApi } from '../../services/queries.ts';
+import { useOrder } from '../../services/data/orders.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { radius } from '../../theme/index.ts';
-import { Row, SectionTitle, Stack, Text } from '../../ui/index.ts';
+import { Row, BlockHeading, Stack, Text } from '../../ui/index.ts';
 import { OrderChats } from '../chat/OrderChats.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
@@ -55,12 +55,12 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         <OrderStatusPill order={order} />
       </Row>
       <RefundNotice order={order} />
-      <RouteMap stops={order.stops} legs={legs} style={styles.map} />
+      <TripMap stops={order.stops} legs={legs} style={styles.map} />
       <StopProgress order={order} />
       {order.driver && <DriverCard driver={order.driver} />}
-      <SectionTitle title="Price" />
+      <BlockHeading title="Price" />
       <OrderMoney order={order} />
-      {order.timeline.length > 0 && <SectionTitle title="Timeline" />}
+      {order.timeline.length > 0 && <BlockHeading title="Timeline" />}
       <Timeline order={order} />
       <OrderChats order={order} />
       <CancelOrderButton order={order} />

@@ -4,7 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { PriceBreakdown } from '../../components/PriceBreakdown.tsx';
-import { Card, MenuGroup, MenuRow } from '../../ui/index.ts';
+import { Card, MenuGroup, LinkRow } from '../../ui/index.ts';
 
 /** What an order cost, how it was paid and what it earned. */
 export function OrderMoney({ order }: { order: Order }): ReactElement {
@@ -18,9 +18,9 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
       {wasPaid && (
         <MenuGroup>
           {order.status === 'completed' && (
-            <MenuRow icon={Sparkles} title={`${countOf(order.pointsEarned, 'point')} earned`} />
+            <LinkRow icon={Sparkles} title={`${countOf(order.pointsEarned, 'point')} earned`} />
           )}
-          <MenuRow
+          <LinkRow
             icon={ReceiptText}
             title="Receipt"
             caption={`Paid with ${paymentName(order.payment)}`}

@@ -9,7 +9,7 @@ import {
   type Order,
 } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { useNow } from '../../services/clock.ts';
+import { useNow } from '../../services/server/clock.ts';
 import { Text } from '../../ui/index.ts';
 import { NextStopEta } from '../tracking/NextStopEta.tsx';
 

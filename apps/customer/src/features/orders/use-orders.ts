@@ -1,5 +1,5 @@
 import { api, type Order, type OrderTab } from '@hantar/core';
-import { usePagedApi, type PagedResult } from '../../services/queries.ts';
+import { usePagedApi, type PagedResult } from '../../services/data/queries.ts';
 
 /** One tab's orders, newest first, kept live and on the device. */
 export function useOrders(tab: OrderTab): PagedResult<Order> {

@@ -1,6 +1,6 @@
 import { canMove, hasEnded, type Order } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
-import { useOnline } from '../../services/connection.ts';
+import { useOnline } from '../../services/server/connection.ts';
 import { Button, Stack, Text } from '../../ui/index.ts';
 import { CancelOrderDialog } from './CancelOrderDialog.tsx';
 

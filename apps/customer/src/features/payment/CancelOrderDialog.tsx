@@ -1,9 +1,9 @@
 import { api, formatMoney, paymentName, type Order } from '@hantar/core';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
-import { messageOf } from '../../services/failures.ts';
-import { storeOrder } from '../../services/orders.ts';
-import { useApi, useApiMutation } from '../../services/queries.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { storeOrder } from '../../services/data/orders.ts';
+import { useApi, useApiMutation } from '../../services/data/queries.ts';
 import { Card, Dialog, SummaryLine, Text } from '../../ui/index.ts';
 
 interface CancelOrderDialogProps {

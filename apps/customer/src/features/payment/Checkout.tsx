@@ -15,10 +15,10 @@ import { orderTitle } from '../../components/OrderCard.tsx';
 import { Page } from '../../components/Page.tsx';
 import { TripLine } from '../../components/TripLine.tsx';
 import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
-import { useOnline } from '../../services/connection.ts';
-import { messageOf } from '../../services/failures.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { usePaymentSheet } from '../../services/payments/index.ts';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 import {
   Banner,
   Button,

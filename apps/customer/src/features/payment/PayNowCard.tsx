@@ -2,10 +2,10 @@ import { api, formatCountdown, formatMoney, type Order, type PayNowQr } from '@h
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { call } from '../../services/api.ts';
-import { messageOf } from '../../services/failures.ts';
+import { call } from '../../services/server/api.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { payWithTestBank } from '../../services/payments/index.ts';
-import { savePicture } from '../../services/save-picture';
+import { savePicture } from '../../services/device/save-picture';
 import {
   Button,
   Card,

@@ -6,12 +6,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { call } from '../../services/api.ts';
-import { refresh } from '../../services/cache.ts';
-import { useOnline } from '../../services/connection.ts';
-import { messageOf } from '../../services/failures.ts';
+import { call } from '../../services/server/api.ts';
+import { refresh } from '../../services/data/cache.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { usePaymentSheet } from '../../services/payments/index.ts';
-import { useApi, useApiMutation } from '../../services/queries.ts';
+import { useApi, useApiMutation } from '../../services/data/queries.ts';
 import {
   Banner,
   Button,
@@ -19,7 +19,7 @@ import {
   EmptyState,
   Footer,
   MenuGroup,
-  MenuRow,
+  LinkRow,
   RoundButton,
 } from '../../ui/index.ts';
 
@@ -69,7 +69,7 @@ export function PaymentMethodsScreen(): ReactElement {
         {({ items }) => (
           <MenuGroup title="Saved cards">
             {items.map((card) => (
-              <MenuRow
+              <LinkRow
                 key={card.id}
                 icon={CreditCard}
                 title={cardName(card)}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { createStoredStore } from '../../services/session/stored-store.ts';
 
 /** The key of the option that was last paid with, which the next checkout opens on. */
 export const useLastMethod = createStoredStore({

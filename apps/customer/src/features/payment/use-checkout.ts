@@ -1,11 +1,11 @@
 import { api, SECOND, type Attempt, type Order, type PaymentMethod } from '@hantar/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { call } from '../../services/api.ts';
-import { endpointKey, queryClient, refresh, setCached } from '../../services/cache.ts';
-import { storeOrder } from '../../services/orders.ts';
+import { call } from '../../services/server/api.ts';
+import { endpointKey, queryClient, refresh, setCached } from '../../services/data/cache.ts';
+import { storeOrder } from '../../services/data/orders.ts';
 import type { PaymentSheet, SheetSource } from '../../services/payments/index.ts';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 
 /** The socket usually brings the news first. This covers a socket that has gone quiet. */
 const POLL_MS = 4 * SECOND;

@@ -5,12 +5,12 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { deleteAccount, useMe } from '../../services/account.ts';
-import { refresh } from '../../services/cache.ts';
-import { useOnline } from '../../services/connection.ts';
-import { messageOf } from '../../services/failures.ts';
-import { useApi } from '../../services/queries.ts';
-import { useSocketEvent } from '../../services/socket.ts';
+import { deleteAccount, useMe } from '../../services/data/account.ts';
+import { refresh } from '../../services/data/cache.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { useApi } from '../../services/data/queries.ts';
+import { useSocketEvent } from '../../services/server/socket.ts';
 import {
   Banner,
   Button,

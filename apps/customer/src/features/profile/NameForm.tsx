@@ -2,9 +2,9 @@ import { api, newcomerFields } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { setCached } from '../../services/cache.ts';
-import { messageOf } from '../../services/failures.ts';
-import { useApiMutation } from '../../services/queries.ts';
+import { setCached } from '../../services/data/cache.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { useApiMutation } from '../../services/data/queries.ts';
 import { Banner, Button, FormField, Stack } from '../../ui/index.ts';
 
 const formFields = newcomerFields.pick({ name: true });

@@ -11,14 +11,14 @@ import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { signOut, useMe } from '../../services/account.ts';
-import { useOnline } from '../../services/connection.ts';
+import { signOut, useMe } from '../../services/data/account.ts';
+import { useOnline } from '../../services/server/connection.ts';
 import {
   Avatar,
   Card,
   Dialog,
   MenuGroup,
-  MenuRow,
+  LinkRow,
   Row,
   Sheet,
   Stack,
@@ -44,18 +44,18 @@ export function ProfileScreen(): ReactElement {
         )}
       </QueryState>
       <MenuGroup title="Deliveries">
-        <MenuRow icon={MapPin} title="Addresses" onPress={() => navigate('Addresses')} />
-        <MenuRow
+        <LinkRow icon={MapPin} title="Addresses" onPress={() => navigate('Addresses')} />
+        <LinkRow
           icon={CreditCard}
           title="Payment methods"
           onPress={() => navigate('PaymentMethods')}
         />
-        <MenuRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
+        <LinkRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
         <ChatRow title="Support chat" threadId={SUPPORT_THREAD} />
       </MenuGroup>
       <MenuGroup title="Account">
-        <MenuRow icon={LogOut} title="Sign out" onPress={() => setIsLeaving(true)} />
-        <MenuRow
+        <LinkRow icon={LogOut} title="Sign out" onPress={() => setIsLeaving(true)} />
+        <LinkRow
           danger
           icon={Trash}
           title="Delete account"
@@ -99,21 +99,21 @@ function Details({ user: { name, phone, birthday } }: { user: User }): ReactElem
   return (
     <>
       <MenuGroup title="Your details">
-        <MenuRow
+        <LinkRow
           icon={UserIcon}
           title="Name"
           value={name}
           disabled={offline}
           onPress={() => setEditing('name')}
         />
-        <MenuRow
+        <LinkRow
           icon={Smartphone}
           title="Mobile number"
           value={phone ? formatPhone(phone) : 'Add'}
           disabled={offline}
           onPress={() => setEditing('phone')}
         />
-        <MenuRow
+        <LinkRow
           icon={Cake}
           title="Birthday"
           value={birthday ? formatPlainDate(birthday) : 'Add'}

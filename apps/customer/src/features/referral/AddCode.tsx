@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { messageOf } from '../../services/failures.ts';
-import { Button, MenuGroup, MenuRow, Sheet } from '../../ui/index.ts';
+import { messageOf } from '../../services/server/failures.ts';
+import { Button, MenuGroup, LinkRow, Sheet } from '../../ui/index.ts';
 import { ReferralCodeField } from './ReferralCodeField.tsx';
 import { useAddCode } from './use-add-code.ts';
 
@@ -25,7 +25,7 @@ export function AddCode(): ReactElement {
   return (
     <>
       <MenuGroup>
-        <MenuRow
+        <LinkRow
           icon={TicketPlus}
           title="Add a friend’s code"
           caption="Open until your first delivery"

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { copyText } from '../../services/clipboard.ts';
+import { copyText } from '../../services/device/clipboard.ts';
 import { space } from '../../theme/index.ts';
 import {
   Button,

@@ -2,9 +2,9 @@ import { api, formatDate, HOUR, REFERRAL_POINTS, type Friend } from '@hantar/cor
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { QueryState } from '../../components/QueryState.tsx';
-import { useNow } from '../../services/clock.ts';
-import { usePagedApi } from '../../services/queries.ts';
-import { MenuGroup, MenuRow, Pill } from '../../ui/index.ts';
+import { useNow } from '../../services/server/clock.ts';
+import { usePagedApi } from '../../services/data/queries.ts';
+import { MenuGroup, LinkRow, Pill } from '../../ui/index.ts';
 import { ShowMore } from '../rewards/ShowMore.tsx';
 
 const PROGRESS_PILLS = {
@@ -29,14 +29,14 @@ export function Friends(): ReactElement {
         <>
           <MenuGroup title="Your friends">
             {items.length === 0 && (
-              <MenuRow
+              <LinkRow
                 icon={Users}
                 title="Nobody yet"
                 caption="Share your link, and follow each friend’s progress here."
               />
             )}
             {items.map((friend) => (
-              <MenuRow
+              <LinkRow
                 key={friend.id}
                 testID="friend"
                 title={friend.firstName ?? 'A friend who left'}

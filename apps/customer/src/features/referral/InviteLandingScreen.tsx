@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
-import { useSignedIn } from '../../services/session.ts';
+import { useSignedIn } from '../../services/session/session.ts';
 import { BrandMark, Card, EmptyState, Hero, Text } from '../../ui/index.ts';
 import { Terms } from '../rewards/Terms.tsx';
 import { MemberFooter, VisitorFooter, VisitorLinks } from './LandingActions.tsx';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useGoBack } from '../../components/use-go-back.ts';
-import { useMe } from '../../services/account.ts';
-import { continueAfterSignIn } from '../../services/after-sign-in.ts';
-import { messageOf } from '../../services/failures.ts';
+import { useMe } from '../../services/data/account.ts';
+import { continueAfterSignIn } from '../../services/session/after-sign-in.ts';
+import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, Footer, Row } from '../../ui/index.ts';
 import { useAddCode } from './use-add-code.ts';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createStoredStore } from '../../services/stored-store.ts';
+import { createStoredStore } from '../../services/session/stored-store.ts';
 
 /**
  * The referral code that a visitor brought or typed, kept through restarts. It is the visitor's, so

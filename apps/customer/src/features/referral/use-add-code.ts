@@ -1,7 +1,7 @@
 import { api, REFERRAL_POINTS, type InputOf, type ReferralStatus } from '@hantar/core';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { setCached } from '../../services/cache.ts';
-import { useApiMutation } from '../../services/queries.ts';
+import { setCached } from '../../services/data/cache.ts';
+import { useApiMutation } from '../../services/data/queries.ts';
 import { haptic, showToast } from '../../ui/index.ts';
 import { keepPendingCode } from './pending-code.ts';
 

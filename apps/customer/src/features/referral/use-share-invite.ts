@@ -1,7 +1,7 @@
 import { inviteMessage } from '@hantar/core';
-import { useMeta } from '../../services/meta.ts';
-import { serverAddress } from '../../services/server-address';
-import { shareText } from '../../services/share.ts';
+import { useMeta } from '../../services/data/meta.ts';
+import { serverAddress } from '../../services/server/server-address';
+import { shareText } from '../../services/device/share.ts';
 import { showToast } from '../../ui/index.ts';
 
 const NOTICES = {

@@ -2,7 +2,7 @@ import { countOf } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
-import { useMe } from '../../services/account.ts';
+import { useMe } from '../../services/data/account.ts';
 import { Card, IconBadge, ListRow, Pill } from '../../ui/index.ts';
 import { nextTierLine } from './tier-words.ts';
 

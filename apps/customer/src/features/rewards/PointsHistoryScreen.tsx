@@ -12,10 +12,10 @@ import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
-import { useMe } from '../../services/account.ts';
-import { useNow } from '../../services/clock.ts';
-import { usePagedApi } from '../../services/queries.ts';
-import { Divider, EmptyState, IconBadge, Loading, MenuRow, Stack, Text } from '../../ui/index.ts';
+import { useMe } from '../../services/data/account.ts';
+import { useNow } from '../../services/server/clock.ts';
+import { usePagedApi } from '../../services/data/queries.ts';
+import { Divider, EmptyState, IconBadge, Loading, LinkRow, Stack, Text } from '../../ui/index.ts';
 
 const BADGES = {
   delivery: { icon: PackageCheck, tone: 'green' },
@@ -72,7 +72,7 @@ function EntryRow({ entry, now }: { entry: PointsEntry; now: number }): ReactEle
   const linkTo = useLinkTo();
   const isCredit = entry.delta > 0;
   return (
-    <MenuRow
+    <LinkRow
       leading={<IconBadge {...BADGES[entry.reason]} round />}
       title={entry.title}
       caption={entry.detail}

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { usePagedApi } from '../../services/queries.ts';
+import { usePagedApi } from '../../services/data/queries.ts';
 import { space } from '../../theme/index.ts';
-import { EmptyState, MenuGroup, MenuRow, Pill, Text } from '../../ui/index.ts';
+import { EmptyState, MenuGroup, LinkRow, Pill, Text } from '../../ui/index.ts';
 import { iconOf } from './catalogue/reward-icons.ts';
 import { ShowMore } from './ShowMore.tsx';
 
@@ -53,7 +53,7 @@ function voucherRow({ id, valueCents, status, expiresAt }: Voucher): ReactElemen
     expired: `Expired ${formatDate(expiresAt)}`,
   };
   return (
-    <MenuRow
+    <LinkRow
       key={id}
       icon={Ticket}
       title={`${formatRoundMoney(valueCents)} off`}
@@ -66,7 +66,7 @@ function voucherRow({ id, valueCents, status, expiresAt }: Voucher): ReactElemen
 function shipmentRow({ id, rewardId, title, status, address, createdAt }: Shipment): ReactElement {
   return (
     <View key={id}>
-      <MenuRow
+      <LinkRow
         icon={iconOf(rewardId)}
         title={title}
         caption={formatDate(createdAt)}

@@ -1,7 +1,7 @@
 import { api, REFERRAL_POINTS, worthOf } from '@hantar/core';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { Card, IconBadge, ListRow } from '../../ui/index.ts';
 
 /** Reminds an invited customer of their reward until it is paid. It shows nothing to anyone else. */

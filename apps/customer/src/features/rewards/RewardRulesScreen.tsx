@@ -9,7 +9,7 @@ import {
 } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
-import { MenuGroup, MenuRow } from '../../ui/index.ts';
+import { MenuGroup, LinkRow } from '../../ui/index.ts';
 import { ScratchOdds } from './scratch/ScratchOdds.tsx';
 import { Terms } from './Terms.tsx';
 
@@ -35,7 +35,7 @@ export function RewardRulesScreen(): ReactElement {
       <Terms title="Points" terms={POINTS_TERMS} />
       <MenuGroup title="Tiers">
         {tierSchema.options.map((tier) => (
-          <MenuRow
+          <LinkRow
             key={tier}
             title={tier}
             caption={`From ${countOf(TIERS[tier].from, 'point')} earned`}

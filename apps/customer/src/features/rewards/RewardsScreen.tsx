@@ -6,8 +6,8 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { useMe } from '../../services/account.ts';
-import { MenuGroup, MenuRow, RoundButton, Row } from '../../ui/index.ts';
+import { useMe } from '../../services/data/account.ts';
+import { MenuGroup, LinkRow, RoundButton, Row } from '../../ui/index.ts';
 import { BirthdayPrompt } from '../birthday/BirthdayPrompt.tsx';
 import { BirthdayTile } from '../birthday/BirthdayTile.tsx';
 import { InviteCard } from '../referral/InviteCard.tsx';
@@ -44,7 +44,7 @@ export function RewardsScreen(): ReactElement {
             <InviteCard code={me.referralCode} />
             <Catalogue me={me} />
             <MenuGroup>
-              <MenuRow
+              <LinkRow
                 icon={Ticket}
                 title="Your rewards"
                 caption={
@@ -54,7 +54,7 @@ export function RewardsScreen(): ReactElement {
                 }
                 onPress={() => navigation.navigate('Redeemed')}
               />
-              <MenuRow
+              <LinkRow
                 icon={BookOpen}
                 title="How rewards work"
                 caption="Tiers, scratch card odds and rules"

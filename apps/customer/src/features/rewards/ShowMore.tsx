@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PagedResult } from '../../services/queries.ts';
+import type { PagedResult } from '../../services/data/queries.ts';
 import { Button } from '../../ui/index.ts';
 
 /** The foot of a paged list that shares its screen with other things. */

@@ -1,6 +1,6 @@
 import { api, type Page, type Voucher } from '@hantar/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 
 /** The vouchers that can be spent now, kept live. */
 export function useVouchers(): UseQueryResult<Page<Voucher>> {

@@ -1,7 +1,7 @@
 import { VEHICLE_NAMES, type Driver } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsDemo } from '../../services/meta.ts';
+import { useIsDemo } from '../../services/data/meta.ts';
 import { makeStyles, radius, space } from '../../theme/index.ts';
 import { Avatar, Card, ListRow, Text } from '../../ui/index.ts';
 

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, useState, type ReactElement } from 'react';
 import type { ImageStyle } from 'react-native';
-import { useOnline } from '../../services/connection.ts';
-import { usePrivateImage } from '../../services/private-image.ts';
+import { useOnline } from '../../services/server/connection.ts';
+import { usePrivateImage } from '../../services/server/private-image.ts';
 import { makeStyles, radius, sizes } from '../../theme/index.ts';
 import { Icon, Sheet, Stack, Text, Touchable } from '../../ui/index.ts';
 

@@ -1,6 +1,6 @@
 import { epochOf, formatCountdown, SEARCH_LIMIT, SECOND } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { useNow } from '../../services/clock.ts';
+import { useNow } from '../../services/server/clock.ts';
 import { Progress, Stack, Text } from '../../ui/index.ts';
 
 export function SearchCountdown({ startedAt }: { startedAt: string }): ReactElement {

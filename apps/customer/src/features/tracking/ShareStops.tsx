@@ -3,8 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { QueryState } from '../../components/QueryState.tsx';
 import { StopBadge } from '../../components/StopBadge.tsx';
-import { useApi } from '../../services/queries.ts';
-import { shareText } from '../../services/share.ts';
+import { useApi } from '../../services/data/queries.ts';
+import { shareText } from '../../services/device/share.ts';
 import { Button, ListRow, RoundButton, Sheet, showToast, Text } from '../../ui/index.ts';
 
 async function shareLink(url: string): Promise<void> {

@@ -2,7 +2,7 @@ import { countOf, formatCode, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { Banner, MenuGroup, MenuRow } from '../../ui/index.ts';
+import { Banner, MenuGroup, LinkRow } from '../../ui/index.ts';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DemoControls } from './DemoControls.tsx';
@@ -39,7 +39,7 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       <DemoControls order={order} phase={phase} />
       <Timeline order={order} />
       <MenuGroup>
-        <MenuRow
+        <LinkRow
           title="Order details"
           value={formatCode(order.reference)}
           onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}

@@ -2,7 +2,7 @@ import { formatDate, formatTime, singaporeDate, type Order, type OrderMove } fro
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { serverNow } from '../../services/clock.ts';
+import { serverNow } from '../../services/server/clock.ts';
 import type { Tone } from '../../theme/index.ts';
 import { Card, IconBadge, Row, Stack, Text } from '../../ui/index.ts';
 

@@ -3,9 +3,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
-import { queryClient, setCached } from '../../services/cache.ts';
-import { noteDriverLocation, useDriverLocations } from '../../services/driver-locations.ts';
-import { storeOrder } from '../../services/orders.ts';
+import { queryClient, setCached } from '../../services/data/cache.ts';
+import { noteDriverLocation, useDriverLocations } from '../../services/data/driver-locations.ts';
+import { storeOrder } from '../../services/data/orders.ts';
 import { TrackingScreen } from './TrackingScreen.tsx';
 
 const Stack = createNativeStackNavigator();

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { RouteMap } from '../../components/RouteMap.tsx';
-import { useOrder } from '../../services/orders.ts';
-import { useApi } from '../../services/queries.ts';
+import { TripMap } from '../../components/TripMap.tsx';
+import { useOrder } from '../../services/data/orders.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { MapSheet } from './MapSheet';
 import { FIRST_REST, heightAt } from './sheet-layout.ts';
@@ -52,7 +52,7 @@ function Tracking({ order }: { order: Order }): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
       <View style={styles.screen}>
-        <RouteMap
+        <TripMap
           variant="tracking"
           interactive
           stops={order.stops}

@@ -10,14 +10,14 @@ import {
   type Order,
 } from '@hantar/core';
 import { useEffect, useMemo } from 'react';
-import { useNow } from '../../services/clock.ts';
+import { useNow } from '../../services/server/clock.ts';
 import {
   locationFor,
   noteDriverLocation,
   useDriverLocations,
-} from '../../services/driver-locations.ts';
+} from '../../services/data/driver-locations.ts';
 import type { DriverFeed } from '../../services/map/index.ts';
-import { useApi } from '../../services/queries.ts';
+import { useApi } from '../../services/data/queries.ts';
 
 export interface LiveDriver {
   location: DriverLocation | undefined;

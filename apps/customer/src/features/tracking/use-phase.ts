@@ -1,6 +1,6 @@
 import { SECOND, type Order } from '@hantar/core';
 import { useSyncExternalStore } from 'react';
-import { serverNow } from '../../services/clock.ts';
+import { serverNow } from '../../services/server/clock.ts';
 import { phaseOf, type Phase } from './phase.ts';
 
 function everySecond(onTick: () => void): () => void {

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { beginSession, endSession } from '../session.ts';
+import { beginSession, endSession } from '../session/session.ts';
 import { reportCrash, startCrashReports } from './index.ts';
 
 const USER_ID = '0b7f6c1e-5d0a-4c52-9a53-0d6c3f1c7a11';

@@ -8,9 +8,9 @@ import {
   type TileAddress,
 } from '@hantar/core';
 import { useQueries, type FetchQueryOptions } from '@tanstack/react-query';
-import { call } from '../api.ts';
-import { keyOf, queryClient } from '../cache.ts';
-import { useApi } from '../queries.ts';
+import { call } from '../server/api.ts';
+import { keyOf, queryClient } from '../data/cache.ts';
+import { useApi } from '../data/queries.ts';
 import type { Camera, Viewport } from './camera.ts';
 
 export interface TileInView extends Pixel {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, HOUR, sandboxApi } from '@hantar/core';
 import { createClient, startDemo } from '@hantar/stand-ins';
-import { startDemoProcess, TEST_PASSWORD, TestCustomer } from '@hantar/stand-ins/testing';
+import { startDemoProcess, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { setMarker } from '../markers.ts';

@@ -1,4 +1,4 @@
-import { linkTo } from '@hantar/stand-ins/testing';
+import { linkTo } from '@hantar/testing';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, onTestFinished, test } from 'vitest';

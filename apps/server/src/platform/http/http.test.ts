@@ -7,7 +7,7 @@ import {
   TestDriver,
   TestSocket,
   type TestDemo,
-} from '@hantar/stand-ins/testing';
+} from '@hantar/testing';
 import { once } from 'node:events';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';

@@ -1,6 +1,6 @@
 import { api, type StopDetails } from '@hantar/core';
-import { cachedItems, getCached } from '../../../services/cache.ts';
-import { newId } from '../../../services/ids.ts';
+import { cachedItems, getCached } from '../../../services/data/cache.ts';
+import { newId } from '../../../services/device/ids.ts';
 import { draftStopSchema, type DraftStop } from './draft.ts';
 
 /** A place, with whatever else is known of the stop there. */

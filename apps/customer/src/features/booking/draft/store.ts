@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { useSession } from '../../../services/session.ts';
-import { createStoredStore } from '../../../services/stored-store.ts';
+import { useSession } from '../../../services/session/session.ts';
+import { createStoredStore } from '../../../services/session/stored-store.ts';
 import { showToast } from '../../../ui/index.ts';
 import { draftSchema, EMPTY_DRAFT, type Draft } from './draft.ts';
 

@@ -1,6 +1,6 @@
 import { countOf } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
-import { Button, MenuGroup, MenuRow, Sheet, Text } from '../../../ui/index.ts';
+import { Button, MenuGroup, LinkRow, Sheet, Text } from '../../../ui/index.ts';
 import { PlacePicker } from '../PlacePicker.tsx';
 import { titleOf, withPlace, type ReviewRow } from './review.ts';
 import { RowNumber } from './RowNumber.tsx';
@@ -30,7 +30,7 @@ export function ConfirmPinsSheet({ rows, onClose }: ConfirmPinsSheetProps): Reac
       <Text tone="strong">Open an address to see or move its pin, or confirm them together.</Text>
       <MenuGroup>
         {rows.map((row) => (
-          <MenuRow
+          <LinkRow
             key={row.id}
             leading={<RowNumber number={row.number} tone="amber" />}
             title={titleOf(row)}

@@ -3,10 +3,10 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Page } from '../../../components/Page.tsx';
-import { readClipboard } from '../../../services/clipboard.ts';
-import { useOnline } from '../../../services/connection.ts';
-import { messageOf } from '../../../services/failures.ts';
-import { useApiMutation } from '../../../services/queries.ts';
+import { readClipboard } from '../../../services/device/clipboard.ts';
+import { useOnline } from '../../../services/server/connection.ts';
+import { messageOf } from '../../../services/server/failures.ts';
+import { useApiMutation } from '../../../services/data/queries.ts';
 import { Button, Card, Field, Footer, Text } from '../../../ui/index.ts';
 import { startReview, usePastedList } from './store.ts';
 

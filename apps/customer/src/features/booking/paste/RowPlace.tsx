@@ -1,7 +1,7 @@
 import type { Place } from '@hantar/core';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { MenuGroup, MenuRow, Stack, Text } from '../../../ui/index.ts';
+import { MenuGroup, LinkRow, Stack, Text } from '../../../ui/index.ts';
 import { PlaceRow } from '../picker/PlaceRow.tsx';
 import { PlacePicker } from '../PlacePicker.tsx';
 import { withPlace, type ReviewRow } from './review.ts';
@@ -35,7 +35,7 @@ export function RowPlace({ row, fault }: RowPlaceProps): ReactElement {
         {candidates.map((place, rank) => (
           <PlaceRow key={rank} place={place} onPress={() => choose(place)} />
         ))}
-        <MenuRow
+        <LinkRow
           icon={Search}
           title={row.place ? 'Change the address' : 'Search for the address'}
           onPress={() => setSearching(true)}

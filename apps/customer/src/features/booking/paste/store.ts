@@ -1,7 +1,7 @@
 import type { StopList } from '@hantar/core';
 import { z } from 'zod';
-import { newId } from '../../../services/ids.ts';
-import { createStoredStore } from '../../../services/stored-store.ts';
+import { newId } from '../../../services/device/ids.ts';
+import { createStoredStore } from '../../../services/session/stored-store.ts';
 import { addDrops, inserted, roomIn } from '../draft/draft.ts';
 import { mergePair } from '../draft/merge.ts';
 import { offerUndo, useDraft } from '../draft/store.ts';

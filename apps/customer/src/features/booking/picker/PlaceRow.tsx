@@ -1,7 +1,7 @@
 import type { Place } from '@hantar/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { Icon, MenuRow } from '../../../ui/index.ts';
+import { Icon, LinkRow } from '../../../ui/index.ts';
 import { joinParts } from '../captions.ts';
 
 interface PlaceRowProps {
@@ -13,7 +13,7 @@ export function PlaceRow({ place, onPress }: PlaceRowProps): ReactElement {
   const { line, detail = '', postalCode = '', unit, approximate } = place;
   const showsCode = !`${line} ${detail}`.includes(postalCode);
   return (
-    <MenuRow
+    <LinkRow
       testID="place-result"
       leading={<Icon icon={MapPin} tone="red" />}
       title={line}

@@ -2,8 +2,8 @@ import { api } from '@hantar/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useApi } from '../../../services/queries.ts';
-import { MenuGroup, MenuRow } from '../../../ui/index.ts';
+import { useApi } from '../../../services/data/queries.ts';
+import { MenuGroup, LinkRow } from '../../../ui/index.ts';
 import type { PickedPlace } from './picked-place.ts';
 import { addressCaption, placeOf } from './saved-address.ts';
 
@@ -20,7 +20,7 @@ export function SavedAddresses({ starred, onChoose }: SavedAddressesProps): Reac
   return (
     <MenuGroup title={starred ? 'Favourites' : 'Other saved addresses'}>
       {addresses.map((address) => (
-        <MenuRow
+        <LinkRow
           key={address.id}
           icon={starred ? Star : Bookmark}
           title={address.label}

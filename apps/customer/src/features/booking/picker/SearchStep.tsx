@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
-import { useApi } from '../../../services/queries.ts';
+import { useApi } from '../../../services/data/queries.ts';
 import { space } from '../../../theme/index.ts';
 import { Button, EmptyState, MenuGroup, SearchField } from '../../../ui/index.ts';
 import type { PickedPlace } from './picked-place.ts';

@@ -4,10 +4,10 @@ import History from 'lucide-react-native/icons/history';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
-import { call } from '../../../services/api.ts';
-import { messageOf } from '../../../services/failures.ts';
-import { currentLocation, LOCATION_PROBLEMS } from '../../../services/location.ts';
-import { Banner, MenuGroup, MenuRow } from '../../../ui/index.ts';
+import { call } from '../../../services/server/api.ts';
+import { messageOf } from '../../../services/server/failures.ts';
+import { currentLocation, LOCATION_PROBLEMS } from '../../../services/device/location.ts';
+import { Banner, MenuGroup, LinkRow } from '../../../ui/index.ts';
 import { contactCaption } from '../captions.ts';
 import { useRecentOrders } from '../use-recent-orders.ts';
 import { recentStops, type PickedPlace } from './picked-place.ts';
@@ -48,21 +48,21 @@ export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement
   return (
     <>
       <MenuGroup>
-        <MenuRow
+        <LinkRow
           icon={LocateFixed}
           title="Use my current location"
           caption={here.isPending ? 'Finding you…' : undefined}
           disabled={here.isPending}
           onPress={chooseHere}
         />
-        <MenuRow icon={MapIcon} title="Choose on the map" onPress={() => onDropPin()} />
+        <LinkRow icon={MapIcon} title="Choose on the map" onPress={() => onDropPin()} />
       </MenuGroup>
       {here.data && 'problem' in here.data && <Banner kind="warning" message={here.data.problem} />}
       <SavedAddresses starred onChoose={onChoose} />
       {recents.length > 0 && (
         <MenuGroup title="Recent stops">
           {recents.map((place, index) => (
-            <MenuRow
+            <LinkRow
               key={index}
               icon={History}
               title={place.line}

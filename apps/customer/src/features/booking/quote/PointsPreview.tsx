@@ -1,7 +1,7 @@
 import { countOf, formatMultiplier, pointsFor } from '@hantar/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { useMe } from '../../../services/account.ts';
+import { useMe } from '../../../services/data/account.ts';
 import { Card, IconBadge, ListRow } from '../../../ui/index.ts';
 
 export function PointsPreview({ totalCents }: { totalCents: number }): ReactElement | null {

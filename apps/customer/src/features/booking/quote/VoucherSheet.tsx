@@ -1,6 +1,6 @@
 import { bestVoucher, formatDate, formatRoundMoney, type Voucher } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { serverNow } from '../../../services/clock.ts';
+import { serverNow } from '../../../services/server/clock.ts';
 import { ChoiceGroup, ChoiceRow, Sheet } from '../../../ui/index.ts';
 import { joinParts } from '../captions.ts';
 

@@ -1,6 +1,6 @@
 import { quoteSchema, type Quote } from '@hantar/core';
 import { z } from 'zod';
-import { createStoredStore } from '../../../services/stored-store.ts';
+import { createStoredStore } from '../../../services/session/stored-store.ts';
 
 const heldSchema = z.object({
   /** The request that the quote answers, as JSON. Any other request needs its own quote. */

@@ -5,7 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { MenuGroup, MenuRow, Sheet, Text } from '../../../ui/index.ts';
+import { MenuGroup, LinkRow, Sheet, Text } from '../../../ui/index.ts';
 import type { DraftStop } from '../draft/draft.ts';
 import { removeDropWithUndo, reorderDrop } from './drop-actions.ts';
 
@@ -41,7 +41,7 @@ export function DropMenu({ drops, stopId, onClose }: DropMenuProps): ReactElemen
       <Text tone="strong">{stop.line}</Text>
       <MenuGroup>
         {moves.map(({ title, icon, to }) => (
-          <MenuRow
+          <LinkRow
             key={title}
             icon={icon}
             title={title}
@@ -49,7 +49,7 @@ export function DropMenu({ drops, stopId, onClose }: DropMenuProps): ReactElemen
             onPress={thenClose(() => reorderDrop(ids, from, to))}
           />
         ))}
-        <MenuRow
+        <LinkRow
           danger
           icon={Trash}
           title="Remove"

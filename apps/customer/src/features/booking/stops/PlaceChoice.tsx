@@ -1,7 +1,7 @@
 import type { Place } from '@hantar/core';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { MenuGroup, MenuRow, Pill, Text } from '../../../ui/index.ts';
+import { MenuGroup, LinkRow, Pill, Text } from '../../../ui/index.ts';
 import { PlacePicker, type PickedPlace } from '../PlacePicker.tsx';
 
 interface PlaceChoiceProps {
@@ -18,7 +18,7 @@ export function PlaceChoice({ title, place, leading, onChange }: PlaceChoiceProp
   return (
     <>
       <MenuGroup>
-        <MenuRow
+        <LinkRow
           leading={leading}
           title={place.line}
           caption={
@@ -33,7 +33,7 @@ export function PlaceChoice({ title, place, leading, onChange }: PlaceChoiceProp
           }
           onPress={() => setPicking('address')}
         />
-        <MenuRow
+        <LinkRow
           icon={MapIcon}
           title={place.approximate ? 'Confirm the pin' : 'Adjust the pin'}
           trailing={place.approximate ? <Pill label="Approximate" tone="amber" /> : undefined}

@@ -1,6 +1,6 @@
 import { isRefusal, isSamePoint, stopName } from '@hantar/core';
 import type { ReactElement } from 'react';
-import { messageOf } from '../../../services/failures.ts';
+import { messageOf } from '../../../services/server/failures.ts';
 import { Banner } from '../../../ui/index.ts';
 import { stopsOf, type Draft } from '../draft/draft.ts';
 import { mergePair, repeatedDrops } from '../draft/merge.ts';

@@ -1,6 +1,6 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { useIsDemo } from '../../../services/meta.ts';
+import { useIsDemo } from '../../../services/data/meta.ts';
 import { Card, IconBadge, ListRow } from '../../../ui/index.ts';
 import type { StopSeed } from '../draft/new-stop.ts';
 import { fillDraft } from '../start-booking.ts';

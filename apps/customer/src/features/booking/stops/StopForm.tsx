@@ -5,7 +5,7 @@ import { useFieldArray, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Page } from '../../../components/Page.tsx';
 import { StopBadge } from '../../../components/StopBadge.tsx';
-import { Button, Footer, FormField, SectionTitle, Stack } from '../../../ui/index.ts';
+import { Button, Footer, FormField, BlockHeading, Stack } from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';
 import type { PickedPlace } from '../PlacePicker.tsx';
@@ -106,7 +106,7 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
       <ContactFields control={control} prefix="" onSubmit={() => void done()} />
       {others.fields.map((field, index) => (
         <Stack key={field.id} gap="sm">
-          <SectionTitle
+          <BlockHeading
             title={`Recipient ${index + 2}`}
             action={{ label: 'Remove', onPress: () => others.remove(index) }}
           />

@@ -8,7 +8,7 @@ import {
 } from '@hantar/core';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { serverNow } from '../../../services/clock.ts';
+import { serverNow } from '../../../services/server/clock.ts';
 import { Banner, DateTimeField, Segments } from '../../../ui/index.ts';
 import { withType, type Draft } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';

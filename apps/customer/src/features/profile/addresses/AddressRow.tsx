@@ -2,12 +2,12 @@ import { api, type Address } from '@hantar/core';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { updateCachedItems } from '../../../services/cache.ts';
-import { useOnline } from '../../../services/connection.ts';
-import { messageOf } from '../../../services/failures.ts';
-import { useApiMutation } from '../../../services/queries.ts';
+import { updateCachedItems } from '../../../services/data/cache.ts';
+import { useOnline } from '../../../services/server/connection.ts';
+import { messageOf } from '../../../services/server/failures.ts';
+import { useApiMutation } from '../../../services/data/queries.ts';
 import { iconSize, sizes, useTheme } from '../../../theme/index.ts';
-import { MenuRow, Row, showToast, Stack, Touchable } from '../../../ui/index.ts';
+import { LinkRow, Row, showToast, Stack, Touchable } from '../../../ui/index.ts';
 import { addressCaption } from '../../booking/picker/saved-address.ts';
 
 interface AddressRowProps {
@@ -20,7 +20,7 @@ export function AddressRow({ address, onPress }: AddressRowProps): ReactElement 
     <Row gap="none" align="stretch">
       <StarToggle address={address} />
       <Stack grow>
-        <MenuRow title={address.label} caption={addressCaption(address)} onPress={onPress} />
+        <LinkRow title={address.label} caption={addressCaption(address)} onPress={onPress} />
       </Stack>
     </Row>
   );

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/routes.ts';
 import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
-import { useOnline } from '../../../services/connection.ts';
-import { useApi } from '../../../services/queries.ts';
+import { useOnline } from '../../../services/server/connection.ts';
+import { useApi } from '../../../services/data/queries.ts';
 import { Button, EmptyState, Footer, MenuGroup, Text } from '../../../ui/index.ts';
 import { AddressRow } from './AddressRow.tsx';
 

@@ -1,9 +1,9 @@
 import { api, type Address } from '@hantar/core';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { useOnline } from '../../../services/connection.ts';
-import { messageOf } from '../../../services/failures.ts';
-import { useApiMutation } from '../../../services/queries.ts';
+import { useOnline } from '../../../services/server/connection.ts';
+import { messageOf } from '../../../services/server/failures.ts';
+import { useApiMutation } from '../../../services/data/queries.ts';
 import { Button, Dialog } from '../../../ui/index.ts';
 
 interface DeleteAddressButtonProps {

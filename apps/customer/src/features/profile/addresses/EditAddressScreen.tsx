@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/routes.ts';
 import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
-import { useApi } from '../../../services/queries.ts';
+import { useApi } from '../../../services/data/queries.ts';
 import { EmptyState } from '../../../ui/index.ts';
 import { placeOf } from '../../booking/picker/saved-address.ts';
 import { AddressForm } from './AddressForm.tsx';

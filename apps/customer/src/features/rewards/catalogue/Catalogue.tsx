@@ -1,7 +1,7 @@
 import { api, shortfallMessage, type Reward, type User } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { QueryState } from '../../../components/QueryState.tsx';
-import { useApi } from '../../../services/queries.ts';
+import { useApi } from '../../../services/data/queries.ts';
 import { Row, Segments } from '../../../ui/index.ts';
 import { RedeemDialog } from './RedeemDialog.tsx';
 import { RewardTile } from './RewardTile.tsx';

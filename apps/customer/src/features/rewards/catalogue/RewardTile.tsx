@@ -2,7 +2,7 @@ import { countOf, formatCount, type Reward } from '@hantar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../../services/connection.ts';
+import { useOnline } from '../../../services/server/connection.ts';
 import { radius, useIsCramped } from '../../../theme/index.ts';
 import { Button, Card, IconBadge, Row, Stack, Text } from '../../../ui/index.ts';
 import { iconOf } from './reward-icons.ts';

@@ -1,9 +1,9 @@
 import { api, type Reward, type Shipping, type User } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { messageOf } from '../../../services/failures.ts';
-import { newId } from '../../../services/ids.ts';
-import { useApiMutation } from '../../../services/queries.ts';
+import { messageOf } from '../../../services/server/failures.ts';
+import { newId } from '../../../services/device/ids.ts';
+import { useApiMutation } from '../../../services/data/queries.ts';
 import { haptic, showToast } from '../../../ui/index.ts';
 
 export interface RedeemProps {

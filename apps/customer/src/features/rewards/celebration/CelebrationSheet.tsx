@@ -13,7 +13,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import Gift from 'lucide-react-native/icons/gift';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../../services/clock.ts';
+import { useNow } from '../../../services/server/clock.ts';
 import { Button, haptic, Sheet, Text, useReducedMotion } from '../../../ui/index.ts';
 import { Spotlight } from '../Spotlight.tsx';
 import { Confetti } from './Confetti.tsx';

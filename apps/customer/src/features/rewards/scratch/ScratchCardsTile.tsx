@@ -2,7 +2,7 @@ import { countOf, formatDate, HOUR } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { useNow } from '../../../services/clock.ts';
+import { useNow } from '../../../services/server/clock.ts';
 import { ActionTile } from '../../../ui/index.ts';
 import { useUnscratchedCards } from './use-unscratched-cards.ts';
 

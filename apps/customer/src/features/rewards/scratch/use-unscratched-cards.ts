@@ -1,5 +1,5 @@
 import { api, type ScratchCard } from '@hantar/core';
-import { useApi } from '../../../services/queries.ts';
+import { useApi } from '../../../services/data/queries.ts';
 
 /** The cards still to be scratched, starting with the one that expires first. */
 export function useUnscratchedCards(): ScratchCard[] {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/index.ts';
-import { onOnlineChange } from '../../connection.ts';
+import { onOnlineChange } from '../../server/connection.ts';
 import type { SurfaceProps } from '../engine.ts';
 import { LABEL_FONTS, placeLabels } from '../labels.ts';
 import { useTilesInView } from '../tiles.ts';

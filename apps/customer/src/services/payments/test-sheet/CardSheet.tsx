@@ -13,8 +13,8 @@ import {
   Stack,
   Text,
 } from '../../../ui/index.ts';
-import { serverNow } from '../../clock.ts';
-import { useIsDemo } from '../../meta.ts';
+import { serverNow } from '../../server/clock.ts';
+import { useIsDemo } from '../../data/meta.ts';
 import {
   brandOf,
   cardSchemaAt,

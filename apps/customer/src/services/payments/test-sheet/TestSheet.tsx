@@ -9,7 +9,7 @@ import {
 } from '@hantar/core';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Banner, Button, Sheet, SummaryLine } from '../../../ui/index.ts';
-import { messageOf } from '../../failures.ts';
+import { messageOf } from '../../server/failures.ts';
 import type { SheetEnding, SheetRequest } from '../sheet.ts';
 import { CardSheet } from './CardSheet.tsx';
 import { callAsPayer } from './payer.ts';

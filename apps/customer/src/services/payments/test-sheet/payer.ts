@@ -7,8 +7,8 @@ import {
   type ReplyOf,
 } from '@hantar/core';
 import axios from 'axios';
-import { ConnectionFailure } from '../../failures.ts';
-import { serverAddress } from '../../server-address';
+import { ConnectionFailure } from '../../server/failures.ts';
+import { serverAddress } from '../../server/server-address';
 
 const TIMEOUT_MS = 15_000;
 const PING_TIMEOUT_MS = 5000;

@@ -1,0 +1,80 @@
+import { SOCKET_PATH, type ClientEvent, type ServerEvent } from '@hantar/core';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { tokenRefused } from './api.ts';
+import { isOnline, onOnlineChange } from './connection.ts';
+import { serverAddress } from './server-address';
+import { useSession } from '../session/session.ts';
+import { SocketLink } from './socket-link.ts';
+
+type EventType = ServerEvent['type'];
+export type EventOf<T extends EventType> = Extract<ServerEvent, { type: T }>;
+
+const listeners = new Set<(event: ServerEvent) => void>();
+let link: SocketLink | undefined;
+
+function isOfType<T extends EventType>(event: ServerEvent, type: T): event is EventOf<T> {
+  return event.type === type;
+}
+
+/** Listens until the returned function is called. `ready` comes on every connection. */
+export function onEvent<T extends EventType>(
+  type: T,
+  handle: (event: EventOf<T>) => void,
+): () => void {
+  const listener = (event: ServerEvent): void => {
+    if (isOfType(event, type)) handle(event);
+  };
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useSocketEvent<T extends EventType>(
+  type: T,
+  handle: (event: EventOf<T>) => void,
+): void {
+  const handleLatest = useEffectEvent(handle);
+  useEffect(() => onEvent(type, (event) => handleLatest(event)), [type]);
+}
+
+/** False when there is no ready socket. Nothing is queued: send again on `ready`. */
+export function send(event: ClientEvent): boolean {
+  return link?.send(event) ?? false;
+}
+
+function disconnect(): void {
+  link?.close();
+  link = undefined;
+}
+
+/** Holds a socket open for as long as someone is signed in and the app is online. */
+export function keepSocketOpen(onLost: () => void): () => void {
+  function reconnect(): void {
+    disconnect();
+    const { token } = useSession.getState();
+    if (!token || !isOnline()) return;
+    link = new SocketLink({
+      url: serverAddress().replace(/^http/, 'ws') + SOCKET_PATH,
+      token,
+      onEvent: (event) => listeners.forEach((listener) => listener(event)),
+      onLost,
+      onTokenRefused: () => void tokenRefused(token),
+    });
+  }
+
+  const stopFollowingToken = useSession.subscribe(({ token }, previous) => {
+    if (token !== previous.token) reconnect();
+  });
+  const stopFollowingNetwork = onOnlineChange(reconnect);
+  // iOS suspends a socket in the background, and may report its death much later.
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') reconnect();
+  });
+
+  return () => {
+    stopFollowingToken();
+    stopFollowingNetwork();
+    foreground.remove();
+    disconnect();
+  };
+}

@@ -1,0 +1,43 @@
+import { api } from '@hantar/core';
+import { onlineManager } from '@tanstack/react-query';
+import { call } from '../server/api.ts';
+import { isOnline, onOnlineChange, watchConnection } from '../server/connection.ts';
+import { startCrashReports } from '../crash/index.ts';
+import { holdFirstReads, releaseReads } from '../data/first-reads.ts';
+import { applyLiveUpdates } from '../data/live-updates.ts';
+import { keepCachePerUser } from '../data/offline-cache.ts';
+import { keepPageOffline } from '../device/offline-page';
+import { followOtherTabs } from './other-tabs';
+import { retryRevocations, revoke } from '../server/revocations.ts';
+import { restoreSession } from '../session/session.ts';
+import { keepSocketOpen } from '../server/socket.ts';
+
+/** Any call records whether the server answers, so the outcome itself is of no interest. */
+function probeServer(): void {
+  call(api.meta.get).catch(() => undefined);
+}
+
+/** Starts all that runs behind the screens, and returns the function that stops it. */
+export function startServices(): () => void {
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(isOnline());
+    return onOnlineChange(setOnline);
+  });
+  const stops = [
+    startCrashReports(),
+    watchConnection(probeServer),
+    onOnlineChange((online) => online && retryRevocations()),
+    keepCachePerUser(),
+    applyLiveUpdates(),
+    holdFirstReads(),
+    keepSocketOpen(() => {
+      releaseReads();
+      probeServer();
+    }),
+    followOtherTabs(),
+  ];
+  keepPageOffline();
+  void restoreSession(revoke);
+  retryRevocations();
+  return () => stops.forEach((stop) => stop());
+}

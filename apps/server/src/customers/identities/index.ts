@@ -1,0 +1,27 @@
+import { HOUR } from '@hantar/core';
+import { lte } from 'drizzle-orm';
+import type { Subject } from '../../platform/services.ts';
+import type { Timer } from '../../platform/timers.ts';
+import { recordHashes, retireHashes } from './hashes.ts';
+import { identityHashes } from './tables.ts';
+
+const forgetHashes: Timer = {
+  kind: 'forget_identity_hashes',
+  every: HOUR,
+  async run({ db, clock }) {
+    await db.delete(identityHashes).where(lte(identityHashes.keptUntil, clock.now()));
+  },
+};
+
+/** Recognises one person behind several accounts, for the bonuses that each person gets once. */
+export const identitiesSubject: Subject = {
+  timers: [forgetHashes],
+  reactions: {
+    'account.created': (work, { user }) => recordHashes(work, user),
+    async 'account.changed'(work, { user }) {
+      await retireHashes(work, user.id);
+      await recordHashes(work, user);
+    },
+    'account.deleting': (work, { user }) => retireHashes(work, user.id),
+  },
+};

@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables.ts';
+import { instant, position, primaryId } from '../../platform/database/columns.ts';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: primaryId(),
+    position: position(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    orderId: uuid(),
+    link: text().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    read: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.position),
+    index('notifications_unread_index')
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
+  ],
+);
+export type NotificationRow = typeof notifications.$inferSelect;

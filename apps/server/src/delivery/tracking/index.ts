@@ -1,0 +1,56 @@
+import { api, dispatchApi, hasEnded, isUnderWay, stopParams } from '@hantar/core';
+import type { z } from 'zod';
+import { getOrder, getStops } from '../../ordering/orders/store.ts';
+import type { Subject } from '../../platform/services.ts';
+import { Positions } from './positions.ts';
+import { sendProof } from './proofs.ts';
+import { addRecipientRoutes } from '../../views/recipient/routes.ts';
+
+const REPORT_BODY_LIMIT = 512 * 1024;
+
+export const trackingSubject: Subject = {
+  mount(router, services) {
+    const { db } = services;
+    const positions = new Positions(services);
+
+    router.handle(
+      dispatchApi.reportPositions,
+      async ({ body }) => ({ lostJobs: await positions.report(body.items) }),
+      { bodyLimit: REPORT_BODY_LIMIT },
+    );
+
+    router.handle(api.tracking.snapshot, async ({ userId, params: { id } }) => {
+      const order = await getOrder(db, { id, userId });
+      if (!isUnderWay(order.status)) return { location: null, approach: null };
+      const [pickup] = await getStops(db, id);
+      return { location: await positions.lastOf(order), approach: pickup?.leg ?? null };
+    });
+
+    router.app.get<{ Params: z.output<typeof stopParams> }>(
+      '/orders/:id/stops/:seq/proof',
+      {
+        schema: {
+          summary: 'A finished stop’s photo',
+          tags: ['orders'],
+          security: [{ customer: [] }],
+          params: stopParams,
+        },
+        preParsing: (request) => router.admit(request, 'customer'),
+      },
+      async ({ params: { id, seq }, caller }, reply) => {
+        await getOrder(db, { id, userId: caller?.userId ?? '' });
+        await sendProof(db, reply, (await getStops(db, id))[seq]);
+      },
+    );
+
+    addRecipientRoutes(router, services, positions);
+  },
+
+  reactions: {
+    async 'order.moved'(work, { order, move }) {
+      if (move === 'drop_out' || hasEnded(order.status)) {
+        work.signals.push({ kind: 'released', orderId: order.id });
+      }
+    },
+  },
+};

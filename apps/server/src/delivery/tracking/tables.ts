@@ -1,0 +1,21 @@
+import { customType, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { stops } from '../../ordering/orders/tables.ts';
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+/** Kept in the database, so that every server process has them and a backup holds them. */
+export const proofs = pgTable('proofs', {
+  stopId: uuid()
+    .primaryKey()
+    .references(() => stops.id, { onDelete: 'cascade' }),
+  mediaType: text().notNull(),
+  image: bytes().notNull(),
+});
+
+export const recipientLinks = pgTable('recipient_links', {
+  stopId: uuid()
+    .primaryKey()
+    .references(() => stops.id, { onDelete: 'cascade' }),
+  /** Not hashed: the sender may ask for it again, and it opens less than this database holds. */
+  token: text().notNull().unique(),
+});

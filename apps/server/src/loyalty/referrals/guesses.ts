@@ -1,0 +1,29 @@
+import { MINUTE } from '@hantar/core';
+import { refund, spend } from '../../customers/accounts/attempts.ts';
+import type { Limits } from '../../customers/accounts/limits.ts';
+import type { Services } from '../../platform/services.ts';
+import { findInviter } from './terms.ts';
+
+/** A code gives away a first name, so nobody may try many. */
+const UNKNOWN_CODES: Limits = {
+  name: 'referral_codes_tried',
+  reason: 'There have been too many wrong referral codes. Try again in',
+  each: [{ per: 'address', max: 20, window: MINUTE }],
+};
+
+/**
+ * Counts an unknown code against the caller's network address, and refuses every code once there
+ * have been too many. Each call that takes a code makes this one first, outside its own
+ * transaction, where a refusal would undo the count.
+ */
+export async function limitCodeGuesses(
+  { transact }: Services,
+  code: string | undefined,
+  address: string,
+): Promise<void> {
+  if (code === undefined) return;
+  await transact(async (work) => {
+    const spent = await spend(work, UNKNOWN_CODES, { identity: '', address });
+    if (await findInviter(work.db, code)) await refund(work, spent);
+  });
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import {
+  Refusal,
+  shortfallMessage,
+  type Reward,
+  type Shipment,
+  type Shipping,
+  type Voucher,
+} from '@hantar/core';
+import { eq } from 'drizzle-orm';
+import { getUser } from '../../customers/accounts/users.ts';
+import { onlyRow } from '../../platform/database/database.ts';
+import type { Work } from '../../platform/work.ts';
+import { causeKey } from './causes.ts';
+import { findEntry, postPoints } from './ledger.ts';
+import { getShipment, presentShipment } from './shipments.ts';
+import { getReward, takeStock } from './stock.ts';
+import { shipments, vouchers } from './tables.ts';
+import { issueVoucher, presentVoucher } from './vouchers.ts';
+
+type Redemption = Voucher | Shipment;
+
+interface RedeemRequest {
+  userId: string;
+  rewardId: string;
+  key?: string;
+  address?: Shipping;
+}
+
+async function getRedemption({ db, now }: Work, id: string): Promise<Redemption> {
+  const [voucher] = await db.select().from(vouchers).where(eq(vouchers.id, id));
+  return voucher ? presentVoucher(voucher, now) : presentShipment(await getShipment(db, id));
+}
+
+async function hand(work: Work, reward: Reward, request: RedeemRequest): Promise<Redemption> {
+  const { userId, rewardId, address } = request;
+  const { title, costPoints, valueCents } = reward;
+  if (valueCents !== null) {
+    return presentVoucher(await issueVoucher(work, { userId, rewardId, valueCents }), work.now);
+  }
+  if (!address) throw new Refusal('invalid', 'Give an address to send it to.', 'address');
+  const rows = await work.db
+    .insert(shipments)
+    .values({ userId, rewardId, title, costPoints, address, createdAt: work.now })
+    .returning();
+  return presentShipment(onlyRow(rows));
+}
+
+export async function redeem(work: Work, request: RedeemRequest): Promise<Redemption> {
+  const { userId, rewardId, key = randomUUID() } = request;
+  const reward = getReward(rewardId);
+  const { pointsBalance } = await getUser(work.db, userId, 'lock');
+
+  const earlier = await findEntry(work.db, userId, causeKey('redeem', key));
+  if (earlier) {
+    const redemption = await getRedemption(work, earlier.refId);
+    if (redemption.rewardId === rewardId) return redemption;
+    throw new Refusal('invalid', 'That key has been used for another reward.', 'key');
+  }
+
+  const shortfall = shortfallMessage(reward, pointsBalance);
+  if (shortfall) throw new Refusal('not_enough_points', shortfall);
+  await takeStock(work.db, reward);
+  const redemption = await hand(work, reward, request);
+  await postPoints(work, userId, {
+    delta: -reward.costPoints,
+    cause: { kind: 'redeem', key, redemptionId: redemption.id, title: reward.title },
+  });
+  return redemption;
+}

@@ -1,0 +1,39 @@
+import { api, DAY, HOUR } from '@hantar/core';
+import { eq, lt } from 'drizzle-orm';
+import { after } from '../../platform/clock.ts';
+import type { Subject } from '../../platform/services.ts';
+import type { Timer } from '../../platform/timers.ts';
+import { estimate } from './estimates.ts';
+import { createQuote, getQuote, presentQuote } from './quotes.ts';
+import { quotes } from './tables.ts';
+
+/** Quotes hold contacts and addresses, so they go a day after they expire. */
+const sweepQuotes: Timer = {
+  kind: 'quotes.sweep',
+  every: HOUR,
+  async run({ db, clock }) {
+    await db.delete(quotes).where(lt(quotes.expiresAt, after(clock.now(), -DAY)));
+  },
+};
+
+export const quotesSubject: Subject = {
+  mount(router, services) {
+    router.handle(api.estimates.create, ({ body }) => estimate(services, body), { perMinute: 300 });
+
+    router.handle(
+      api.quotes.create,
+      async ({ userId, body }) => presentQuote(await createQuote(services, userId, body)),
+      { perMinute: 120 },
+    );
+
+    router.handle(api.quotes.get, async ({ userId, params }) =>
+      presentQuote(await getQuote(services.db, userId, params.id)),
+    );
+  },
+  timers: [sweepQuotes],
+  reactions: {
+    async 'account.deleting'({ db }, { user }) {
+      await db.delete(quotes).where(eq(quotes.userId, user.id));
+    },
+  },
+};

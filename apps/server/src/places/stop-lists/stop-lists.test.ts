@@ -1,0 +1,276 @@
+import { api, isSamePoint, STOP_LIST_TOO_LARGE, STOP_LIST_TOO_LONG } from '@hantar/core';
+import { startTestDemo, type TestCustomer, type TestDemo } from '@hantar/testing';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+let demo: TestDemo;
+let customer: TestCustomer;
+beforeAll(async () => {
+  demo = await startTestDemo();
+  customer = await demo.signUp();
+});
+afterAll(() => demo.close());
+
+const paste = (...lines) => customer.call(api.stopLists.read, { body: { text: lines.join('\n') } });
+const rowsOf = async (...lines) => (await paste(...lines)).rows;
+const codesOf = (row) => row.problems.map(({ code }) => code);
+const fieldsOf = (row) => [
+  row.contactName,
+  row.contactPhone,
+  row.place?.postalCode,
+  row.unit,
+  row.note,
+  ...codesOf(row),
+];
+
+const THREE_STOPS = [
+  ['Mei Ling', '+6591110001', '819666', '#B1-201', 'Ring twice, then wait'],
+  ['Hafiz', '+6562220002', '098585', '#02-33', null],
+  ['Devi', '+6583330003', '238839', null, 'Fragile'],
+];
+
+describe('the same three stops', () => {
+  it.each(
+    Object.entries({
+      'a spreadsheet': [
+        'Remarks\tZip\tCustomer Name\tQty\tH/P\tUnit #\tStreet',
+        '"Ring twice,\nthen wait"\t819666\tMei Ling\t2\t9111 0001\tb1-201\t78 Airport Blvd',
+        '-\t98585\tHafiz\t1\t62220002.0\t2-33\t1 HarbourFront Walk',
+        'Fragile\t238,839\tDevi\t4\t6583330003\tN/A\t68 Orchard Road',
+      ],
+      'a titled CSV from Windows': [
+        '\ufeffHampers for June;;;\r',
+        ';;;\r',
+        'NAME;Contact;Delivery address;Delivery notes\r',
+        'Mei Ling;+65 9111 0001;78 Airport Boulevard #B1-201 S819666;Ring twice, then wait\r',
+        ';;;\r',
+        'Hafiz;6222-0002;"1 HarbourFront Walk; #02-33";\r',
+        'NAME;Contact;Delivery address;Delivery notes\r',
+        'Devi;83330003;238839;Fragile\r',
+      ],
+      'cells with no headings': [
+        '1\tMei Ling\t91110001\t78 Airport Boulevard\tB1-201\t819666\tRing twice, then wait',
+        '2\tHafiz\t62220002\t1\tHarbourFront Walk\t#02-33\t98585',
+        '3\tDevi\t83330003\tPlaza Singapura\t\t\tFragile',
+      ],
+      'a form’s answers': [
+        'Timestamp,Your name,Mobile (for delivery),Full address (incl. unit no.),Anything else we should know?',
+        '3/6/2027 10:11:12,Mei Ling,91110001,"78 Airport Blvd, #B1-201","Ring twice, then wait"',
+        '3/6/2027 10:12:40,Hafiz,62220002,1 HarbourFront Walk 02-33,',
+        '3/6/2027 11:02:05,Devi,83330003,68 Orchard Road,Fragile',
+      ],
+      'a shop’s export that also names the buyer': [
+        'Name,Customer,Phone,Shipping Name,Shipping Zip,Shipping Phone,Unit,Floor,Notes',
+        '#1001,Bob,90000001,Mei Ling,819666,91110001,201,B1,"Ring twice, then wait"',
+        '#1002,Cy,90000002,Hafiz,098585,62220002,33,2,',
+        '#1003,Di,90000003,Devi,238839,83330003,,,Fragile',
+        ',Total,,3,,,,,',
+      ],
+      'a conversation': [
+        '03/06/2027, 08:01 - Mei: Mei Ling, S819666 #B1-201, Ring twice, then wait',
+        '03/06/2027, 08:01 - Mei: 91110001',
+        '03/06/2027, 08:02 - Shop: ok thanks',
+        '03/06/2027, 08:05 - Haf: Hafiz 62220002',
+        '03/06/2027, 08:05 - Haf: 1 HarbourFront Walk',
+        '03/06/2027, 08:06 - Haf: #02-33',
+        '03/06/2027, 08:09 - Haf: Devi, 83330003, 238839, Fragile',
+        '03/06/2027, 08:10 - Shop: Total: 3 hampers',
+      ],
+      'a Markdown table': [
+        '| Name | Phone | Postal code | Unit | Note |',
+        '|---|---|---|---|---|',
+        '| Mei Ling | 91110001 | 819666 | #B1-201 | Ring twice, then wait |',
+        '| Hafiz | 62220002 | 098585 | #02-33 | |',
+        '| Devi | 83330003 | 238839 | | Fragile |',
+      ],
+      'one on each line': [
+        'Friday run',
+        '1. Mei Ling 91110001 78 Airport Blvd #B1 - 201 Singapore 819666 Ring twice, then wait',
+        '2) 1 HarbourFront Walk, #02-33, S(098585) / Hafiz / tel 6222 0002',
+        '- Devi，Plaza Singapura，８３３３０００３，Fragile',
+      ],
+      'blocks with no gaps': [
+        'Mei Ling',
+        '9111 0001',
+        '78 Airport Boulevard',
+        '#B1-201',
+        '819666',
+        'Ring twice, then wait',
+        'Hafiz',
+        '6222 0002',
+        '1 HarbourFront Walk #02-33',
+        'Devi',
+        '8333 0003',
+        '68 Orchard Road',
+        'Fragile',
+      ],
+      'an iPhone chat': [
+        '\u200e[3/6/27, 8:01:09\u202fAM] Shop: *Name:* Mei Ling',
+        '*Contact no.:* \u202a+65 9111 0001\u202c',
+        '',
+        '*Address:* Jewel Changi Airport, #B1-201',
+        '*Remarks:* Ring twice, then wait',
+        '[3/6/27, 8:02:00\u202fAM] Shop: \u200eimage omitted',
+        '[3/6/27, 8:05:41\u202fAM] Shop: Name: Hafiz Tel: 62220002 Address: VivoCity #02-33',
+        '[3/6/27, 8:09:12\u202fAM] Shop: 68 Orchard Rd',
+        'Devi 8333 0003',
+        'Fragile',
+      ],
+      'an Android chat': [
+        '03/06/2027, 08:00 - Messages and calls are end-to-end encrypted.',
+        '03/06/2027, 08:01 - +65 9000 0000: Mei Ling, 91110001, S819666 #B1-201, Ring twice, then wait',
+        'Hafiz, 62220002, S098585 #02-33',
+        '03/06/2027, 08:02 - Shop: <Media omitted>',
+        '03/06/2027, 08:09 - Shop: Name - Devi',
+        'HP - 83330003',
+        'Postal code: 238839',
+        'Note: Fragile',
+      ],
+    }),
+  )('are read from %s', async (_, lines) => {
+    expect((await rowsOf(...lines)).map(fieldsOf)).toEqual(THREE_STOPS);
+  });
+});
+
+describe('a doubtful row', () => {
+  it.each([
+    ['Ann, 68 Orchard Road', 'no_phone'],
+    ['Ann, 9111 000, 68 Orchard Road', 'bad_phone'],
+    ['Ann, +60 12 345 6789, 68 Orchard Road', 'bad_phone'],
+    ['Ann, 9111 0001 / 9111 0002, 68 Orchard Road', 'several_phones'],
+    ['9111 0001, 68 Orchard Road', 'no_name'],
+    ['Name: Ann, HP: 9111 0001, Unit: upstairs, Address: 238839', 'bad_unit'],
+    ['Ann, 9111 0001', 'no_address'],
+    ['Ann, 9111 0001, same as last week', 'address_not_found'],
+    ['Ann, 9111 0001, Changi Airport Terminal', 'ambiguous'],
+    ['Ann, 9111 0001, 68 Orchard Road 990001', 'unknown_postal_code'],
+    ['Ann, 9111 0001, 68 Orchard Road 819666', 'postal_code_mismatch'],
+    ['Ann, 9111 0001, 238839, 819666', 'several_addresses'],
+  ])('"%s" is kept, and flagged %s', async (line, code) => {
+    const [row, ...others] = await rowsOf(line);
+    expect([row.source, codesOf(row), others]).toEqual([line, [code], []]);
+    expect(row[row.problems[0].field]).toBeNull();
+  });
+
+  it('offers both places when the address and the postal code disagree', async () => {
+    const [{ candidates }] = await rowsOf('Ann, 9111 0001, 68 Orchard Road 819666');
+    expect(candidates.map(({ postalCode }) => postalCode)).toEqual(['238839', '819666']);
+  });
+
+  it('offers a message’s sender as the contact, without assuming it', async () => {
+    const rows = await rowsOf(
+      '03/06/2027, 08:01 - Ann Lee: 238839 hp 91110001',
+      '03/06/2027, 08:02 - +65 9111 0002: Ben, 819666',
+      '03/06/2027, 08:03 - Cy: 91110003',
+    );
+    expect(rows).toMatchObject([
+      { contactName: null, problems: [{ code: 'no_name', suggestions: ['Ann Lee'] }] },
+      { contactPhone: null, problems: [{ code: 'no_phone', suggestions: ['9111 0002'] }] },
+      { contactPhone: '+6591110003', place: null },
+    ]);
+  });
+
+  it('keeps a note of over 500 characters, and flags it', async () => {
+    const note = 'Ring. '.repeat(90).trim();
+    const [row] = await rowsOf(`Ann, 9111 0001, 238839, ${note}`);
+    expect(row).toMatchObject({ note, problems: [{ code: 'long_note', field: 'note' }] });
+  });
+
+  it('does not borrow from the row beside it', async () => {
+    const rows = await rowsOf('Ann, 9111 0001, same as last week', 'Ben, 68 Orchard Road');
+    expect(rows.map(codesOf)).toEqual([['address_not_found'], ['no_phone']]);
+  });
+
+  it('does not swallow the rows after a quote that never closes', async () => {
+    const rows = await rowsOf(
+      'Name,Phone,Postal,Note',
+      'Ann,91110001,238839,"Big',
+      'Ben,91110002,819666,',
+    );
+    expect(rows.map((row) => row.contactName)).toEqual(['Ann', 'Ben']);
+  });
+});
+
+describe('a pasted list', () => {
+  it('gives back its titles and headings, which are not stops', async () => {
+    const { headings } = await paste('Hampers,,', 'Name,Phone,Postal', 'Ann,91110001,238839');
+    expect(headings).toEqual(['Hampers,,', 'Name,Phone,Postal']);
+  });
+
+  it('leaves the numbers in a note alone', async () => {
+    const note = 'If out call 9111 0009, gate code 123456';
+    const [row] = await rowsOf('Ann', '9111 0001', '68 Orchard Road #03-04', note);
+    expect(fieldsOf(row)).toEqual(['Ann', '+6591110001', '238839', '#03-04', note]);
+  });
+
+  it('finds where a name ends and a street begins, with nothing between them', async () => {
+    const [row] = await rowsOf('Dr Ong 68 Orchard Road 91110001');
+    expect(fieldsOf(row)).toEqual(['Dr Ong', '+6591110001', '238839', null, null]);
+  });
+
+  it('keeps names and notes as they were written', async () => {
+    const [row] = await rowsOf('陈美玲 👩‍🍳, 9111 0001, 238839, keep under 4 ℃');
+    expect(row).toMatchObject({ contactName: '陈美玲 👩‍🍳', note: 'keep under 4 ℃' });
+  });
+
+  it('marks an address that the map lacks as approximate, and keeps its text', async () => {
+    const [row] = await rowsOf('Ann, 9111 0001, Blk 808 Yishun St 81 #11-22 760808');
+    expect(row).toMatchObject({
+      unit: '#11-22',
+      place: { line: 'Blk 808 Yishun St 81 760808', approximate: true },
+      problems: [],
+    });
+  });
+
+  it('puts one building at one point, however it is written', async () => {
+    const [a, b] = await rowsOf('Ann, 9111 0001, Plaza Singapura', 'Ben, 9111 0002, 238839');
+    expect(isSamePoint(a.place, b.place)).toBe(true);
+  });
+
+  it('loses no line of any text', async () => {
+    const part = fc.constantFrom(
+      'Ann',
+      '9111 0001',
+      '238839',
+      '#01-02',
+      '5',
+      'Blk 3 Some Rd',
+      'Note:',
+      '"',
+      ',',
+      '\t',
+      ' ',
+      '\n',
+      '\n\n',
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(part, { maxLength: 30 }), async (parts) => {
+        const text = `Ben ${parts.join('')}`;
+        const { rows, headings } = await paste(text);
+        const lettersOf = (texts) => texts.join('').match(/\w/g).sort();
+        expect(lettersOf([...headings, ...rows.map((row) => row.source)])).toEqual(
+          lettersOf([text]),
+        );
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+
+  it('may have 200 rows and no more', async () => {
+    const lines = Array.from({ length: 201 }, (_, at) => `Ann, ${91110000 + at}, ${560000 + at}`);
+    expect(await rowsOf(...lines.slice(1))).toHaveLength(200);
+    await expect(paste(...lines)).rejects.toMatchObject({
+      code: 'too_large',
+      message: STOP_LIST_TOO_LONG,
+    });
+  });
+
+  it('is refused when it is empty, over 100 KB or from a visitor', async () => {
+    await expect(paste(' ')).rejects.toThrow('Paste a list of stops.');
+    await expect(paste('Name,Phone,Address')).rejects.toThrow('no stops');
+    await expect(paste('陈'.repeat(34_000))).rejects.toThrow(STOP_LIST_TOO_LARGE);
+    await expect(demo.call(api.stopLists.read, { body: { text: '238839' } })).rejects.toMatchObject(
+      { code: 'signed_out' },
+    );
+  });
+});

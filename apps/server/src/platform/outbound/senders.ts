@@ -1,0 +1,84 @@
+import { Refusal, SECOND } from '@hantar/core';
+import { createTransport } from 'nodemailer';
+import type { Services } from '../services.ts';
+import { requireOutboundSettings } from './settings.ts';
+
+export interface Sms {
+  /** In E.164. */
+  to: string;
+  text: string;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** Each resolves once the provider has taken the message, or throws a refusal fit to show. */
+export interface Senders {
+  sendSms(sms: Sms): Promise<void>;
+  sendMail(mail: Mail): Promise<void>;
+}
+
+/** Shorter than the app's patience, so that the customer hears why. */
+const TIMEOUT = 10 * SECOND;
+
+/** A provider's error text may quote the recipient, so only its kind is logged. */
+function kindOf(error: unknown): unknown {
+  if (!(error instanceof Error)) return undefined;
+  return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
+}
+
+export function createSenders({ config, log }: Pick<Services, 'config' | 'log'>): Senders {
+  const settings = requireOutboundSettings(config.outbound);
+  const { SMTP_USER: user, SMTP_PASSWORD: pass } = settings;
+  const smtp = createTransport({
+    host: settings.SMTP_HOST,
+    port: settings.SMTP_PORT,
+    // Port 465 is encrypted from the start. On any other, a server could otherwise decline to be.
+    requireTLS: config.mode === 'production',
+    tls: { ca: settings.SMTP_CA },
+    auth: user === undefined ? undefined : { user, pass },
+    dnsTimeout: TIMEOUT,
+    connectionTimeout: TIMEOUT,
+    greetingTimeout: TIMEOUT,
+    socketTimeout: TIMEOUT,
+  });
+
+  return {
+    async sendSms({ to, text }) {
+      const outcome = await fetch(settings.SMS_WEBHOOK_URL, {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${settings.SMS_WEBHOOK_KEY}`,
+          'content-type': 'application/json',
+        },
+        body: JSON.stringify({ to, from: settings.SMS_SENDER, text }),
+        redirect: 'manual',
+        signal: AbortSignal.timeout(TIMEOUT),
+      }).then(
+        async (response) => {
+          await response.body?.cancel();
+          return { ok: response.ok, reason: response.status };
+        },
+        (error: unknown) => ({ ok: false, reason: kindOf(error) }),
+      );
+      if (outcome.ok) return;
+      log.error({ reason: outcome.reason }, 'The SMS webhook did not take a message');
+      throw new Refusal('unavailable', 'We could not send the text message. Please try again.');
+    },
+
+    async sendMail(mail) {
+      try {
+        await smtp.sendMail({ from: settings.MAIL_FROM, ...mail });
+      } catch (error) {
+        log.error({ reason: kindOf(error) }, 'The mail server did not take a message');
+        throw new Refusal(
+          'unavailable',
+          'We could not send the email. Check the address and try again.',
+        );
+      }
+    },
+  };
+}

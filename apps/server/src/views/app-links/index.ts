@@ -1,0 +1,30 @@
+import { PHONE_APP_ID, PHONE_APP_PATHS } from '@hantar/core';
+import type { Subject } from '../../platform/services.ts';
+
+const UNLISTED = { schema: { hide: true } };
+
+/** Vouches for the phone app, without which iOS and Android open this host's links in a browser. */
+export const appLinksSubject: Subject = {
+  mount({ app }, { config }) {
+    const { APPLE_TEAM_ID, ANDROID_CERT_SHA256 } = config.appLinks;
+
+    if (APPLE_TEAM_ID) {
+      const appIDs = [`${APPLE_TEAM_ID}.${PHONE_APP_ID}`];
+      const components = PHONE_APP_PATHS.map((path) => ({ '/': `${path}*` }));
+      app.get('/.well-known/apple-app-site-association', UNLISTED, () => ({
+        applinks: { details: [{ appIDs, components }] },
+      }));
+    }
+
+    if (ANDROID_CERT_SHA256) {
+      const target = {
+        namespace: 'android_app',
+        package_name: PHONE_APP_ID,
+        sha256_cert_fingerprints: ANDROID_CERT_SHA256,
+      };
+      app.get('/.well-known/assetlinks.json', UNLISTED, () => [
+        { relation: ['delegate_permission/common.handle_all_urls'], target },
+      ]);
+    }
+  },
+};

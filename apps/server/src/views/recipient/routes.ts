@@ -1,0 +1,59 @@
+import { api, Refusal } from '@hantar/core';
+import { getStops } from '../../ordering/orders/store.ts';
+import type { Router } from '../../platform/http/router.ts';
+import type { Services } from '../../platform/services.ts';
+import type { Positions } from '../../delivery/tracking/positions.ts';
+import { sendProof } from '../../delivery/tracking/proofs.ts';
+import { SCRIPT, STYLESHEET } from './assets.ts';
+import { followLink, issueLinks, LINK_PATH } from './links.ts';
+import { drawMap, ZOOMS } from './map.ts';
+import { expiredPage, recipientPage } from './page.ts';
+import { mayShowProof, recipientView } from './view.ts';
+
+interface ByToken {
+  Params: { token: string; zoom?: string };
+}
+
+const UNLISTED = { schema: { hide: true } };
+
+export function addRecipientRoutes(router: Router, services: Services, positions: Positions): void {
+  const { db, geo, clock } = services;
+  const { app } = router;
+
+  router.handle(api.tracking.links, async ({ userId, params: { id } }) => {
+    const links = await issueLinks(db, { id, userId });
+    const base = services.publicUrl() + LINK_PATH;
+    const items = links.map(({ seq, token }) => ({ seq, url: `${base}/${token}` }));
+    return { items, nextCursor: null };
+  });
+
+  app.get(`${LINK_PATH}/page.css`, UNLISTED, (_, reply) => reply.type('text/css').send(STYLESHEET));
+  app.get(`${LINK_PATH}/page.js`, UNLISTED, (_, reply) =>
+    reply.type('text/javascript').send(SCRIPT),
+  );
+
+  app.get<ByToken>(`${LINK_PATH}/:token`, UNLISTED, async ({ params: { token } }, reply) => {
+    reply.type('text/html; charset=utf-8');
+    const target = await followLink(services, token);
+    if (!target) return reply.status(404).send(expiredPage().text);
+    const fix = await positions.lastOf(target.order);
+    // Read after the fix, so that a fix from beyond this stop is never taken for one before it.
+    const route = await getStops(db, target.order.id);
+    const stop = route[target.stop.seq] ?? target.stop;
+    const view = recipientView({ ...target, stop }, route, fix, clock.now());
+    return recipientPage(view, token, geo.info.credits).text;
+  });
+
+  app.get<ByToken>(`${LINK_PATH}/:token/proof`, UNLISTED, async ({ params }, reply) => {
+    const stop = (await followLink(services, params.token))?.stop;
+    await sendProof(db, reply, stop && mayShowProof(stop) ? stop : undefined);
+  });
+
+  app.get<ByToken>(`${LINK_PATH}/:token/map/:zoom`, UNLISTED, async ({ params }, reply) => {
+    const target = await followLink(services, params.token);
+    const zoom = ZOOMS.find((each) => String(each) === params.zoom);
+    if (!target || !zoom) throw new Refusal('not_found', 'There is no such map.');
+    const map = await drawMap(geo, target.stop.details, zoom);
+    return reply.type('image/svg+xml').send(map.text);
+  });
+}
