@@ -3,6 +3,7 @@ import { phoneField } from '../fields/phone.ts';
 import { lineField, optionalField, paragraphField } from '../fields/text.ts';
 import { unitField } from '../fields/unit.ts';
 import { isSamePoint, latLngSchema, type LatLng } from '../geometry.ts';
+import { windowSchema } from './window.ts';
 
 export const MAX_DROPS = 24;
 export const TOO_MANY_DROPS = `A booking takes at most ${MAX_DROPS} drop-offs.`;
@@ -20,6 +21,11 @@ export const stopFields = latLngSchema.extend({
   line: lineField('an address', 200),
   postalCode: optionalField(z.string().regex(/^\d{6}$/, 'A postal code has six digits.')),
   note: optionalField(paragraphField('the note', 500)),
+  /** The sender's own name for this drop, such as a shop's order number. */
+  reference: optionalField(lineField('the reference', 60)),
+  /** What to hand over here: "2 pandan cakes". */
+  item: optionalField(lineField('the item', 300)),
+  window: windowSchema.optional(),
   /** The other recipients at a stop that was merged from several at one place. */
   mergedContacts: z.array(contactFields).max(MAX_DROPS).optional(),
 });
@@ -33,6 +39,9 @@ export const stopDetailsSchema = latLngSchema.extend({
   contactName: z.string(),
   contactPhone: z.string(),
   note: z.string().optional(),
+  reference: z.string().optional(),
+  item: z.string().optional(),
+  window: windowSchema.optional(),
   mergedContacts: z
     .array(
       z.object({ contactName: z.string(), contactPhone: z.string(), unit: z.string().optional() }),
