@@ -5,7 +5,7 @@ import { TripMap } from '../../components/TripMap.tsx';
 import { radius, shadows, space } from '../../theme/index.ts';
 import { Pill, Stack, Text } from '../../ui/index.ts';
 import { ApproximateNote } from './ApproximateNote.tsx';
-import { tripCaption } from './captions.ts';
+import { tripCaption } from '../../components/captions.ts';
 
 interface RoutePreviewProps {
   /** In the order entered, the pickup first. */

@@ -13,7 +13,7 @@ import { newDrop, newPickup } from './draft/new-stop.ts';
 import { changeDraftWithUndo, useDraft, useDraftWhileFocused } from './draft/store.ts';
 import { OptimiseSwitch } from './OptimiseSwitch.tsx';
 import { WaitingRowsNotice } from './paste/WaitingRowsNotice.tsx';
-import { PlacePicker, type PickedPlace } from './PlacePicker.tsx';
+import { PlacePicker, type PickedPlace } from '../places/PlacePicker.tsx';
 import { RoutePreview } from './RoutePreview.tsx';
 import { StepFooter } from './StepFooter.tsx';
 import { RouteNotice } from './stops/RouteNotice.tsx';

@@ -7,7 +7,7 @@ import { useMeta } from '../../services/data/meta.ts';
 import { Row, Stack, Text } from '../../ui/index.ts';
 import { ApproximateNote } from './ApproximateNote.tsx';
 import { BookingPage } from './BookingPage.tsx';
-import { joinParts, tripCaption } from './captions.ts';
+import { joinParts, tripCaption } from '../../components/captions.ts';
 import { stopsProblem, timeProblem } from './draft/checks.ts';
 import { useDraft } from './draft/store.ts';
 import { compareVehicles, misfitMessage } from './parcel/parcel.ts';

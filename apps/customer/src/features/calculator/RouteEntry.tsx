@@ -17,8 +17,8 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
-import { tripCaption } from '../booking/captions.ts';
-import { PlacePicker, type PickedPlace } from '../booking/PlacePicker.tsx';
+import { tripCaption } from '../../components/captions.ts';
+import { PlacePicker, type PickedPlace } from '../places/PlacePicker.tsx';
 import type { CalculationProps } from './calculation.ts';
 
 interface RouteEntryProps extends CalculationProps {

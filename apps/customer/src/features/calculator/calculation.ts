@@ -1,5 +1,5 @@
 import type { OpenTrip, OrderType, Vehicle } from '@hantar/core';
-import type { PickedPlace } from '../booking/PlacePicker.tsx';
+import type { PickedPlace } from '../places/PlacePicker.tsx';
 import type { BookingStart } from '../booking/start-booking.ts';
 
 /** All that the customer has entered. Measures stay as typed, and each mode keeps its own entries. */

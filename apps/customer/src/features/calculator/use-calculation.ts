@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
-import { useSettled } from '../booking/picker/use-settled.ts';
+import { useSettled } from '../../components/use-settled.ts';
 import type { CalculationProps } from './calculation.ts';
 import { linkParamsOf, openLink, type OpenedLink } from './link.ts';
 

@@ -9,7 +9,7 @@ import { useOnline } from '../../services/server/connection.ts';
 import { useMeta } from '../../services/data/meta.ts';
 import { iconSize } from '../../theme/index.ts';
 import { ActionTile, Card, Hero, Icon, IconBadge, LinkRow, Row, Text } from '../../ui/index.ts';
-import { joinParts } from '../booking/captions.ts';
+import { joinParts } from '../../components/captions.ts';
 import { useDraft } from '../booking/draft/store.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
 

@@ -8,7 +8,7 @@ import { QueryState } from '../../components/QueryState.tsx';
 import { useNow } from '../../services/server/clock.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { EmptyState } from '../../ui/index.ts';
-import { useRecentOrders } from '../booking/use-recent-orders.ts';
+import { useRecentOrders } from '../places/use-recent-orders.ts';
 import { Checkout } from './Checkout.tsx';
 import { Confirmation } from './Confirmation.tsx';
 

@@ -9,7 +9,7 @@ import {
 } from '@hantar/core';
 import { z } from 'zod';
 import { NO_PARCEL, typedParcelSchema } from '../parcel/parcel.ts';
-import type { PickedPlace } from '../picker/picked-place.ts';
+import type { PickedPlace } from '../../places/picked-place.ts';
 
 /** A stop as entered so far: its contact may still be blank or mistyped. */
 export const draftStopSchema = stopDetailsSchema.extend({

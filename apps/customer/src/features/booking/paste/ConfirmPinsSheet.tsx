@@ -1,7 +1,7 @@
 import { countOf } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { Button, MenuGroup, LinkRow, Sheet, Text } from '../../../ui/index.ts';
-import { PlacePicker } from '../PlacePicker.tsx';
+import { PlacePicker } from '../../places/PlacePicker.tsx';
 import { titleOf, withPlace, type ReviewRow } from './review.ts';
 import { RowNumber } from './RowNumber.tsx';
 import { changeRow, confirmPins } from './store.ts';

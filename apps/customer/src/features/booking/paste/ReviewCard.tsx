@@ -12,8 +12,8 @@ import {
   Stack,
   Text,
 } from '../../../ui/index.ts';
-import { contactCaption } from '../captions.ts';
-import { CONTACT_INPUTS } from '../stops/contact-inputs.ts';
+import { contactCaption } from '../../../components/captions.ts';
+import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import {
   faultsOf,
   TEXT_FIELDS,

@@ -2,8 +2,8 @@ import type { Place } from '@hantar/core';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { MenuGroup, LinkRow, Stack, Text } from '../../../ui/index.ts';
-import { PlaceRow } from '../picker/PlaceRow.tsx';
-import { PlacePicker } from '../PlacePicker.tsx';
+import { PlaceRow } from '../../places/PlaceRow.tsx';
+import { PlacePicker } from '../../places/PlacePicker.tsx';
 import { withPlace, type ReviewRow } from './review.ts';
 import { changeRow } from './store.ts';
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Card, ListRow } from '../../../ui/index.ts';
-import { contactCaption } from '../captions.ts';
+import { contactCaption } from '../../../components/captions.ts';
 import { titleOf, type ReviewRow } from './review.ts';
 import { RowNumber } from './RowNumber.tsx';
 

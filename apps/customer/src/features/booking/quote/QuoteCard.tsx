@@ -21,7 +21,7 @@ import {
   type IconComponent,
 } from '../../../ui/index.ts';
 import { ApproximateNote } from '../ApproximateNote.tsx';
-import { joinParts, tripCaption } from '../captions.ts';
+import { joinParts, tripCaption } from '../../../components/captions.ts';
 import { QuoteStops } from './QuoteStops.tsx';
 
 interface QuoteCardProps {

@@ -2,7 +2,7 @@ import { countOf, type StopDetails } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { StopBadge } from '../../../components/StopBadge.tsx';
 import { Button, ListRow, Sheet, Stack } from '../../../ui/index.ts';
-import { contactCaption } from '../captions.ts';
+import { contactCaption } from '../../../components/captions.ts';
 
 /** The route's two ends, with the stops between them one tap away. */
 export function QuoteStops({ stops }: { stops: StopDetails[] }): ReactElement {

@@ -2,7 +2,7 @@ import { bestVoucher, formatDate, formatRoundMoney, type Voucher } from '@hantar
 import type { ReactElement } from 'react';
 import { serverNow } from '../../../services/server/clock.ts';
 import { ChoiceGroup, ChoiceRow, Sheet } from '../../../ui/index.ts';
-import { joinParts } from '../captions.ts';
+import { joinParts } from '../../../components/captions.ts';
 
 interface VoucherSheetProps {
   visible: boolean;

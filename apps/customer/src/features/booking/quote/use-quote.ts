@@ -6,7 +6,7 @@ import { call } from '../../../services/server/api.ts';
 import { endpointKey } from '../../../services/data/cache.ts';
 import { serverNow, useNow } from '../../../services/server/clock.ts';
 import type { QuoteRequest } from '../draft/checks.ts';
-import { useRecentOrders } from '../use-recent-orders.ts';
+import { useRecentOrders } from '../../places/use-recent-orders.ts';
 import { holdQuote, useHeldQuote, type HeldQuote } from './held-quote.ts';
 import { standingOf } from './standing.ts';
 

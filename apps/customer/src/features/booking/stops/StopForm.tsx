@@ -8,10 +8,10 @@ import { StopBadge } from '../../../components/StopBadge.tsx';
 import { Button, Footer, FormField, BlockHeading, Stack } from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
 import { useDraft } from '../draft/store.ts';
-import type { PickedPlace } from '../PlacePicker.tsx';
-import { CONTACT_INPUTS } from './contact-inputs.ts';
+import type { PickedPlace } from '../../places/PlacePicker.tsx';
+import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import { removeDropWithUndo } from './drop-actions.ts';
-import { PlaceChoice } from './PlaceChoice.tsx';
+import { PlaceChoice } from '../../places/PlaceChoice.tsx';
 
 const FIELDS = {
   contactName: true,

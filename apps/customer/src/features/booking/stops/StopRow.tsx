@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StopBadge } from '../../../components/StopBadge.tsx';
 import { makeStyles, radius, sizes, space } from '../../../theme/index.ts';
 import { Row, Stack, Text, Touchable } from '../../../ui/index.ts';
-import { contactCaption } from '../captions.ts';
+import { contactCaption } from '../../../components/captions.ts';
 import { stopProblem } from '../draft/checks.ts';
 import type { DraftStop } from '../draft/draft.ts';
 

@@ -19,9 +19,9 @@ import { refresh } from '../../../services/data/cache.ts';
 import { useOnline } from '../../../services/server/connection.ts';
 import { messageOf } from '../../../services/server/failures.ts';
 import { Banner, Button, Footer, FormField, Icon, SwitchRow } from '../../../ui/index.ts';
-import type { PickedPlace } from '../../booking/PlacePicker.tsx';
-import { CONTACT_INPUTS } from '../../booking/stops/contact-inputs.ts';
-import { PlaceChoice } from '../../booking/stops/PlaceChoice.tsx';
+import type { PickedPlace } from '../../places/PlacePicker.tsx';
+import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
+import { PlaceChoice } from '../../places/PlaceChoice.tsx';
 import { DeleteAddressButton } from './DeleteAddressButton.tsx';
 import { DiscardGuard } from './DiscardGuard.tsx';
 

@@ -8,7 +8,7 @@ import { messageOf } from '../../../services/server/failures.ts';
 import { useApiMutation } from '../../../services/data/queries.ts';
 import { iconSize, sizes, useTheme } from '../../../theme/index.ts';
 import { LinkRow, Row, showToast, Stack, Touchable } from '../../../ui/index.ts';
-import { addressCaption } from '../../booking/picker/saved-address.ts';
+import { addressCaption } from '../../places/saved-address.ts';
 
 interface AddressRowProps {
   address: Address;

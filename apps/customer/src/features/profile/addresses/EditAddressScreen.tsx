@@ -6,7 +6,7 @@ import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
 import { useApi } from '../../../services/data/queries.ts';
 import { EmptyState } from '../../../ui/index.ts';
-import { placeOf } from '../../booking/picker/saved-address.ts';
+import { placeOf } from '../../places/saved-address.ts';
 import { AddressForm } from './AddressForm.tsx';
 
 export function EditAddressScreen({ route }: ScreenProps<'EditAddress'>): ReactElement {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../../components/Page.tsx';
 import { useGoBack } from '../../../components/use-go-back.ts';
-import { PlacePicker, type PickedPlace } from '../../booking/PlacePicker.tsx';
+import { PlacePicker, type PickedPlace } from '../../places/PlacePicker.tsx';
 import { AddressForm } from './AddressForm.tsx';
 
 export function NewAddressScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { Place } from '@hantar/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { Icon, LinkRow } from '../../../ui/index.ts';
-import { joinParts } from '../captions.ts';
+import { Icon, LinkRow } from '../../ui/index.ts';
+import { joinParts } from '../../components/captions.ts';
 
 interface PlaceRowProps {
   place: Place;

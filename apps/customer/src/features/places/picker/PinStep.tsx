@@ -8,7 +8,7 @@ import { messageOf } from '../../../services/server/failures.ts';
 import { useApi } from '../../../services/data/queries.ts';
 import { sizes, space } from '../../../theme/index.ts';
 import { Banner, Button, Footer, IconBadge, ListRow } from '../../../ui/index.ts';
-import type { PickedPlace } from './picked-place.ts';
+import type { PickedPlace } from '../picked-place.ts';
 
 /** A place keeps its name wherever its pin goes. A bare pin takes that of the nearest address. */
 export interface PinStart {

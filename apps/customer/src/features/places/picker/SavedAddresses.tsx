@@ -4,8 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useApi } from '../../../services/data/queries.ts';
 import { MenuGroup, LinkRow } from '../../../ui/index.ts';
-import type { PickedPlace } from './picked-place.ts';
-import { addressCaption, placeOf } from './saved-address.ts';
+import type { PickedPlace } from '../picked-place.ts';
+import { addressCaption, placeOf } from '../saved-address.ts';
 
 interface SavedAddressesProps {
   /** Lists the favourites, or else the rest. */

@@ -9,10 +9,10 @@ import { QueryState } from '../../../components/QueryState.tsx';
 import { useApi } from '../../../services/data/queries.ts';
 import { space } from '../../../theme/index.ts';
 import { Button, EmptyState, MenuGroup, SearchField } from '../../../ui/index.ts';
-import type { PickedPlace } from './picked-place.ts';
-import { PlaceRow } from './PlaceRow.tsx';
+import type { PickedPlace } from '../picked-place.ts';
+import { PlaceRow } from '../PlaceRow.tsx';
 import { Shortcuts } from './Shortcuts.tsx';
-import { useSettled } from './use-settled.ts';
+import { useSettled } from '../../../components/use-settled.ts';
 
 interface SearchStepProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { Place } from '@hantar/core';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { MenuGroup, LinkRow, Pill, Text } from '../../../ui/index.ts';
-import { PlacePicker, type PickedPlace } from '../PlacePicker.tsx';
+import { MenuGroup, LinkRow, Pill, Text } from '../../ui/index.ts';
+import { PlacePicker, type PickedPlace } from './PlacePicker.tsx';
 
 interface PlaceChoiceProps {
   /** What the place is for, such as "Pickup". */

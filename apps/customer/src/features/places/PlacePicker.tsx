@@ -1,7 +1,7 @@
 import type { Place } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
-import type { PickedPlace } from './picker/picked-place.ts';
+import type { PickedPlace } from './picked-place.ts';
 import { PinStep, type PinStart } from './picker/PinStep.tsx';
 import { SearchStep } from './picker/SearchStep.tsx';
 

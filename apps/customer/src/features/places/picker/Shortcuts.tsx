@@ -8,9 +8,9 @@ import { call } from '../../../services/server/api.ts';
 import { messageOf } from '../../../services/server/failures.ts';
 import { currentLocation, LOCATION_PROBLEMS } from '../../../services/device/location.ts';
 import { Banner, MenuGroup, LinkRow } from '../../../ui/index.ts';
-import { contactCaption } from '../captions.ts';
+import { contactCaption } from '../../../components/captions.ts';
 import { useRecentOrders } from '../use-recent-orders.ts';
-import { recentStops, type PickedPlace } from './picked-place.ts';
+import { recentStops, type PickedPlace } from '../picked-place.ts';
 import { SavedAddresses } from './SavedAddresses.tsx';
 
 interface ShortcutsProps {

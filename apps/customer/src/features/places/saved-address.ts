@@ -1,5 +1,5 @@
 import type { Address } from '@hantar/core';
-import { contactCaption } from '../captions.ts';
+import { contactCaption } from '../../components/captions.ts';
 import type { PickedPlace } from './picked-place.ts';
 
 export function placeOf(address: Address): PickedPlace {
