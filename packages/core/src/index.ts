@@ -30,6 +30,7 @@ export * from './fields/measures.ts';
 export * from './fields/phone.ts';
 export * from './fields/text.ts';
 export * from './fields/unit.ts';
+export * from './fields/window.ts';
 export * from './geometry.ts';
 export * from './mercator.ts';
 export * from './loyalty/birthday.ts';
