@@ -26,7 +26,7 @@ test('a leap-day birthday is confirmed in words, and arrives while the app is op
   await demo.jumpTo(startOfDate('2027-02-28'));
   const celebration = page.getByRole('dialog', { name: 'Happy birthday, Mei!' });
   await expect(celebration).toContainText(
-    'You now have 200 points: 100 more points to a S$3 voucher.',
+    'You now have 200 points: enough for S$2 off after your first delivery.',
   );
   await expect(page.getByTestId('confetti')).toBeAttached();
   await expectAccessible(page);

@@ -52,6 +52,7 @@ export const REFUSAL_STATUS = {
   // Rewards
   voucher_unusable: 409,
   not_enough_points: 409,
+  delivery_needed: 409,
   out_of_stock: 409,
   card_expired: 409,
 

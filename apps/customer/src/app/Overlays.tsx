@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { keepChatFlowing } from '../features/chat/outbox.ts';
-import { Celebrations } from '../features/rewards/celebration/Celebrations.tsx';
+import { Celebrations } from '../features/celebration/Celebrations.tsx';
 import { notificationService } from '../services/push/push.ts';
 
 /**

@@ -108,6 +108,13 @@ export const rewardsApi = {
     summary: 'The catalogue, with its stock',
     reply: pageOf(rewardSchema),
   },
+  standing: {
+    method: 'GET',
+    path: '/rewards/standing',
+    access: 'customer',
+    summary: 'What decides which rewards the customer can redeem',
+    reply: z.object({ pointsBalance: z.int(), hasDelivered: z.boolean() }),
+  },
   redeem: {
     method: 'POST',
     path: '/rewards/:id/redeem',

@@ -8,7 +8,7 @@ import { useOnline } from '../../services/server/connection.ts';
 import { messageOf } from '../../services/server/failures.ts';
 import { useApiMutation } from '../../services/data/queries.ts';
 import { Button } from '../../ui/index.ts';
-import { Spotlight } from '../rewards/Spotlight.tsx';
+import { Spotlight } from '../../components/Spotlight.tsx';
 import { BirthdayField } from './BirthdayField.tsx';
 import { ConfirmBirthdayDialog } from './ConfirmBirthdayDialog.tsx';
 import { useToday } from './countdown.ts';

@@ -19,8 +19,8 @@ import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useApi } from '../../services/data/queries.ts';
 import { Card, ListRow, MenuGroup, LinkRow, Pill } from '../../ui/index.ts';
-import { Spotlight } from '../rewards/Spotlight.tsx';
-import { Terms } from '../rewards/Terms.tsx';
+import { Spotlight } from '../../components/Spotlight.tsx';
+import { Terms } from '../../components/Terms.tsx';
 import { AddBirthday } from './AddBirthday.tsx';
 import { countdownTo, useToday, wasPaidToday } from './countdown.ts';
 

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
 import { EmptyState } from '../../ui/index.ts';
 import { EarlierOrderNotice } from '../payment/EarlierOrderNotice.tsx';
-import { ReferralPromise } from '../rewards/ReferralPromise.tsx';
+import { ReferralPromise } from '../referral/ReferralPromise.tsx';
 import { BookingPage } from './BookingPage.tsx';
 import { quoteRequestOf, stopsProblem, type QuoteRequest } from './draft/checks.ts';
 import { useDraft } from './draft/store.ts';

@@ -11,7 +11,7 @@ import { makeStyles, radius, sizes, space } from '../../theme/index.ts';
 import { Icon, Row, Text, Touchable } from '../../ui/index.ts';
 import { NotificationsButton } from '../notifications/NotificationsButton.tsx';
 import { PointsCard } from '../rewards/PointsCard.tsx';
-import { ReferralPromise } from '../rewards/ReferralPromise.tsx';
+import { ReferralPromise } from '../referral/ReferralPromise.tsx';
 import { BookingActions } from './BookingActions.tsx';
 import { greetingAt } from './greeting.ts';
 import { HomeOrders } from './HomeOrders.tsx';

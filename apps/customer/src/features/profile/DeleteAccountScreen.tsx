@@ -23,7 +23,7 @@ import {
   Stack,
   Text,
 } from '../../ui/index.ts';
-import { Terms } from '../rewards/Terms.tsx';
+import { Terms } from '../../components/Terms.tsx';
 
 const CONFIRMATION = 'DELETE';
 

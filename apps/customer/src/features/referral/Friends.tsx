@@ -5,7 +5,7 @@ import { QueryState } from '../../components/QueryState.tsx';
 import { useNow } from '../../services/server/clock.ts';
 import { usePagedApi } from '../../services/data/queries.ts';
 import { MenuGroup, LinkRow, Pill } from '../../ui/index.ts';
-import { ShowMore } from '../rewards/ShowMore.tsx';
+import { ShowMore } from '../../components/ShowMore.tsx';
 
 const PROGRESS_PILLS = {
   joined: { label: 'No delivery yet', tone: 'amber' },

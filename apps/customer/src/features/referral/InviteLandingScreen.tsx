@@ -18,7 +18,7 @@ import { QueryState } from '../../components/QueryState.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { useSignedIn } from '../../services/session/session.ts';
 import { BrandMark, Card, EmptyState, Hero, Text } from '../../ui/index.ts';
-import { Terms } from '../rewards/Terms.tsx';
+import { Terms } from '../../components/Terms.tsx';
 import { MemberFooter, VisitorFooter, VisitorLinks } from './LandingActions.tsx';
 import { keepPendingCode } from './pending-code.ts';
 import { useInvitation } from './use-invitation.ts';

@@ -8,7 +8,7 @@ import { usePagedApi } from '../../services/data/queries.ts';
 import { space } from '../../theme/index.ts';
 import { EmptyState, MenuGroup, LinkRow, Pill, Text } from '../../ui/index.ts';
 import { iconOf } from './catalogue/reward-icons.ts';
-import { ShowMore } from './ShowMore.tsx';
+import { ShowMore } from '../../components/ShowMore.tsx';
 
 const STATUS_PILLS = {
   active: { label: 'Ready to use', tone: 'green' },

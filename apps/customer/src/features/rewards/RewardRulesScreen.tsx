@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { MenuGroup, LinkRow } from '../../ui/index.ts';
 import { ScratchOdds } from './scratch/ScratchOdds.tsx';
-import { Terms } from './Terms.tsx';
+import { Terms } from '../../components/Terms.tsx';
 
 const POINTS_TERMS = [
   {

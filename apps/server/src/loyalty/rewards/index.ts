@@ -1,5 +1,6 @@
 import { api, supportRewardsApi, type OrderMove } from '@hantar/core';
 import { eq } from 'drizzle-orm';
+import { getUser } from '../../customers/accounts/users.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services, Subject } from '../../platform/services.ts';
 import { claimCelebration, nextCelebration } from './celebrations.ts';
@@ -17,6 +18,7 @@ import {
   voidCard,
 } from './scratch-cards.ts';
 import { eraseShipments, listShipments, settleShipment } from './shipments.ts';
+import { standingOf } from './standing.ts';
 import { listRewards, setStock } from './stock.ts';
 import { celebrations, shipments } from './tables.ts';
 import { listVouchers, returnVoucher, takeVoucher } from './vouchers.ts';
@@ -30,6 +32,9 @@ function mountCustomerRoutes(router: Router, services: Services): void {
   router.handle(api.vouchers.list, ({ userId, query }) => listVouchers(services, userId, query));
 
   router.handle(api.rewards.list, async () => ({ items: await listRewards(db), nextCursor: null }));
+  router.handle(api.rewards.standing, async ({ userId }) =>
+    standingOf(db, await getUser(db, userId)),
+  );
   router.handle(api.rewards.redeem, ({ userId, params, body }) =>
     transact((work) => redeem(work, { ...body, userId, rewardId: params.id })),
   );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  redeemRefusal,
   Refusal,
-  shortfallMessage,
   type Reward,
   type Shipment,
   type Shipping,
@@ -14,6 +14,7 @@ import type { Work } from '../../platform/work.ts';
 import { causeKey } from './causes.ts';
 import { findEntry, postPoints } from './ledger.ts';
 import { getShipment, presentShipment } from './shipments.ts';
+import { standingOf } from './standing.ts';
 import { getReward, takeStock } from './stock.ts';
 import { shipments, vouchers } from './tables.ts';
 import { issueVoucher, presentVoucher } from './vouchers.ts';
@@ -49,7 +50,7 @@ async function hand(work: Work, reward: Reward, request: RedeemRequest): Promise
 export async function redeem(work: Work, request: RedeemRequest): Promise<Redemption> {
   const { userId, rewardId, key = randomUUID() } = request;
   const reward = getReward(rewardId);
-  const { pointsBalance } = await getUser(work.db, userId, 'lock');
+  const user = await getUser(work.db, userId, 'lock');
 
   const earlier = await findEntry(work.db, userId, causeKey('redeem', key));
   if (earlier) {
@@ -58,8 +59,8 @@ export async function redeem(work: Work, request: RedeemRequest): Promise<Redemp
     throw new Refusal('invalid', 'That key has been used for another reward.', 'key');
   }
 
-  const shortfall = shortfallMessage(reward, pointsBalance);
-  if (shortfall) throw new Refusal('not_enough_points', shortfall);
+  const refusal = redeemRefusal(reward, await standingOf(work.db, user));
+  if (refusal) throw refusal;
   await takeStock(work.db, reward);
   const redemption = await hand(work, reward, request);
   await postPoints(work, userId, {

@@ -69,7 +69,7 @@ export async function voidCard(work: Work, order: OrderRow): Promise<void> {
   await work.db
     .update(scratchCards)
     .set({ isVoid: true })
-    .where(and(eq(scratchCards.orderId, order.id), isUnscratched(work.now)));
+    .where(eq(scratchCards.orderId, order.id));
   work.markStale(order.userId, 'rewards');
 }
 

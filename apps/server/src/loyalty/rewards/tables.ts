@@ -76,11 +76,12 @@ export const scratchCards = pgTable(
     rewardType: text({ enum: PRIZE_TYPES }).notNull(),
     rewardValue: integer().notNull(),
     revealedAt: instant(),
-    /** Its order was refunded in full before it was scratched. */
+    /** Its order was refunded in full. A prize that was revealed before then is kept. */
     isVoid: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
   (table) => [
+    index().on(table.userId),
     index('scratch_cards_unscratched_index')
       .on(table.userId, table.position)
       .where(sql`${table.revealedAt} is null`),

@@ -1,4 +1,4 @@
-import { api, shortfallMessage, type Reward, type User } from '@hantar/core';
+import { api, type Reward, type User } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { QueryState } from '../../../components/QueryState.tsx';
 import { useApi } from '../../../services/data/queries.ts';
@@ -18,7 +18,7 @@ export function Catalogue({ me }: { me: User }): ReactElement {
   const close = (): void => setChoice(undefined);
 
   function choose(reward: Reward): void {
-    const isAffordable = !shortfallMessage(reward, me.pointsBalance);
+    const isAffordable = reward.costPoints <= me.pointsBalance;
     setChoice({ reward, needsAddress: reward.kind === 'merch' && isAffordable });
   }
 

@@ -1,7 +1,8 @@
-import { countOf, shortfallMessage, VOUCHER_DAYS } from '@hantar/core';
+import { countOf, redeemRefusal, VOUCHER_DAYS } from '@hantar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { Dialog } from '../../../ui/index.ts';
+import { useSpending } from '../use-spending.ts';
 import { useRedeem, type RedeemProps } from './use-redeem.ts';
 
 /** Confirms a voucher, or says why a reward is out of reach. */
@@ -9,7 +10,10 @@ export function RedeemDialog({ reward, me, onClose }: RedeemProps): ReactElement
   const { redeem, isPending, error } = useRedeem(reward, onClose);
   // The live balance falls before the reply comes, which must not read as a shortfall.
   const [balance] = useState(me.pointsBalance);
-  const shortfall = shortfallMessage(reward, balance);
+  const shortfall = redeemRefusal(reward, {
+    pointsBalance: balance,
+    hasDelivered: useSpending()?.hasDelivered ?? true,
+  })?.message;
   const left = countOf(balance - reward.costPoints, 'point');
   return (
     <Dialog

@@ -1,11 +1,11 @@
 import { api, type Celebration } from '@hantar/core';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { useMe } from '../../../services/data/account.ts';
-import { refresh } from '../../../services/data/cache.ts';
-import { useIsForeground } from '../../../services/device/foreground.ts';
-import { newId } from '../../../services/device/ids.ts';
-import { useApi } from '../../../services/data/queries.ts';
+import { useMe } from '../../services/data/account.ts';
+import { refresh } from '../../services/data/cache.ts';
+import { useIsForeground } from '../../services/device/foreground.ts';
+import { newId } from '../../services/device/ids.ts';
+import { useApi } from '../../services/data/queries.ts';
 import { CelebrationSheet } from './CelebrationSheet.tsx';
 
 /** Whether someone is looking at the app, and is not in the middle of paying. */

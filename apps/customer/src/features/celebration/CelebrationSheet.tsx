@@ -1,5 +1,4 @@
 import {
-  CATALOGUE,
   countOf,
   firstNameOf,
   MINUTE,
@@ -13,9 +12,10 @@ import Cake from 'lucide-react-native/icons/cake';
 import Gift from 'lucide-react-native/icons/gift';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../../services/server/clock.ts';
-import { Button, haptic, Sheet, Text, useReducedMotion } from '../../../ui/index.ts';
-import { Spotlight } from '../Spotlight.tsx';
+import { useNow } from '../../services/server/clock.ts';
+import { Button, haptic, Sheet, Text, useReducedMotion } from '../../ui/index.ts';
+import { Spotlight } from '../../components/Spotlight.tsx';
+import { useSpending } from '../rewards/use-spending.ts';
 import { Confetti } from './Confetti.tsx';
 
 interface CelebrationSheetProps {
@@ -41,8 +41,9 @@ export function CelebrationSheet({
   const reducedMotion = useReducedMotion();
   const title = titleOf(celebration, me, singaporeDate(useNow(MINUTE)));
   const isBirthday = celebration.kind === 'birthday';
-  const balance = `You now have ${countOf(me.pointsBalance, 'point')}:\n${whatPointsBuy(me.pointsBalance)}.`;
-  const canSpend = CATALOGUE.some(({ costPoints }) => costPoints <= me.pointsBalance);
+  const outlook = useSpending()?.outlook;
+  const balance = `You now have ${countOf(me.pointsBalance, 'point')}${outlook ? `:\n${whatPointsBuy(outlook, me.pointsBalance)}` : ''}.`;
+  const canSpend = outlook?.when === 'now';
   useEffect(() => haptic('success'), []);
 
   function openRewards(): void {

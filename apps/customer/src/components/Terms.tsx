@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, IconBadge, Row, Stack, Text, type IconComponent } from '../../ui/index.ts';
+import { Card, IconBadge, Row, Stack, Text, type IconComponent } from '../ui/index.ts';
 
 interface TermsProps {
   title: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { PagedResult } from '../../services/data/queries.ts';
-import { Button } from '../../ui/index.ts';
+import type { PagedResult } from '../services/data/queries.ts';
+import { Button } from '../ui/index.ts';
 
 /** The foot of a paged list that shares its screen with other things. */
 export function ShowMore({ list }: { list: PagedResult<unknown> }): ReactElement | null {

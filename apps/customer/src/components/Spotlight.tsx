@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes, space, type Tone } from '../../theme/index.ts';
-import { IconBadge, Stack, Text, type IconComponent } from '../../ui/index.ts';
+import { sizes, space, type Tone } from '../theme/index.ts';
+import { IconBadge, Stack, Text, type IconComponent } from '../ui/index.ts';
 
 interface SpotlightProps {
   icon: IconComponent;

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
-import { useTheme, type Tone } from '../../../theme/index.ts';
+import { useTheme, type Tone } from '../../theme/index.ts';
 
 const TONES: Tone[] = ['red', 'orange', 'amber', 'green', 'blue'];
 const DURATION_MS = 1800;

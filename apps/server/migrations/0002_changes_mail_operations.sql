@@ -1,0 +1,1 @@
+CREATE INDEX "scratch_cards_user_id_index" ON "scratch_cards" USING btree ("user_id");

@@ -1,0 +1,1 @@
+-- Fills the tables and columns of migration 0002 from the rows that were there before it.
