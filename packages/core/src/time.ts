@@ -28,6 +28,16 @@ export function singaporeDate(instant: Instant): string {
   return inSingapore(instant).format('YYYY-MM-DD');
 }
 
+/** The time on Singapore's clocks, as "14:04". */
+export function timeOfDay(instant: Instant): string {
+  return inSingapore(instant).format('HH:mm');
+}
+
+/** When Singapore's clocks show a `timeOfDay` on the date of `day`. */
+export function atTimeOfDay(day: Instant, time: string): number {
+  return epochOf(`${singaporeDate(day)}T${time}:00+08:00`);
+}
+
 /** "2:04 pm" */
 export function formatTime(instant: Instant): string {
   return inSingapore(instant).format('h:mm a');

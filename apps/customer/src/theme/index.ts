@@ -10,5 +10,5 @@ export { growthLimitOf, useEnlarged, useFontScale, useIsCramped } from './large-
 export { makeStyles } from './make-styles.ts';
 export { iconSize, motion, opacity, radius, shadows, sizes, space, type Space } from './metrics.ts';
 export { typography, type TextVariant } from './typography.ts';
-export { useIsWide } from './use-is-wide.ts';
+export { useHasTwoPanes, useIsWide } from './use-is-wide.ts';
 export { OnDarkContext, useTheme, type Theme } from './use-theme.ts';

@@ -32,6 +32,8 @@ export const sizes = {
   dialog: 400,
   /** What is a sheet on a phone is a panel on a wide screen. */
   panel: 440,
+  /** The column of a page that has a second pane beside it. */
+  pane: 520,
   /** Centred explanations wrap at this width. */
   prose: 320,
 } as const;

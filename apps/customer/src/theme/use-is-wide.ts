@@ -5,3 +5,8 @@ import { sizes } from './metrics.ts';
 export function useIsWide(): boolean {
   return useWindowDimensions().width > sizes.column;
 }
+
+/** Whether there is room for a page's `aside` beside its column. */
+export function useHasTwoPanes(): boolean {
+  return useWindowDimensions().width >= sizes.pane + sizes.panel;
+}

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../contract/endpoint.ts';
+import type { TimeWindow } from '../fields/window.ts';
+import { atTimeOfDay, epochOf, timeOfDay, type Instant } from '../time.ts';
 
 /** When a recipient wants their parcel. It is a wish that the route is planned for, not a guarantee. */
 export const windowSchema = z.object({
@@ -7,3 +9,25 @@ export const windowSchema = z.object({
   to: instantSchema.optional(),
 });
 export type DeliveryWindow = z.infer<typeof windowSchema>;
+
+export const windowField = windowSchema.refine(
+  ({ from, to }) => !from || !to || epochOf(from) <= epochOf(to),
+  'A window cannot end before it starts.',
+);
+
+function mapEnds(
+  { from, to }: TimeWindow | DeliveryWindow = {},
+  convert: (end: string) => string,
+): { from?: string; to?: string } | undefined {
+  return from || to ? { from: from && convert(from), to: to && convert(to) } : undefined;
+}
+
+/** Times of day as instants, on the Singapore date of `day`. Any time is no window. */
+export function windowOn(day: Instant, times: TimeWindow | undefined): DeliveryWindow | undefined {
+  return mapEnds(times, (time) => new Date(atTimeOfDay(day, time)).toISOString());
+}
+
+/** A window without its date, to word it or to use it on another day. */
+export function timesOf(window: DeliveryWindow | undefined): TimeWindow | undefined {
+  return mapEnds(window, timeOfDay);
+}

@@ -5,6 +5,7 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
+import { serverNow } from '../../services/server/clock.ts';
 import { EmptyState } from '../../ui/index.ts';
 import { EarlierOrderNotice } from '../payment/EarlierOrderNotice.tsx';
 import { ReferralPromise } from '../referral/ReferralPromise.tsx';
@@ -24,7 +25,7 @@ const PAGE = { title: 'Your quote', step: 3 };
 
 export function QuoteScreen({ navigation }: ScreenProps<'Quote'>): ReactElement {
   const draft = useDraft();
-  const request = useMemo(() => quoteRequestOf(draft), [draft]);
+  const request = useMemo(() => quoteRequestOf(draft, serverNow()), [draft]);
   if (request) return <QuotePage request={request} navigation={navigation} />;
   return (
     <BookingPage {...PAGE}>

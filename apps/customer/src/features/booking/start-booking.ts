@@ -1,4 +1,4 @@
-import type { Order } from '@hantar/core';
+import { timesOf, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import { continueAfterSignIn, defineErrand } from '../../services/session/after-sign-in.ts';
@@ -51,7 +51,10 @@ export function useStartBooking(): (start: BookingStart) => void {
 
 /** The start for "Book again". */
 export function rebookingOf({ type, vehicle, optimised, stops }: Order): BookingStart {
-  const [pickup = null, ...drops] = stops;
+  const [pickup = null, ...drops] = stops.map((stop) => ({
+    ...stop,
+    window: timesOf(stop.window),
+  }));
   const { voucherId, parcel, plannedDrops } = EMPTY_DRAFT;
   const route = { pickup, drops };
   return { type, vehicle, optimise: optimised, route, voucherId, parcel, plannedDrops };

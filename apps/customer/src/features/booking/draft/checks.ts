@@ -3,6 +3,7 @@ import {
   slotProblem,
   stopFields,
   stopName,
+  windowOn,
   type api,
   type InputOf,
 } from '@hantar/core';
@@ -37,14 +38,17 @@ export function timeProblem({ type, scheduledAt }: Draft, now: number): string |
 }
 
 /** Null until the stops are complete. Drafts that mean the same booking give equal requests. */
-export function quoteRequestOf(draft: Draft): QuoteRequest | null {
+export function quoteRequestOf(draft: Draft, now: number): QuoteRequest | null {
   if (stopsProblem(draft)) return null;
   const { type, vehicle, scheduledAt, voucherId } = draft;
   const isScheduled = type === 'scheduled' && scheduledAt !== null;
+  const day = isScheduled ? scheduledAt : now;
   return {
     type,
     vehicle,
-    stops: stopsOf(draft).map((stop) => stopFields.parse(stop)),
+    stops: stopsOf(draft).map((stop) =>
+      stopFields.parse({ ...stop, window: windowOn(day, stop.window) }),
+    ),
     optimise: isOptimised(draft),
     scheduledAt: isScheduled ? new Date(scheduledAt).toISOString() : null,
     voucherId,

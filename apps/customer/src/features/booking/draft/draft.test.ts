@@ -47,6 +47,6 @@ test('an unconfirmed pin or a repeated place cannot be quoted, but a return can'
   expect(stopsProblem(draftOf(stop(1, { approximate: true })))).toBe(
     'Drop-off 1: Confirm the pin.',
   );
-  expect(quoteRequestOf(draftOf(stop(1), stop(1)))).toBeNull();
-  expect(quoteRequestOf(draftOf(stop(1), stop(0)))?.stops).toHaveLength(3);
+  expect(quoteRequestOf(draftOf(stop(1), stop(1)), 0)).toBeNull();
+  expect(quoteRequestOf(draftOf(stop(1), stop(0)), 0)?.stops).toHaveLength(3);
 });

@@ -4,6 +4,7 @@ import {
   slotProblem,
   stopDetailsSchema,
   suggestedSlot,
+  timeWindowSchema,
   vehicleSchema,
   type OrderType,
 } from '@hantar/core';
@@ -17,6 +18,8 @@ export const draftStopSchema = stopDetailsSchema.extend({
   id: z.string(),
   /** The pin is a guess that the customer has yet to confirm. */
   approximate: z.boolean(),
+  /** As times of day, which follow the pickup to whichever day is chosen. */
+  window: timeWindowSchema.optional(),
 });
 export type DraftStop = z.infer<typeof draftStopSchema>;
 

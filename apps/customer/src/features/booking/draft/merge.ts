@@ -1,23 +1,47 @@
-import { isSamePoint, type StopDetails } from '@hantar/core';
+import { formatTimeWindow, isSamePoint, type TimeWindow } from '@hantar/core';
 import type { Draft, DraftStop } from './draft.ts';
 
 type Recipients = Pick<
-  StopDetails,
-  'contactName' | 'contactPhone' | 'unit' | 'note' | 'mergedContacts'
+  DraftStop,
+  | 'contactName'
+  | 'contactPhone'
+  | 'unit'
+  | 'note'
+  | 'mergedContacts'
+  | 'reference'
+  | 'item'
+  | 'window'
 >;
 
-/** The first stop, now also holding the second's contacts, units and note. */
+function joined(texts: Iterable<string | undefined>, separator: string): string | undefined {
+  return [...texts].filter(Boolean).join(separator) || undefined;
+}
+
+/** The times that suit both, or null if there are none. */
+function overlapOf(a: TimeWindow | undefined, b: TimeWindow | undefined): TimeWindow | null {
+  const from = [a?.from, b?.from].filter(Boolean).sort().at(-1);
+  const [to] = [a?.to, b?.to].filter(Boolean).sort();
+  return from && to && from >= to ? null : { from, to };
+}
+
+/** The first stop, now also holding all of the second's. A window that clashes goes into the note. */
 export function merged<Stop extends Recipients>(first: Stop, second: Stop): Stop {
   const contacts = [first, second]
     .flatMap((stop) => [stop, ...(stop.mergedContacts ?? [])])
     .map(({ contactName, contactPhone, unit }) => ({ contactName, contactPhone, unit }))
     .filter((contact) => Object.values(contact).some(Boolean));
   const [lead, ...others] = contacts;
-  const notes = new Set([first.note, second.note].filter(Boolean));
+  const window = overlapOf(first.window, second.window);
+  const clash = window
+    ? undefined
+    : joined([second.contactName, formatTimeWindow(second.window ?? {})], ': ');
   return {
     ...first,
     ...lead,
-    note: [...notes].join('\n') || undefined,
+    note: joined(new Set([first.note, second.note, clash]), '\n'),
+    reference: joined(new Set([first.reference, second.reference]), ', '),
+    item: joined([first.item, second.item], '; '),
+    window: window?.from || window?.to ? window : first.window,
     mergedContacts: others.length > 0 ? others : undefined,
   };
 }
