@@ -1,4 +1,5 @@
 import type { LatLng, Leg, MapInfo, MapTile, Place, TileAddress } from '@hantar/core';
+import type { SecondsWindow } from './ordering/limits.ts';
 
 /** Why a point cannot be a stop. `no_road` is only ever said of a full pack. */
 export type Unserved = 'sea' | 'abroad' | 'island' | 'no_road';
@@ -10,8 +11,16 @@ export interface Trip {
   legs: Leg[];
   metres: number;
   seconds: number;
-  /** The length in the order entered, which `metres` never exceeds. */
+  /** The length in the order entered, which `metres` exceeds only to keep a window. */
   enteredMetres: number;
+}
+
+export interface PlanOptions {
+  optimise: boolean;
+  /** By point, in seconds after the driver reaches the pickup. Each stop takes a handover. */
+  windows?: readonly (SecondsWindow | null)[];
+  /** The last point stays last. */
+  keepLast?: boolean;
 }
 
 /** The one place that a written address names, or why there is none and what it might be. */
@@ -33,7 +42,7 @@ export interface Geo {
   nearest(point: LatLng): Place;
   whyUnserved(point: LatLng): Unserved | null;
   /** The fastest roads through served points. Long work yields to the event loop. */
-  plan(points: readonly LatLng[], options: { optimise: boolean }): Promise<Trip>;
+  plan(points: readonly LatLng[], options: PlanOptions): Promise<Trip>;
   /** One square of the map, to draw. Long work yields to the event loop. */
   tile(address: TileAddress): Promise<MapTile>;
 }

@@ -32,7 +32,7 @@ export function createGeo(pack: Pack): Geo {
       if (info.kind === 'starter') return null;
       return router.metresToRoad(point) > MAX_METRES_FROM_ROAD ? 'no_road' : null;
     },
-    plan: (points, { optimise }) => planTrip(router, points, optimise),
+    plan: (points, options) => planTrip(router, points, options),
     tile: (address) => cutTile(pack, address),
   };
 }

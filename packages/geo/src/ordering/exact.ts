@@ -1,4 +1,4 @@
-/** Held and Karp's method: the best way to finish from each stop, for each set of drops left. */
+/** The shortest round trip by Held and Karp's method: the best way home for each set of drops left. */
 export function exactOrder(metres: number[][]): number[] {
   const size = metres.length;
   const between = Float64Array.from(metres.flat());
@@ -6,6 +6,7 @@ export function exactOrder(metres: number[][]): number[] {
   const allDrops = bit(size) - 1;
   const toFinish = new Float64Array((allDrops + 1) * size);
   const nextDrop = new Uint8Array(toFinish.length);
+  toFinish.set(metres.map(([home = 0]) => home));
 
   for (let left = 1; left <= allDrops; left++) {
     toFinish.fill(Infinity, left * size, (left + 1) * size);

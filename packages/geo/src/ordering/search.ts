@@ -1,3 +1,4 @@
+import { seededDraw } from './seeded.ts';
 import { Tour } from './tour.ts';
 
 const STARTS = 6;
@@ -10,7 +11,8 @@ const MAX_PASSES = 100;
  */
 export function searchOrder(metres: number[][]): number[] {
   const tour = new Tour(metres);
-  const randomPlace = seededPlaces(tour.size);
+  const draw = seededDraw();
+  const randomPlace = (): number => draw(tour.size);
   const kept = new Int32Array(tour.size);
   let best = { length: Infinity, order: [...metres.keys()] };
 
@@ -38,13 +40,4 @@ function kick(tour: Tour, randomPlace: () => number): void {
   const [a, b] = [randomPlace(), randomPlace()];
   tour.reverse(Math.min(a, b), Math.max(a, b));
   tour.swapRuns(randomPlace(), randomPlace(), randomPlace());
-}
-
-/** A linear congruential generator, so that every run makes the same choices. */
-function seededPlaces(size: number): () => number {
-  let state = 1;
-  return () => {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0;
-    return ((state >>> 16) * size) >>> 16;
-  };
 }

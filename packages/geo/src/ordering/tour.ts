@@ -1,10 +1,7 @@
 /** Gains smaller than this are rounding noise, and chasing them could go round in circles. */
 const MIN_GAIN = 1e-6;
 
-/**
- * An order of stops that can be changed in place. It is held as a round trip whose return to
- * stop 0 is free, so the last stop needs no special case. Stop 0 stays in place 0.
- */
+/** A round trip that can be changed in place. Stop 0 stays in place 0. */
 export class Tour {
   readonly size: number;
   /** The stop in each place. One more place holds stop 0 again. */
@@ -21,7 +18,7 @@ export class Tour {
     this.size = all.length;
     this.stops = Int32Array.from([...all, 0]);
     this.places = Int32Array.from(all);
-    this.between = Float64Array.from(metres.flatMap((row) => row.with(0, 0)));
+    this.between = Float64Array.from(metres.flat());
     this.nearest = Int32Array.from(
       all.flatMap((from) =>
         all.filter((to) => to !== from).sort((a, b) => this.way(from, a) - this.way(from, b)),

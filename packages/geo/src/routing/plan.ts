@@ -1,13 +1,13 @@
 import { setImmediate as yieldToEvents } from 'node:timers/promises';
-import { encodeLine, type LatLng, type Leg } from '@hantar/core';
-import type { Trip } from '../geo.ts';
+import { encodeLine, HANDOVER_SECONDS, type LatLng, type Leg } from '@hantar/core';
+import type { PlanOptions, Trip } from '../geo.ts';
 import { bestDropOrder } from '../ordering/best-drop-order.ts';
 import type { Router, Waypoint } from './router.ts';
 
 export async function planTrip(
   router: Router,
   points: readonly LatLng[],
-  optimise: boolean,
+  { optimise, windows = [], keepLast }: PlanOptions,
 ): Promise<Trip> {
   const stops = await mapYielding(points, (point) => router.waypoint(point));
   // Whole metres throughout, so that the order is chosen on the very numbers that are summed.
@@ -22,9 +22,16 @@ export async function planTrip(
     };
   };
 
-  const order = optimise
-    ? bestDropOrder(await mapYielding(stops, (from) => stops.map((to) => metresOf(from, to))))
-    : [...stops.keys()];
+  async function bestOrder(): Promise<number[]> {
+    const routes = await mapYielding(stops, (from) => stops.map((to) => router.route(from, to)));
+    const metres = routes.map((row) => row.map((route) => Math.round(route.metres)));
+    const seconds = routes.map((row) =>
+      row.map((route) => HANDOVER_SECONDS + Math.round(route.seconds)),
+    );
+    return bestDropOrder(metres, { seconds, windows, keepLast });
+  }
+
+  const order = optimise ? await bestOrder() : [...stops.keys()];
   const legs = await mapYielding(consecutive(order.flatMap((i) => stops[i] ?? [])), legOf);
 
   return {

@@ -5,7 +5,7 @@ export { linkAt, secondsToDrive } from '../routing/network.ts';
 export { fullPackFolder } from './full-pack.ts';
 export { writeSmallPack } from './small-pack.ts';
 export { busLegs, errorsOn, referenceTrips, straightLineError } from './references.ts';
-export { orderCases, type OrderCase } from './order-cases.ts';
+export { lateSeconds, orderCases, type OrderCase, type WindowCase } from './order-cases.ts';
 export type { StreetAddress } from '../pack/source.ts';
 export { createGazetteer } from '../search/index.ts';
 export { at } from './grid.ts';
