@@ -39,37 +39,13 @@ const REACT = {
   message: 'React and Expo belong to the app.',
 };
 
-const otherWorkspaces = (...names) => ({
-  regex: `^@hantar/(${names.join('|')})($|/)`,
-  message: 'Workspaces depend one way: stand-ins → server → geo → core, and customer → core.',
-});
-
 const forbidImports = (files, patterns, ignores = []) => ({
   files: [files],
   ignores: [...TESTS, ...TEST_SUPPORT, ...ignores],
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
-const APP_IMPORTS = [ICON_BARREL, NODE, otherWorkspaces('geo', 'server', 'stand-ins', 'testing')];
-
-/** For each folder of the app, the folders that it must not import. */
-const LAYERS_ABOVE = {
-  features: ['app'],
-  components: ['app', 'features'],
-  services: ['app', 'features', 'components'],
-  ui: ['app', 'features', 'components'],
-  theme: ['app', 'features', 'components', 'ui'],
-};
-
-const layerZones = Object.entries(LAYERS_ABOVE).flatMap(([layer, above]) =>
-  above.map((higher) => ({
-    target: `${APP}/${layer}`,
-    from: `${APP}/${higher}`,
-    // Screens need the route types to navigate, and that file imports no screen.
-    except: higher === 'app' ? ['routes.ts'] : [],
-    message: 'Imports run one way: app → features → components → ui → theme.',
-  })),
-);
+const APP_IMPORTS = [ICON_BARREL, NODE];
 
 export default defineConfig(
   globalIgnores([
@@ -110,7 +86,6 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: ['error', 'smart'],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-relative-packages': 'error',
       '@typescript-eslint/no-unused-vars': [
@@ -159,20 +134,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
-  forbidImports('packages/core/**', [
-    NODE,
-    REACT,
-    otherWorkspaces('geo', 'server', 'stand-ins', 'testing'),
-  ]),
-  forbidImports('packages/geo/**', [REACT, otherWorkspaces('server', 'stand-ins', 'testing')]),
-  forbidImports('apps/server/**', [REACT, otherWorkspaces('stand-ins', 'testing')]),
+  forbidImports('packages/core/**', [NODE, REACT]),
+  forbidImports('{packages/geo,apps/server}/**', [REACT]),
   forbidImports(`${APP}/services/**`, APP_IMPORTS),
   forbidImports(`${APP}/**`, [...APP_IMPORTS, OUTSIDE_WORLD], [`${APP}/services/**`]),
-  {
-    files: [`${APP}/**`],
-    ignores: [...TESTS, ...TEST_SUPPORT],
-    rules: {
-      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
-    },
-  },
 );

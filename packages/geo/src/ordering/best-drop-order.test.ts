@@ -40,7 +40,8 @@ describe('bestDropOrder', () => {
       .sample(matrices(14, 16), 100)
       .filter(
         (metres) =>
-          pathMetres(metres, bestDropOrder(metres)) === pathMetres(metres, exactOrder(metres.map((row) => row.with(0, 0)))),
+          pathMetres(metres, bestDropOrder(metres)) ===
+          pathMetres(metres, exactOrder(metres.map((row) => row.with(0, 0)))),
       );
     expect(solved.length).toBeGreaterThanOrEqual(95);
   });
@@ -89,7 +90,9 @@ describe('bestDropOrder', () => {
 
 function everyOrder(drops: number[]): number[][] {
   if (drops.length === 0) return [[]];
-  return drops.flatMap((drop, i) => everyOrder(drops.toSpliced(i, 1)).map((rest) => [drop, ...rest]));
+  return drops.flatMap((drop, i) =>
+    everyOrder(drops.toSpliced(i, 1)).map((rest) => [drop, ...rest]),
+  );
 }
 
 /** Stops on a grid of streets, some with a window that may be open-ended or impossible. */
@@ -98,11 +101,13 @@ function timedTrips(minLength: number, maxLength: number) {
     .tuple(fc.nat(9000), fc.oneof(fc.nat(5000), fc.constant(Infinity)))
     .map(([from, length]) => [from, from + length] as const);
   const stop = fc.record({ x: fc.nat(20_000), y: fc.nat(20_000), window: fc.option(window) });
-  return fc.tuple(fc.array(stop, { minLength, maxLength, size: 'max' }), fc.boolean()).map(([stops, keepLast]) => {
-    const metres = stops.map((a) => stops.map((b) => Math.abs(a.x - b.x) + Math.abs(a.y - b.y)));
-    const seconds = metres.map((row) => row.map((way) => 180 + Math.round(way / 10)));
-    return { metres, seconds, windows: stops.map(({ window }) => window), keepLast };
-  });
+  return fc
+    .tuple(fc.array(stop, { minLength, maxLength, size: 'max' }), fc.boolean())
+    .map(([stops, keepLast]) => {
+      const metres = stops.map((a) => stops.map((b) => Math.abs(a.x - b.x) + Math.abs(a.y - b.y)));
+      const seconds = metres.map((row) => row.map((way) => 180 + Math.round(way / 10)));
+      return { metres, seconds, windows: stops.map(({ window }) => window), keepLast };
+    });
 }
 
 describe('bestDropOrder with limits', () => {
@@ -112,7 +117,9 @@ describe('bestDropOrder with limits', () => {
     fc.assert(
       fc.property(timedTrips(2, 7), (trip) => {
         const drops = [...trip.metres.keys()].slice(1);
-        const allowed = everyOrder(drops).filter((order) => !trip.keepLast || order.at(-1) === drops.length);
+        const allowed = everyOrder(drops).filter(
+          (order) => !trip.keepLast || order.at(-1) === drops.length,
+        );
         expect(rank(trip, bestDropOrder(trip.metres, trip))).toBe(
           Math.min(...allowed.map((order) => rank(trip, [0, ...order]))),
         );
