@@ -9,10 +9,11 @@ import { dispatchSubject } from './delivery/dispatch/index.ts';
 import { metaSubject } from './views/meta/index.ts';
 import { notificationsSubject } from './customers/notifications/index.ts';
 import { ordersSubject } from './ordering/orders/index.ts';
-import { paymentsSubject } from './money/payments/index.ts';
+import { checkoutSubject } from './ordering/checkout/index.ts';
 import { placesSubject } from './places/search/index.ts';
 import type { Subject } from './platform/services.ts';
 import { profileSubject } from './views/profile/index.ts';
+import { recipientSubject } from './views/recipient/routes.ts';
 import { quotesSubject } from './ordering/quotes/index.ts';
 import { referralsSubject } from './loyalty/referrals/index.ts';
 import { rewardsSubject } from './loyalty/rewards/index.ts';
@@ -31,9 +32,10 @@ export const SUBJECTS: readonly Subject[] = [
   addressesSubject,
   quotesSubject,
   ordersSubject,
-  paymentsSubject,
+  checkoutSubject,
   dispatchSubject,
   trackingSubject,
+  recipientSubject,
   identitiesSubject,
   rewardsSubject,
   referralsSubject,

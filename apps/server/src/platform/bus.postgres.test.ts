@@ -1,7 +1,7 @@
 import { linkTo } from '@hantar/testing';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import type { Signal } from '../signals.ts';
+import type { Signal } from './bus.ts';
 import { createPostgresDatabase } from '../testing/index.ts';
 import { connect } from './database/postgres.ts';
 import { PostgresBus } from './postgres-bus.ts';

@@ -1,5 +1,20 @@
 import { EventEmitter } from 'node:events';
-import type { Signal } from '../signals.ts';
+import type { ServerEvent } from '@hantar/core';
+
+/**
+ * What server processes tell each other after a commit, by kind. Each travels as JSON. A subject
+ * adds kinds of its own by augmenting this interface.
+ */
+export interface Signals {
+  /** Signals may have been lost, so whatever was learnt from them has to be learnt again. */
+  gap: object;
+  /** An event for a customer's sockets. */
+  event: { userId: string; event: ServerEvent };
+  /** A session ended, and its sockets must close. */
+  revoked: { userId: string; sessionId: string };
+}
+
+export type Signal = { [K in keyof Signals]: { kind: K } & Signals[K] }[keyof Signals];
 
 type SignalOf<K extends Signal['kind']> = Extract<Signal, { kind: K }>;
 

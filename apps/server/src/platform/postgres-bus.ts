@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@hantar/core';
 import type pg from 'pg';
-import type { Signal } from '../signals.ts';
-import { createLocalBus, type Bus } from './bus.ts';
+import { createLocalBus, type Bus, type Signal } from './bus.ts';
 import { connect } from './database/postgres.ts';
 import type { Log } from './log.ts';
 

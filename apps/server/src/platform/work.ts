@@ -1,12 +1,18 @@
 import type { ServerEvent, Topic } from '@hantar/core';
-import type { DomainEvents } from '../events.ts';
-import type { Signal } from '../signals.ts';
+import type { Signal } from './bus.ts';
+import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
-import type { Services } from './services.ts';
 import { setTimer, type Timer } from './timers.ts';
 
+/**
+ * What a subject tells those above it, by name. Each adds its own by augmenting this interface.
+ * Reactions run inside the transaction that raised the event, and a refusal from one undoes it.
+ */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the platform raises none
+export interface Events {}
+
 export type Reactions = {
-  [E in keyof DomainEvents]?: (work: Work, event: DomainEvents[E]) => Promise<void>;
+  [E in keyof Events]?: (work: Work, event: Events[E]) => Promise<void>;
 };
 
 /**
@@ -16,20 +22,20 @@ export type Reactions = {
 export class Work {
   readonly db: Db;
   readonly now: Date;
-  readonly config: Services['config'];
+  readonly config: Config;
   /** Published once the transaction has committed. */
   readonly signals: Signal[] = [];
   hasDueTimer = false;
   readonly #reactions: readonly Reactions[];
 
-  constructor(db: Db, now: Date, config: Services['config'], reactions: readonly Reactions[]) {
+  constructor(db: Db, now: Date, config: Config, reactions: readonly Reactions[]) {
     this.db = db;
     this.now = now;
     this.config = config;
     this.#reactions = reactions;
   }
 
-  async raise<E extends keyof DomainEvents>(name: E, event: DomainEvents[E]): Promise<void> {
+  async raise<E extends keyof Events>(name: E, event: Events[E]): Promise<void> {
     for (const reactions of this.#reactions) await reactions[name]?.(this, event);
   }
 

@@ -1,6 +1,6 @@
 import { DAY, formatDuration, MINUTE, Refusal, SECOND } from '@hantar/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { keyedHashOf, type KeyedHash } from '../identities/key.ts';
+import { keyedHashOf, type KeyedHash } from './keyed-hash.ts';
 import type { Work } from '../../platform/work.ts';
 import type { Limit, Limits } from './limits.ts';
 import { familiarAddresses, limitCounts, type UserRow } from './tables.ts';

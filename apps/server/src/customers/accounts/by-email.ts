@@ -1,7 +1,7 @@
 import { Refusal, type Newcomer, type Session } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../../platform/services.ts';
-import { limitCodeGuesses } from '../../loyalty/referrals/guesses.ts';
+import { limitCodeGuesses } from './referral-codes.ts';
 import { guess } from './guarded.ts';
 import { TAKEN_EMAILS, WRONG_PASSWORDS } from './limits.ts';
 import { hashNewPassword, isPassword } from './passwords.ts';

@@ -1,7 +1,7 @@
 import { Refusal, type Newcomer, type Session, type User } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../../platform/services.ts';
-import { limitCodeGuesses } from '../../loyalty/referrals/guesses.ts';
+import { limitCodeGuesses } from './referral-codes.ts';
 import { rememberAddress } from './attempts.ts';
 import { withProvenPhone, type PhoneProof } from './phone-codes.ts';
 import { startSession } from './sessions.ts';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE, PHONE_CODE, Refusal } from '@hantar/core';
 import { and, eq, gt } from 'drizzle-orm';
-import { keyedHashOf } from '../identities/key.ts';
+import { keyedHashOf } from './keyed-hash.ts';
 import type { Senders } from '../../platform/outbound/senders.ts';
 import { isSameSecret } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';

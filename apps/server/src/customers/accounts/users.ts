@@ -6,6 +6,16 @@ import { newCode } from '../../platform/secrets.ts';
 import type { Work } from '../../platform/work.ts';
 import { users, type UserRow } from './tables.ts';
 
+declare module '../../platform/work.ts' {
+  interface Events {
+    'account.created': { user: UserRow; referralCode: string | undefined };
+    /** The name, phone number or birthday changed, or the customer gave a referral code. */
+    'account.changed': { user: UserRow; before: UserRow; referralCode?: string };
+    /** Each subject erases what it holds of the person. `user` is still whole. */
+    'account.deleting': { user: UserRow };
+  }
+}
+
 export function presentUser(row: UserRow): User {
   return {
     id: row.id,

@@ -2,7 +2,7 @@ import { mailboxOf } from '@hantar/core';
 import { and, eq, gt, inArray, isNotNull, isNull, or, type SQLWrapper } from 'drizzle-orm';
 import { users, type UserRow } from '../accounts/tables.ts';
 import type { Work } from '../../platform/work.ts';
-import { keyedHashOf } from './key.ts';
+import { keyedHashOf } from '../accounts/keyed-hash.ts';
 import { identityHashes } from './tables.ts';
 
 const KEPT_MONTHS = 24;

@@ -8,8 +8,8 @@ import {
   type PageQuery,
   type Vehicle,
 } from '@hantar/core';
-import { and, desc, eq, gt, isNotNull, isNull, lte } from 'drizzle-orm';
-import { getOrder, getStops } from '../../ordering/orders/store.ts';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { getOrder, getStops, IS_HELD } from '../../ordering/orders/store.ts';
 import { orders, type OrderRow, type StopRow } from '../../ordering/orders/tables.ts';
 import { after } from '../../platform/clock.ts';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
@@ -17,9 +17,6 @@ import { newestFirst } from '../../platform/database/paging.ts';
 import type { Services } from '../../platform/services.ts';
 
 const MAX_OFFERS = 100;
-
-/** Matches the orders that a driver holds now, as `orders_held_index` does. */
-export const IS_HELD = and(isNotNull(orders.driverId), isNull(orders.endedAt));
 
 function presentJob(order: OrderRow, route: StopRow[]): Job {
   const stops = route.map(({ seq, status, finishedAt, leg, details }) => ({

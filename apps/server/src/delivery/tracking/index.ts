@@ -2,16 +2,15 @@ import { api, dispatchApi, hasEnded, isUnderWay, stopParams } from '@hantar/core
 import type { z } from 'zod';
 import { getOrder, getStops } from '../../ordering/orders/store.ts';
 import type { Subject } from '../../platform/services.ts';
-import { Positions } from './positions.ts';
+import { positionsOf } from './positions.ts';
 import { sendProof } from './proofs.ts';
-import { addRecipientRoutes } from '../../views/recipient/routes.ts';
 
 const REPORT_BODY_LIMIT = 512 * 1024;
 
 export const trackingSubject: Subject = {
   mount(router, services) {
     const { db } = services;
-    const positions = new Positions(services);
+    const positions = positionsOf(services);
 
     router.handle(
       dispatchApi.reportPositions,
@@ -42,8 +41,6 @@ export const trackingSubject: Subject = {
         await sendProof(db, reply, (await getStops(db, id))[seq]);
       },
     );
-
-    addRecipientRoutes(router, services, positions);
   },
 
   reactions: {

@@ -2,10 +2,21 @@ import { EventEmitter, once } from 'node:events';
 import { epochOf, MINUTE, type DriverLocation, type PositionReport } from '@hantar/core';
 import { and } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { IS_HELD } from '../dispatch/jobs.ts';
+import { IS_HELD } from '../../ordering/orders/store.ts';
 import { orders, type OrderRow } from '../../ordering/orders/tables.ts';
 import { isAnyOf, prepared } from '../../platform/database/prepared.ts';
 import type { Services } from '../../platform/services.ts';
+
+declare module '../../platform/bus.ts' {
+  interface Signals {
+    /** A driver's fix, for the sockets of the order's owner and every process's memory. */
+    position: Fix;
+    /** A process has no fix for an order, so any that has one repeats it. */
+    position_wanted: { orderId: string };
+    /** An order's driver no longer holds it. */
+    released: { orderId: string };
+  }
+}
 
 /** Far more orders than are ever under way. It bounds memory if the bus loses their endings. */
 const MAX_ORDERS = 50_000;
@@ -122,4 +133,13 @@ export class Positions {
     for (const row of held) this.#holders.set(row.id, row);
     return new Map(held.map((row) => [row.id, row]));
   }
+}
+
+const byServer = new WeakMap<Services, Positions>();
+
+/** A server has one memory of positions, which the subjects that show them share. */
+export function positionsOf(services: Services): Positions {
+  const positions = byServer.get(services) ?? new Positions(services);
+  byServer.set(services, positions);
+  return positions;
 }

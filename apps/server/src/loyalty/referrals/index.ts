@@ -1,7 +1,7 @@
 import { api, firstNameOf, hasEnded } from '@hantar/core';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
-import { limitCodeGuesses } from './guesses.ts';
+import { limitCodeGuesses } from '../../customers/accounts/referral-codes.ts';
 import { addCode, joinThrough } from './join.ts';
 import { eraseMentions } from './news.ts';
 import { payReward, reverseReward, reviewReferral } from './payout.ts';

@@ -1,6 +1,7 @@
-import { parseReferralCode, Refusal } from '@hantar/core';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { users, type UserRow } from '../../customers/accounts/tables.ts';
+import { Refusal } from '@hantar/core';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { findInviter } from '../../customers/accounts/referral-codes.ts';
+import type { UserRow } from '../../customers/accounts/tables.ts';
 import { deletedAccountsOf, isSamePerson } from '../../customers/identities/hashes.ts';
 import { orders } from '../../ordering/orders/tables.ts';
 import type { Db } from '../../platform/database/database.ts';
@@ -18,17 +19,6 @@ const REASONS = {
 
 export function refusalOf(code: keyof typeof REASONS): Refusal {
   return new Refusal(code, REASONS[code], 'referralCode');
-}
-
-/** The customer whose code is in `text`. A code ends with its account. */
-export async function findInviter(db: Db, text: string): Promise<UserRow | undefined> {
-  const code = parseReferralCode(text);
-  if (code === null) return undefined;
-  const [inviter] = await db
-    .select()
-    .from(users)
-    .where(and(eq(users.referralCode, code), isNull(users.deletedAt)));
-  return inviter;
 }
 
 export async function getInviter(db: Db, text: string): Promise<UserRow> {

@@ -13,6 +13,18 @@ import { newsOf } from './news.ts';
 import { saveOrder, type OrderChanges } from './store.ts';
 import type { OrderRow } from './tables.ts';
 
+declare module '../../platform/work.ts' {
+  interface Events {
+    'order.created': { order: OrderRow };
+    /** `order` is as the move left it. */
+    'order.moved': { order: OrderRow; move: OrderMove };
+    /** An unpaid order has reached its deadline. */
+    'order.deleting': { order: OrderRow };
+    /** Money that paid for the order is being returned. `refundedCents` is the total so far. */
+    'order.refunded': { order: OrderRow; refundedCents: number };
+  }
+}
+
 /**
  * The only way that a status changes. It records the move, stores a notification and lets the other
  * subjects react. The caller holds the order's lock.

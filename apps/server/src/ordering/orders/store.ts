@@ -1,9 +1,16 @@
 import { Refusal, type Leg } from '@hantar/core';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
 import { prepared } from '../../platform/database/prepared.ts';
 import type { Work } from '../../platform/work.ts';
 import { orders, stops, type OrderRow, type StopRow } from './tables.ts';
+
+declare module '../../platform/bus.ts' {
+  interface Signals {
+    /** An order changed. Whoever holds the customer's sockets loads it. */
+    order: { userId: string; orderId: string };
+  }
+}
 
 /** With a `userId`, another customer's order is as absent as one that never existed. */
 export interface OrderKey {
@@ -34,6 +41,9 @@ export async function getOrder(db: Db, key: OrderKey, lock?: 'lock'): Promise<Or
   if (!order) throw new Refusal('not_found', 'There is no such order.');
   return order;
 }
+
+/** Matches the orders that a driver holds now, as `orders_held_index` does. */
+export const IS_HELD = and(isNotNull(orders.driverId), isNull(orders.endedAt));
 
 export async function getLegs(db: Db, orderId: string): Promise<Leg[]> {
   const rows = await db

@@ -2,7 +2,7 @@ import { api, DONE } from '@hantar/core';
 import { getUser, presentUser } from '../../customers/accounts/users.ts';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
-import { limitCodeGuesses } from '../../loyalty/referrals/guesses.ts';
+import { limitCodeGuesses } from '../../customers/accounts/referral-codes.ts';
 import { deleteAccount, findDeletionBlock } from './deletion.ts';
 import { updateUser } from './update.ts';
 

@@ -1,8 +1,8 @@
 import { api, Refusal } from '@hantar/core';
 import { getStops } from '../../ordering/orders/store.ts';
 import type { Router } from '../../platform/http/router.ts';
-import type { Services } from '../../platform/services.ts';
-import type { Positions } from '../../delivery/tracking/positions.ts';
+import type { Services, Subject } from '../../platform/services.ts';
+import { positionsOf } from '../../delivery/tracking/positions.ts';
 import { sendProof } from '../../delivery/tracking/proofs.ts';
 import { SCRIPT, STYLESHEET } from './assets.ts';
 import { followLink, issueLinks, LINK_PATH } from './links.ts';
@@ -16,9 +16,10 @@ interface ByToken {
 
 const UNLISTED = { schema: { hide: true } };
 
-export function addRecipientRoutes(router: Router, services: Services, positions: Positions): void {
+function mount(router: Router, services: Services): void {
   const { db, geo, clock } = services;
   const { app } = router;
+  const positions = positionsOf(services);
 
   router.handle(api.tracking.links, async ({ userId, params: { id } }) => {
     const links = await issueLinks(db, { id, userId });
@@ -57,3 +58,5 @@ export function addRecipientRoutes(router: Router, services: Services, positions
     return reply.type('image/svg+xml').send(map.text);
   });
 }
+
+export const recipientSubject: Subject = { mount };

@@ -1,12 +1,12 @@
 import { idSchema, PAYMENT_WINDOW, Refusal } from '@hantar/core';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { findOrder } from '../../ordering/orders/store.ts';
-import type { OrderRow } from '../../ordering/orders/tables.ts';
+import { findOrder } from '../orders/store.ts';
+import type { OrderRow } from '../orders/tables.ts';
 import { after } from '../../platform/clock.ts';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
 import { inserter, prepared } from '../../platform/database/prepared.ts';
 import type { Work } from '../../platform/work.ts';
-import { payments, type PaymentRow } from './tables.ts';
+import { payments, type PaymentRow } from '../../money/payments/tables.ts';
 
 export function deadlineOf(order: OrderRow): Date {
   return after(order.createdAt, PAYMENT_WINDOW);

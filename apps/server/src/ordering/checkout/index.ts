@@ -1,10 +1,10 @@
 import { api, canMove, Refusal } from '@hantar/core';
 import QRCode from 'qrcode';
-import { getOrder } from '../../ordering/orders/store.ts';
+import { getOrder } from '../orders/store.ts';
 import type { Subject } from '../../platform/services.ts';
 import { checkAttempts, startAttempt } from './attempts.ts';
-import { forgetCardsTimer, mountCards } from './cards.ts';
-import { presentPayment } from './present.ts';
+import { forgetCardsTimer, mountCards } from '../../money/payments/cards.ts';
+import { presentPayment } from '../../money/payments/present.ts';
 import { paymentReactions } from './reactions.ts';
 import { getReceipt } from './receipts.ts';
 import { deadlineTimer, reconcileTimer, statementTimer } from './reconcile.ts';
@@ -16,7 +16,7 @@ import { mountWebhooks, noticeSweep } from './webhooks.ts';
 /** Most rows repeat the one above. Naming that PNG filter, "up", is five times faster than trying all. */
 const QR_IMAGE = { scale: 12, rendererOpts: { filterType: 2, deflateLevel: 6 } };
 
-export const paymentsSubject: Subject = {
+export const checkoutSubject: Subject = {
   mount(router, services) {
     const { db } = services;
 

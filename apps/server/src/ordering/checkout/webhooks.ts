@@ -6,11 +6,11 @@ import { prepared } from '../../platform/database/prepared.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
 import type { Work } from '../../platform/work.ts';
-import { gatewaysOf } from '../gateways/index.ts';
+import { gatewaysOf } from '../../money/gateways/index.ts';
 import { settlePayout } from './refunds.ts';
 import { settleCredit, settleFailedCredit, settleIntent } from './settle.ts';
 import { isOurReference } from './store.ts';
-import { gatewayNotices } from './tables.ts';
+import { gatewayNotices } from '../../money/payments/tables.ts';
 
 const KEPT_FOR = 7 * DAY;
 

@@ -1,11 +1,11 @@
 import { divideHalfUp, Refusal, type Receipt } from '@hantar/core';
 import { eq } from 'drizzle-orm';
-import type { OrderRow } from '../../ordering/orders/tables.ts';
+import type { OrderRow } from '../orders/tables.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { inserter } from '../../platform/database/prepared.ts';
 import type { Work } from '../../platform/work.ts';
-import { requirePaymentSettings } from './settings.ts';
-import { receipts } from './tables.ts';
+import { requirePaymentSettings } from '../../money/payments/settings.ts';
+import { receipts } from '../../money/payments/tables.ts';
 
 const insertReceipt = inserter(receipts);
 

@@ -3,7 +3,7 @@ import { hasLeft } from '../../customers/accounts/users.ts';
 import { notify } from '../../customers/notifications/notify.ts';
 import type { Work } from '../../platform/work.ts';
 import type { Locked } from './store.ts';
-import type { RefundRow } from './tables.ts';
+import type { RefundRow } from '../../money/payments/tables.ts';
 
 type Wording = [title: string, body: string];
 

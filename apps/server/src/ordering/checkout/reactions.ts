@@ -1,12 +1,12 @@
 import type { OrderMove, Refund } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import type { Reactions } from '../../platform/work.ts';
-import { forgetCardsTimer } from './cards.ts';
+import { forgetCardsTimer } from '../../money/payments/cards.ts';
 import { issueReceipt } from './receipts.ts';
 import { closeAttempts, deadlineTimer } from './reconcile.ts';
 import { startRefund } from './refunds.ts';
 import { deadlineOf, paymentFor } from './store.ts';
-import { payments } from './tables.ts';
+import { payments } from '../../money/payments/tables.ts';
 
 /** The moves that refund an order in full, with no word from support. */
 const REFUNDED_MOVES: Partial<Record<OrderMove, Refund['reason']>> = {

@@ -1,16 +1,16 @@
 /** Timers that settle what no webhook reported, and end what was never paid. */
 import { SECOND, type Intent } from '@hantar/core';
-import { deleteUnpaidOrder } from '../../ordering/orders/lifecycle.ts';
-import { findOrder } from '../../ordering/orders/store.ts';
+import { deleteUnpaidOrder } from '../orders/lifecycle.ts';
+import { findOrder } from '../orders/store.ts';
 import { after } from '../../platform/clock.ts';
 import { ensureMarker, setMarker } from '../../platform/markers.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
 import type { Work } from '../../platform/work.ts';
-import { gatewaysOf } from '../gateways/index.ts';
+import { gatewaysOf } from '../../money/gateways/index.ts';
 import { settleCredit, settleIntent } from './settle.ts';
 import { findPayment, isPayable, paymentsOf, savePayment } from './store.ts';
-import type { PaymentRow } from './tables.ts';
+import type { PaymentRow } from '../../money/payments/tables.ts';
 
 export const POLL_INTERVAL = 20 * SECOND;
 const STATEMENT_MARKER = 'bank_statement_cursor';

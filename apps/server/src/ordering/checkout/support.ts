@@ -1,14 +1,14 @@
 import { formatMoney, hasEnded, Refusal, supportPaymentsApi } from '@hantar/core';
 import { eq, inArray } from 'drizzle-orm';
-import { getOrder } from '../../ordering/orders/store.ts';
+import { getOrder } from '../orders/store.ts';
 import { newestFirst } from '../../platform/database/paging.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
-import { presentPayment, presentRefund } from './present.ts';
+import { presentPayment, presentRefund } from '../../money/payments/present.ts';
 import { lockRefund, refundsOf, refundTimer, saveRefund, startRefund, sumOf } from './refunds.ts';
 import { getPayment, paymentFor } from './store.ts';
-import { payments, refunds, type RefundRow } from './tables.ts';
+import { payments, refunds, type RefundRow } from '../../money/payments/tables.ts';
 
 async function refundOrder(
   work: Work,

@@ -1,17 +1,17 @@
 /** A refund is recorded with the change that calls for it. A timer then has it paid out. */
 import { DAY, HOUR, MINUTE, type Payout } from '@hantar/core';
 import { eq } from 'drizzle-orm';
-import { saveOrder } from '../../ordering/orders/store.ts';
+import { saveOrder } from '../orders/store.ts';
 import { after } from '../../platform/clock.ts';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
 import type { Work } from '../../platform/work.ts';
-import { GatewayFailure } from '../gateways/gateway.ts';
-import { gatewaysOf } from '../gateways/index.ts';
+import { GatewayFailure } from '../../money/gateways/gateway.ts';
+import { gatewaysOf } from '../../money/gateways/index.ts';
 import { notifyOfRefund } from './news.ts';
 import { lockPayment, savePayment, type Locked } from './store.ts';
-import { payments, refunds, type PaymentRow, type RefundRow } from './tables.ts';
+import { payments, refunds, type PaymentRow, type RefundRow } from '../../money/payments/tables.ts';
 
 const MAX_FAILURES = 3;
 /** How long a gateway may stay silent before support is told. Idempotency keys last about a day. */

@@ -1,8 +1,10 @@
-import { MINUTE } from '@hantar/core';
-import { refund, spend } from '../../customers/accounts/attempts.ts';
-import type { Limits } from '../../customers/accounts/limits.ts';
+import { MINUTE, parseReferralCode } from '@hantar/core';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database.ts';
+import { refund, spend } from './attempts.ts';
+import type { Limits } from './limits.ts';
 import type { Services } from '../../platform/services.ts';
-import { findInviter } from './terms.ts';
+import { users, type UserRow } from './tables.ts';
 
 /** A code gives away a first name, so nobody may try many. */
 const UNKNOWN_CODES: Limits = {
@@ -10,6 +12,17 @@ const UNKNOWN_CODES: Limits = {
   reason: 'There have been too many wrong referral codes. Try again in',
   each: [{ per: 'address', max: 20, window: MINUTE }],
 };
+
+/** The customer whose code is in `text`. A code ends with its account. */
+export async function findInviter(db: Db, text: string): Promise<UserRow | undefined> {
+  const code = parseReferralCode(text);
+  if (code === null) return undefined;
+  const [inviter] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.referralCode, code), isNull(users.deletedAt)));
+  return inviter;
+}
 
 /**
  * Counts an unknown code against the caller's network address, and refuses every code once there

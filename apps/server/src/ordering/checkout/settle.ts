@@ -3,10 +3,10 @@
  * through here, in any order and any number of times.
  */
 import type { Credit, Intent, Refund } from '@hantar/core';
-import { moveOrder } from '../../ordering/orders/moves.ts';
-import type { OrderRow } from '../../ordering/orders/tables.ts';
+import { moveOrder } from '../orders/moves.ts';
+import type { OrderRow } from '../orders/tables.ts';
 import type { Work } from '../../platform/work.ts';
-import { cardToRecord } from './cards.ts';
+import { cardToRecord } from '../../money/payments/cards.ts';
 import { startRefund } from './refunds.ts';
 import {
   findPayment,
@@ -18,7 +18,7 @@ import {
   savePayment,
   type Locked,
 } from './store.ts';
-import type { PaymentRow } from './tables.ts';
+import type { PaymentRow } from '../../money/payments/tables.ts';
 
 type Money = Pick<Credit, 'amountCents' | 'currency'>;
 

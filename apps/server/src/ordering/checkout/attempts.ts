@@ -7,18 +7,18 @@ import {
   type PaymentMethod,
   type PayNowQr,
 } from '@hantar/core';
-import { getOrder, type OrderKey } from '../../ordering/orders/store.ts';
-import type { OrderRow } from '../../ordering/orders/tables.ts';
+import { getOrder, type OrderKey } from '../orders/store.ts';
+import type { OrderRow } from '../orders/tables.ts';
 import { after } from '../../platform/clock.ts';
 import { newCode } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
-import { gatewaysOf } from '../gateways/index.ts';
-import { presentPayment } from './present.ts';
+import { gatewaysOf } from '../../money/gateways/index.ts';
+import { presentPayment } from '../../money/payments/present.ts';
 import { abandon, applyIntent, isLiveIntent, POLL_INTERVAL, reconcileTimer } from './reconcile.ts';
-import { requirePaymentSettings } from './settings.ts';
+import { requirePaymentSettings } from '../../money/payments/settings.ts';
 import { deadlineOf, hasMoney, insertPayment, isPayable, paymentsOf } from './store.ts';
-import type { PaymentRow } from './tables.ts';
+import type { PaymentRow } from '../../money/payments/tables.ts';
 
 const PAYEE_LENGTH = 25;
 

@@ -18,8 +18,8 @@ import { notifications } from '../../customers/notifications/tables.ts';
 import { after } from '../../platform/clock.ts';
 import { readConfig } from '../../platform/config.ts';
 import { createClient } from '../../platform/http/client.ts';
-import { SIGNATURE_HEADER, signNotice } from '../gateways/signature.ts';
-import { requirePaymentSettings } from './settings.ts';
+import { SIGNATURE_HEADER, signNotice } from '../../money/gateways/signature.ts';
+import { requirePaymentSettings } from '../../money/payments/settings.ts';
 
 let demo, customer, support, opening;
 
