@@ -12,3 +12,4 @@ export { builtWebApp } from './platform/http/web-app.ts';
 export { createClient, type Call } from './platform/http/client.ts';
 export { isSameSecret, newToken } from './platform/secrets.ts';
 export { SIGNATURE_HEADER, signNotice } from './money/gateways/signature.ts';
+export { httpGateways } from './money/gateways/http.ts';

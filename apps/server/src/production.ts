@@ -1,8 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
+import { httpGateways } from './money/gateways/http.ts';
 import { systemClock } from './platform/clock.ts';
 import { readConfig, type Environment } from './platform/config.ts';
 import { openDatabase } from './platform/database/open.ts';
 import { runUntilStopped, startInOrder, type Running } from './platform/lifetime.ts';
+import { createLog } from './platform/log.ts';
 import { createServer } from './server.ts';
 
 /** The server alone, in production mode whatever `NODE_ENV` says. */
@@ -10,7 +12,11 @@ export function startProduction(environment: Environment, webRoot?: string): Pro
   return startInOrder(async (track) => {
     const config = readConfig({ ...environment, NODE_ENV: 'production' });
     const database = track(await openDatabase(config));
-    const server = track(await createServer({ config, clock: systemClock, database, webRoot }));
+    const log = createLog(config);
+    const gateways = httpGateways(config, log);
+    const server = track(
+      await createServer({ config, clock: systemClock, database, gateways, log, webRoot }),
+    );
     return { url: await server.listen() };
   });
 }

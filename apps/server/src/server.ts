@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { loadGeo, MapError, type Geo } from '@hantar/geo';
 import { authenticator } from './customers/accounts/sessions.ts';
 import { chatHandler } from './delivery/chat/index.ts';
+import type { Gateways } from './money/gateways/gateway.ts';
 import { createLocalBus } from './platform/bus.ts';
 import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
@@ -29,6 +30,8 @@ export interface ServerParts {
   clock: Clock;
   /** The caller opens it, and closes it after the server. */
   database: Database;
+  /** The app offers the ways of paying that these allow. */
+  gateways: Partial<Gateways>;
   geo?: Geo;
   log?: Log;
   /** The folder of the exported web app. */
@@ -92,6 +95,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     log,
     db: database.db,
     geo,
+    gateways: parts.gateways,
     bus,
     sockets: new Sockets({ bus, clock, config }),
     publicUrl: () => config.publicUrl ?? address,

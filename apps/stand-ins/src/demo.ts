@@ -3,6 +3,7 @@ import { sandboxApi } from '@hantar/core';
 import {
   createLog,
   createServer,
+  httpGateways,
   modeOf,
   openDatabase,
   readConfig,
@@ -69,7 +70,8 @@ export function startDemo(options: DemoOptions): Promise<Demo> {
       SUPPORT_API_KEY: base.partnerKeys.support,
       ...settingsOf(standIns),
     });
-    const server = track(await createServer({ ...parts, config, clock, database, log }));
+    const gateways = httpGateways(config, log);
+    const server = track(await createServer({ gateways, ...parts, config, clock, database, log }));
 
     const sandbox = new Sandbox(server.router, () => settle(standIns, server.runDueTimers));
     sandbox.handle(sandboxApi.clock, async ({ body }) => {

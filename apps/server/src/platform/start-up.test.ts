@@ -8,9 +8,10 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { createServer } from '../server.ts';
 import { openTestDatabase } from '../testing/index.ts';
 import { systemClock } from './clock.ts';
-import { readConfig, SETTING_NAMES, type Environment } from './config.ts';
+import { readConfig, type Environment } from './config.ts';
 import type { Database } from './database/database.ts';
 import { setMarker } from './markers.ts';
+import { SETTING_NAMES } from './settings/index.ts';
 
 const home = await mkdtemp(join(tmpdir(), 'hantar-start-'));
 let database: Database;
@@ -45,9 +46,8 @@ describe('settings', () => {
     expect({ exitCode, stdout }).toEqual({ exitCode: 1, stdout: '' });
     const [missing, ...wrong] = stderr.split('\n');
     expect(missing.match(/[A-Z_]{4,}/g)).toEqual(
-      `DATABASE_URL PUBLIC_URL GEO_PACK SECRET DRIVER_API_KEY PROCESSOR_URL PROCESSOR_KEY
-      PROCESSOR_WEBHOOK_SECRET BANK_URL BANK_KEY BANK_WEBHOOK_SECRET PAYNOW_UEN OPERATOR_NAME
-      SMTP_HOST MAIL_FROM SMS_WEBHOOK_URL SMS_WEBHOOK_KEY`.split(/\s+/),
+      `DATABASE_URL PUBLIC_URL TRUSTED_PROXIES GEO_PACK RATE_CARD OPERATOR_FILE SECRET
+      DRIVER_API_KEY SMTP_HOST MAIL_FROM`.split(/\s+/),
     );
     expect(wrong.join()).toMatch(/PORT.*SUPPORT_API_KEY/);
     expect(stderr).not.toMatch(/hunter2|node:internal/);
@@ -71,7 +71,7 @@ describe('settings', () => {
   );
 
   test('each is in the manual', async () => {
-    const manual = await readFile('docs/running/operations.md', 'utf8');
+    const manual = await readFile('docs/running/settings.md', 'utf8');
     expect(SETTING_NAMES.filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
   });
 });
@@ -88,9 +88,9 @@ test('a database opens only in the mode that created it', async () => {
 
   await setMarker(database.db, 'mode', 'demo');
   const config = { ...readConfig({}), mode: 'production' } as const;
-  await expect(createServer({ config, clock: systemClock, database })).rejects.toMatchObject(
-    refusal(/demo database.* production mode/),
-  );
+  await expect(
+    createServer({ config, clock: systemClock, database, gateways: {} }),
+  ).rejects.toMatchObject(refusal(/demo database.* production mode/));
 });
 
 test('a map pack that is absent, empty or cut short is refused, not swapped for the starter', async () => {

@@ -12,6 +12,7 @@ import { openPostgres } from '../platform/database/postgres.ts';
 
 export { createHttpApp } from '../platform/http/app.ts';
 export { Router } from '../platform/http/router.ts';
+export { writeOperatorFiles } from './operator-files.ts';
 export * from './rewards.ts';
 
 /** A migrated database loads from a snapshot five times faster than it is made. */

@@ -8,7 +8,7 @@ import { Faults } from './faults.ts';
 import { GatewayService } from './service.ts';
 
 /** No UEN begins with a year 0000, so no real bank can pay the demo's codes. */
-const OPERATOR = { PAYNOW_UEN: '000000000X', OPERATOR_NAME: 'Hantar Demo' };
+const PAYNOW_UEN = '000000000X';
 
 /** The card processor and the bank, each on a port of its own. */
 export async function startGateways(context: StandInContext): Promise<StandIn> {
@@ -28,7 +28,7 @@ export async function startGateways(context: StandInContext): Promise<StandIn> {
 
   return {
     settings: {
-      ...OPERATOR,
+      PAYNOW_UEN,
       ...(await processorService.listen()),
       ...(await bankService.listen()),
     },

@@ -3,6 +3,26 @@ import { rateCardSchema } from '../pricing/rate-card.ts';
 import type { Endpoints } from './endpoint.ts';
 import { mapInfoSchema } from './places.ts';
 
+/** What the operator has set up. The app offers nothing else. */
+const featuresSchema = z.object({
+  /** Cards, and the wallets that stand for them. */
+  cards: z.boolean().default(true),
+  paynow: z.boolean().default(true),
+  /** Codes by text message, and so accounts with a phone number. */
+  sms: z.boolean().default(true),
+});
+export type Features = z.infer<typeof featuresSchema>;
+
+const operatorSchema = z.object({
+  legalName: z.string(),
+  contacts: z.object({
+    email: z.string(),
+    phone: z.string().optional(),
+    address: z.string().optional(),
+  }),
+});
+
+/** Devices keep this reply, so a field that a kept one may lack has a default. */
 export const metaSchema = z.object({
   /** The demo moves no real money, and the app says so. */
   mode: z.enum(['demo', 'production']),
@@ -10,6 +30,11 @@ export const metaSchema = z.object({
   publicUrl: z.string(),
   map: mapInfoSchema,
   rateCard: rateCardSchema,
+  operator: operatorSchema.optional(),
+  /** What a delivery's price covers and does not, in the operator's words. */
+  includes: z.array(z.string()).default([]),
+  excludes: z.array(z.string()).default([]),
+  features: featuresSchema.prefault({}),
 });
 export type Meta = z.infer<typeof metaSchema>;
 
@@ -21,7 +46,7 @@ export const metaApi = {
     method: 'GET',
     path: '/meta',
     access: 'public',
-    summary: 'The mode, the map pack and the rate card',
+    summary: 'The mode, the map pack, the rate card, the operator and what it offers',
     reply: metaSchema,
   },
 } as const satisfies Endpoints;

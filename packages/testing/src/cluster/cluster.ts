@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { api } from '@hantar/core';
 import { writeSmallPack } from '@hantar/geo/testing';
 import { createClient, startInOrder, type Call } from '@hantar/server';
-import { createPostgresDatabase } from '@hantar/server/testing';
+import { createPostgresDatabase, writeOperatorFiles } from '@hantar/server/testing';
 import { TestCustomer } from '../customer.ts';
 import { startServerProcess, type ServerProcess } from '../server-process.ts';
 import { TEST_PASSWORD } from '../test-demo.ts';
@@ -73,7 +73,9 @@ export function startCluster(options: ClusterOptions): Promise<Cluster> {
     const given = await fetch(`${standIns.url}/settings`);
     const settings = {
       ...((await given.json()) as { PUBLIC_URL: string }),
+      ...(await writeOperatorFiles(dataDir)),
       NODE_ENV: 'production',
+      TRUSTED_PROXIES: 'none',
       DATABASE_URL: database.url,
       SECRET: randomUUID(),
       PORT: '0',

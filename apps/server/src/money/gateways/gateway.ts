@@ -5,6 +5,7 @@ import {
   type Credit,
   type GatewayNotice,
   type Intent,
+  type PayNowQr,
   type Payout,
   type SavedCard,
   type SheetSession,
@@ -60,7 +61,20 @@ export interface CardProcessor extends Gateway {
   forgetCustomer(customerId: string): Promise<void>;
 }
 
+export interface CodeRequest {
+  reference: string;
+  amountCents: number;
+  expiresAt: string;
+}
+
 export interface Bank extends Gateway {
+  /** A PayNow code that pays into the operator's account. */
+  codeFor(request: CodeRequest): PayNowQr;
   /** The next credits after a cursor, which is empty at first. No credits means no more. */
   readStatement(cursor: string): Promise<{ credits: Credit[]; cursor: string }>;
+}
+
+export interface Gateways {
+  processor: CardProcessor;
+  bank: Bank;
 }

@@ -2,15 +2,24 @@ import {
   bankApi,
   isRefusal,
   noticeSchema,
+  payNowPayload,
   payoutsApi,
   processorApi,
   Refusal,
+  type GatewayName,
   type GatewayNotice,
   type RefusalCode,
 } from '@hantar/core';
+import type { Config } from '../../platform/config.ts';
 import { createClient, type Call } from '../../platform/http/client.ts';
 import type { Log } from '../../platform/log.ts';
-import { GatewayFailure, type Bank, type CardProcessor, type Gateway } from './gateway.ts';
+import {
+  GatewayFailure,
+  type Bank,
+  type CardProcessor,
+  type Gateway,
+  type Gateways,
+} from './gateway.ts';
 import { requireSignature, SIGNATURE_HEADER } from './signature.ts';
 
 export interface GatewayLink {
@@ -21,6 +30,7 @@ export interface GatewayLink {
   log: Log;
 }
 
+const PAYEE_LENGTH = 25;
 const REJECTIONS: readonly RefusalCode[] = ['invalid', 'not_found'];
 
 /** A gateway's own refusals stay here: its 401 must not sign a customer out. */
@@ -77,10 +87,36 @@ export function httpProcessor(link: GatewayLink, sheetUrl: string = link.url): C
   };
 }
 
-export function httpBank(link: GatewayLink): Bank {
+function httpBank(link: GatewayLink, uen: string, { operator, mode }: Config): Bank {
   const call = clientFor(link);
+  const name = operator.legalName.slice(0, PAYEE_LENGTH);
   return {
     ...httpGateway(call, link),
+    codeFor: ({ reference, amountCents, expiresAt }) => ({
+      payload: payNowPayload({ uen, name, reference, amountCents, expiresAt }),
+      payee: name,
+      reference,
+      expiresAt,
+      testBankUrl: mode === 'demo' ? link.url : null,
+    }),
     readStatement: (cursor) => call(bankApi.statement, { query: { cursor } }),
+  };
+}
+
+/** The bridges that the settings name. */
+export function httpGateways(config: Config, log: Log): Partial<Gateways> {
+  const { payments: settings } = config;
+  function linkTo(name: Uppercase<GatewayName>): GatewayLink | undefined {
+    const url = settings[`${name}_URL`];
+    const key = settings[`${name}_KEY`];
+    const webhookSecret = settings[`${name}_WEBHOOK_SECRET`];
+    if (!url || !key || !webhookSecret) return undefined;
+    return { url, key, webhookSecret, log, timeout: settings.GATEWAY_TIMEOUT_MS };
+  }
+
+  const [processor, bank, uen] = [linkTo('PROCESSOR'), linkTo('BANK'), settings.PAYNOW_UEN];
+  return {
+    processor: processor && httpProcessor(processor, settings.PROCESSOR_SHEET_URL),
+    bank: bank && uen ? httpBank(bank, uen, config) : undefined,
   };
 }

@@ -1,6 +1,5 @@
 import {
   hasEnded,
-  payNowPayload,
   Refusal,
   type Attempt,
   type Intent,
@@ -13,14 +12,11 @@ import { after } from '../../platform/clock.ts';
 import { newCode } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
-import { gatewaysOf } from '../../money/gateways/index.ts';
+import { gatewaysOf, requireOffered } from '../../money/gateways/index.ts';
 import { presentPayment } from '../../money/payments/present.ts';
 import { abandon, applyIntent, isLiveIntent, POLL_INTERVAL, reconcileTimer } from './reconcile.ts';
-import { requirePaymentSettings } from '../../money/payments/settings.ts';
 import { deadlineOf, hasMoney, insertPayment, isPayable, paymentsOf } from './store.ts';
 import type { PaymentRow } from '../../money/payments/tables.ts';
-
-const PAYEE_LENGTH = 25;
 
 type Step = { order: OrderRow } & ({ use: PaymentRow } | { cancelFirst: string });
 
@@ -65,19 +61,11 @@ function whyNotPayable({ status, price }: OrderRow): string {
   return 'The 15 minutes to pay for this order are over.';
 }
 
-function qrFor({ config }: Services, payment: PaymentRow, order: OrderRow): PayNowQr | null {
+function qrFor(services: Services, payment: PaymentRow, order: OrderRow): PayNowQr | null {
   const { qrReference: reference, amountCents, status } = payment;
   if (reference === null || status !== 'pending') return null;
-  const { PAYNOW_UEN: uen, OPERATOR_NAME, BANK_URL } = requirePaymentSettings(config.payments);
-  const name = OPERATOR_NAME.slice(0, PAYEE_LENGTH);
   const expiresAt = deadlineOf(order).toISOString();
-  return {
-    payload: payNowPayload({ uen, name, reference, amountCents, expiresAt }),
-    payee: name,
-    reference,
-    expiresAt,
-    testBankUrl: config.mode === 'demo' ? BANK_URL : null,
-  };
+  return gatewaysOf(services).bank.codeFor({ reference, amountCents, expiresAt });
 }
 
 /** Records what the processor says of an intent. A sheet is given only for one that is wanted. */
@@ -93,6 +81,7 @@ export async function startAttempt(
   key: OrderKey,
   method: PaymentMethod,
 ): Promise<Attempt> {
+  requireOffered(services, method);
   const { processor } = gatewaysOf(services);
   const step = await services.transact((work) => nextStep(work, key, method));
   if ('cancelFirst' in step) {

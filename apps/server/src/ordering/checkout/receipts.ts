@@ -4,21 +4,21 @@ import type { OrderRow } from '../orders/tables.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { inserter } from '../../platform/database/prepared.ts';
 import type { Work } from '../../platform/work.ts';
-import { requirePaymentSettings } from '../../money/payments/settings.ts';
 import { receipts } from '../../money/payments/tables.ts';
 
 const insertReceipt = inserter(receipts);
 
 /** Copies the operator's details, so that a later change of settings alters no receipt. */
 export async function issueReceipt({ db, now, config }: Work, order: OrderRow): Promise<void> {
-  const {
-    OPERATOR_NAME,
-    GST_NUMBER,
-    GST_PERCENT: percent,
-  } = requirePaymentSettings(config.payments);
+  const { GST_NUMBER, GST_PERCENT: percent } = config.payments;
   const cents = divideHalfUp(order.price.totalCents * percent, 100 + percent);
   const gst = GST_NUMBER ? { registration: GST_NUMBER, percent, cents } : null;
-  await insertReceipt(db, { orderId: order.id, operatorName: OPERATOR_NAME, gst, issuedAt: now });
+  await insertReceipt(db, {
+    orderId: order.id,
+    operatorName: config.operator.legalName,
+    gst,
+    issuedAt: now,
+  });
 }
 
 export async function getReceipt(db: Db, order: OrderRow): Promise<Receipt> {

@@ -1,7 +1,6 @@
 import { Refusal, SECOND } from '@hantar/core';
 import { createTransport } from 'nodemailer';
 import type { Services } from '../services.ts';
-import { requireOutboundSettings } from './settings.ts';
 
 export interface Sms {
   /** In E.164. */
@@ -31,7 +30,7 @@ function kindOf(error: unknown): unknown {
 }
 
 export function createSenders({ config, log }: Pick<Services, 'config' | 'log'>): Senders {
-  const settings = requireOutboundSettings(config.outbound);
+  const settings = config.outbound;
   const { SMTP_USER: user, SMTP_PASSWORD: pass } = settings;
   const smtp = createTransport({
     host: settings.SMTP_HOST,
@@ -48,6 +47,9 @@ export function createSenders({ config, log }: Pick<Services, 'config' | 'log'>)
 
   return {
     async sendSms({ to, text }) {
+      if (!settings.SMS_WEBHOOK_URL) {
+        throw new Refusal('invalid', 'We do not send text messages. Use your email address.');
+      }
       const outcome = await fetch(settings.SMS_WEBHOOK_URL, {
         method: 'POST',
         headers: {
