@@ -1,4 +1,4 @@
-import type { LatLng, Leg, MapInfo, MapTile, Place, TileAddress } from '@hantar/core';
+import type { LatLng, Leg, Located, MapInfo, MapTile, Place, TileAddress } from '@hantar/core';
 import type { SecondsWindow } from './ordering/limits.ts';
 
 /** Why a point cannot be a stop. `no_road` is only ever said of a full pack. */
@@ -22,14 +22,6 @@ export interface PlanOptions {
   /** The last point stays last. */
   keepLast?: boolean;
 }
-
-/** The one place that a written address names, or why there is none and what it might be. */
-export type Located =
-  | { outcome: 'found'; place: Place }
-  | {
-      outcome: 'address_not_found' | 'ambiguous' | 'unknown_postal_code' | 'postal_code_mismatch';
-      candidates: Place[];
-    };
 
 /** A loaded map pack. */
 export interface Geo {

@@ -3,17 +3,37 @@ import { latLngSchema } from '../geometry.ts';
 import { pageOf, type Endpoints } from './endpoint.ts';
 
 export const placeSchema = latLngSchema.extend({
-  /** What a stop is called: "ION Orchard" or "190 Lorong 6 Toa Payoh". */
+  /** What a stop is called, then any other words typed: "79 Anson Road, Acme Pte Ltd". */
   line: z.string(),
   /** A second line that tells similar results apart: the street address, building or town. */
   detail: z.string().optional(),
   postalCode: z.string().optional(),
-  /** The unit found in the query, as "#05-67". */
+  /** What was typed about the inside of the building: "#05-67", "Tower 2 Room 1804". */
   unit: z.string().optional(),
-  /** The position is a guess from a postal sector, town or road, so the customer confirms it. */
+  /** The position is a guess from a postal sector, town or road. */
   approximate: z.boolean(),
+  /** The line names no building, only a road, an area or a postal code, so the rest is asked for. */
+  partial: z.boolean().optional(),
+  /** Why this may not be the place meant, as a sentence. Such a place is never chosen unasked. */
+  doubt: z.string().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+/** The one place that a written address names, or what to ask and the places that it might be. */
+export const locatedSchema = z.discriminatedUnion('outcome', [
+  z.object({ outcome: z.literal('found'), place: placeSchema }),
+  z.object({
+    outcome: z.enum([
+      'address_not_found',
+      'ambiguous',
+      'unknown_postal_code',
+      'postal_code_mismatch',
+    ]),
+    question: z.string(),
+    candidates: z.array(placeSchema),
+  }),
+]);
+export type Located = z.infer<typeof locatedSchema>;
 
 /** The road from one stop to the next. */
 export const legSchema = z.object({

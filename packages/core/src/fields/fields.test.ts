@@ -1,11 +1,11 @@
-import world from 'libphonenumber-js/min/metadata';
+import world from 'libphonenumber-js/max/metadata';
 import { describe, expect, it } from 'vitest';
 import { codeIn } from '../sign-in.ts';
 import { emailField } from './email.ts';
 import metadata from './phone-metadata.json';
 import { parseMobile, parsePhone } from './phone.ts';
 import { lineField, optionalField, paragraphField } from './text.ts';
-import { parseUnit, unitField } from './unit.ts';
+import { unitField } from './unit.ts';
 
 describe('a phone number', () => {
   it('is judged by the library’s current rules for Singapore', () => {
@@ -24,12 +24,23 @@ describe('a phone number', () => {
     '8123.4501',
     '\u202a+65 8123\u20114501\u202c',
     '８１２３４５０１',
+    '8123\ufe0d 4501',
+    '8123 4501 (Office)',
+    'Tel: 0065 8123 4501',
+    'HP81234501',
   ])('is the same number when typed as %j', (text) => expect(parsePhone(text)).toBe('+6581234501'));
 
   it.each(['', '8123 450', '1234 5678', '+60 12 345 6789', 'call 81234501'])(
     'is refused as %j',
     (text) => expect(parsePhone(text)).toBeNull(),
   );
+
+  it.each(['3012 3456', '3312 3456', '3912 3456', '9912 3456', '8001 2345'])(
+    'is refused as %j, a prefix that is not in use',
+    (text) => expect(parsePhone(text)).toBeNull(),
+  );
+
+  it('may be an internet line', () => expect(parsePhone('3123 4567')).toBe('+6531234567'));
 
   it('may be a landline for a contact, even one that starts with 65, but not for a code', () => {
     expect([parsePhone('6581 2345'), parseMobile('6581 2345')]).toEqual(['+6565812345', null]);
@@ -43,9 +54,14 @@ describe('a unit', () => {
     ['unit b2 – 15', '#B2-15'],
     ['# 12 345a', '#12-345A'],
     ['#01-05/06', '#01-05/06'],
-  ])('reads %j as %s', (text, unit) => expect(parseUnit(text)).toBe(unit));
+    ['#11- 02/03/04/05/06/07/08', '#11-02/03/04/05/06/07/08'],
+    ['a02-07', '#A02-07'],
+  ])('reads %j as %s', (text, unit) => expect(unitField.parse(text)).toBe(unit));
 
-  it('needs both a floor and a unit', () => expect(parseUnit('#12')).toBeNull());
+  it.each(['Level 3', '#12', '12th floor', 'Ward 82 Bed 3', '#22-04, Tower 2'])(
+    'keeps %j as typed',
+    (text) => expect(unitField.parse(text)).toBe(text),
+  );
 });
 
 describe('text', () => {

@@ -1,11 +1,18 @@
 import { parsePhoneNumberFromString, type MetadataJson } from 'libphonenumber-js/core';
-// Singapore's entry from the library's own metadata, which covers the world and is 80 KB.
+// Singapore's entry from the library's own metadata, which covers the world and is 150 KB.
 import metadata from './phone-metadata.json' with { type: 'json' };
-import { parsedField } from './text.ts';
+import { parsedField, plainText } from './text.ts';
 
-/** A Singapore number, however it is spaced or prefixed, in E.164; or null. */
+/** What a contacts app or a signature puts beside a number: "Tel:", "(Office)". */
+const LABEL =
+  /(?<![a-z])(?:cell|h\/?p|(?:hand|tele)?phone|home|main|mob(?:ile)?|no|office|tel|wa|whatsapp|work|[hmotw])(?![a-z])/gi;
+
+/** A Singapore number, however it is spaced, prefixed or labelled, in E.164; or null. */
 export function parsePhone(text: string): string | null {
-  const digits = text.normalize('NFKC').replace(/[\p{Cf}\p{Pd}\s().']/gu, '');
+  const digits = plainText(text)
+    .replace(LABEL, '')
+    .replace(/[-\s()[\].:'’]/g, '')
+    .replace(/^00(?=65)/, '+');
   const phone = parsePhoneNumberFromString(
     digits,
     { defaultCountry: 'SG', extract: false },

@@ -6,6 +6,17 @@ const UNPRINTABLE = /[^\P{Cc}\s]|\p{Cs}/gu;
 /** Any text, less what cannot be stored. */
 export const printableText = z.string().overwrite((text) => text.replace(UNPRINTABLE, ''));
 
+/** Text as it looks: without unseen characters, and with ordinary digits, dashes and single spaces. */
+export function plainText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(UNPRINTABLE, '')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[\p{Pd}−]/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 /** An id or idempotency key of another system's choosing, which is kept exactly or refused. */
 export function opaqueId(max: number): z.ZodString {
   return z

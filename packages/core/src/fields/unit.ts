@@ -1,13 +1,13 @@
-import { parsedField } from './text.ts';
+import { lineField, plainText } from './text.ts';
 
-const UNIT =
-  /^(?:UNIT(?: NO\.?)?)? ?#? ?(?:L(?=\d))?(B?\d{1,2}[A-Z]?) ?[\p{Pd} ] ?([A-Z\d][A-Z\d/-]{0,14})$/u;
+const FLOOR_AND_DOOR =
+  /^(?:UNIT(?: NO\.?)?:?)? ?#? ?(?:L(?=\d))?([A-Z]?\d{1,2}[A-Z]?) ?[- ] ?([A-Z]{0,2}\d[A-Z\d/-]{0,60})$/;
 
-/** "5-67", "unit b2 - 15" and "#05-67" as "#05-67" or "#B2-15"; null if there is no floor and unit. */
+/** "5-67", "unit b2 - 15" and "#05-67" as "#05-67" or "#B2-15"; null if there is no floor and door. */
 export function parseUnit(text: string): string | null {
-  const tidy = text.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase();
-  const [, floor, unit] = UNIT.exec(tidy) ?? [];
-  return floor && unit && /\d/.test(unit) ? `#${floor.padStart(2, '0')}-${unit}` : null;
+  const [, floor, door] = FLOOR_AND_DOOR.exec(plainText(text).toUpperCase()) ?? [];
+  return floor && door ? `#${floor.padStart(2, '0')}-${door}` : null;
 }
 
-export const unitField = parsedField(parseUnit, 'Enter the floor and unit, such as #12-345.');
+/** Where in the building. A floor and door are tidied; "Level 3" or "Ward 82 Bed 3" stays as typed. */
+export const unitField = lineField('the unit', 100).overwrite((text) => parseUnit(text) ?? text);

@@ -1,6 +1,6 @@
 import { parseUnit } from '@hantar/core';
-import { STREET_TYPE_WORDS } from './abbreviations.ts';
-import { wordsOf } from './words.ts';
+import { STREET_TYPE_WORDS } from '../address/abbreviations.ts';
+import { wordsOf } from '../address/words.ts';
 
 /** A part lifted out of an address. */
 export interface Lifted {

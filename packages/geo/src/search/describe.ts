@@ -6,7 +6,7 @@ import { pointNear } from './points.ts';
 import type { Query } from './query.ts';
 import type { Surroundings } from './surroundings.ts';
 import { titleCase } from './title-case.ts';
-import { isNumber } from './words.ts';
+import { isNumber } from '../address/words.ts';
 
 /** A pin this close to an address or a place is at it; further off, it is only near. */
 const AT_METRES = 60;

@@ -1,6 +1,6 @@
 import type { LatLng } from '@hantar/core';
 import type { NamedPlace, StreetAddress } from '../pack/source.ts';
-import { wordsOf } from './words.ts';
+import { wordsOf } from '../address/words.ts';
 
 export interface NamedPoint extends LatLng {
   name: string;

@@ -14,7 +14,7 @@ import { createPostalPoints } from './points.ts';
 import { parseQuery } from './query.ts';
 import { createRanker } from './rank.ts';
 import { createSurroundings } from './surroundings.ts';
-import { wordsOf } from './words.ts';
+import { wordsOf } from '../address/words.ts';
 
 const MAX_RESULTS = 8;
 /** Results with one name are one place when they lie this close. */

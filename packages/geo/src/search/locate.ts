@@ -1,9 +1,8 @@
-import type { Place } from '@hantar/core';
-import type { Located } from '../geo.ts';
+import type { Located, Place } from '@hantar/core';
 import type { Match } from './match.ts';
 import type { Query } from './query.ts';
 import { LIKENESS } from './word-index.ts';
-import { isNumber, weightOf, wordsOf } from './words.ts';
+import { isNumber, weightOf, wordsOf } from '../address/words.ts';
 
 const MAX_CANDIDATES = 4;
 /** A match that leads the next by less than this is not clearly the one meant. */
@@ -35,23 +34,40 @@ export function locate({ query, matches, byCode }: Findings): Located {
     const rivals = sure.filter((match) => match.place.postalCode && match.entry.kind !== 'other');
     if (best?.isGuess && !place.approximate && !sharesName(best, place)) rivals.push(best);
     if (agrees || rivals.length === 0) return { outcome: 'found', place };
-    return { outcome: 'postal_code_mismatch', candidates: [...placesOf(rivals), place] };
+    return {
+      outcome: 'postal_code_mismatch',
+      question: 'The address and the postal code are different places. Choose one.',
+      candidates: [...placesOf(rivals), place],
+    };
   }
   if (query.postalDigits) {
     const known = placesOf(sure.length > 0 ? sure : matches);
     const candidates = byCode ? [...known, byCode.place] : known;
-    return { outcome: 'unknown_postal_code', candidates };
+    return {
+      outcome: 'unknown_postal_code',
+      question: 'This postal code was not found. Check it, or choose the address.',
+      candidates,
+    };
   }
 
   const [only, ...others] = sure;
   if (only && others.length === 0) return { outcome: 'found', place: only.place };
-  if (only) return { outcome: 'ambiguous', candidates: placesOf(sure) };
+  if (only)
+    return {
+      outcome: 'ambiguous',
+      question: 'This could be more than one place. Choose the right one.',
+      candidates: placesOf(sure),
+    };
   if (best?.isGuess && query.words.some(isNumber)) return { outcome: 'found', place: best.place };
   const mayBeMeant = matches.some(
     (match) => match.address || (!match.isGuess && match.unexplained.length === 0),
   );
   const outcome = mayBeMeant ? 'ambiguous' : 'address_not_found';
-  return { outcome, candidates: placesOf(matches) };
+  return {
+    outcome,
+    question: 'This address was not found. Search for it, or add its postal code.',
+    candidates: placesOf(matches),
+  };
 }
 
 /** The leading matches, if they are exact places that were typed whole and with nothing to spare. */

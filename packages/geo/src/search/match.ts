@@ -1,9 +1,9 @@
 import type { StreetAddress } from '../pack/source.ts';
-import { STREET_TYPE_WORDS } from './abbreviations.ts';
+import { STREET_TYPE_WORDS } from '../address/abbreviations.ts';
 import { isArea, prominenceOf, type Entry } from './entries.ts';
 import type { Token } from './query.ts';
 import { LIKENESS, type Meanings } from './word-index.ts';
-import { isFiller, isNumber, weightOf } from './words.ts';
+import { isFiller, isNumber, weightOf } from '../address/words.ts';
 
 /** What each quality adds to a score, beside the share of the query that a match explains. */
 const POINTS = { name: 0.3, order: 0.15, prominence: 0.27, onRoad: 0.35, inBuilding: 0.29 };

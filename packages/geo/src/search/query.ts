@@ -1,6 +1,6 @@
-import { BLOCK_MARKERS, INITIALS } from './abbreviations.ts';
+import { BLOCK_MARKERS, INITIALS } from '../address/abbreviations.ts';
 import { liftPostalCode, liftUnit } from './address-parts.ts';
-import { isNumber, wordsOf } from './words.ts';
+import { isNumber, wordsOf } from '../address/words.ts';
 
 /** No address is longer, and the work grows with each word. */
 const MAX_WORDS = 24;

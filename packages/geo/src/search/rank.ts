@@ -3,7 +3,7 @@ import { matchesOf, type ContextOf, type Match, type TypedWord } from './match.t
 import { readingsOf } from './query.ts';
 import type { Surroundings } from './surroundings.ts';
 import { createWordIndex } from './word-index.ts';
-import { wordsOf } from './words.ts';
+import { wordsOf } from '../address/words.ts';
 
 /**
  * Scoring a match against its surroundings costs a look at the map, so it is done for this many

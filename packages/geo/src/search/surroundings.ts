@@ -2,7 +2,7 @@ import { metresBetween, type LatLng } from '@hantar/core';
 import Flatbush from 'flatbush';
 import type { StreetAddress } from '../pack/source.ts';
 import { isArea, prominenceOf, type Entry } from './entries.ts';
-import { wordsOf } from './words.ts';
+import { wordsOf } from '../address/words.ts';
 
 const METRES_PER_DEGREE = 111_195;
 /** How far a place's point may lie from the address of the building that bears its name. */

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import SearchableMap from 'minisearch/SearchableMap';
-import { SPELLINGS } from './abbreviations.ts';
-import { isNumber, weightOf } from './words.ts';
+import { SPELLINGS } from '../address/abbreviations.ts';
+import { isNumber, weightOf } from '../address/words.ts';
 
 const MIN_SHORTLIST = 25;
 const MAX_SHORTLIST = 200;
