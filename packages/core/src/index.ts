@@ -40,6 +40,8 @@ export * from './loyalty/scratch-cards.ts';
 export * from './loyalty/tiers.ts';
 export * from './loyalty/vouchers.ts';
 export * from './money.ts';
+export * from './orders/news.ts';
+export * from './orders/phase.ts';
 export * from './orders/schedule.ts';
 export * from './orders/status.ts';
 export * from './orders/stops.ts';

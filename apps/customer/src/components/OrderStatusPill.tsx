@@ -1,29 +1,34 @@
-import { SECOND, STATUS_NAMES, tabOf, type Order, type OrderStatus } from '@hantar/core';
+import type { Order, PhaseKind } from '@hantar/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useNow } from '../services/server/clock.ts';
 import type { Tone } from '../theme/index.ts';
 import { Pill } from '../ui/index.ts';
+import { usePhase } from './use-phase.ts';
 
-const TONES: Record<OrderStatus, Tone> = {
-  pending_payment: 'amber',
+export const PHASE_TONES: Record<PhaseKind, Tone> = {
+  unpaid: 'amber',
+  scheduled: 'blue',
   searching: 'blue',
-  assigned: 'green',
-  picked_up: 'red',
-  in_transit: 'red',
-  completed: 'neutral',
+  to_pickup: 'green',
+  at_pickup: 'green',
+  to_drop: 'red',
+  at_drop: 'red',
+  delivered: 'neutral',
+  partly_delivered: 'amber',
   cancelled: 'neutral',
-  failed: 'red',
+  no_driver: 'red',
+  undelivered: 'red',
+  driver_lost: 'red',
 };
 
 export function OrderStatusPill({ order }: { order: Order }): ReactElement {
-  const isScheduled = tabOf(order, useNow(10 * SECOND)) === 'scheduled';
+  const { kind, label } = usePhase(order);
   const hasFailed = order.status === 'failed';
   return (
     <Pill
       testID="order-status"
-      label={isScheduled ? 'Scheduled' : STATUS_NAMES[order.status]}
-      tone={TONES[order.status]}
+      label={label}
+      tone={PHASE_TONES[kind]}
       dot={!hasFailed}
       icon={hasFailed ? TriangleAlert : undefined}
     />

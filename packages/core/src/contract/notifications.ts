@@ -22,6 +22,13 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+/** What a notification is made from. */
+export interface News extends Pick<Notification, 'title' | 'body' | 'link'> {
+  orderId?: string;
+  /** Of the notifications that share this name, only the latest is kept. */
+  series?: string;
+}
+
 export const notificationsApi = {
   list: {
     method: 'GET',

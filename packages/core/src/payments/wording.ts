@@ -1,4 +1,5 @@
 import type { Card, Payment, PaymentMethod, Refund } from '../contract/payments.ts';
+import { formatMoney } from '../money.ts';
 
 export const METHOD_NAMES: Record<PaymentMethod, string> = {
   card: 'Card',
@@ -23,4 +24,31 @@ export function paymentName(payment: Payment | null): string {
   if (!payment) return 'Voucher';
   const { method, card } = payment;
   return method === 'card' && card ? cardName(card) : METHOD_NAMES[method];
+}
+
+/** Why money did not pay for its order, as it follows "Your payment". */
+export const WHY_UNWANTED: Partial<Record<Refund['reason'], string>> = {
+  late: 'arrived after the 15 minutes to pay, so no driver was sent',
+  cancelled: 'arrived after the order was cancelled, so no driver was sent',
+  twice: 'arrived when the order was already paid',
+  wrong_amount: 'was not the amount due, so it did not pay for the order',
+};
+
+export type RefundState = Pick<Refund, 'status' | 'amountCents'>;
+
+/** The sum of the refunds in each state, with the least settled first. */
+export function refundStates(refunds: readonly RefundState[]): RefundState[] {
+  return (['failed', 'pending', 'done'] as const)
+    .map((status) => ({
+      status,
+      amountCents: refunds
+        .filter((refund) => refund.status === status)
+        .reduce((sum, { amountCents }) => sum + amountCents, 0),
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
+}
+
+/** "Refund pending: S$11.00" */
+export function refundLabel({ status, amountCents }: RefundState): string {
+  return `${REFUND_STATUS_NAMES[status]}: ${formatMoney(amountCents)}`;
 }

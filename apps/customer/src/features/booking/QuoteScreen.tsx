@@ -1,6 +1,5 @@
-import { formatMoney, isRefusal, type Order } from '@hantar/core';
+import { formatMoney, isRefusal } from '@hantar/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
@@ -17,7 +16,6 @@ import { PriceChangeDialog } from './quote/PriceChangeDialog.tsx';
 import { QuoteCard } from './quote/QuoteCard.tsx';
 import { useQuote } from './quote/use-quote.ts';
 import { VoucherCard } from './quote/VoucherCard.tsx';
-import { clearPaidDraft } from './start-booking.ts';
 import { StepFooter } from './StepFooter.tsx';
 import { UnfinishedStops } from './UnfinishedStops.tsx';
 
@@ -40,28 +38,8 @@ interface QuotePageProps extends Pick<ScreenProps<'Quote'>, 'navigation'> {
 
 function QuotePage({ request, navigation }: QuotePageProps): ReactElement {
   const state = useQuote(request);
-  const { data, paidOrder, error } = state;
+  const { data, error } = state;
   const goToVehicle = (): void => navigation.popTo('Vehicle');
-
-  function track(order: Order): void {
-    const tracking = { name: 'Tracking', params: { orderId: order.id } } as const;
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, tracking] });
-    clearPaidDraft(order);
-  }
-
-  if (paidOrder) {
-    return (
-      <BookingPage {...PAGE}>
-        <EmptyState
-          icon={CircleCheck}
-          tone="green"
-          title="This delivery is already paid for"
-          message="Your earlier payment went through, and you were charged once."
-          action={{ label: 'Track the delivery', onPress: () => track(paidOrder) }}
-        />
-      </BookingPage>
-    );
-  }
 
   if (isRefusal(error, 'bad_schedule')) {
     return (

@@ -60,13 +60,6 @@ export function rebookingOf({ type, vehicle, optimised, stops }: Order): Booking
   return { type, vehicle, optimise: optimised, route, voucherId, parcel, plannedDrops };
 }
 
-/** Call it when an order is paid. A draft that has since become another booking is kept. */
-export function clearPaidDraft({ quoteId }: Pick<Order, 'quoteId'>): void {
-  if (useHeldQuote.getState().held?.quote.id !== quoteId) return;
-  useDraft.setState(EMPTY_DRAFT);
-  useHeldQuote.setState({ held: null });
-}
-
 export function fillDraft({ route, ...choices }: BookingStart): void {
   const stops = route && {
     pickup: route.pickup && newPickup(route.pickup),

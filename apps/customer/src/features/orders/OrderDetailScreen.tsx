@@ -7,6 +7,7 @@ import { OrderStatusPill } from '../../components/OrderStatusPill.tsx';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { TripMap } from '../../components/TripMap.tsx';
+import { usePhase } from '../../components/use-phase.ts';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
@@ -18,7 +19,6 @@ import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DriverCard } from '../tracking/DriverCard.tsx';
 import { StopProgress } from '../tracking/StopProgress.tsx';
 import { Timeline } from '../tracking/Timeline.tsx';
-import { usePhase } from '../tracking/use-phase.ts';
 import { OrderActions } from './OrderActions.tsx';
 import { OrderMoney } from './OrderMoney.tsx';
 

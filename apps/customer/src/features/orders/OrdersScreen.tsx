@@ -1,4 +1,4 @@
-import { ORDER_TABS, type Order, type OrderTab } from '@hantar/core';
+import { ORDER_TABS, type OrderTab } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -11,7 +11,6 @@ import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
 import { useOnline } from '../../services/server/connection.ts';
-import type { PagedResult } from '../../services/data/queries.ts';
 import { space } from '../../theme/index.ts';
 import { Button, EmptyState, Loading, Segments } from '../../ui/index.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
@@ -83,7 +82,7 @@ export function OrdersScreen(): ReactElement {
   );
 }
 
-function OrderList({ orders }: { orders: PagedResult<Order> }): ReactElement {
+function OrderList({ orders }: { orders: ReturnType<typeof useOrders> }): ReactElement {
   const navigation = useNavigation();
   const pull = usePullToRefresh(orders.refetch);
   return (

@@ -1,7 +1,7 @@
-import { api, type Order, type OrderTab } from '@hantar/core';
-import { usePagedApi, type PagedResult } from '../../services/data/queries.ts';
+import type { OrderTab } from '@hantar/core';
+import { useOrderList, type OrderList } from '../../services/data/orders.ts';
 
 /** One tab's orders, newest first, kept live and on the device. */
-export function useOrders(tab: OrderTab): PagedResult<Order> {
-  return usePagedApi(api.orders.list, { query: { tab } });
+export function useOrders(tab: OrderTab): OrderList {
+  return useOrderList({ tab });
 }

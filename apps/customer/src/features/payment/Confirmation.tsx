@@ -3,14 +3,13 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useCallback, type ReactElement } from 'react';
 import { Button, Card, Footer, haptic, IconBadge, Screen, Stack, Text } from '../../ui/index.ts';
-import { clearPaidDraft } from '../booking/start-booking.ts';
 
 const SHOWN_FOR_MS = 2000;
 
 /** Says that the order is paid, and moves on to Tracking with only Home behind it. */
 export function Confirmation({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
-  const { id: orderId, quoteId, payment, scheduledAt } = order;
+  const { id: orderId, payment, scheduledAt } = order;
 
   const track = useCallback(() => {
     const routes = [{ name: 'Tabs' } as const, { name: 'Tracking', params: { orderId } } as const];
@@ -20,10 +19,9 @@ export function Confirmation({ order }: { order: Order }): ReactElement {
   useFocusEffect(
     useCallback(() => {
       haptic('success');
-      clearPaidDraft({ quoteId });
       const timer = setTimeout(track, SHOWN_FOR_MS);
       return () => clearTimeout(timer);
-    }, [quoteId, track]),
+    }, [track]),
   );
 
   return (

@@ -1,7 +1,7 @@
 import { formatMoney, type Order } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
+import { useRecentOrders } from '../../services/data/orders.ts';
 import { Banner } from '../../ui/index.ts';
-import { useRecentOrders } from '../places/use-recent-orders.ts';
 import { CancelOrderDialog } from './CancelOrderDialog.tsx';
 
 function describe({ totalCents, stops, voucherId }: Order): string {

@@ -5,10 +5,10 @@ import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
+import { useOrder, useRecentOrders } from '../../services/data/orders.ts';
 import { useNow } from '../../services/server/clock.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { EmptyState } from '../../ui/index.ts';
-import { useRecentOrders } from '../places/use-recent-orders.ts';
 import { Checkout } from './Checkout.tsx';
 import { Confirmation } from './Confirmation.tsx';
 
@@ -19,7 +19,7 @@ export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): Re
   const { quoteId, orderId } = route.params ?? {};
   const now = useNow(SECOND);
   const quote = useApi(api.quotes.get, quoteId && !orderId ? { params: { id: quoteId } } : null);
-  const orderQuery = useApi(api.orders.get, orderId ? { params: { id: orderId } } : null);
+  const orderQuery = useOrder(orderId);
   const order = orderQuery.data;
   const source = orderId ? orderQuery : quote;
 

@@ -1,11 +1,10 @@
-import type { Order } from '@hantar/core';
+import type { Order, Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/server/connection.ts';
 import { Button } from '../../ui/index.ts';
 import { fillDraft, rebookingOf, useStartBooking } from '../booking/start-booking.ts';
-import type { Phase } from './phase.ts';
 
 /** The one thing to do about an order that is not moving. */
 export function NextAction({ order, phase }: { order: Order; phase: Phase }): ReactElement | null {

@@ -1,4 +1,4 @@
-import { countOf, formatCode, type Order } from '@hantar/core';
+import { countOf, formatCode, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
@@ -8,7 +8,6 @@ import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DemoControls } from './DemoControls.tsx';
 import { DriverCard } from './DriverCard.tsx';
 import { NextAction } from './NextAction.tsx';
-import type { Phase } from './phase.ts';
 import { SearchCountdown } from './SearchCountdown.tsx';
 import { StopProgress } from './StopProgress.tsx';
 import { Timeline } from './Timeline.tsx';

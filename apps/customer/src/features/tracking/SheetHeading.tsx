@@ -1,11 +1,10 @@
-import { hasEnded, isUnderWay, type Order } from '@hantar/core';
+import { hasEnded, isUnderWay, type Order, type Phase } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsCramped } from '../../theme/index.ts';
 import { Row, Stack, Text } from '../../ui/index.ts';
 import { ChatButton } from '../chat/ChatButton.tsx';
 import { NextStopEta } from './NextStopEta.tsx';
-import type { Phase } from './phase.ts';
 import { ShareStops } from './ShareStops.tsx';
 
 /** The heading does not scroll, so it must leave room for what does. */

@@ -1,4 +1,4 @@
-import { formatMoney, formatTime, type Order } from '@hantar/core';
+import { formatMoney, formatTime, type Order, type Phase } from '@hantar/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotificationBanner } from '../../components/NotificationBanner.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { PHASE_TONES } from '../../components/OrderStatusPill.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { darkColors, makeStyles, radius, shadows, sizes, space } from '../../theme/index.ts';
 import { Pill, RoundButton, Row, Stack, Text } from '../../ui/index.ts';
-import type { Phase } from './phase.ts';
 import { useLiveDriver } from './use-live-driver.ts';
 
 /** How much of the map the bar hides, below the status bar. */
@@ -40,7 +40,9 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
         <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
         <Row grow justify="center" style={styles.title}>
           <Row gap="sm" role="status" style={styles.capsule}>
-            <View style={[styles.dot, { backgroundColor: darkColors[phase.tone].text }]} />
+            <View
+              style={[styles.dot, { backgroundColor: darkColors[PHASE_TONES[phase.kind]].text }]}
+            />
             <Text
               variant="label"
               color={darkColors.text}

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { TripMap } from '../../components/TripMap.tsx';
+import { usePhase } from '../../components/use-phase.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { useIsWide } from '../../theme/index.ts';
@@ -16,7 +17,6 @@ import { SheetHeading } from './SheetHeading.tsx';
 import { SidePanel } from './SidePanel.tsx';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar.tsx';
 import { useApproach, useDriverFeed } from './use-live-driver.ts';
-import { usePhase } from './use-phase.ts';
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactElement {
   const order = useOrder(route.params.orderId);

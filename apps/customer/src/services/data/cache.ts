@@ -5,7 +5,7 @@ import { ConnectionFailure } from '../server/failures.ts';
 export type ListEndpoint = Endpoint & { reply: { _zod: { output: Page<unknown> } } };
 export type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 
-type CachedList<Item> = Page<Item> | InfiniteData<Page<Item>>;
+export type CachedList<Item> = Page<Item> | InfiniteData<Page<Item>>;
 
 /** Ends the key of a list that is held as several pages. */
 export const PAGED = 'paged';
@@ -38,6 +38,10 @@ export function keyOf(endpoint: Endpoint, input: object): unknown[] {
   return [...endpointKey(endpoint), input];
 }
 
+export function isKeyOf(endpoint: Endpoint, [method, path]: readonly unknown[]): boolean {
+  return endpoint.method === method && endpoint.path === path;
+}
+
 export function getCached<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
@@ -54,12 +58,15 @@ export function setCached<E extends Endpoint>(
   queryClient.setQueryData<unknown>(keyOf(endpoint, input), reply);
 }
 
+export function itemsIn<Item>(list: CachedList<Item>): Item[] {
+  return 'pages' in list ? list.pages.flatMap((page) => page.items) : list.items;
+}
+
 /** The items of every cached list of an endpoint, whatever its filters. */
 export function cachedItems<E extends ListEndpoint>(endpoint: E): ItemOf<E>[] {
   return queryClient
     .getQueriesData<CachedList<ItemOf<E>>>({ queryKey: endpointKey(endpoint) })
-    .flatMap(([, list]) => (list && 'pages' in list ? list.pages : (list ?? [])))
-    .flatMap((page) => page.items);
+    .flatMap(([, list]) => (list ? itemsIn(list) : []));
 }
 
 /** Changes items in place, in every cached list of an endpoint. */

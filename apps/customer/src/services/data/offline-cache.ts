@@ -1,7 +1,7 @@
 import { api, type Endpoint } from '@hantar/core';
 import type { Query } from '@tanstack/react-query';
 import { z } from 'zod';
-import { endpointKey, PAGED, queryClient } from './cache.ts';
+import { endpointKey, isKeyOf, PAGED, queryClient } from './cache.ts';
 import { onUserChange, userKey, useSession } from '../session/session.ts';
 import { readStored, removeStored, writeStored } from '../device/storage.ts';
 
@@ -36,8 +36,8 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
-function keptEndpointOf([method, path]: readonly unknown[]): Endpoint | undefined {
-  return KEPT_OFFLINE.find((endpoint) => endpoint.method === method && endpoint.path === path);
+function keptEndpointOf(key: readonly unknown[]): Endpoint | undefined {
+  return KEPT_OFFLINE.find((endpoint) => isKeyOf(endpoint, key));
 }
 
 /** Of a paged list, only the first page is kept. */
@@ -64,7 +64,7 @@ function save(): void {
   writeStored(userKey(NAME), entries);
 }
 
-/** Replies that an earlier version of the app saved in another shape are left out. */
+/** Reading a reply through its schema brings what an earlier release saved up to date. */
 function restore(): void {
   for (const { key, data, updatedAt } of readStored(userKey(NAME), z.array(entrySchema)) ?? []) {
     const reply = keptEndpointOf(key)?.reply.safeParse(data);

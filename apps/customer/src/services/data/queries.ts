@@ -3,7 +3,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
   type UseMutationResult,
@@ -11,7 +10,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { request, type AnyInput } from '../server/api.ts';
-import { keyOf, PAGED, refresh, type ItemOf, type ListEndpoint } from './cache.ts';
+import { itemsIn, keyOf, PAGED, refresh, type ItemOf, type ListEndpoint } from './cache.ts';
 import { readsReleased } from './first-reads.ts';
 import { useSignedIn } from '../session/session.ts';
 
@@ -67,10 +66,6 @@ export type PagedResult<Item> = UseInfiniteQueryResult<Item[]> & {
   loadMore: () => void;
 };
 
-function itemsOf<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** A list that is fetched page by page. Its `data` is all the items so far. */
 export function usePagedApi<E extends ListEndpoint>(
   endpoint: E,
@@ -86,7 +81,7 @@ export function usePagedApi(
       read(endpoint, { ...input, query: { ...input.query, cursor } }),
     initialPageParam: null,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-    select: itemsOf,
+    select: itemsIn<unknown>,
     enabled: useMayCall(endpoint),
   });
   const loadMore = (): void => {

@@ -15,6 +15,7 @@ export const notifications = pgTable(
     link: text().notNull(),
     title: text().notNull(),
     body: text().notNull(),
+    series: text(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
@@ -23,6 +24,9 @@ export const notifications = pgTable(
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`not ${table.read}`),
+    index('notifications_series_index')
+      .on(table.series)
+      .where(sql`${table.series} is not null`),
   ],
 );
 export type NotificationRow = typeof notifications.$inferSelect;

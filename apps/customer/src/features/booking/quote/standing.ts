@@ -4,7 +4,7 @@ import { epochOf, type Order, type Quote } from '@hantar/core';
 export type Standing =
   /** It can be paid until then. */
   | { kind: 'open'; until: number }
-  | { kind: 'paid'; order: Order }
+  | { kind: 'paid' }
   /** Only a new quote can be booked. */
   | { kind: 'lapsed' };
 
@@ -12,7 +12,7 @@ export type Standing =
 export function standingOf(quote: Quote, orders: readonly Order[], now: number): Standing {
   const order = orders.find(({ quoteId }) => quoteId === quote.id);
   if (order?.status === 'cancelled' || order?.status === 'failed') return { kind: 'lapsed' };
-  if (order && order.status !== 'pending_payment') return { kind: 'paid', order };
+  if (order && order.status !== 'pending_payment') return { kind: 'paid' };
   const until = epochOf(order?.payBy ?? quote.expiresAt);
   return now < until ? { kind: 'open', until } : { kind: 'lapsed' };
 }

@@ -1,12 +1,12 @@
-import { api, QUOTE_LIFE, SECOND, type Order } from '@hantar/core';
+import { api, QUOTE_LIFE, SECOND } from '@hantar/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { useRecentOrders } from '../../../services/data/orders.ts';
 import { call } from '../../../services/server/api.ts';
 import { endpointKey } from '../../../services/data/cache.ts';
 import { serverNow, useNow } from '../../../services/server/clock.ts';
 import type { QuoteRequest } from '../draft/checks.ts';
-import { useRecentOrders } from '../../places/use-recent-orders.ts';
 import { holdQuote, useHeldQuote, type HeldQuote } from './held-quote.ts';
 import { standingOf } from './standing.ts';
 
@@ -17,8 +17,6 @@ export interface OpenQuote extends HeldQuote {
 interface QuoteState {
   /** The quote for this request, while it can be booked. */
   data: OpenQuote | undefined;
-  /** The order that this very booking has already become. */
-  paidOrder: Order | undefined;
   error: Error | null;
   refetch: () => unknown;
 }
@@ -52,7 +50,6 @@ export function useQuote(request: QuoteRequest): QuoteState {
       held && standing?.kind === 'open'
         ? { ...held, leftMs: Math.min(standing.until - now, QUOTE_LIFE) }
         : undefined,
-    paidOrder: standing?.kind === 'paid' ? standing.order : undefined,
     error: source.error,
     refetch: source.refetch,
   };

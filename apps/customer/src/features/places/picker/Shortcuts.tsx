@@ -4,12 +4,12 @@ import History from 'lucide-react-native/icons/history';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
+import { useRecentOrders } from '../../../services/data/orders.ts';
 import { call } from '../../../services/server/api.ts';
 import { messageOf } from '../../../services/server/failures.ts';
 import { currentLocation, LOCATION_PROBLEMS } from '../../../services/device/location.ts';
 import { Banner, MenuGroup, LinkRow } from '../../../ui/index.ts';
 import { contactCaption } from '../../../components/captions.ts';
-import { useRecentOrders } from '../use-recent-orders.ts';
 import { recentStops, type PickedPlace } from '../picked-place.ts';
 import { SavedAddresses } from './SavedAddresses.tsx';
 

@@ -1,13 +1,9 @@
-import {
-  formatDateTime,
-  formatTime,
-  nextStop,
-  stopName,
-  tabOf,
-  type Order,
-  type OrderMove,
-} from '@hantar/core';
-import type { Tone } from '../../theme/index.ts';
+/** What screens, pages and notifications say of an order, so that they cannot disagree. */
+import type { Order, Stop } from '../contract/orders.ts';
+import { formatDateTime, formatTime, type Instant } from '../time.ts';
+import { hasEnded, STATUS_NAMES, type OrderMove, type OrderStatus } from './status.ts';
+import { nextStop, stopName } from './stops.ts';
+import { tabOf } from './tabs.ts';
 
 export type PhaseKind =
   | 'unpaid'
@@ -27,14 +23,13 @@ export type PhaseKind =
 /** Where an order stands, in words. It is finer than the status, and derived from it. */
 export interface Phase {
   kind: PhaseKind;
-  /** A word or two, for a pill. */
+  /** A few words, for a pill. */
   label: string;
   title: string;
   detail: string;
-  tone: Tone;
 }
 
-const FAILURES: Partial<Record<OrderMove, Omit<Phase, 'tone'>>> = {
+const FAILURES: Partial<Record<OrderMove, Phase>> = {
   find_no_driver: {
     kind: 'no_driver',
     label: 'No driver',
@@ -49,20 +44,33 @@ const FAILURES: Partial<Record<OrderMove, Omit<Phase, 'tone'>>> = {
   },
 };
 
-const UNDELIVERED: Omit<Phase, 'tone'> = {
+const UNDELIVERED: Phase = {
   kind: 'undelivered',
   label: 'Not delivered',
   title: 'Not delivered',
   detail: 'No drop-off could be made. Support will help with your parcel and a refund.',
 };
 
-/** "17 of 18 delivered" */
-function deliveredCount({ stops }: Order): string {
-  const drops = stops.slice(1);
+/** "17 of 18 delivered", of a route that starts with its pickup. */
+export function deliveredCount([, ...drops]: readonly Pick<Stop, 'status'>[]): string {
   return `${drops.filter(({ status }) => status === 'done').length} of ${drops.length} delivered`;
 }
 
-function waitingPhase(order: Order, now: number): Phase {
+export function isAllDelivered(stops: readonly Pick<Stop, 'status'>[]): boolean {
+  return stops.every(({ status }) => status === 'done');
+}
+
+/** What became of a stop, or null while it may yet be made. */
+export function stopOutcome(
+  { seq, status }: Pick<Stop, 'seq' | 'status'>,
+  orderStatus: OrderStatus,
+): string | null {
+  if (status === 'done') return seq === 0 ? 'Picked up' : 'Delivered';
+  if (status !== 'failed' && !hasEnded(orderStatus)) return null;
+  return seq === 0 ? 'Not picked up' : 'Not delivered';
+}
+
+function waitingPhase(order: Order, now: Instant): Phase {
   const { scheduledAt, matchingStartsAt, timeline } = order;
   if (scheduledAt && matchingStartsAt && tabOf(order, now) === 'scheduled') {
     return {
@@ -70,7 +78,6 @@ function waitingPhase(order: Order, now: number): Phase {
       label: 'Scheduled',
       title: `Pickup ${formatDateTime(scheduledAt)}`,
       detail: `We start finding a driver at ${formatTime(matchingStartsAt)}.`,
-      tone: 'blue',
     };
   }
   const isAgain = timeline.at(-1)?.move === 'drop_out';
@@ -78,10 +85,9 @@ function waitingPhase(order: Order, now: number): Phase {
     order.type === 'emergency' ? 'Emergency jobs are offered first.' : 'Your booking is paid.';
   return {
     kind: 'searching',
-    label: 'Searching',
+    label: STATUS_NAMES.searching,
     title: isAgain ? 'Finding another driver' : 'Finding a driver',
     detail: isAgain ? 'Your driver had to drop out.' : usual,
-    tone: 'orange',
   };
 }
 
@@ -93,52 +99,48 @@ function pickupPhase({ stops: [pickup], scheduledAt }: Order): Phase {
         label: 'At pickup',
         title: 'Your driver is here',
         detail: slot ?? 'Check the plate, then hand over.',
-        tone: 'green',
       }
     : {
         kind: 'to_pickup',
-        label: 'Driver on the way',
+        label: STATUS_NAMES.assigned,
         title: 'Heading to the pickup',
         detail: slot ?? 'Have your parcel ready.',
-        tone: 'green',
       };
 }
 
-function deliveryPhase(order: Order): Phase {
-  const stop = nextStop(order.stops);
+function deliveryPhase({ status, stops }: Order): Phase {
+  const stop = nextStop(stops);
   const name = stopName(stop?.seq ?? 1).toLowerCase();
   const isThere = stop?.status === 'arrived';
   return {
     kind: isThere ? 'at_drop' : 'to_drop',
-    label: order.status === 'picked_up' ? 'Picked up' : 'In transit',
+    label: STATUS_NAMES[status],
     title: isThere ? `At ${name}` : `Heading to ${name}`,
-    detail: deliveredCount(order),
-    tone: 'green',
+    detail: deliveredCount(stops),
   };
 }
 
-function completedPhase(order: Order, endedAt: string): Phase {
-  return order.stops.some(({ status }) => status === 'failed')
-    ? {
+function completedPhase({ stops }: Order, endedAt: string): Phase {
+  return isAllDelivered(stops)
+    ? { kind: 'delivered', label: STATUS_NAMES.completed, title: 'Delivered', detail: endedAt }
+    : {
         kind: 'partly_delivered',
-        label: 'Partly delivered',
-        title: deliveredCount(order),
+        label: deliveredCount(stops),
+        title: deliveredCount(stops),
         detail: 'Support will help with what could not be delivered.',
-        tone: 'amber',
-      }
-    : { kind: 'delivered', label: 'Completed', title: 'Delivered', detail: endedAt, tone: 'green' };
+      };
 }
 
-export function phaseOf(order: Order, now: number): Phase {
+export function phaseOf(order: Order, now: Instant): Phase {
   const endedAt = formatDateTime(order.endedAt ?? now);
+  const label = STATUS_NAMES[order.status];
   switch (order.status) {
     case 'pending_payment':
       return {
         kind: 'unpaid',
-        label: 'Awaiting payment',
+        label,
         title: 'Not paid yet',
         detail: `Pay by ${formatTime(order.payBy)}, and we will find a driver.`,
-        tone: 'amber',
       };
     case 'searching':
       return waitingPhase(order, now);
@@ -150,14 +152,13 @@ export function phaseOf(order: Order, now: number): Phase {
     case 'completed':
       return completedPhase(order, endedAt);
     case 'cancelled':
-      return {
-        kind: 'cancelled',
-        label: 'Cancelled',
-        title: 'Order cancelled',
-        detail: endedAt,
-        tone: 'neutral',
-      };
+      return { kind: 'cancelled', label, title: 'Order cancelled', detail: endedAt };
     case 'failed':
-      return { ...(FAILURES[order.timeline.at(-1)?.move ?? 'pay'] ?? UNDELIVERED), tone: 'red' };
+      return FAILURES[order.timeline.at(-1)?.move ?? 'pay'] ?? UNDELIVERED;
   }
+}
+
+/** Whether it was ever paid, whatever became of it afterwards. */
+export function wasPaid({ timeline }: Pick<Order, 'timeline'>): boolean {
+  return timeline.some(({ move }) => move === 'pay');
 }

@@ -1,7 +1,6 @@
-import { SECOND, type Order } from '@hantar/core';
+import { phaseOf, SECOND, type Order, type Phase } from '@hantar/core';
 import { useSyncExternalStore } from 'react';
-import { serverNow } from '../../services/server/clock.ts';
-import { phaseOf, type Phase } from './phase.ts';
+import { serverNow } from '../services/server/clock.ts';
 
 function everySecond(onTick: () => void): () => void {
   const timer = setInterval(onTick, SECOND);
