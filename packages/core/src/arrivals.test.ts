@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { estimateArrivals, isStale } from './arrivals.ts';
+import { estimateArrivals, isStale, planArrivals } from './arrivals.ts';
 import { pointBetween } from './geometry.ts';
 import { encodeLine } from './polyline.ts';
 
@@ -45,6 +45,23 @@ describe('arrival times', () => {
   it('wait for a booked slot', () => {
     expect(secondsTo(route(), depot, NOW + 1_000_000)).toEqual({ 0: 1000, 1: 1580, 2: 2360 });
     expect(secondsTo(route(), depot, NOW + 100_000)[0]).toBe(200);
+  });
+
+  it('wait for a window to open, and carry the wait to later stops', () => {
+    const stops = route('done', 'arrived');
+    stops[1].window = { from: new Date(NOW + 3_600_000).toISOString() };
+    expect(secondsTo(stops, first)).toEqual({ 1: 3600, 2: 4380 });
+  });
+
+  it('are the same in a plan as for a driver who is at the pickup', () => {
+    const stops = route('arrived');
+    stops[1].window = { to: new Date(NOW + 580_000).toISOString() };
+    stops[2].window = { to: new Date(NOW + 1_300_000).toISOString() };
+    const planned = planArrivals(NOW, stops, [stops[1].leg, stops[2].leg]);
+
+    const live = estimateArrivals(stops, { ...pickup, updatedAt: NOW }, null);
+    expect([...live.values()]).toEqual(planned);
+    expect(planned.map(({ lateSeconds }) => lateSeconds)).toEqual([0, 0, 60]);
   });
 
   it('go stale after 60 seconds', () => {

@@ -1,6 +1,7 @@
 import type { Leg } from './contract/places.ts';
 import { metresBetween, type LatLng } from './geometry.ts';
 import { HANDOVER_SECONDS } from './orders/schedule.ts';
+import type { DeliveryWindow } from './orders/window.ts';
 import { decodeLine } from './polyline.ts';
 import { measureLine, progressAlong } from './progress.ts';
 import { epochOf, SECOND, type Instant } from './time.ts';
@@ -10,7 +11,11 @@ const STALE_AFTER = 60 * SECOND;
 /** The pace, in a straight line, of a driver who is off the planned road: about 20 km/h. */
 const OFF_ROAD_METRES_PER_SECOND = 5.5;
 
-export interface RouteStop extends LatLng {
+export interface Windowed {
+  window?: DeliveryWindow;
+}
+
+export interface RouteStop extends LatLng, Windowed {
   seq: number;
   status: 'pending' | 'arrived' | 'done' | 'failed';
   /** The road to this stop, if one was planned. */
@@ -18,9 +23,14 @@ export interface RouteStop extends LatLng {
 }
 
 export interface Arrival {
-  /** From the time of the fix. */
+  /** From the time of the fix or, in a plan, of the pickup. */
   seconds: number;
+  /** When the handover can begin, which is never before the stop's window opens. */
   at: number;
+  /** How long the driver waits for that. */
+  waitSeconds: number;
+  /** How far `at` is past the end of the window, or 0. */
+  lateSeconds: number;
 }
 
 export function isStale({ updatedAt }: { updatedAt: Instant }, now: Instant): boolean {
@@ -36,26 +46,76 @@ function secondsToReach(stop: RouteStop, from: LatLng): number {
   return shareLeft * stop.leg.seconds + offMetres / OFF_ROAD_METRES_PER_SECOND;
 }
 
+/** The one rule for every arrival time: drive, wait for the window to open, hand over, drive on. */
+function timetable(start: Instant, drives: readonly (Windowed & { seconds: number })[]): Arrival[] {
+  let leavesAt = epochOf(start);
+  return drives.map(({ seconds, window }) => {
+    const reachedAt = leavesAt + seconds * SECOND;
+    const at = Math.max(reachedAt, epochOf(window?.from ?? 0));
+    leavesAt = at + HANDOVER_SECONDS * SECOND;
+    return {
+      at,
+      seconds: (at - epochOf(start)) / SECOND,
+      waitSeconds: (at - reachedAt) / SECOND,
+      lateSeconds: window?.to ? Math.max(0, at - epochOf(window.to)) / SECOND : 0,
+    };
+  });
+}
+
+/** The arrival at each stop before there is a driver. `stops` are in driving order, the pickup first. */
+export function planArrivals(
+  pickupAt: Instant,
+  stops: readonly Windowed[],
+  legs: readonly Pick<Leg, 'seconds'>[],
+): Arrival[] {
+  const drives = stops.map(({ window }, seq) => ({ window, seconds: legs[seq - 1]?.seconds ?? 0 }));
+  return timetable(pickupAt, drives);
+}
+
+/** The stops of a quote or an order, as replies carry them. */
+export function withArrivals<Stop extends Windowed>(
+  pickupAt: Instant,
+  stops: readonly Stop[],
+  legs: readonly Pick<Leg, 'seconds'>[],
+): (Stop & { arrivesAt: string; isLate: boolean })[] {
+  return planArrivals(pickupAt, stops, legs).flatMap(({ at, lateSeconds }, seq) => {
+    const stop = stops[seq];
+    return stop
+      ? [{ ...stop, arrivesAt: new Date(at).toISOString(), isLate: lateSeconds > 0 }]
+      : [];
+  });
+}
+
+/** What a route's windows cost it in all. */
+export interface Punctuality {
+  lateStops: number;
+  lateSeconds: number;
+  waitSeconds: number;
+}
+
+export function punctualityOf(arrivals: readonly Arrival[]): Punctuality {
+  return {
+    lateStops: arrivals.filter(({ lateSeconds }) => lateSeconds > 0).length,
+    lateSeconds: arrivals.reduce((sum, { lateSeconds }) => sum + lateSeconds, 0),
+    waitSeconds: arrivals.reduce((sum, { waitSeconds }) => sum + waitSeconds, 0),
+  };
+}
+
 /**
- * When the driver will reach each unfinished stop, by `seq`: what is left of the present road, then
- * each handover and road after it. A booked slot holds the pickup back.
+ * When the driver will reach each unfinished stop, by `seq`, starting with what is left of the
+ * present road. A booked slot holds the pickup back, as a window does a drop-off.
  */
 export function estimateArrivals(
   stops: readonly RouteStop[],
   fix: LatLng & { updatedAt: Instant },
   slot: Instant | null,
 ): Map<number, Arrival> {
-  const fixedAt = epochOf(fix.updatedAt);
-  const arrivals = new Map<number, Arrival>();
-  let seconds = 0;
-  for (const stop of stops) {
-    if (stop.status === 'done' || stop.status === 'failed') continue;
-    seconds +=
-      arrivals.size === 0 ? secondsToReach(stop, fix) : HANDOVER_SECONDS + (stop.leg?.seconds ?? 0);
-    if (stop.seq === 0 && slot !== null) {
-      seconds = Math.max(seconds, (epochOf(slot) - fixedAt) / SECOND);
-    }
-    arrivals.set(stop.seq, { seconds, at: fixedAt + seconds * SECOND });
-  }
-  return arrivals;
+  const ahead = stops.filter(({ status }) => status !== 'done' && status !== 'failed');
+  const drives = ahead.map((stop, index) => ({
+    seconds: index === 0 ? secondsToReach(stop, fix) : (stop.leg?.seconds ?? 0),
+    window: stop.seq === 0 && slot !== null ? { from: new Date(slot).toISOString() } : stop.window,
+  }));
+  return new Map(
+    timetable(fix.updatedAt, drives).map((arrival, index) => [ahead[index]?.seq ?? 0, arrival]),
+  );
 }

@@ -4,6 +4,8 @@ import { latLngSchema } from '../geometry.ts';
 import { orderTypeSchema } from '../orders/schedule.ts';
 import { orderStatusSchema } from '../orders/status.ts';
 import { MAX_DROPS, stopDetailsSchema } from '../orders/stops.ts';
+import { windowSchema } from '../orders/window.ts';
+import { parcelsSchema } from '../pricing/parcel.ts';
 import { vehicleSchema } from '../pricing/vehicles.ts';
 import {
   doneSchema,
@@ -37,7 +39,12 @@ const offerSchema = z.object({
   scheduledAt: instantSchema.nullable(),
   matchingStartsAt: instantSchema.nullable(),
   distanceKm: z.number(),
+  /** From reaching the pickup to the last drop-off, with handovers and waiting. */
+  durationSeconds: z.int(),
   drops: z.int(),
+  parcels: parcelsSchema,
+  /** The drop-offs that have a window. A driver who is early for one waits. */
+  windows: z.array(windowSchema.extend({ seq: z.int() })),
   pickup: latLngSchema,
 });
 export type JobOffer = z.infer<typeof offerSchema>;

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { latLngSchema } from '../geometry.ts';
 import { orderTypeSchema } from '../orders/schedule.ts';
 import { MAX_DROPS, stopListOf, TOO_MANY_DROPS } from '../orders/stops.ts';
+import { windowField } from '../orders/window.ts';
 import { vehicleSchema } from '../pricing/vehicles.ts';
-import type { Endpoints } from './endpoint.ts';
+import { instantSchema, type Endpoints } from './endpoint.ts';
 import { legSchema } from './places.ts';
 
 export const MAX_DISTANCE_KM = 1500;
@@ -15,8 +16,12 @@ export const plannedRouteSchema = z.object({
   distanceKm: z.number(),
   /** The distance in the order entered, which shows what optimising saves. */
   enteredKm: z.number(),
-  /** From the pickup to the last drop-off, with the time spent at stops between. */
+  /** From reaching the pickup to the last drop-off, with handovers and waiting. */
   durationSeconds: z.int(),
+  /** A time that day at which a pickup would miss fewer windows, or wait much less. */
+  betterPickup: z
+    .object({ at: instantSchema, lateStops: z.int(), waitSeconds: z.number() })
+    .optional(),
 });
 export type PlannedRoute = z.infer<typeof plannedRouteSchema>;
 
@@ -37,7 +42,9 @@ export const estimatesApi = {
     summary: 'Price every vehicle, by `stops` or by `distanceKm` and `drops`',
     body: z.object({
       type: orderTypeSchema,
-      stops: stopListOf(latLngSchema).optional(),
+      stops: stopListOf(latLngSchema.extend({ window: windowField.optional() })).optional(),
+      /** The pickup time that windows are planned from. The default is as soon as possible. */
+      scheduledAt: instantSchema.nullish(),
       optimise: z.boolean().default(false),
       distanceKm: z
         .number('Give the distance as a number of kilometres.')

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { orderMoveSchema, orderStatusSchema } from '../orders/status.ts';
-import { stopDetailsSchema } from '../orders/stops.ts';
 import { ORDER_TABS } from '../orders/tabs.ts';
 import { vehicleSchema } from '../pricing/vehicles.ts';
 import {
@@ -13,9 +12,9 @@ import {
 } from './endpoint.ts';
 import { paymentSchema, refundSchema } from './payments.ts';
 import { legSchema } from './places.ts';
-import { termsSchema } from './quotes.ts';
+import { plannedStopSchema, termsSchema } from './quotes.ts';
 
-export const stopSchema = stopDetailsSchema.extend({
+export const stopSchema = plannedStopSchema.extend({
   id: idSchema,
   orderId: idSchema,
   /** The place in driving order; 0 is the pickup. */

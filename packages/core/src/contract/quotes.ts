@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { orderTypeSchema } from '../orders/schedule.ts';
 import { stopDetailsSchema, stopFields, stopListOf } from '../orders/stops.ts';
+import { parcelsSchema } from '../pricing/parcel.ts';
 import { priceSchema } from '../pricing/price.ts';
 import { vehicleSchema } from '../pricing/vehicles.ts';
 import { idParams, idSchema, instantSchema, type Endpoints } from './endpoint.ts';
@@ -12,8 +13,11 @@ export const termsSchema = z.object({
   vehicle: vehicleSchema,
   scheduledAt: instantSchema.nullable(),
   voucherId: idSchema.nullable(),
+  /** What is being sent. It is empty if the customer did not say. */
+  parcels: parcelsSchema,
   optimised: z.boolean(),
   distanceKm: z.number(),
+  /** From reaching the pickup to the last drop-off, with handovers and waiting. */
   durationSeconds: z.int(),
   priceCents: z.int(),
   discountCents: z.int(),
@@ -23,10 +27,17 @@ export const termsSchema = z.object({
 });
 export type Terms = z.infer<typeof termsSchema>;
 
+/** A stop with its planned time. Only a copy that a device kept from before 0.3.0 has none. */
+export const plannedStopSchema = stopDetailsSchema.extend({
+  arrivesAt: instantSchema.optional(),
+  /** That time is past the end of the stop's window. */
+  isLate: z.boolean().default(false),
+});
+
 export const quoteSchema = termsSchema.extend({
   id: idSchema,
   /** In driving order. */
-  stops: z.array(stopDetailsSchema),
+  stops: z.array(plannedStopSchema),
   legs: z.array(legSchema),
   expiresAt: instantSchema,
 });
@@ -42,6 +53,7 @@ export const quotesApi = {
       type: orderTypeSchema,
       vehicle: vehicleSchema,
       stops: stopListOf(stopFields),
+      parcels: parcelsSchema,
       optimise: z.boolean().default(false),
       scheduledAt: instantSchema.nullish(),
       voucherId: idSchema.nullish(),

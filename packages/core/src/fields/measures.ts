@@ -1,6 +1,6 @@
 import { MAX_DISTANCE_KM } from '../contract/estimates.ts';
 import { formatCount } from '../money.ts';
-import type { SizeCm } from '../pricing/parcel.ts';
+import { MAX_SIDE_CM, MAX_WEIGHT_KG, type SizeCm } from '../pricing/parcel.ts';
 
 /** What typed text means, or why it cannot be read. Blank text has neither. */
 export type Reading<Value> =
@@ -51,8 +51,6 @@ const SIZE: Measure = {
   unitNames: 'cm, mm, m, in or ft',
 };
 
-const MAX_WEIGHT_KG = 100_000;
-const MAX_SIDE_CM = 2000;
 /** Nobody sends a parcel whose longest side is this few centimetres, but many are as many metres. */
 const DOUBTFUL_SIDE = 3;
 

@@ -21,6 +21,17 @@ export const SLOT_HORIZON = 14 * DAY;
 /** The time allowed at each stop, in durations and arrival times. */
 export const HANDOVER_SECONDS = 180;
 
+/** What arrival times allow for finding a driver and for that driver to reach the pickup. */
+export const PICKUP_ALLOWANCE = 15 * MINUTE;
+/** Suggested pickup times fall on quarter hours. */
+export const SLOT_STEP = 15 * MINUTE;
+
+/** When a driver is expected at the pickup, of a booking that is ready for one at `readyAt`. */
+export function expectedPickup(slot: Instant | null, readyAt: Instant): number {
+  const soonest = Math.ceil((epochOf(readyAt) + PICKUP_ALLOWANCE) / MINUTE) * MINUTE;
+  return Math.max(soonest, slot === null ? 0 : epochOf(slot));
+}
+
 /** Why a slot cannot be booked, or null. Both limits are inclusive. */
 export function slotProblem(slot: Instant, now: Instant): string | null {
   const notice = dayjs(slot).diff(now);
@@ -31,8 +42,7 @@ export function slotProblem(slot: Instant, now: Instant): string | null {
 
 /** The first quarter hour at least 45 minutes ahead, which will not go bad while paying. */
 export function suggestedSlot(now: Instant): number {
-  const quarter = 15 * MINUTE;
-  return Math.ceil((epochOf(now) + SLOT_NOTICE + PAYMENT_WINDOW) / quarter) * quarter;
+  return Math.ceil((epochOf(now) + SLOT_NOTICE + PAYMENT_WINDOW) / SLOT_STEP) * SLOT_STEP;
 }
 
 /** When to look for a driver, for an order that is ready for one at `now`. */

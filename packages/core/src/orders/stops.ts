@@ -3,7 +3,7 @@ import { phoneField } from '../fields/phone.ts';
 import { lineField, optionalField, paragraphField } from '../fields/text.ts';
 import { unitField } from '../fields/unit.ts';
 import { isSamePoint, latLngSchema, type LatLng } from '../geometry.ts';
-import { windowSchema } from './window.ts';
+import { windowField, windowSchema } from './window.ts';
 
 export const MAX_DROPS = 24;
 export const TOO_MANY_DROPS = `A booking takes at most ${MAX_DROPS} drop-offs.`;
@@ -25,7 +25,7 @@ export const stopFields = latLngSchema.extend({
   reference: optionalField(lineField('the reference', 60)),
   /** What to hand over here: "2 pandan cakes". */
   item: optionalField(lineField('the item', 300)),
-  window: windowSchema.optional(),
+  window: windowField.optional(),
   /** The other recipients at a stop that was merged from several at one place. */
   mergedContacts: z.array(contactFields).max(MAX_DROPS).optional(),
 });
@@ -62,6 +62,21 @@ export function repeatedStops(stops: readonly LatLng[]): number[] {
   });
 }
 
+/** Whether the last drop-off is back at the pickup. Optimising then leaves it last. */
+export function isRoundTrip([pickup, ...drops]: readonly LatLng[]): boolean {
+  const last = drops.at(-1);
+  return pickup !== undefined && last !== undefined && isSamePoint(pickup, last);
+}
+
+/**
+ * The index of a drop-off that is back at the pickup before the end, or null. Such a route collects
+ * something on the way, so its order must stand.
+ */
+export function midwayReturnOf([pickup, ...drops]: readonly LatLng[]): number | null {
+  const index = drops.slice(0, -1).findIndex((drop) => pickup && isSamePoint(drop, pickup));
+  return index < 0 ? null : index + 1;
+}
+
 /** A pickup followed by 1 to 24 drop-offs, none at the same point as the one before. */
 export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> {
   return z
@@ -79,4 +94,9 @@ export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> 
 /** The stop that the driver is at or heading for: stops are done in order. */
 export function nextStop<T extends { finishedAt: unknown }>(stops: readonly T[]): T | undefined {
   return stops.find((stop) => stop.finishedAt === null);
+}
+
+/** Entered stops in a planned route's `order`, or as they are while there is none. */
+export function inOrder<T>(stops: readonly T[], order: readonly number[] | undefined): T[] {
+  return order ? order.flatMap((index) => stops.slice(index, index + 1)) : [...stops];
 }

@@ -9,16 +9,20 @@ export type OpenTrip = Omit<PricedTrip, 'vehicle'>;
 export interface Offer {
   vehicle: Vehicle;
   price: Price;
-  /** Why the parcel does not fit. */
+  /** Why the parcels do not fit. */
   misfit: string | undefined;
 }
 
 /** Every vehicle's price for a trip. The calculator and the server's estimates both come from here. */
-export function offersFor(card: RateCard, trip: OpenTrip, parcel: Parcel = {}): Offer[] {
+export function offersFor(
+  card: RateCard,
+  trip: OpenTrip,
+  parcels: readonly Parcel[] = [],
+): Offer[] {
   return VEHICLES.map((vehicle) => ({
     vehicle,
     price: priceTrip(card, { vehicle, ...trip }),
-    misfit: misfitOf(parcel, card.vehicles[vehicle]),
+    misfit: misfitOf(parcels, card.vehicles[vehicle]),
   }));
 }
 

@@ -1,5 +1,12 @@
-import { PAYMENT_WINDOW, type Driver, type Order, type Stop } from '@hantar/core';
-import { getTableColumns } from 'drizzle-orm';
+import {
+  expectedPickup,
+  PAYMENT_WINDOW,
+  withArrivals,
+  type Driver,
+  type Order,
+  type Stop,
+} from '@hantar/core';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { drivers } from '../../delivery/dispatch/tables.ts';
 import { loadPayments } from '../../money/payments/present.ts';
 import { after } from '../../platform/clock.ts';
@@ -11,7 +18,11 @@ import { stops, type OrderRow } from './tables.ts';
 const { leg, ...STOP_COLUMNS } = getTableColumns(stops);
 
 const selectStops = prepared((db, { orderIds }: { orderIds: string[] }) =>
-  db.select(STOP_COLUMNS).from(stops).where(isAnyOf(stops.orderId, orderIds)).orderBy(stops.seq),
+  db
+    .select({ ...STOP_COLUMNS, seconds: sql<number>`${leg} -> 'seconds'` })
+    .from(stops)
+    .where(isAnyOf(stops.orderId, orderIds))
+    .orderBy(stops.seq),
 );
 
 const selectDrivers = prepared((db, { ids }: { ids: string[] }) => {
@@ -19,14 +30,33 @@ const selectDrivers = prepared((db, { ids }: { ids: string[] }) => {
   return db.select({ id, name, plate, vehicle }).from(drivers).where(isAnyOf(id, ids));
 });
 
-async function loadStops(db: Db, orderIds: string[]): Promise<Stop[]> {
+interface LoadedStop {
+  stop: Omit<Stop, 'arrivesAt' | 'isLate'>;
+  /** The drive from the stop before. */
+  seconds: number;
+}
+
+async function loadStops(db: Db, orderIds: string[]): Promise<LoadedStop[]> {
   const rows = await selectStops(db, { orderIds });
-  return rows.map(({ details, finishedAt, ...stop }) => ({
-    ...details,
-    ...stop,
-    kind: stop.seq === 0 ? 'pickup' : 'drop',
-    finishedAt: finishedAt?.toISOString() ?? null,
+  return rows.map(({ details, finishedAt, seconds, ...stop }) => ({
+    seconds,
+    stop: {
+      ...details,
+      ...stop,
+      kind: stop.seq === 0 ? 'pickup' : 'drop',
+      finishedAt: finishedAt?.toISOString() ?? null,
+    },
   }));
+}
+
+function presentStops(order: OrderRow, loaded: LoadedStop[]): Stop[] {
+  const route = loaded.filter(({ stop }) => stop.orderId === order.id);
+  const pickupAt = expectedPickup(order.scheduledAt, order.matchingStartsAt ?? order.createdAt);
+  return withArrivals(
+    pickupAt,
+    route.map(({ stop }) => stop),
+    route.slice(1),
+  );
 }
 
 async function loadDrivers(db: Db, ids: string[]): Promise<Driver[]> {
@@ -50,7 +80,7 @@ export async function presentOrders(db: Db, rows: OrderRow[]): Promise<Order[]> 
     reference: row.reference,
     version: row.version,
     status: row.status,
-    stops: allStops.filter((stop) => stop.orderId === row.id),
+    stops: presentStops(row, allStops),
     timeline: row.timeline,
     createdAt: row.createdAt.toISOString(),
     payBy: after(row.createdAt, PAYMENT_WINDOW).toISOString(),

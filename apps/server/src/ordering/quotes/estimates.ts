@@ -1,5 +1,6 @@
 import {
   billableKm,
+  expectedPickup,
   offersFor,
   Refusal,
   type api,
@@ -9,6 +10,7 @@ import {
   type RateCard,
 } from '@hantar/core';
 import type { Services } from '../../platform/services.ts';
+import { betterPickup } from './better-pickup.ts';
 import { planRoute } from './route-plan.ts';
 
 type EstimateRequest = ParsedInputOf<typeof api.estimates.create>['body'];
@@ -25,14 +27,17 @@ function priceAll(card: RateCard, trip: OpenTrip): Estimate {
 }
 
 export async function estimate(
-  { config, geo }: Services,
-  { type, stops, optimise, distanceKm, drops }: EstimateRequest,
+  { clock, config, geo }: Services,
+  { type, stops, optimise, scheduledAt, distanceKm, drops }: EstimateRequest,
 ): Promise<Estimate> {
   if (distanceKm !== undefined && stops === undefined) {
     return priceAll(config.rateCard, { type, distanceKm, drops });
   }
   if (stops !== undefined && distanceKm === undefined) {
-    const route = await planRoute(geo, stops, optimise);
+    const now = clock.now();
+    const request = { stops, optimise, pickupAt: expectedPickup(scheduledAt ?? null, now) };
+    const route = await planRoute(geo, request);
+    route.betterPickup = await betterPickup(geo, request, route, now);
     const trip = { type, distanceKm: route.distanceKm, drops: stops.length - 1 };
     return { ...priceAll(config.rateCard, trip), route };
   }

@@ -1,7 +1,12 @@
 import {
+  expectedPickup,
+  inOrder,
+  misfitOf,
   priceTrip,
   QUOTE_LIFE,
   Refusal,
+  vehicleNoun,
+  withArrivals,
   type api,
   type ParsedInputOf,
   type Quote,
@@ -13,7 +18,7 @@ import type { Db } from '../../platform/database/database.ts';
 import { inserter, prepared } from '../../platform/database/prepared.ts';
 import type { Services } from '../../platform/services.ts';
 import { getUsableVoucher } from '../../loyalty/rewards/vouchers.ts';
-import { planRoute } from './route-plan.ts';
+import { mayReorder, planRoute } from './route-plan.ts';
 import { quotes, type QuoteRow } from './tables.ts';
 import { presentTerms, requireBookableTime } from './terms.ts';
 
@@ -29,7 +34,9 @@ const selectQuote = prepared((db, { id, userId }: Pick<QuoteRow, 'id' | 'userId'
 );
 
 export function presentQuote(row: QuoteRow): Quote {
-  const { id, stops, legs, expiresAt } = row;
+  const { id, legs, expiresAt } = row;
+  const pickupAt = expectedPickup(row.scheduledAt, after(expiresAt, -QUOTE_LIFE));
+  const stops = withArrivals(pickupAt, row.stops, legs);
   return { ...presentTerms(row), id, stops, legs, expiresAt: expiresAt.toISOString() };
 }
 
@@ -38,13 +45,20 @@ export async function createQuote(
   userId: string,
   request: QuoteRequest,
 ): Promise<QuoteRow> {
-  const { type, vehicle, stops, optimise, voucherId } = request;
+  const { type, vehicle, stops, parcels, optimise, voucherId } = request;
   const now = clock.now();
   const scheduledAt = request.scheduledAt ? new Date(request.scheduledAt) : null;
   requireBookableTime({ type, scheduledAt }, now);
   const voucher = voucherId ? await getUsableVoucher(db, { userId, voucherId }, now) : undefined;
 
-  const route = await planRoute(geo, stops, optimise);
+  const misfit = misfitOf(parcels, config.rateCard.vehicles[vehicle]);
+  if (misfit) {
+    const message = `This ${vehicleNoun(vehicle)} cannot take what is being sent. ${misfit}.`;
+    throw new Refusal('invalid', message, 'vehicle');
+  }
+
+  const wanted = { stops, optimise, pickupAt: expectedPickup(scheduledAt, now) };
+  const route = await planRoute(geo, wanted);
   const price = priceTrip(config.rateCard, {
     type,
     vehicle,
@@ -62,10 +76,11 @@ export async function createQuote(
       vehicle,
       scheduledAt,
       voucherId,
-      optimised: optimise,
+      parcels,
+      optimised: mayReorder(wanted),
       durationSeconds: route.durationSeconds,
       price,
-      stops: route.order.flatMap((index) => stops[index] ?? []),
+      stops: inOrder(stops, route.order),
       legs: route.legs,
       expiresAt: after(now, QUOTE_LIFE),
     });

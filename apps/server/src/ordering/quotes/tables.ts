@@ -1,4 +1,11 @@
-import { ORDER_TYPES, VEHICLES, type Leg, type Price, type StopDetails } from '@hantar/core';
+import {
+  ORDER_TYPES,
+  VEHICLES,
+  type Leg,
+  type Parcel,
+  type Price,
+  type StopDetails,
+} from '@hantar/core';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../customers/accounts/tables.ts';
 import { instant, primaryId } from '../../platform/database/columns.ts';
@@ -9,6 +16,7 @@ export const termsColumns = {
   vehicle: text({ enum: VEHICLES }).notNull(),
   scheduledAt: instant(),
   voucherId: uuid(),
+  parcels: jsonb().$type<Parcel[]>().notNull().default([]),
   optimised: boolean().notNull(),
   durationSeconds: integer().notNull(),
   price: jsonb().$type<Price>().notNull(),

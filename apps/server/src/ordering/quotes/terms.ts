@@ -8,6 +8,7 @@ export function presentTerms(row: TermsRow): Terms {
     vehicle: row.vehicle,
     scheduledAt: row.scheduledAt?.toISOString() ?? null,
     voucherId: row.voucherId,
+    parcels: row.parcels,
     optimised: row.optimised,
     distanceKm: price.distanceKm,
     durationSeconds: row.durationSeconds,

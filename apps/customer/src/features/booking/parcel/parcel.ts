@@ -29,7 +29,9 @@ export interface Comparison {
 export function compareVehicles(card: RateCard, trip: OpenTrip, parcel: TypedParcel): Comparison {
   const weight = readWeight(parcel.weight);
   const size = readSize(parcel.size);
-  const offers = offersFor(card, trip, { weightKg: weight.value, sizeCm: size.value });
+  const offers = offersFor(card, trip, [
+    { name: 'Parcel', count: 1, weightKg: weight.value, sizeCm: size.value && [...size.value] },
+  ]);
   const cheapest = cheapestFit(offers);
   const isParcelKnown = (weight.value ?? size.value) && !weight.problem && !size.problem;
   return { offers, cheapest, recommended: isParcelKnown ? cheapest?.vehicle : undefined };
