@@ -8,7 +8,7 @@ export class MapError extends Error {
 }
 
 /** `fetch` says only "fetch failed", and keeps the reason in its cause. */
-function reasonOf(error: unknown): string {
+export function reasonOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   return (error.cause instanceof Error && reasonOf(error.cause)) || error.message;
 }

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { serialize } from 'node:v8';
 import { gzipSync } from 'node:zlib';
+import { strToU8, zipSync } from 'fflate';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { loadGeo } from '../load.ts';
 import { at } from '../testing/grid.ts';
@@ -23,6 +24,12 @@ const ABROAD = osmFile({
 });
 const ADDRESSES = 'POSTAL,BLK_NO,ROAD_NAME,LATITUDE,LONGITUDE\n570007,7,Test Circus,1.35,103.841\n';
 const PLACES = 'name,lat,lng\nQuokka Mall,1.351,103.84\n';
+const GEONAMES = zipSync({
+  'readme.txt': strToU8('About these files'),
+  'SG.txt': strToU8(
+    'SG\t570007\tTest Circus\t\t\t\t\t\t\t1.35\t103.841\t\nSG\t570009\tTest Circus\t\t\t\t\t\t\t1.35\t103.842\t6\n',
+  ),
+});
 
 let home: string;
 let printed: string;
@@ -49,6 +56,8 @@ afterEach(async () => {
 async function serveFiles() {
   const server = createServer(({ url }, response) => {
     if (url === '/map.pbf.gz') return response.end(gzipSync(OSM));
+    if (url === '/latest') return response.writeHead(302, { location: '/map.pbf.gz' }).end();
+    if (url === '/SG.zip') return response.end(GEONAMES);
     if (url !== '/cut') return response.writeHead(404).end();
     response.writeHead(200, { 'content-length': OSM.length });
     response.write(OSM.subarray(0, 50), () => response.destroy());
@@ -109,12 +118,35 @@ describe('geo:import', () => {
     expect((await loadGeo(inHome('pack'))).info.kind).toBe('full');
   });
 
+  it('with no arguments, fetches the open data as it is published', async () => {
+    const origin = await serveFiles();
+    expect(
+      await importCommand([], { osm: `${origin}/latest`, addresses: `${origin}/SG.zip` }),
+    ).toBe(0);
+    expect(printed).toMatch(/Downloading \S+latest…\n +0.0 of 0.0 MB/);
+
+    const geo = await loadGeo(inHome('data', 'map'));
+    expect(geo.info.credits).toContain('GeoNames, CC BY 4.0');
+    expect(geo.search('570007')[0]).toMatchObject({ lng: 103.841, approximate: false });
+    expect(geo.search('570009')[0]).toMatchObject({ lng: 103.842, approximate: false });
+  });
+
+  it('says what to do when there is no network', async () => {
+    const closed = createServer().listen(0, '127.0.0.1');
+    await once(closed, 'listening');
+    const osm = `http://127.0.0.1:${(closed.address() as AddressInfo).port}/latest`;
+    await once(closed.close(), 'close');
+    expect(await importCommand([], { osm, addresses: osm })).toBe(1);
+    expect(printed).toMatch(/cannot be reached .*ECONNREFUSED.* Check the network/);
+    expect(await readdir(home)).toEqual(['map.pbf']);
+  });
+
   it('names a failed download, without its key', async () => {
     const origin = await serveFiles();
     expect(await run(`--osm ${origin}/gone?key=secret`)).toBe(1);
     expect(printed).toContain(`Cannot read ${origin}/gone: the server answered 404`);
     expect(await run(`--osm ${origin}/cut`)).toBe(1);
-    expect(printed).toContain(`Cannot read ${origin}/cut`);
+    expect(printed).toContain(`Cannot read ${origin}/cut: the download was cut off`);
   });
 
   it.each([
@@ -124,6 +156,7 @@ describe('geo:import', () => {
     ['--osm bad', '<html>Sign in</html>', 'not an OpenStreetMap PBF file'],
     ['--osm bad', '', 'is empty'],
     ['--osm bad', ABROAD, 'no drivable roads in Singapore'],
+    ['--osm map.pbf --addresses bad', GEONAMES.subarray(0, -30), 'not a whole zip'],
     ['--osm missing', '', 'no such file'],
     ['--osm map.pbf --addresses bad', PLACES, 'no column titled "road"'],
     ['--osm map.pbf --places bad', `${PLACES}Half a ro`, 'is truncated'],
@@ -149,7 +182,7 @@ describe('geo:import', () => {
     expect(await readdir(home)).toEqual(['map.pbf']);
   });
 
-  it.each(['--out pack', '--osm map.pbf --roads x'])('shows its usage for %s', async (line) => {
+  it.each(['--osm', '--osm map.pbf --roads x'])('shows its usage for %s', async (line) => {
     expect(await run(line)).toBe(2);
     expect(printed).toContain('Usage:');
   });
@@ -164,6 +197,13 @@ describe('loading a pack', () => {
     await run('--osm map.pbf --out pack');
     await truncate(inHome('pack', 'hantar.pack'), 500);
     await expect(loadGeo(inHome('pack'))).rejects.toThrow('is damaged');
+  });
+
+  it('opens one in format 1, as releases before 0.3.0 wrote it', async () => {
+    const geo = await loadGeo(join(import.meta.dirname, '../testing/format-1'));
+    expect(geo.search('570007')[0]).toMatchObject({ lng: 103.841, approximate: false });
+    const { legs } = await geo.plan([at(100, 0), at(300, 0), at(100, 0)], { optimise: false });
+    expect(legs.map(({ metres }) => metres)).toEqual([200, 1000]);
   });
 
   it('says when another release wrote it', async () => {

@@ -3,6 +3,7 @@ import { MapError } from '../map-error.ts';
 import type { NamedPlace, StreetAddress } from '../pack/source.ts';
 import { placeKind, readDegrees, readPostalCode, splitAddress } from './fields.ts';
 import type { Input } from './input.ts';
+import { GEONAMES_LAYOUT } from './open-data.ts';
 import type { Region } from './region.ts';
 import { Skipped } from './skipped.ts';
 import { readTable, type Layout, type Row } from './table.ts';
@@ -41,7 +42,7 @@ export function readAddresses(input: Input, region: Region): Listing<StreetAddre
   return readListing(
     input,
     region,
-    { titles, required: [['lat'], ['lng'], ['road', 'address']] },
+    { titles, required: [['lat'], ['lng'], ['road', 'address']], untitled: GEONAMES_LAYOUT },
     (row, point) => {
       const whole = splitAddress(row.cell('address'));
       const road = row.cell('road') || whole.road;

@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { MapError } from '../map-error.ts';
 import { buildPack } from '../pack/build.ts';
 import type { Pack } from '../pack/pack.ts';
@@ -5,7 +8,7 @@ import { checkPackFolder, writePack } from '../pack/store.ts';
 import { starterSource } from '../starter/index.ts';
 import { OSM_CREDIT, publisherCredits } from './credits.ts';
 import { readAddresses, readPlaces, type Listing } from './csv.ts';
-import { readInput, type Input } from './input.ts';
+import { findSource, readWhole, type Input, type Source } from './input.ts';
 import { locateSectors, mergeAddresses, mergePlaces } from './merge.ts';
 import { readOsm, type OsmExtract } from './osm.ts';
 import { SINGAPORE, WORLD, type Region } from './region.ts';
@@ -28,7 +31,26 @@ type Log = (line: string) => void;
 /** Writes a full pack. Nothing in `out` changes until every file has been read and routed. */
 export async function importMap(options: ImportOptions, log: Log): Promise<Pack> {
   await checkPackFolder(options.out);
-  const { osm, region } = await readRoadMap(options, log);
+  const downloads = await mkdtemp(join(tmpdir(), 'hantar-map-'));
+  try {
+    const pack = await assemblePack(
+      options,
+      (location) => findSource(location, downloads, log),
+      log,
+    );
+    await writePack(options.out, pack);
+    return pack;
+  } finally {
+    await rm(downloads, { recursive: true });
+  }
+}
+
+async function assemblePack(
+  options: ImportOptions,
+  find: (location: string) => Promise<Source>,
+  log: Log,
+): Promise<Pack> {
+  const { osm, region } = await readRoadMap(await find(options.osm), options, log);
   const credits = new Set([OSM_CREDIT, ...(options.credits ?? [])]);
 
   async function readList<Item>(
@@ -37,8 +59,9 @@ export async function importMap(options: ImportOptions, log: Log): Promise<Pack>
     read: (input: Input, region: Region) => Listing<Item>,
   ): Promise<Item[]> {
     if (location === undefined) return [];
+    const source = await find(location);
     log(`Reading the ${what}…`);
-    const input = await readInput(location);
+    const input = await readWhole(source);
     const { items, skipped } = read(input, region);
     for (const credit of publisherCredits(input)) credits.add(credit);
     logReading(log, `${counted(items.length)} ${what}`, skipped);
@@ -63,6 +86,7 @@ export async function importMap(options: ImportOptions, log: Log): Promise<Pack>
     credits: [...credits],
     land: starter.land,
     roads: osm.roads,
+    turnRules: osm.turnRules,
     addresses,
     places: hasTowns
       ? places
@@ -71,22 +95,20 @@ export async function importMap(options: ImportOptions, log: Log): Promise<Pack>
   });
   const cutOff = pack.roads.count - new Set(pack.network.road).size;
   log(`  ${counted(cutOff)} roads cannot be both entered and left, so no route uses them`);
-
-  await writePack(options.out, pack);
   return pack;
 }
 
 async function readRoadMap(
+  source: Source,
   options: ImportOptions,
   log: Log,
 ): Promise<{ osm: OsmExtract; region: Region }> {
   log('Reading the road map…');
-  const input = await readInput(options.osm);
   for (const region of options.allowAbroad ? [SINGAPORE, WORLD] : [SINGAPORE]) {
-    const osm = await readOsm(input, region);
+    const osm = await readOsm(source, region);
     if (osm.roads.length === 0) continue;
-    const { roads, addresses, places, skipped } = osm;
-    const found = `${counted(roads.length)} roads, ${counted(addresses.length)} addresses and ${counted(places.length)} places`;
+    const { roads, turnRules, addresses, places, skipped } = osm;
+    const found = `${counted(roads.length)} roads, ${counted(turnRules.length)} turn restrictions, ${counted(addresses.length)} addresses and ${counted(places.length)} places`;
     logReading(log, found, skipped);
     if (region === WORLD) {
       log('  Warning: no road is in Singapore, so nothing can be booked on this map.');
@@ -94,7 +116,7 @@ async function readRoadMap(
     return { osm, region };
   }
   throw new MapError(
-    `${input.name} has no drivable roads in Singapore. It may be truncated, or cover another region.`,
+    `${source.name} has no drivable roads in Singapore. It may be truncated, or cover another region.`,
   );
 }
 

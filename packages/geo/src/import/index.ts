@@ -3,10 +3,13 @@ import { parseArgs } from 'node:util';
 import { MapError } from '../map-error.ts';
 import { importMap, type ImportOptions } from './import-map.ts';
 import { isUrl } from './input.ts';
+import { OPEN_DATA } from './open-data.ts';
 import { counted } from './skipped.ts';
 
-const USAGE = `Usage: hantar geo:import --osm FILE [--addresses FILE] [--places FILE] [--out DIR]
-In a clone: npm run geo:import -- --osm FILE …
+const USAGE = `Usage: hantar geo:import [--osm FILE] [--addresses FILE] [--places FILE] [--out DIR]
+In a clone: npm run geo:import [-- OPTIONS]
+
+Without --osm, it downloads OpenStreetMap's regional extract and GeoNames' postal codes.
 
   --osm FILE        An OpenStreetMap extract (.osm.pbf). A larger region is clipped to Singapore.
   --addresses FILE  A CSV with road, latitude and longitude, and any of postal code, block, building.
@@ -14,13 +17,13 @@ In a clone: npm run geo:import -- --osm FILE …
   --out DIR         Where to write the pack. The server finds the default, DATA_DIR/map, by itself.
   --credit TEXT     A further credit for the app to show. May be repeated.
 
-Each FILE is a path or a URL, and may be gzipped.`;
+Each FILE is a path or a URL, and may be gzipped or zipped.`;
 
 /** Runs the importer's command line, and returns its exit code. */
-export async function importCommand(argv: string[]): Promise<number> {
+export async function importCommand(argv: string[], openData = OPEN_DATA): Promise<number> {
   let options: ImportOptions | 'help';
   try {
-    options = readOptions(argv);
+    options = readOptions(argv, openData);
   } catch (error) {
     if (!(error instanceof TypeError)) throw error;
     console.error(`${error.message}\n\n${USAGE}`);
@@ -48,7 +51,7 @@ export async function importCommand(argv: string[]): Promise<number> {
 }
 
 /** Like `parseArgs`, throws a TypeError for a wrong command line. */
-function readOptions(args: string[]): ImportOptions | 'help' {
+function readOptions(args: string[], openData: typeof OPEN_DATA): ImportOptions | 'help' {
   const { values } = parseArgs({
     args,
     options: {
@@ -61,15 +64,15 @@ function readOptions(args: string[]): ImportOptions | 'help' {
     },
   });
   if (values.help) return 'help';
-  if (!values.osm) throw new TypeError('Name the road map with --osm.');
+  const addresses = values.addresses ?? (values.osm === undefined ? openData.addresses : undefined);
   return {
-    osm: locate(values.osm),
-    addresses: values.addresses && locate(values.addresses),
+    osm: locate(values.osm ?? openData.osm),
+    addresses: addresses && locate(addresses),
     places: values.places && locate(values.places),
     out: values.out ? fromCaller(values.out) : defaultFolder(),
     credits: values.credit,
     // The wrong extract must not reach the folder that the server reads unasked.
-    allowAbroad: Boolean(values.out),
+    allowAbroad: Boolean(values.out && values.osm),
   };
 }
 

@@ -1,45 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { gunzipSync } from 'node:zlib';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
+import { unzipSync } from 'fflate';
 import { MapError } from '../map-error.ts';
+import { download } from './download.ts';
 
-export interface Input {
+export interface Source {
   /** What messages call it. */
+  name: string;
+  /** Its unpacked content, from the start. */
+  open(): AsyncIterable<Uint8Array>;
+}
+
+/** A source that is small enough to hold whole. */
+export interface Input {
   name: string;
   bytes: Buffer;
 }
-
-const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 
 export function isUrl(location: string): boolean {
   return /^https?:\/\//i.test(location);
 }
 
-/** Reads a path or a URL, and unpacks it if it is gzipped. */
-export async function readInput(location: string): Promise<Input> {
+/** Finds a path, or downloads a URL into `scratch`. The file may be gzipped or zipped. */
+export async function findSource(
+  location: string,
+  scratch: string,
+  log: (line: string) => void,
+): Promise<Source> {
   // A download link's query often holds a key, which does not belong in a log.
   const name = isUrl(location) ? location.replace(/\?.*|(?<=\/\/)[^/]*@/g, '') : location;
-  let bytes: Buffer;
+  const file = isUrl(location) ? join(scratch, randomUUID()) : location;
+  let magic: string;
   try {
-    bytes = isUrl(location) ? await download(location) : await readFile(location);
+    if (isUrl(location)) {
+      log(`Downloading ${name}…`);
+      await download(location, file, log);
+    }
+    magic = (await buffer(createReadStream(file, { end: 2 }))).toString('hex');
   } catch (cause) {
     throw MapError.from(`Cannot read ${name}`, cause);
   }
-  if (bytes.length === 0) throw new MapError(`${name} is empty.`);
-  if (!bytes.subarray(0, 2).equals(GZIP_MAGIC)) return { name, bytes };
-  try {
-    return { name, bytes: gunzipSync(bytes) };
-  } catch (cause) {
-    throw MapError.from(`${name} is a truncated or damaged gzip file`, cause);
-  }
+  if (!magic) throw new MapError(`${name} is empty.`);
+
+  const archive = ARCHIVES.get(magic);
+  return {
+    name,
+    async *open() {
+      if (!archive) return yield* createReadStream(file);
+      try {
+        yield* archive.unpack(file);
+      } catch (cause) {
+        throw MapError.from(`${name} ${archive.fault}`, cause);
+      }
+    },
+  };
 }
 
-async function download(url: string): Promise<Buffer> {
-  const { username, password } = new URL(url);
-  if (username || password) throw new Error('a URL cannot hold a user name or password');
-  const response = await fetch(url);
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new Error(`the server answered ${response.status} ${response.statusText}`);
-  }
-  return Buffer.from(await response.arrayBuffer());
+export async function readWhole(source: Source): Promise<Input> {
+  return { name: source.name, bytes: await buffer(source.open()) };
 }
+
+function gunzip(file: string): AsyncIterable<Uint8Array> {
+  return createReadStream(file).compose(createGunzip());
+}
+
+async function* unzip(file: string): AsyncIterable<Uint8Array> {
+  const filter = ({ name }: { name: string }): boolean => !/readme|^__MACOSX|\/$/i.test(name);
+  const entries = Object.values(unzipSync(await readFile(file), { filter }));
+  if (entries.length !== 1) throw new Error(`it holds ${entries.length}`);
+  yield* entries;
+}
+
+/** By their first three bytes. */
+const ARCHIVES = new Map([
+  ['1f8b08', { unpack: gunzip, fault: 'is a truncated or damaged gzip file' }],
+  ['504b03', { unpack: unzip, fault: 'is not a whole zip of one data file' }],
+]);

@@ -5,14 +5,26 @@ import type { NamedPlace, PostalSector, StreetAddress } from '../pack/source.ts'
 /** A mall's building and its entrance are one place. Two branches of a chain are further apart. */
 const SAME_PLACE_METRES = 150;
 
-/** The address file is the authority, and the map adds only the addresses that it lacks. */
+/** The address file is the authority, and the map adds only the addresses and blocks that it lacks. */
 export function mergeAddresses(listed: StreetAddress[], mapped: StreetAddress[]): StreetAddress[] {
   const keysOf = ({ postalCode, block, road }: StreetAddress): string[] => [
     ...(postalCode ? [postalCode] : []),
     ...(block ? [`${block} ${road}`.toLowerCase()] : []),
   ];
-  const known = new Set(listed.flatMap(keysOf));
-  const merged = [...listed];
+  const spotOf = ({ postalCode, road }: StreetAddress): string =>
+    `${postalCode} ${road}`.toLowerCase();
+  const numbered = new Map(
+    mapped
+      .filter(({ block, postalCode }) => block && postalCode)
+      .map((each) => [spotOf(each), each]),
+  );
+  const merged = listed.map((address) => {
+    const twin = address.block ? undefined : numbered.get(spotOf(address));
+    return twin
+      ? { ...address, block: twin.block, building: address.building ?? twin.building }
+      : address;
+  });
+  const known = new Set(merged.flatMap(keysOf));
   // Those with a postal code go first, so that a shop without one does not displace its building.
   for (const address of mapped.toSorted((a, b) => Number(!a.postalCode) - Number(!b.postalCode))) {
     const keys = keysOf(address);

@@ -1,31 +1,41 @@
 import type { LatLng } from '@hantar/core';
 import { centreOf } from '../pack/build.ts';
-import type { NamedPlace, Road, StreetAddress } from '../pack/source.ts';
-import type { Input } from './input.ts';
+import type { NamedPlace, Road, StreetAddress, TurnRule } from '../pack/source.ts';
+import type { Source } from './input.ts';
 import { readPbf, type OsmElement, type Tags } from './pbf.ts';
+import { PointTable } from './point-table.ts';
 import type { Region } from './region.ts';
 import { Skipped } from './skipped.ts';
 import { blocksTraffic, readAddress, readPlace, readRoad } from './tags.ts';
+import { readTurnRules } from './turn-rules.ts';
 
 export interface OsmExtract {
   roads: Road[];
+  turnRules: TurnRule[];
   addresses: StreetAddress[];
   places: NamedPlace[];
   skipped: Skipped;
 }
 
 /** The roads, addresses and named places of a PBF file that lie within a region. */
-export async function readOsm(input: Input, region: Region): Promise<OsmExtract> {
+export async function readOsm(source: Source, region: Region): Promise<OsmExtract> {
   const reader = new OsmReader(region);
-  for await (const block of readPbf(input)) for (const element of block) reader.add(element);
+  for await (const block of readPbf(source)) for (const element of block) reader.add(element);
   return reader.extract;
 }
 
 class OsmReader {
-  readonly extract: OsmExtract = { roads: [], addresses: [], places: [], skipped: new Skipped() };
+  readonly extract: OsmExtract = {
+    roads: [],
+    turnRules: [],
+    addresses: [],
+    places: [],
+    skipped: new Skipped(),
+  };
   private readonly region: Region;
-  private readonly nodes = new Map<number, LatLng>();
-  private readonly wayCentres = new Map<number, LatLng>();
+  private readonly nodes = new PointTable();
+  private readonly wayCentres = new PointTable();
+  private readonly roadNodes = new Map<number, number[]>();
   private readonly barriers = new Set<number>();
   /** A road that meets a barrier ends on a node of its own, with an id that no file uses. */
   private nextDeadEnd = Number.MIN_SAFE_INTEGER;
@@ -43,7 +53,7 @@ class OsmReader {
       if (tags && blocksTraffic(tags)) this.barriers.add(id);
       this.addFeature(tags, [point]);
     } else if (element.type === 'way') {
-      if (tags?.highway) return this.addRoad(`way ${id}`, tags, element.refs);
+      if (tags?.highway) return this.addRoad(id, tags, element.refs);
       const points = [...new Set(element.refs)].flatMap((ref) => this.nodes.get(ref) ?? []);
       if (points.length > 0) this.wayCentres.set(id, centreOf(points));
       this.addFeature(tags, points);
@@ -54,7 +64,9 @@ class OsmReader {
         ways.flatMap(({ ref }) => this.wayCentres.get(ref) ?? []),
       );
     } else if (tags?.type === 'restriction') {
-      this.extract.skipped.add('turn restrictions, which routes do not obey', `relation ${id}`);
+      const rules = readTurnRules(tags, element.members, this.roadNodes);
+      if (typeof rules === 'string') this.extract.skipped.add(rules, `relation ${id}`);
+      else this.extract.turnRules.push(...rules);
     }
   }
 
@@ -68,13 +80,15 @@ class OsmReader {
     if (address) this.extract.addresses.push(address);
   }
 
-  private addRoad(label: string, tags: Tags, refs: number[]): void {
+  private addRoad(id: number, tags: Tags, refs: number[]): void {
+    const label = `way ${id}`;
     const { roads, skipped } = this.extract;
     const rules = readRoad(tags);
     if (typeof rules === 'string') return skipped.add(rules, label);
     const { reversed, ...road } = rules;
     const runs = this.drivableRuns(reversed ? refs.toReversed() : refs);
     if (runs.length === 0) skipped.add(`roads outside ${this.region.name} or with no nodes`, label);
+    else this.roadNodes.set(id, refs);
     for (const points of runs) roads.push({ ...road, points });
   }
 

@@ -8,6 +8,8 @@ export interface Layout<Column extends string> {
   titles: Record<Column, string[]>;
   /** The file must have one column out of each list. */
   required: NoInfer<Column>[][];
+  /** The header to assume for a file that opens in a known way without one. */
+  untitled?: { opening: RegExp; delimiter: string; cells: string[] };
 }
 
 export interface Row<Column extends string> {
@@ -73,6 +75,10 @@ function findHeader<Column extends string>(
   text: string,
   layout: Layout<Column>,
 ): Header<Column> {
+  const { untitled } = layout;
+  if (untitled?.opening.test(text)) {
+    return { ...untitled, row: -1, ...matchTitles(untitled.cells, layout) };
+  }
   const [best] = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(text, { delimiter, preview: ROWS_SEARCHED_FOR_HEADER }).data.map(
       (cells, row) => ({ delimiter, row, cells, ...matchTitles(cells, layout) }),

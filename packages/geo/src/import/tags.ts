@@ -43,14 +43,20 @@ export function readRoad(tags: Tags): RoadRules | string {
   if (!roadClass || tags.area === 'yes') return 'paths, squares and unbuilt roads';
   const access = accessOf(tags);
   if (CLOSED.test(access)) return 'private or closed roads';
+  if (tags.service === 'emergency_access') return 'fire-engine access ways';
   if (oneway === 'reversible') return 'roads whose direction changes through the day';
 
+  // One route serves all five vehicles, so a street that is closed to one is a short cut for none.
+  const isStreet = roadClass !== 'motorway' && roadClass !== 'trunk';
+  const barsSome = [tags.motorcycle, tags.hgv].some(
+    (value = '') => CLOSED.test(value) || NO_THROUGH_TRAFFIC.test(value),
+  );
   const reversed = oneway === '-1' || oneway === 'reverse';
   const impliesOneWay =
     highway === 'motorway' || /^(roundabout|circular)$/.test(tags.junction ?? '');
   return {
     // At a service road's speed, routes reach such a road's addresses and do not cut through it.
-    class: NO_THROUGH_TRAFFIC.test(access) ? 'service' : roadClass,
+    class: NO_THROUGH_TRAFFIC.test(access) || (isStreet && barsSome) ? 'service' : roadClass,
     name: nameOf(tags),
     ramp: highway.endsWith('_link'),
     oneWay: oneway === undefined ? impliesOneWay : reversed || /^(yes|true|1)$/.test(oneway),

@@ -9,7 +9,7 @@ import type { PackSource, Road } from './source.ts';
 /** Prepares a map for use. The starter map and imported maps both pass through here. */
 export function buildPack(source: PackSource): Pack {
   const { kind, credits, land, addresses, places, sectors } = source;
-  const network = buildNetwork(source.roads);
+  const network = buildNetwork(source.roads, source.turnRules);
   const hash = createHash('sha256').update(JSON.stringify([PACK_VERSION, source]));
 
   return {

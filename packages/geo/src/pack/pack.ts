@@ -18,4 +18,4 @@ export interface Pack {
   hierarchy: Hierarchy;
 }
 
-export const PACK_VERSION = 1;
+export const PACK_VERSION = 2;

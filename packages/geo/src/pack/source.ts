@@ -21,6 +21,14 @@ export interface Road {
   points: (LatLng & { node: number })[];
 }
 
+/** Coming from one node to the next, `via`, the nodes in `to` are banned, or are the only ones allowed. */
+export interface TurnRule {
+  from: number;
+  via: number;
+  to: number[];
+  isOnly: boolean;
+}
+
 export interface StreetAddress extends LatLng {
   block: string;
   road: string;
@@ -48,6 +56,7 @@ export interface PackSource {
   /** The outline of each island. */
   land: LatLng[][];
   roads: Road[];
+  turnRules?: TurnRule[];
   addresses: StreetAddress[];
   places: NamedPlace[];
   sectors: PostalSector[];

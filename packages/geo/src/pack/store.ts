@@ -52,9 +52,13 @@ export async function readPack(dir: string): Promise<Pack> {
   } catch (cause) {
     throw new MapError(`The map pack in ${dir} is damaged. ${IMPORT_AGAIN}`, { cause });
   }
+  // Format 1 differs only in having no turn restrictions.
+  if (stored.version === 1) {
+    return { ...stored.pack, network: { ...stored.pack.network, approaches: [] } };
+  }
   if (stored.version !== PACK_VERSION) {
     throw new MapError(
-      `The map pack in ${dir} has format ${stored.version}, and this release reads format ${PACK_VERSION}. ${IMPORT_AGAIN}`,
+      `The map pack in ${dir} has format ${stored.version}, and this release reads formats 1 to ${PACK_VERSION}. ${IMPORT_AGAIN}`,
     );
   }
   return stored.pack;

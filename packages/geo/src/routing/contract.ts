@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { arcOf, type ArcTable, type Hierarchy } from './hierarchy.ts';
 import { linkAt, type Network } from './network.ts';
+import { Turns } from './turns.ts';
 
 interface Arc {
   id: number;
@@ -63,17 +64,22 @@ export function contract(network: Network): Hierarchy {
 }
 
 function connectJunctions(network: Network): Junction[] {
-  const junctions = Array.from({ length: network.junctionCount }, (_, id): Junction => {
+  const length = network.junctionCount + network.approaches.length;
+  const junctions = Array.from({ length }, (_, id): Junction => {
     return { id, leaving: [], arriving: [], depth: 0, removedNeighbours: 0, seconds: Infinity };
   });
+  const turns = new Turns(network);
   for (let link = 0; link < network.linkCount; link++) {
     const { oneWay, seconds, metres, ...ends } = linkAt(network, link);
-    const from = junctions[ends.from];
-    const to = junctions[ends.to];
-    if (!from || !to || from === to) continue;
-    addArc({ id: arcOf({ link, backwards: false }), from, to, seconds, metres });
-    if (oneWay) continue;
-    addArc({ id: arcOf({ link, backwards: true }), from: to, to: from, seconds, metres });
+    for (const backwards of oneWay ? [false] : [false, true]) {
+      const id = arcOf({ link, backwards });
+      const to = junctions[turns.endOf(id, backwards ? ends.from : ends.to)];
+      for (const turn of turns.startsOf(id, backwards ? ends.to : ends.from)) {
+        const from = junctions[turn.junction];
+        if (!from || !to || from === to) continue;
+        addArc({ id, from, to, seconds: seconds + turn.seconds, metres });
+      }
+    }
   }
   return junctions;
 }

@@ -1,7 +1,9 @@
 import { metresBetween } from '@hantar/core';
 import { MapError } from '../map-error.ts';
-import type { Road, RoadClass } from '../pack/source.ts';
+import type { Road, RoadClass, TurnRule } from '../pack/source.ts';
 import { largestConnectedPart } from './connected.ts';
+import { arcOf } from './hierarchy.ts';
+import { findApproaches, type Approach, type ArcEnds } from './turns.ts';
 
 /** A stretch of one road between two junctions. Its shape is a run of the pack's points. */
 export interface Link {
@@ -27,6 +29,7 @@ export interface Network {
   oneWay: Uint8Array;
   metres: Float64Array;
   seconds: Float64Array;
+  approaches: Approach[];
 }
 
 /** Typical speeds through the day, junctions included. */
@@ -45,7 +48,7 @@ export function secondsToDrive(metres: number, kmh: number): number {
   return (metres * 3.6) / kmh;
 }
 
-export function buildNetwork(roads: readonly Road[]): Network {
+export function buildNetwork(roads: readonly Road[], turnRules: readonly TurnRule[] = []): Network {
   const junctions = numberJunctions(roads);
   const all = splitAtJunctions(roads, junctions);
   const kept = largestConnectedPart(junctions.size, all);
@@ -63,7 +66,32 @@ export function buildNetwork(roads: readonly Road[]): Network {
     oneWay: Uint8Array.from(links, (link) => Number(link.oneWay)),
     metres: Float64Array.from(links, (link) => link.metres),
     seconds: Float64Array.from(links, (link) => link.seconds),
+    approaches: findApproaches(arcsAround(turnRules, roads, links), turnRules),
   };
+}
+
+/** The arcs that start or end where a rule applies. */
+function arcsAround(rules: readonly TurnRule[], roads: readonly Road[], links: Link[]): ArcEnds[] {
+  const ruled = new Set(rules.map(({ via }) => via));
+  const nodes = roads.flatMap(({ points }) => points.map(({ node }) => node));
+  return links.flatMap(({ firstPoint, lastPoint, from, to, oneWay }, link): ArcEnds[] => {
+    const [a = 0, b = 0] = nodes.slice(firstPoint, firstPoint + 2);
+    const [y = 0, z = 0] = nodes.slice(lastPoint - 1, lastPoint + 1);
+    if (!ruled.has(a) && !ruled.has(z)) return [];
+    const along: ArcEnds = {
+      arc: arcOf({ link, backwards: false }),
+      first: [a, b],
+      last: [y, z],
+      junctionAhead: to,
+    };
+    const against: ArcEnds = {
+      arc: arcOf({ link, backwards: true }),
+      first: [z, y],
+      last: [b, a],
+      junctionAhead: from,
+    };
+    return oneWay ? [along] : [along, against];
+  });
 }
 
 export function linkAt(network: Network, link: number): Link {

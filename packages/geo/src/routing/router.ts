@@ -3,9 +3,10 @@ import type { Pack } from '../pack/pack.ts';
 import { pointAt } from '../pack/roads.ts';
 import { ACCESS_RULES, type AccessRules } from './access.ts';
 import { arcsBelow, Climber, summit, type Climb, type Cost, type Seed } from './climb.ts';
-import { unpack } from './hierarchy.ts';
+import { arcOf, unpack } from './hierarchy.ts';
 import { linkAt, secondsToDrive } from './network.ts';
 import { createSnapper, type Snap, type Snapper } from './snap.ts';
+import { Turns } from './turns.ts';
 
 /** A way between a stop and a junction at one end of a link that the stop is joined to. */
 interface Gate extends Seed {
@@ -31,6 +32,7 @@ export class Router {
   private readonly pack: Pack;
   private readonly rules: AccessRules;
   private readonly snap: Snapper;
+  private readonly turns: Turns;
   private readonly outward: Climber;
   private readonly inward: Climber;
 
@@ -38,6 +40,7 @@ export class Router {
     this.pack = pack;
     this.rules = ACCESS_RULES[pack.info.kind];
     this.snap = createSnapper(pack, this.rules);
+    this.turns = new Turns(pack.network);
     const { leaving, arriving } = pack.hierarchy;
     this.outward = new Climber(leaving, arriving);
     this.inward = new Climber(arriving, leaving);
@@ -49,9 +52,23 @@ export class Router {
 
   waypoint(point: LatLng): Waypoint {
     const snaps = this.snap(point);
-    const gates = snaps.flatMap((snap) => [this.gate(snap, 'from'), this.gate(snap, 'to')]);
-    const exits = gates.filter(({ snap, end }) => end === 'to' || !snap.link.oneWay);
-    const entries = gates.filter(({ snap, end }) => end === 'from' || !snap.link.oneWay);
+    const arcs = snaps.flatMap((snap) =>
+      (snap.link.oneWay ? [false] : [false, true]).map((backwards) => ({
+        snap,
+        backwards,
+        arc: arcOf({ link: snap.linkIndex, backwards }),
+      })),
+    );
+    const exits = arcs.map(({ snap, backwards, arc }) => {
+      const gate = this.gate(snap, backwards ? 'from' : 'to');
+      return { ...gate, junction: this.turns.endOf(arc, gate.junction) };
+    });
+    const entries = arcs.flatMap(({ snap, backwards, arc }) => {
+      const gate = this.gate(snap, backwards ? 'to' : 'from');
+      return this.turns
+        .startsOf(arc, gate.junction)
+        .map(({ junction, seconds }) => ({ ...gate, junction, seconds: gate.seconds + seconds }));
+    });
     return {
       point,
       snaps,
@@ -135,7 +152,7 @@ export class Router {
 
 /** Whether one can be driven to the other without passing a junction. */
 function isOnward(start: Snap, end: Snap): boolean {
-  const isSameLink = start.link.firstPoint === end.link.firstPoint;
+  const isSameLink = start.linkIndex === end.linkIndex;
   return isSameLink && (!start.link.oneWay || start.share <= end.share);
 }
 

@@ -4,11 +4,12 @@ import type { Pack } from '../pack/pack.ts';
 import { classOf, pointAt, type PackedRoads } from '../pack/roads.ts';
 import { nearestOnSegment } from '../segments.ts';
 import type { AccessRules } from './access.ts';
-import { linkAt, type Link } from './network.ts';
+import { linkAt, type Link, type Network } from './network.ts';
 
 /** The point of a link that is nearest to a stop. */
 export interface Snap {
   link: Link;
+  linkIndex: number;
   point: LatLng;
   /** It lies between this point of the pack and the next. */
   afterPoint: number;
@@ -34,8 +35,7 @@ export function createSnapper({ roads, network }: Pack, rules: AccessRules): Sna
   index.finish();
 
   return (stop) => {
-    const snapTo = (item: number): Snap =>
-      project(stop, roads, linkAt(network, joinable[item] ?? 0));
+    const snapTo = (item: number): Snap => project(stop, roads, network, joinable[item] ?? 0);
     // The index ranks bounding boxes, so its nearest only tells how far there is to look.
     const [guess = 0] = index.neighbors(stop.lng, stop.lat, 1);
     const north = (snapTo(guess).gapMetres + rules.slackMetres) / METRES_PER_DEGREE;
@@ -65,8 +65,16 @@ function boundsOf(roads: PackedRoads, link: Link): [number, number, number, numb
   return [west, south, east, north];
 }
 
-function project(stop: LatLng, roads: PackedRoads, link: Link): Snap {
-  const nearest: Snap = { link, point: stop, afterPoint: 0, share: 0, gapMetres: Infinity };
+function project(stop: LatLng, roads: PackedRoads, network: Network, linkIndex: number): Snap {
+  const link = linkAt(network, linkIndex);
+  const nearest: Snap = {
+    link,
+    linkIndex,
+    point: stop,
+    afterPoint: 0,
+    share: 0,
+    gapMetres: Infinity,
+  };
   let metres = 0;
   for (let afterPoint = link.firstPoint; afterPoint < link.lastPoint; afterPoint++) {
     const a = pointAt(roads, afterPoint);

@@ -1,7 +1,7 @@
 import type { LatLng } from '@hantar/core';
 import { buildPack } from '../pack/build.ts';
 import type { Pack } from '../pack/pack.ts';
-import type { Road } from '../pack/source.ts';
+import type { Road, TurnRule } from '../pack/source.ts';
 import { ISLANDS } from '../starter/outline.ts';
 
 const DEGREES_PER_METRE = 1 / 111_195;
@@ -20,13 +20,14 @@ export function street(corners: string, rules: Partial<Road> = {}): Road {
   return { class: 'minor', ramp: false, oneWay: false, points, ...rules };
 }
 
-export function packOf(roads: Road[]): Pack {
+export function packOf(roads: Road[], turnRules?: TurnRule[]): Pack {
   const places = [{ name: 'Midtown', kind: 'town' as const, ...at(0, 0) }];
   return buildPack({
     kind: 'full',
     credits: [],
     land: ISLANDS,
     roads,
+    turnRules,
     addresses: [],
     places,
     sectors: [],

@@ -7,13 +7,16 @@ type Tags = Record<string, string>;
 export interface OsmContent {
   nodes: Record<number, LatLng & { tags?: Tags }>;
   ways: { refs: number[]; tags: Tags }[];
+  /** Ways are numbered from `firstWay`. */
+  restrictions?: { from: number; via: number; to: number; tags: Tags }[];
+  firstWay?: number;
 }
 
 /** A small OpenStreetMap PBF file. Field numbers are those of the format's `.proto` files. */
-export function osmFile({ nodes, ways }: OsmContent): Buffer {
+export function osmFile({ nodes, ways, restrictions = [], firstWay = 1 }: OsmContent): Buffer {
   const strings = [''];
+  const intern = (text: string): number => strings.push(text) - 1;
   const writeTags = (pbf: Pbf, tags: Tags = {}): void => {
-    const intern = (text: string): number => strings.push(text) - 1;
     pbf.writePackedVarint(2, Object.keys(tags).map(intern));
     pbf.writePackedVarint(3, Object.values(tags).map(intern));
   };
@@ -27,12 +30,18 @@ export function osmFile({ nodes, ways }: OsmContent): Buffer {
   );
   const wayMessages = ways.map(({ refs, tags }, index) =>
     message((pbf) => {
-      pbf.writeVarintField(1, index + 1);
+      pbf.writeVarintField(1, firstWay + index);
       writeTags(pbf, tags);
-      pbf.writePackedSVarint(
-        8,
-        refs.map((ref, i) => ref - (refs[i - 1] ?? 0)),
-      );
+      pbf.writePackedSVarint(8, deltas(refs));
+    }),
+  );
+  const relationMessages = restrictions.map(({ from, via, to, tags }, index) =>
+    message((pbf) => {
+      pbf.writeVarintField(1, index + 1);
+      writeTags(pbf, { type: 'restriction', ...tags });
+      pbf.writePackedVarint(8, ['from', 'via', 'to'].map(intern));
+      pbf.writePackedSVarint(9, deltas([from, via, to]));
+      pbf.writePackedVarint(10, [1, 0, 1]);
     }),
   );
   const data = message((pbf) => {
@@ -45,9 +54,14 @@ export function osmFile({ nodes, ways }: OsmContent): Buffer {
     );
     pbf.writeBytesField(2, repeated(1, nodeMessages));
     pbf.writeBytesField(2, repeated(3, wayMessages));
+    pbf.writeBytesField(2, repeated(4, relationMessages));
   });
   const header = message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6'));
   return Buffer.concat([block('OSMHeader', header), block('OSMData', data)]);
+}
+
+function deltas(ids: number[]): number[] {
+  return ids.map((id, i) => id - (ids[i - 1] ?? 0));
 }
 
 function message(write: (pbf: Pbf) => void): Uint8Array {
