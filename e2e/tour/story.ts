@@ -64,12 +64,11 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
   await demo.drive(underWay.id, 'assigned');
   await (await customer.connect()).say(underWay.id, LONG_STOPS[0].note);
 
-  const { line, contactName, contactPhone } = LONG_STOPS[3];
   const rewards = (await call(api.rewards.list)).items;
   for (const kind of ['discount', 'merch']) {
     await call(api.rewards.redeem, {
       params: { id: rewards.find((reward) => reward.kind === kind).id },
-      body: { address: { line, contactName, contactPhone } },
+      body: { address: LONG_STOPS[3] },
     });
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Voucher } from '@hantar/core';
 import type { Services } from '../platform/services.ts';
 import { postPoints } from '../loyalty/rewards/ledger.ts';
-import { issueVoucher, presentVoucher } from '../loyalty/rewards/vouchers.ts';
+import { issueVoucher, presentVoucher } from '../money/vouchers/vouchers.ts';
 
 /** Credits points through the ledger, as a scratch card's prize. They count towards the tier. */
 export async function givePoints(services: Services, userId: string, delta: number): Promise<void> {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { lineField } from '../fields/text.ts';
+import { refusalSchema } from '../refusal.ts';
 import { idSchema, instantSchema, pageOf, pageQuery, type Endpoints } from './endpoint.ts';
 
 /** A code as it was typed or pasted, which may be a whole invitation. */
@@ -49,6 +50,14 @@ export const referralsApi = {
     access: 'customer',
     summary: 'The customer’s own invitation, and the totals of those they sent',
     reply: referralStatusSchema,
+  },
+  tryCode: {
+    method: 'GET',
+    path: '/me/referral/trial',
+    access: 'customer',
+    summary: 'Why adding a referral code would earn the customer nothing new, if so',
+    query: referralCodeFields,
+    reply: z.object({ obstacle: refusalSchema.nullable() }),
   },
   addCode: {
     method: 'POST',

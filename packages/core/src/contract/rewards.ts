@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { latLngSchema } from '../geometry.ts';
 import { PRIZE_TYPES } from '../loyalty/scratch-cards.ts';
 import { stopDetailsSchema, stopFields } from '../orders/stops.ts';
 import {
@@ -45,7 +46,9 @@ const SHIPPING = {
   contactName: true,
   contactPhone: true,
 } as const;
-export const shippingFields = stopFields.pick(SHIPPING);
+/** Without a point, the server looks the address up. */
+const POINT = latLngSchema.partial().shape;
+export const shippingFields = stopFields.pick(SHIPPING).extend(POINT);
 export type Shipping = z.output<typeof shippingFields>;
 
 /** A redemption of merchandise. */
@@ -57,7 +60,7 @@ export const shipmentSchema = z.object({
   costPoints: z.int(),
   status: z.enum(['pending', 'sent', 'cancelled']),
   /** Null once the account is deleted. */
-  address: stopDetailsSchema.pick(SHIPPING).nullable(),
+  address: stopDetailsSchema.pick(SHIPPING).extend(POINT).nullable(),
   createdAt: instantSchema,
 });
 export type Shipment = z.infer<typeof shipmentSchema>;
@@ -122,7 +125,7 @@ export const rewardsApi = {
     summary: 'Spend points on a voucher, or on merchandise for an address',
     params: rewardParams,
     body: z.object({
-      /** Calls with the same key redeem once, and get the same reply. */
+      /** Calls with the same key redeem once. The latest address is the one used. */
       key: idSchema.optional(),
       address: shippingFields.optional(),
     }),
@@ -135,6 +138,23 @@ export const rewardsApi = {
     summary: 'Redeemed merchandise, newest first',
     query: pageQuery,
     reply: pageOf(shipmentSchema),
+  },
+  readdressShipment: {
+    method: 'PUT',
+    path: '/rewards/shipments/:id/address',
+    access: 'customer',
+    summary: 'Change where merchandise goes, until it is sent',
+    params: idParams,
+    body: z.object({ address: shippingFields }),
+    reply: shipmentSchema,
+  },
+  cancelShipment: {
+    method: 'POST',
+    path: '/rewards/shipments/:id/cancel',
+    access: 'customer',
+    summary: 'Cancel merchandise that has not been sent, and get its points back',
+    params: idParams,
+    reply: shipmentSchema,
   },
 } as const satisfies Endpoints;
 

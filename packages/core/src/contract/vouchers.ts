@@ -8,6 +8,8 @@ export const voucherSchema = z.object({
   rewardId: z.string().nullable(),
   valueCents: z.int(),
   status: z.enum(['active', 'used', 'expired']),
+  /** The unpaid order that holds a `used` voucher, and gives it back unless it is paid. */
+  heldFor: z.object({ orderId: idSchema, reference: z.string() }).optional(),
   expiresAt: instantSchema,
 });
 export type Voucher = z.infer<typeof voucherSchema>;

@@ -1,7 +1,9 @@
 import { CODE_ALPHABET, CODE_LENGTH, formatCode } from '../codes.ts';
+import { worthOf } from './catalogue.ts';
 
 /** What each side gets. */
 export const REFERRAL_POINTS = 300;
+export const REFERRAL_WORTH = worthOf(REFERRAL_POINTS);
 
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const CODE_IN_LINK = /invite\/([a-z\d-]+)/i;
@@ -20,8 +22,16 @@ export function inviteLink(publicUrl: string, code: string): string {
 /** It carries the code as well as the link, for a friend who installs the app first. */
 export function inviteMessage(publicUrl: string, code: string): string {
   return (
-    `Send parcels with Hantar. Sign up with my code ${formatCode(code)}, and we each get ` +
-    `${REFERRAL_POINTS} points after your first delivery. ${inviteLink(publicUrl, code)}`
+    `${REFERRAL_WORTH} for you, ${REFERRAL_WORTH} for me. Send your first parcel with Hantar, and we ` +
+    `each get that off our next. My code is ${formatCode(code)}. ${inviteLink(publicUrl, code)}`
+  );
+}
+
+/** For a friend who has joined and has not booked yet. */
+export function nudgeMessage(publicUrl: string, friendName: string): string {
+  return (
+    `Hi ${friendName}, your ${REFERRAL_WORTH} is waiting at Hantar, and so is mine. We each get it ` +
+    `once your first parcel is delivered. ${publicUrl}/calculator`
   );
 }
 

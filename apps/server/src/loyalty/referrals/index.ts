@@ -2,7 +2,7 @@ import { api, firstNameOf, hasEnded } from '@hantar/core';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
 import { limitCodeGuesses } from '../../customers/accounts/referral-codes.ts';
-import { addCode, joinThrough } from './join.ts';
+import { addCode, joinThrough, tryCode } from './join.ts';
 import { eraseMentions } from './news.ts';
 import { payReward, reverseReward, reviewReferral } from './payout.ts';
 import { listFriends, referralStatus } from './present.ts';
@@ -22,6 +22,16 @@ export const referralsSubject: Subject = {
         await limitCodeGuesses(services, query.referralCode, addressOf(request));
         const inviter = await getInviter(db, query.referralCode);
         return { code: inviter.referralCode, inviterName: firstNameOf(inviter.name) };
+      },
+      GUESSABLE,
+    );
+
+    router.handle(
+      api.referrals.tryCode,
+      async ({ userId, query, request }) => {
+        await limitCodeGuesses(services, query.referralCode, addressOf(request));
+        const obstacle = await transact((work) => tryCode(work, userId, query.referralCode));
+        return { obstacle: obstacle?.toJSON() ?? null };
       },
       GUESSABLE,
     );

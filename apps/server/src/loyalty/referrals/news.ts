@@ -1,4 +1,4 @@
-import { REFERRAL_POINTS } from '@hantar/core';
+import { REFERRAL_POINTS, REFERRAL_WORTH } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { notify, type News } from '../../customers/notifications/notify.ts';
 import { notifications } from '../../customers/notifications/tables.ts';
@@ -14,7 +14,7 @@ function wordingOf(event: Mention['event'], name: string): Pick<News, 'title' | 
   return {
     joined: {
       title: `${name} joined with your code`,
-      body: `You each get ${REFERRAL_POINTS} points after their first delivery.`,
+      body: `You each get ${REFERRAL_WORTH} after their first delivery.`,
     },
     rewarded: {
       title: `You earned ${REFERRAL_POINTS} points`,
@@ -22,7 +22,7 @@ function wordingOf(event: Mention['event'], name: string): Pick<News, 'title' | 
     },
     reversed: {
       title: 'Referral reward taken back',
-      body: `${name}’s first delivery was refunded. Their next one earns the ${REFERRAL_POINTS} points again.`,
+      body: `${name}’s delivery was refunded. Their next one earns the ${REFERRAL_POINTS} points again.`,
     },
   }[event];
 }

@@ -6,6 +6,7 @@ import { causeKey, HISTORY_PATH, INVITE_PATH } from '../rewards/causes.ts';
 import { celebrate, withdrawCelebration } from '../rewards/celebrations.ts';
 import { findEntry, postPoints } from '../rewards/ledger.ts';
 import { lockMember } from '../rewards/members.ts';
+import { hasDelivered } from '../rewards/standing.ts';
 import { tellReferrer } from './news.ts';
 import { findReferral, saveReferral } from './store.ts';
 import type { ReferralRow } from './tables.ts';
@@ -55,12 +56,15 @@ export async function payReward(work: Work, { id: orderId, userId }: OrderRow): 
   await tellReferrer(work, referral, 'rewarded');
 }
 
-/** Takes both rewards back if this order earned them. The next completed order earns them again. */
-export async function reverseReward(work: Work, { id: orderId, userId }: OrderRow): Promise<void> {
+/**
+ * Takes both rewards back once every one of the friend's deliveries has been refunded in full. The
+ * next completed order earns them again.
+ */
+export async function reverseReward(work: Work, { userId }: OrderRow): Promise<void> {
   const referee = await lockMember(work, userId);
   const referral = await findReferral(work.db, userId);
-  if (referral?.orderId !== orderId) return;
-  const { id: referralId, referrerId } = referral;
+  if (!referral?.orderId || (await hasDelivered(work.db, userId))) return;
+  const { id: referralId, referrerId, orderId } = referral;
   const cause = { kind: 'referral_reversed', referralId, orderId } as const;
   const status = referee ? 'waiting' : 'void';
   await saveReferral(work, referral, { status, orderId: null, rewardedAt: null });
@@ -70,7 +74,7 @@ export async function reverseReward(work: Work, { id: orderId, userId }: OrderRo
   if (referee) {
     await notify(work, userId, {
       title: 'Referral reward taken back',
-      body: `Your first delivery was refunded. Your next one earns the ${REFERRAL_POINTS} points again.`,
+      body: `Your delivery was refunded. Your next one earns the ${REFERRAL_POINTS} points again.`,
       link: HISTORY_PATH,
     });
   }

@@ -173,7 +173,7 @@ describe('the reward', () => {
     expect(await balances(referrer, friend)).toEqual([300, 320]);
   });
 
-  it('is reversed by a full refund of its order only, and earned again by the next', async () => {
+  it('is reversed once every delivery is refunded in full, and earned again by the next', async () => {
     const { referrer, friend } = await pair();
     const first = await deliver(demo, friend);
     await refund(demo, await deliver(demo, friend));
@@ -185,6 +185,33 @@ describe('the reward', () => {
     expect(await referrer.call(api.celebrations.next)).toEqual({ celebration: null });
     await deliver(demo, friend);
     expect(await balances(referrer, friend)).toEqual([300, 320]);
+  });
+
+  it('stands while any delivery does, whichever earned it', async () => {
+    const { referrer, friend } = await pair();
+    const [first, second] = [await deliver(demo, friend), await deliver(demo, friend)];
+    const progress = async () =>
+      (await referrer.call(api.referrals.friends, { query: {} })).items[0]?.progress;
+
+    await refund(demo, first);
+    expect([await balances(referrer, friend), await progress()]).toEqual([[300, 320], 'rewarded']);
+    await refund(demo, second);
+    expect([await balances(referrer, friend), await progress()]).toEqual([[0, 0], 'joined']);
+  });
+
+  it('is not promised to a customer who could not have it', async () => {
+    const { referrer, friend } = await pair();
+    const [newcomer, regular] = [await demo.signUp(), await demo.signUp()];
+    await deliver(demo, regular);
+    const obstacle = async (customer: TestCustomer, { user: { referralCode } }: TestCustomer) =>
+      (await customer.call(api.referrals.tryCode, { query: { referralCode } })).obstacle?.code;
+
+    expect(await obstacle(referrer, referrer)).toBe('own_code');
+    expect(await obstacle(referrer, friend)).toBe('referral_loop');
+    expect(await obstacle(friend, regular)).toBe('already_referred');
+    expect(await obstacle(regular, referrer)).toBe('too_late');
+    expect(await obstacle(newcomer, referrer)).toBeUndefined();
+    expect((await newcomer.me()).referredBy).toBeNull();
   });
 
   it('is paid to a chain of friends who all finish at once', async () => {

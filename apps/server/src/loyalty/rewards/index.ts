@@ -1,6 +1,7 @@
 import { api, supportRewardsApi, type OrderMove } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { getUser } from '../../customers/accounts/users.ts';
+import { returnVoucher, takeVoucher } from '../../money/vouchers/vouchers.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services, Subject } from '../../platform/services.ts';
 import { claimCelebration, nextCelebration } from './celebrations.ts';
@@ -17,16 +18,23 @@ import {
   revealCard,
   voidCard,
 } from './scratch-cards.ts';
-import { eraseShipments, listShipments, settleShipment } from './shipments.ts';
+import {
+  cancelShipment,
+  eraseShipments,
+  listShipments,
+  readdressShipment,
+  requireDeliverable,
+  settleShipment,
+} from './shipments.ts';
 import { standingOf } from './standing.ts';
 import { listRewards, setStock } from './stock.ts';
 import { celebrations, shipments } from './tables.ts';
-import { listVouchers, returnVoucher, takeVoucher } from './vouchers.ts';
+import { listVouchers } from './voucher-list.ts';
 
 const RETURNS_VOUCHER: readonly OrderMove[] = ['cancel', 'find_no_driver'];
 
 function mountCustomerRoutes(router: Router, services: Services): void {
-  const { db, clock, transact } = services;
+  const { db, clock, geo, transact } = services;
 
   router.handle(api.points.list, ({ userId, query }) => listEntries(db, userId, query));
   router.handle(api.vouchers.list, ({ userId, query }) => listVouchers(services, userId, query));
@@ -35,8 +43,17 @@ function mountCustomerRoutes(router: Router, services: Services): void {
   router.handle(api.rewards.standing, async ({ userId }) =>
     standingOf(db, await getUser(db, userId)),
   );
-  router.handle(api.rewards.redeem, ({ userId, params, body }) =>
-    transact((work) => redeem(work, { ...body, userId, rewardId: params.id })),
+  router.handle(api.rewards.redeem, ({ userId, params, body }) => {
+    if (body.address) requireDeliverable(geo, body.address);
+    return transact((work) => redeem(work, { ...body, userId, rewardId: params.id }));
+  });
+
+  router.handle(api.rewards.readdressShipment, ({ userId, params: { id }, body: { address } }) => {
+    requireDeliverable(geo, address);
+    return transact((work) => readdressShipment(work, { userId, id }, address));
+  });
+  router.handle(api.rewards.cancelShipment, ({ userId, params }) =>
+    transact((work) => cancelShipment(work, userId, params.id)),
   );
   router.handle(api.rewards.shipments, ({ userId, query }) =>
     listShipments(db, eq(shipments.userId, userId), query),
@@ -86,6 +103,8 @@ export const rewardsSubject: Subject = {
 
     async 'order.moved'(work, { order, move }) {
       if (RETURNS_VOUCHER.includes(move)) await returnVoucher(work, order);
+      // Its voucher is no longer held, but spent.
+      if (move === 'pay' && order.voucherId) work.markStale(order.userId, 'rewards');
       if (move !== 'complete') return;
       await earnPoints(work, order);
       await issueCard(work, order);

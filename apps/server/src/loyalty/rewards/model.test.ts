@@ -6,6 +6,7 @@ import {
   ledgerOf,
   refund,
   startTestDemo,
+  STOPS,
   type TestCustomer,
   type TestDemo,
 } from '@hantar/testing';
@@ -27,8 +28,8 @@ interface Member {
   hasLeft: boolean;
   lastBonusDay?: number;
   referrer?: Member;
-  /** The delivery that holds the referral reward, and who was paid for it. */
-  reward?: { delivery: Delivery; paid: Member[] };
+  /** Who was paid the referral reward, while it stands. */
+  reward?: { paid: Member[] };
   deliveries: Delivery[];
 }
 
@@ -40,7 +41,7 @@ interface Delivery {
 }
 
 const PEOPLE = 7;
-const address = { line: '1 Tiong Bahru Road', contactName: 'Mei', contactPhone: '8123 4501' };
+const address = STOPS.orchard;
 
 /** Days since 1970, in Singapore. */
 const dayOf = (instant: Date) => Math.floor(instant.getTime() / DAY + 1 / 3);
@@ -128,7 +129,7 @@ class World {
     this.earn(member, points);
 
     if (!member.referrer || member.reward) return;
-    member.reward = { delivery, paid: [member, member.referrer].filter(({ hasLeft }) => !hasLeft) };
+    member.reward = { paid: [member, member.referrer].filter(({ hasLeft }) => !hasLeft) };
     for (const side of member.reward.paid) this.earn(side, 300);
     this.seen.add('referral');
   }
@@ -144,7 +145,7 @@ class World {
     this.earn(member, points - delivery.points);
     delivery.points = points;
 
-    if (delivery.keptCents > 0 || member.reward?.delivery !== delivery) return;
+    if (!member.reward || member.deliveries.some(({ keptCents }) => keptCents > 0)) return;
     for (const side of member.reward.paid) this.earn(side, -300);
     member.reward = undefined;
     this.seen.add('reversed referral');

@@ -3,6 +3,7 @@ import { api, DAY, epochOf, MINUTE, supportRewardsApi } from '@hantar/core';
 import {
   asSupport,
   balanceOf,
+  deliver,
   leave,
   ledgerOf,
   refund,
@@ -19,7 +20,12 @@ beforeAll(async () => {
 });
 afterAll(() => demo.close());
 
-const address = { line: '1 Tiong Bahru Road', contactName: 'Mei', contactPhone: '8123 4501' };
+const address = {
+  line: '1 Tiong Bahru Road',
+  postalCode: '160001',
+  contactName: 'Mei',
+  contactPhone: '8123 4501',
+};
 
 async function customerWith(points: number) {
   const customer = await demo.signUp();
@@ -65,6 +71,19 @@ describe('redeeming', () => {
     expect(await balanceOf(customer)).toBe(100);
   });
 
+  it('keeps the S$2 voucher for a customer with a delivery that was not refunded', async () => {
+    const customer = await customerWith(600);
+    const locked = { code: 'delivery_needed' };
+    await expect(redeem(customer, 'voucher-200')).rejects.toMatchObject(locked);
+    const order = await deliver(demo, customer);
+    expect(await redeem(customer, 'voucher-200')).toMatchObject({ valueCents: 200 });
+
+    const [{ id }] = (await customer.call(api.scratchCards.list, { query: {} })).items;
+    await customer.call(api.scratchCards.reveal, { params: { id } });
+    await refund(demo, order);
+    await expect(redeem(customer, 'voucher-200')).rejects.toMatchObject(locked);
+  });
+
   it('spends once for calls with one key', async () => {
     const customer = await customerWith(1000);
     const body = { key: randomUUID() };
@@ -103,6 +122,42 @@ describe('merchandise', () => {
     expect([await balanceOf(customer), await stockOf('tote-bag')]).toEqual([500, stock]);
   });
 
+  it.each([
+    { line: 'x' },
+    { line: '50 Jalan Ampang, Kuala Lumpur' },
+    { line: 'Petronas Towers', lat: 3.1579, lng: 101.7116 },
+    { line: 'JB Sentral', lat: 1.4629, lng: 103.7646 },
+  ])('is not sent to $line', async (place) => {
+    const customer = await customerWith(500);
+    const body = { address: { ...address, postalCode: undefined, ...place } };
+    await expect(redeem(customer, 'tote-bag', body)).rejects.toMatchObject({
+      field: expect.stringMatching(/^address/),
+    });
+    expect(await balanceOf(customer)).toBe(500);
+  });
+
+  it('takes the corrected address of a retry or an edit, until it is sent', async () => {
+    const customer = await customerWith(1000);
+    const key = randomUUID();
+    const to = (unit: string) => ({ key, address: { ...address, unit } });
+    const { id } = await redeem(customer, 'tote-bag', to('#01-01'));
+    const edit = (unit: string) =>
+      customer.call(api.rewards.readdressShipment, { params: { id }, body: to(unit) });
+
+    expect(await redeem(customer, 'tote-bag', to('#02-02'))).toMatchObject({
+      id,
+      address: { unit: '#02-02' },
+    });
+    await edit('#03-03');
+    expect((await settle(id, 'sent')).address?.unit).toBe('#03-03');
+    await expect(redeem(customer, 'tote-bag', to('#03-03'))).resolves.toMatchObject({ id });
+    await expect(redeem(customer, 'tote-bag', to('#04-04'))).rejects.toThrow(
+      /been sent to 1 Tiong/,
+    );
+    await expect(edit('#04-04')).rejects.toMatchObject({ code: 'wrong_status' });
+    expect(await balanceOf(customer)).toBe(500);
+  });
+
   it('is sent by support, and then cannot be cancelled', async () => {
     const customer = await customerWith(500);
     const { id } = await redeem(customer, 'tote-bag', { address });
@@ -119,7 +174,8 @@ describe('merchandise', () => {
     const customer = await customerWith(500);
     const stock = await stockOf('tote-bag');
     const { id } = await redeem(customer, 'tote-bag', { address });
-    await Promise.all([settle(id, 'cancelled'), settle(id, 'cancelled')]);
+    const cancel = () => customer.call(api.rewards.cancelShipment, { params: { id } });
+    await Promise.all([cancel(), cancel(), settle(id, 'cancelled')]);
 
     expect(await stockOf('tote-bag')).toBe(stock);
     expect(await customer.me()).toMatchObject({ pointsBalance: 500, lifetimePoints: 500 });
@@ -162,10 +218,12 @@ describe('a voucher', () => {
     const { customer, voucherId, voucher } = await holder();
     const { id } = await customer.bookPaid({ voucherId });
     await customer.call(api.orders.cancel, { params: { id } });
-    await customer.book({ voucherId });
+    const { reference } = await customer.book({ voucherId });
+    expect((await voucher()).heldFor).toMatchObject({ reference });
     await demo.advance(16 * MINUTE);
     await customer.bookPaid({ voucherId });
     expect((await voucher()).status).toBe('used');
+    expect((await voucher()).heldFor).toBeUndefined();
     await demo.advance(11 * MINUTE);
     expect((await voucher()).status).toBe('active');
   });

@@ -9,15 +9,16 @@ import {
 } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { getUser } from '../../customers/accounts/users.ts';
+import { vouchers } from '../../money/vouchers/tables.ts';
+import { issueVoucher, presentVoucher } from '../../money/vouchers/vouchers.ts';
 import { onlyRow } from '../../platform/database/database.ts';
 import type { Work } from '../../platform/work.ts';
 import { causeKey } from './causes.ts';
 import { findEntry, postPoints } from './ledger.ts';
-import { getShipment, presentShipment } from './shipments.ts';
+import { getShipment, presentShipment, readdressShipment } from './shipments.ts';
 import { standingOf } from './standing.ts';
 import { getReward, takeStock } from './stock.ts';
-import { shipments, vouchers } from './tables.ts';
-import { issueVoucher, presentVoucher } from './vouchers.ts';
+import { shipments } from './tables.ts';
 
 type Redemption = Voucher | Shipment;
 
@@ -48,15 +49,20 @@ async function hand(work: Work, reward: Reward, request: RedeemRequest): Promise
 }
 
 export async function redeem(work: Work, request: RedeemRequest): Promise<Redemption> {
-  const { userId, rewardId, key = randomUUID() } = request;
+  const { userId, rewardId, address, key = randomUUID() } = request;
   const reward = getReward(rewardId);
   const user = await getUser(work.db, userId, 'lock');
 
   const earlier = await findEntry(work.db, userId, causeKey('redeem', key));
   if (earlier) {
     const redemption = await getRedemption(work, earlier.refId);
-    if (redemption.rewardId === rewardId) return redemption;
-    throw new Refusal('invalid', 'That key has been used for another reward.', 'key');
+    if (redemption.rewardId !== rewardId) {
+      throw new Refusal('invalid', 'That key has been used for another reward.', 'key');
+    }
+    // The reply may have been lost, and the address corrected before the retry.
+    return address && 'address' in redemption
+      ? readdressShipment(work, redemption, address)
+      : redemption;
   }
 
   const refusal = redeemRefusal(reward, await standingOf(work.db, user));

@@ -18,7 +18,7 @@ import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { postPoints } from './ledger.ts';
 import { scratchCards, type ScratchCardRow } from './tables.ts';
-import { issueVoucher } from './vouchers.ts';
+import { issueVoucher } from '../../money/vouchers/vouchers.ts';
 
 export function presentCard(row: ScratchCardRow, now: Date): ScratchCard {
   const { id, userId, orderId, rewardType, rewardValue } = row;

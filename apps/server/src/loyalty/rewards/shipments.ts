@@ -1,6 +1,16 @@
-import { countOf, Refusal, type Page, type PageQuery, type Shipment } from '@hantar/core';
+import {
+  countOf,
+  Refusal,
+  shippingFields,
+  type Page,
+  type PageQuery,
+  type Shipment,
+  type Shipping,
+} from '@hantar/core';
+import type { Geo } from '@hantar/geo';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { notify } from '../../customers/notifications/notify.ts';
+import { requireServed } from '../../places/search/served.ts';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
 import { newestFirst } from '../../platform/database/paging.ts';
 import type { Work } from '../../platform/work.ts';
@@ -21,10 +31,51 @@ export async function listShipments(db: Db, where: SQL, page: PageQuery): Promis
   return { items: items.map(presentShipment), nextCursor };
 }
 
-export async function getShipment(db: Db, id: string): Promise<ShipmentRow> {
-  const [shipment] = await db.select().from(shipments).where(eq(shipments.id, id));
+export async function getShipment(db: Db, id: string, ownerId?: string): Promise<ShipmentRow> {
+  const isOwned = ownerId === undefined ? undefined : eq(shipments.userId, ownerId);
+  const [shipment] = await db
+    .select()
+    .from(shipments)
+    .where(and(eq(shipments.id, id), isOwned));
   if (!shipment) throw new Refusal('not_found', 'There is no such shipment.');
   return shipment;
+}
+
+/** Refuses an address that is not a place in Singapore which a driver can reach. */
+export function requireDeliverable(geo: Geo, { line, postalCode = '', lat, lng }: Shipping): void {
+  if (lat !== undefined && lng !== undefined) {
+    requireServed(geo, { lat, lng }, 'That address', 'address');
+  } else if (geo.locate(`${line} ${postalCode}`).outcome !== 'found') {
+    const message = 'We cannot find that address in Singapore. Check it, and give its postal code.';
+    throw new Refusal('unserved_stop', message, 'address');
+  }
+}
+
+async function lockOwnShipment(work: Work, userId: string, id: string): Promise<ShipmentRow> {
+  await lockMember(work, userId);
+  return getShipment(work.db, id, userId);
+}
+
+function requirePending({ status, title, address }: ShipmentRow): void {
+  if (status === 'pending') return;
+  const fate = status === 'sent' && address ? `sent to ${address.line}` : status;
+  throw new Refusal('wrong_status', `${title} has already been ${fate}.`);
+}
+
+/** Giving the address that it has is always allowed, so that a call is safe to repeat. */
+export async function readdressShipment(
+  work: Work,
+  { userId, id }: { userId: string; id: string },
+  address: Shipping,
+): Promise<Shipment> {
+  const shipment = await lockOwnShipment(work, userId, id);
+  const { options: fields } = shippingFields.keyof();
+  if (fields.some((field) => shipment.address?.[field] !== address[field])) {
+    requirePending(shipment);
+    await work.db.update(shipments).set({ address }).where(eq(shipments.id, id));
+    work.markStale(userId, 'rewards');
+  }
+  return presentShipment({ ...shipment, address });
 }
 
 async function close(work: Work, shipment: ShipmentRow, status: Outcome): Promise<ShipmentRow> {
@@ -41,15 +92,20 @@ async function close(work: Work, shipment: ShipmentRow, status: Outcome): Promis
   );
 }
 
+export async function cancelShipment(work: Work, userId: string, id: string): Promise<Shipment> {
+  const shipment = await lockOwnShipment(work, userId, id);
+  if (shipment.status === 'cancelled') return presentShipment(shipment);
+  requirePending(shipment);
+  return presentShipment(await close(work, shipment, 'cancelled'));
+}
+
 /** Settling twice in the same way is the same as settling once. */
 export async function settleShipment(work: Work, id: string, status: Outcome): Promise<Shipment> {
   const { userId } = await getShipment(work.db, id);
   await lockMember(work, userId);
   const shipment = await getShipment(work.db, id);
   if (shipment.status === status) return presentShipment(shipment);
-  if (shipment.status !== 'pending') {
-    throw new Refusal('wrong_status', `This shipment is already ${shipment.status}.`);
-  }
+  requirePending(shipment);
 
   const { title, costPoints } = shipment;
   const news =

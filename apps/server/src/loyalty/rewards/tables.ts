@@ -1,10 +1,4 @@
-import {
-  PRIZE_TYPES,
-  type Celebration,
-  type PointsEntry,
-  type Shipment,
-  type Shipping,
-} from '@hantar/core';
+import { PRIZE_TYPES, type Celebration, type PointsEntry, type Shipment } from '@hantar/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -52,22 +46,6 @@ export const pointsEntries = pgTable(
 );
 export type PointsEntryRow = typeof pointsEntries.$inferSelect;
 
-export const vouchers = pgTable(
-  'vouchers',
-  {
-    ...listedByCustomer,
-    rewardId: text(),
-    valueCents: integer().notNull(),
-    /** The order that holds it. */
-    orderId: uuid(),
-    expiresAt: instant().notNull(),
-    /** It has had its days of grace for lapsing while an order held it. */
-    wasExtended: boolean().notNull().default(false),
-  },
-  (table) => [index().on(table.userId, table.position)],
-);
-export type VoucherRow = typeof vouchers.$inferSelect;
-
 export const scratchCards = pgTable(
   'scratch_cards',
   {
@@ -103,7 +81,7 @@ export const shipments = pgTable(
     title: text().notNull(),
     costPoints: integer().notNull(),
     status: text().$type<Shipment['status']>().notNull().default('pending'),
-    address: jsonb().$type<Shipping>(),
+    address: jsonb().$type<NonNullable<Shipment['address']>>(),
     createdAt: instant().notNull(),
   },
   (table) => [

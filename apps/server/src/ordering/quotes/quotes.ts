@@ -17,7 +17,7 @@ import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { inserter, prepared } from '../../platform/database/prepared.ts';
 import type { Services } from '../../platform/services.ts';
-import { getUsableVoucher } from '../../loyalty/rewards/vouchers.ts';
+import { getUsableVoucher } from '../../money/vouchers/vouchers.ts';
 import { mayReorder, planRoute } from './route-plan.ts';
 import { quotes, type QuoteRow } from './tables.ts';
 import { presentTerms, requireBookableTime } from './terms.ts';

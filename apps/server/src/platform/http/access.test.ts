@@ -42,8 +42,11 @@ const BODIES = {
   'POST /payments': { orderId: unpaid, method: 'paynow' },
   'PATCH /addresses/{id}': { label: 'Taken' },
   'POST /threads/{id}/read': { messageId: known('messageId')[0] },
+  'PUT /rewards/shipments/{id}/address': { address: trip().stops[0] },
   'POST /rewards/celebrations/{id}/claim': { key: randomUUID() },
 };
+
+const QUERIES = { 'GET /me/referral/trial': `?referralCode=${owner.user.referralCode}` };
 
 /** These answer a stranger as they would for an id that does not exist, which is not a 404. */
 const OTHER_ANSWERS = {
@@ -134,7 +137,7 @@ test('no route without an id shows or changes anything of another customer’s',
   for (const route of customerRoutes.filter(({ takesId }) => !takesId)) {
     // Some of the others end the caller's session.
     const { token } = route.method === 'GET' ? stranger : await demo.signUp();
-    const { status, text } = await send(route, route.path, token);
+    const { status, text } = await send(route, route.path + (QUERIES[route.name] ?? ''), token);
     expect(route.method === 'GET' ? [200] : [200, 400], route.name).toContain(status);
     expect(
       traces.filter((trace) => text.includes(trace)),

@@ -1,42 +1,22 @@
-import {
-  DAY,
-  Refusal,
-  VOUCHER_DAYS,
-  VOUCHER_GRACE_DAYS,
-  type Page,
-  type PageQuery,
-  type Voucher,
-} from '@hantar/core';
-import { and, eq, gt, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
-import type { OrderRow } from '../../ordering/orders/tables.ts';
+import { DAY, Refusal, VOUCHER_DAYS, VOUCHER_GRACE_DAYS, type Voucher } from '@hantar/core';
+import { and, eq } from 'drizzle-orm';
 import { after } from '../../platform/clock.ts';
 import { onlyRow, type Db } from '../../platform/database/database.ts';
-import { newestFirst } from '../../platform/database/paging.ts';
-import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { vouchers, type VoucherRow } from './tables.ts';
+
+/** All that a voucher needs to know of an order. */
+interface Holder {
+  id: string;
+  userId: string;
+  voucherId: string | null;
+}
 
 export function presentVoucher(row: VoucherRow, now: Date): Voucher {
   const { id, userId, rewardId, valueCents, orderId, expiresAt } = row;
   const unspent = expiresAt > now ? 'active' : 'expired';
   const status = orderId === null ? unspent : 'used';
   return { id, userId, rewardId, valueCents, status, expiresAt: expiresAt.toISOString() };
-}
-
-function hasStatus(status: Voucher['status'], now: Date): SQL | undefined {
-  if (status === 'used') return isNotNull(vouchers.orderId);
-  return and(isNull(vouchers.orderId), (status === 'active' ? gt : lte)(vouchers.expiresAt, now));
-}
-
-export async function listVouchers(
-  { db, clock }: Services,
-  userId: string,
-  { status, ...page }: PageQuery & { status?: Voucher['status'] },
-): Promise<Page<Voucher>> {
-  const now = clock.now();
-  const where = and(eq(vouchers.userId, userId), status && hasStatus(status, now));
-  const { items, nextCursor } = await newestFirst(db, vouchers, where, page);
-  return { items: items.map((row) => presentVoucher(row, now)), nextCursor };
 }
 
 export async function issueVoucher(
@@ -72,7 +52,7 @@ export async function getUsableVoucher(
 }
 
 /** The caller holds the customer's lock, so two orders cannot both find the voucher free. */
-export async function takeVoucher(work: Work, { id, userId, voucherId }: OrderRow): Promise<void> {
+export async function takeVoucher(work: Work, { id, userId, voucherId }: Holder): Promise<void> {
   if (voucherId === null) return;
   await getUsableVoucher(work.db, { userId, voucherId }, work.now);
   await work.db.update(vouchers).set({ orderId: id }).where(eq(vouchers.id, voucherId));
@@ -80,7 +60,7 @@ export async function takeVoucher(work: Work, { id, userId, voucherId }: OrderRo
 }
 
 /** Does nothing if the order has given its voucher back already. */
-export async function returnVoucher(work: Work, order: OrderRow): Promise<void> {
+export async function returnVoucher(work: Work, order: Holder): Promise<void> {
   if (order.voucherId === null) return;
   const [voucher] = await work.db
     .update(vouchers)
