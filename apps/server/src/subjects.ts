@@ -4,6 +4,7 @@ import { appLinksSubject } from './views/app-links/index.ts';
 import { birthdaysSubject } from './loyalty/birthdays/index.ts';
 import { chatSubject } from './delivery/chat/index.ts';
 import { identitiesSubject } from './customers/identities/index.ts';
+import { legalSubject } from './views/legal/index.ts';
 import { mapSubject } from './places/map/index.ts';
 import { dispatchSubject } from './delivery/dispatch/index.ts';
 import { metaSubject } from './views/meta/index.ts';
@@ -24,6 +25,7 @@ import { stopListsSubject } from './places/stop-lists/index.ts';
 export const SUBJECTS: readonly Subject[] = [
   metaSubject,
   appLinksSubject,
+  legalSubject,
   placesSubject,
   stopListsSubject,
   mapSubject,

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-/** Text that is already markup. Only `html` makes it, so anything else gets escaped. */
+/** Text that is already markup. Anything else gets escaped. */
 class Html {
   readonly text: string;
 
@@ -20,4 +20,9 @@ function render(part: Part | undefined): string {
 
 export function html(literals: TemplateStringsArray, ...parts: Part[]): Html {
   return new Html(literals.map((literal, index) => literal + render(parts[index])).join(''));
+}
+
+/** For markup from a renderer that has done its own escaping. */
+export function trustedHtml(markup: string): Html {
+  return new Html(markup);
 }

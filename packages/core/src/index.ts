@@ -32,6 +32,7 @@ export * from './fields/text.ts';
 export * from './fields/unit.ts';
 export * from './fields/window.ts';
 export * from './geometry.ts';
+export * from './legal.ts';
 export * from './mercator.ts';
 export * from './loyalty/birthday.ts';
 export * from './loyalty/catalogue.ts';

@@ -1,4 +1,10 @@
-import { api, countOf, type DeletionBlock } from '@hantar/core';
+import {
+  api,
+  countOf,
+  KEPT_AFTER_DELETION,
+  lostOnDeletion,
+  type DeletionBlock,
+} from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -31,17 +37,6 @@ const BLOCK_TITLES: Record<DeletionBlock['code'], string> = {
   order_unfinished: 'An order is still open',
   refund_pending: 'A refund is on its way',
 };
-
-const KEPT = [
-  {
-    topic: 'Amounts and dates',
-    text: 'The sums and dates of orders, payments, refunds and points stay for accounting, without your name or stops.',
-  },
-  {
-    topic: 'A coded form of your email and phone, for 24 months',
-    text: 'It is kept with your bonus history. If you rejoin, you earn no second referral reward, and no birthday bonus within 365 days of the last.',
-  },
-];
 
 function checkAgain(): void {
   refresh(api.me.deletionCheck);
@@ -80,7 +75,7 @@ export function DeleteAccountScreen(): ReactElement {
               any receipts that you need first.
             </Text>
             <Losses />
-            <Terms title="What we keep" terms={KEPT} />
+            <Terms title="What we keep" terms={KEPT_AFTER_DELETION} />
           </>
         )}
       </QueryState>
@@ -103,14 +98,7 @@ function BlockNotice({
 
 function Losses(): ReactElement {
   const balance = useMe().data?.pointsBalance ?? 0;
-  const points = balance > 0 ? countOf(balance, 'point') : 'tier';
-  const losses = [
-    'Your name, email, phone number and birthday',
-    'Your addresses, and the stops and photos of past orders',
-    'Your saved cards, chats and notifications',
-    'Your name, wherever a friend saw it',
-    `Your ${points}, vouchers and scratch cards, and any merchandise not yet sent`,
-  ];
+  const losses = lostOnDeletion(balance > 0 ? countOf(balance, 'point') : 'tier');
   return (
     <Stack gap="sm">
       <Text variant="overline" heading>

@@ -1,6 +1,7 @@
 import { Refusal, SECOND } from '@hantar/core';
 import { createTransport } from 'nodemailer';
-import type { Services } from '../services.ts';
+import type { Config } from '../config.ts';
+import type { Log } from '../log.ts';
 
 export interface Sms {
   /** In E.164. */
@@ -12,6 +13,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  headers?: Record<string, string>;
 }
 
 /** Each resolves once the provider has taken the message, or throws a refusal fit to show. */
@@ -29,7 +32,7 @@ function kindOf(error: unknown): unknown {
   return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
 }
 
-export function createSenders({ config, log }: Pick<Services, 'config' | 'log'>): Senders {
+export function createSenders({ config, log }: { config: Config; log: Log }): Senders {
   const settings = config.outbound;
   const { SMTP_USER: user, SMTP_PASSWORD: pass } = settings;
   const smtp = createTransport({
