@@ -1,4 +1,5 @@
 import {
+  DAY,
   MINUTE,
   payoutSchema,
   payoutsApi,
@@ -6,11 +7,13 @@ import {
   type ParsedInputOf,
   type Payout,
 } from '@hantar/core';
-import { found, idForKey, newId, requireSameRequest } from './ids.ts';
+import { found, newId, requireSameRequest } from './ids.ts';
 import type { Journal } from './journal.ts';
 import type { GatewayService } from './service.ts';
 
 const DELAY = 2 * MINUTE;
+/** As at a real processor, a repeat that comes later than this pays out again. */
+const KEY_LIFE = DAY;
 
 type Request = ParsedInputOf<typeof payoutsApi.create>['body'];
 
@@ -23,6 +26,7 @@ export interface Charge {
 
 interface PayoutRecord extends Payout {
   request: Request;
+  keyLapsesAt?: number;
   /** A change of status that is still to come. */
   next?: { status: Payout['status']; at: number };
 }
@@ -32,6 +36,7 @@ export class Payouts {
   readonly #service: GatewayService;
   readonly #records: Journal<PayoutRecord>;
   readonly #byCharge = new Map<string, Set<string>>();
+  readonly #byKey = new Map<string, PayoutRecord>();
   readonly #unfinished = new Set<string>();
 
   constructor(service: GatewayService, findCharge: (id: string) => Charge | undefined) {
@@ -40,6 +45,9 @@ export class Payouts {
     for (const record of this.#records.values()) this.#index(record);
 
     service.handle(payoutsApi.get, ({ params }) => found(this.#records.get(params.id)));
+    service.handle(payoutsApi.list, ({ query }) =>
+      this.#of(query.chargeId).map((record) => ({ ...record.request, ...record })),
+    );
     service.handle(payoutsApi.create, ({ body }) =>
       this.#create(body, found(findCharge(body.chargeId))),
     );
@@ -58,22 +66,25 @@ export class Payouts {
     }
   }
 
+  #of(chargeId: string): PayoutRecord[] {
+    return [...(this.#byCharge.get(chargeId) ?? [])].map((id) => found(this.#records.get(id)));
+  }
+
   #create(request: Request, charge: Charge): Payout {
-    const id = idForKey('po', request.key);
-    const repeated = this.#records.get(id);
-    if (repeated) {
+    const now = this.#service.context.clock.now().getTime();
+    const repeated = this.#byKey.get(request.key);
+    if (repeated?.keyLapsesAt && now < repeated.keyLapsesAt) {
       requireSameRequest(repeated.request, request);
       return repeated;
     }
-    const earlier = [...(this.#byCharge.get(request.chargeId) ?? [])].map((other) =>
-      found(this.#records.get(other)),
-    );
+    const earlier = this.#of(request.chargeId);
     const standing = earlier.filter(({ status }) => status !== 'failed');
     if (centsIn(standing) + request.amountCents > charge.amountCents) {
       throw new Refusal('invalid', 'That is more than is left of the charge.');
     }
     const course = this.#courseOf(charge, standing.length < earlier.length);
-    return this.#save({ id, reference: request.reference, request, ...course });
+    const fresh = { id: newId('po'), reference: request.reference, keyLapsesAt: now + KEY_LIFE };
+    return this.#save({ ...fresh, request, ...course });
   }
 
   #courseOf({ refunds }: Charge, hasFailed: boolean): Pick<PayoutRecord, 'status' | 'next'> {
@@ -94,7 +105,10 @@ export class Payouts {
     return payout;
   }
 
-  #index({ id, next, request: { chargeId } }: PayoutRecord): void {
+  #index(record: PayoutRecord): void {
+    const { id, next } = record;
+    const { key, chargeId } = record.request;
+    this.#byKey.set(key, record);
     this.#byCharge.set(chargeId, (this.#byCharge.get(chargeId) ?? new Set<string>()).add(id));
     if (next) this.#unfinished.add(id);
     else this.#unfinished.delete(id);

@@ -48,6 +48,9 @@ export const payoutSchema = z.object({
 });
 export type Payout = z.infer<typeof payoutSchema>;
 
+const listedPayoutSchema = payoutSchema.extend({ amountCents: z.int32().positive() });
+export type ListedPayout = z.infer<typeof listedPayoutSchema>;
+
 export const noticeSchema = z.discriminatedUnion('type', [
   z.object({ id: gatewayId, type: z.literal('intent'), intent: intentSchema }),
   z.object({ id: gatewayId, type: z.literal('credit'), credit: creditSchema }),
@@ -84,6 +87,14 @@ export const payoutsApi = {
     summary: 'A payout',
     params: idParams,
     reply: payoutSchema,
+  },
+  list: {
+    method: 'GET',
+    path: '/payouts',
+    access: 'public',
+    summary: 'Every payout from an intent or a credit, however old and whoever asked for it',
+    query: z.object({ chargeId: z.string() }),
+    reply: z.array(listedPayoutSchema),
   },
 } as const satisfies Endpoints;
 

@@ -6,6 +6,7 @@ import {
   type GatewayNotice,
   type Intent,
   type PayNowQr,
+  type ListedPayout,
   type Payout,
   type SavedCard,
   type SheetSession,
@@ -43,6 +44,8 @@ export interface IntentRequest {
 export interface Gateway {
   createPayout(request: PayoutRequest): Promise<Payout>;
   getPayout(id: string): Promise<Payout>;
+  /** Every payout from a charge, however old and whoever asked for it. */
+  listPayouts(chargeId: string): Promise<ListedPayout[]>;
   /** Reads a webhook. It throws a `Refusal` if the webhook is forged or stale. */
   readNotice(body: string, headers: IncomingHttpHeaders, now: Date): GatewayNotice;
 }

@@ -58,6 +58,7 @@ function httpGateway(call: Call, { webhookSecret }: GatewayLink): Gateway {
   return {
     createPayout: (body) => call(payoutsApi.create, { body }),
     getPayout: (id) => call(payoutsApi.get, { params: { id } }),
+    listPayouts: (chargeId) => call(payoutsApi.list, { query: { chargeId } }),
     readNotice(body, headers, now) {
       requireSignature(webhookSecret, body, String(headers[SIGNATURE_HEADER]), now);
       return parseNotice(body);
