@@ -14,3 +14,4 @@ export * from './bad-input/run.ts';
 export { SPOILERS } from './bad-input/values.ts';
 export * from './cluster/balancer.ts';
 export { buildWorld } from './bad-input/world.ts';
+export * from './cluster/pgbouncer.ts';

@@ -5,8 +5,9 @@ import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
 import type { Router } from './http/router.ts';
 import type { Log } from './log.ts';
-import type { Caller, Sockets } from './sockets.ts';
+import type { Sockets } from './sockets.ts';
 import type { Timer } from './timers.ts';
+import type { Turns } from './turns.ts';
 import type { Reactions, Work } from './work.ts';
 
 /** What routes and timers work with. */
@@ -19,6 +20,7 @@ export interface Services {
   geo: Geo;
   bus: Bus;
   sockets: Sockets;
+  turns: Turns;
   /** The base of links that leave the app. */
   publicUrl(): string;
   transact<T>(run: (work: Work) => Promise<T>): Promise<T>;
@@ -31,7 +33,3 @@ export interface Subject {
   timers?: Timer[];
   reactions?: Reactions;
 }
-
-export type { Caller };
-
-export type Authenticate = (token: string) => Promise<Caller | null>;

@@ -20,6 +20,8 @@ export interface Caller {
   sessionId: string;
 }
 
+export type Authenticate = (token: string) => Promise<Caller | null>;
+
 interface Holder {
   sessionId: string;
   /** Looks the socket's token up again. */

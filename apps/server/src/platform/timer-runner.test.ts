@@ -21,10 +21,10 @@ beforeEach(async () => {
 });
 afterAll(() => database.close());
 
-function runnerOf(timer: Timer, config: object = { databaseUrl: 'postgres://shared' }) {
+function runnerOf(timer: Timer | Timer[], config: object = { databaseUrl: 'postgres://shared' }) {
   const clock = { now: () => new Date(now) };
   const services = { db: database.db, clock, config, log: pino({ level: 'silent' }) } as Services;
-  return new TimerRunner(services, [timer]);
+  return new TimerRunner(services, [timer].flat(), async () => true);
 }
 
 const set = (timer: Timer, key: string, at = now) =>
@@ -126,4 +126,21 @@ test('a timer that is set again while it runs is kept, as is one of an unknown k
     ['again', HOUR],
     ['untouched', 0],
   ]);
+});
+
+test('a kind whose party hangs keeps its own timers waiting, and no others', async () => {
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  const hanging = { kind: 'processor', run: vi.fn(() => answered) };
+  const prompt = { kind: 'bank', run: vi.fn(async () => undefined) };
+  for (let sheet = 0; sheet < 120; sheet++) await set(hanging, String(sheet), now - 1);
+  await set(prompt, 'refund');
+
+  const finished = runnerOf([hanging, prompt]).runDue();
+  await expect.poll(() => prompt.run).toHaveBeenCalledOnce();
+  expect(hanging.run).toHaveBeenCalledTimes(20);
+
+  answer();
+  await finished;
+  expect(hanging.run).toHaveBeenCalledTimes(120);
 });

@@ -8,6 +8,7 @@ import { timers } from './tables.ts';
 import type { Timer } from './timers.ts';
 
 const POLL_INTERVAL = 500;
+/** How many are claimed at once, and how many of a kind must be running for the rest of it to wait. */
 const BATCH_SIZE = 20;
 /** How long a timer stays with a server that has died before another takes it. */
 const LEASE = 60 * SECOND;
@@ -24,21 +25,65 @@ function isClaimed({ kind, key, claim }: Claimed): SQL | undefined {
 
 const deleteTimer = prepared((db, timer: Claimed) => db.delete(timers).where(isClaimed(timer)));
 
-/** Claims and runs due timers. Any number of servers can do so on one database. */
+/**
+ * Claims and runs due timers. Any number of servers can do so on one database. A timer waits only
+ * for others of its kind, so a kind that calls one outside party keeps that party's delays to itself.
+ */
 export class TimerRunner {
   readonly #services: Services;
   readonly #timers: Map<string, Timer>;
+  readonly #mayRun: () => Promise<boolean>;
+  /** Each run under way, and its kind. */
+  readonly #running = new Map<Promise<void>, string>();
+  #runsStarted = 0;
   #poll: NodeJS.Timeout | undefined;
   #latestPass: Promise<void> = Promise.resolve();
   #waitingPass: Promise<void> | undefined;
+  #needsSetUp = false;
   #isStopped = false;
 
-  constructor(services: Services, known: readonly Timer[]) {
+  constructor(services: Services, known: readonly Timer[], mayRun: () => Promise<boolean>) {
     this.#services = services;
     this.#timers = new Map(known.map((timer) => [timer.kind, timer]));
+    this.#mayRun = mayRun;
   }
 
   async start(): Promise<void> {
+    this.#needsSetUp = true;
+    this.#poll = setInterval(() => void this.startDue(), POLL_INTERVAL);
+    await this.startDue();
+  }
+
+  async stop(): Promise<void> {
+    this.#isStopped = true;
+    clearInterval(this.#poll);
+    await this.#latestPass;
+    await Promise.all(this.#running.keys());
+  }
+
+  /** Starts what is due, and does not wait for it to finish. */
+  startDue(): Promise<void> {
+    this.#waitingPass ??= this.#latestPass = this.#latestPass.then(() => {
+      this.#waitingPass = undefined;
+      return this.#pass().catch(this.#logFailure);
+    });
+    return this.#waitingPass;
+  }
+
+  /** Resolves once nothing is due or running. Never await it from a timer. */
+  async runDue(): Promise<void> {
+    for (let seen = -1; seen !== this.#runsStarted;) {
+      seen = this.#runsStarted;
+      await Promise.all(this.#running.keys());
+      await this.startDue();
+    }
+  }
+
+  readonly #logFailure = (err: unknown): void => {
+    this.#services.log.error({ err }, 'Could not run timers');
+  };
+
+  async #setUp(): Promise<void> {
     const { clock, config, db } = this.#services;
     const dueAt = clock.now();
     // The embedded database has one server, so any lease on it belongs to a process that has died.
@@ -49,44 +94,44 @@ export class TimerRunner {
       if (every === undefined) continue;
       await db.insert(timers).values({ kind, key: '', dueAt }).onConflictDoNothing();
     }
-    this.#poll = setInterval(() => void this.runDue(), POLL_INTERVAL);
+    this.#needsSetUp = false;
   }
 
-  async stop(): Promise<void> {
-    this.#isStopped = true;
-    clearInterval(this.#poll);
-    await this.#latestPass;
-  }
-
-  /** Resolves once nothing is due. Never await it from a timer. */
-  runDue(): Promise<void> {
-    this.#waitingPass ??= this.#latestPass = this.#latestPass.then(async () => {
-      this.#waitingPass = undefined;
-      await this.#drain().catch((err: unknown) => {
-        this.#services.log.error({ err }, 'Could not run timers');
-      });
-    });
-    return this.#waitingPass;
-  }
-
-  async #drain(): Promise<void> {
-    while (!this.#isStopped) {
+  async #pass(): Promise<void> {
+    while (!this.#isStopped && (await this.#mayRun())) {
+      if (this.#needsSetUp) await this.#setUp();
       const claim = randomUUID();
       const due = await this.#claim(claim);
-      if (due.length === 0) return;
-      await Promise.all(due.map((row) => this.#run(row, claim)));
+      for (const row of due) this.#start(row, claim);
+      if (due.length < BATCH_SIZE) return;
     }
+  }
+
+  #hasRoom(kind: string): boolean {
+    return [...this.#running.values()].filter((each) => each === kind).length < BATCH_SIZE;
+  }
+
+  #start(row: TimerRow, claim: string): void {
+    const run = this.#run(row, claim)
+      .catch(this.#logFailure)
+      .finally(() => {
+        if (!this.#hasRoom(row.kind)) void this.startDue();
+        this.#running.delete(run);
+      });
+    this.#running.set(run, row.kind);
+    this.#runsStarted++;
   }
 
   #claim(claim: string): Promise<TimerRow[]> {
     const { db, clock } = this.#services;
     const now = clock.now();
+    // A kind that this server does not know belongs to a newer one.
+    const kinds = [...this.#timers.keys()].filter((kind) => this.#hasRoom(kind));
     const due = db.$with('due').as(
       db
         .select({ kind: timers.kind, key: timers.key })
         .from(timers)
-        // A kind that this server does not know belongs to a newer one.
-        .where(and(lte(timers.dueAt, now), inArray(timers.kind, [...this.#timers.keys()])))
+        .where(and(lte(timers.dueAt, now), inArray(timers.kind, kinds)))
         .orderBy(timers.dueAt)
         .limit(BATCH_SIZE)
         .for('update', { skipLocked: true }),

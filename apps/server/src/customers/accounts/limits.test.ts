@@ -126,8 +126,9 @@ it('caps the texts and guesses for a number from everywhere, except where its ow
   expect(await verify('192.0.2.9', phone, await latestCode(demo, phone))).toBe('ok');
 });
 
-it('caps the texts that one address sends to many numbers, through a restart', async () => {
-  for (let i = 0; i < 30; i++) expect(await ask('198.51.100.2', String(92_220_000 + i))).toBe('ok');
+it('texts 300 people behind one address in an hour and no more, through a restart', async () => {
+  for (let i = 0; i < 300; i++)
+    expect(await ask('198.51.100.2', String(92_220_000 + i))).toBe('ok');
   await demo.restart();
   expect(await ask('198.51.100.2', '9333 0000')).toBe('rate_limited');
   expect(await ask('192.0.2.10', '9333 0000')).toBe('ok');

@@ -6,6 +6,7 @@ import { DAY, HOUR, MINUTE, PHONE_CODE, RESET_LINK_LIFE, type RefusalCode } from
  *
  * A pair gets less than an identity does, so one attacker cannot use up the owner's share. Only
  * `pair` limits apply where the owner has signed in before, so many attackers cannot either.
+ * An address may be a whole office's or a mobile carrier's, and its limits leave room for that.
  */
 export type Scope = 'pair' | 'identity' | 'address';
 
@@ -48,7 +49,7 @@ export const CODES_SENT: Limits = {
     { per: 'identity', max: 1, window: PHONE_CODE.resendAfter, refusal: 'code_just_sent' },
     { per: 'pair', max: 5, window: HOUR },
     { per: 'identity', max: 10, window: HOUR },
-    { per: 'address', max: 30, window: HOUR },
+    { per: 'address', max: 300, window: HOUR },
   ],
 };
 
@@ -71,6 +72,6 @@ export const RESETS_SENT: Limits = {
   each: [
     { per: 'pair', max: 3, window: RESET_LINK_LIFE },
     { per: 'identity', max: 6, window: RESET_LINK_LIFE },
-    { per: 'address', max: 20, window: HOUR },
+    { per: 'address', max: 200, window: HOUR },
   ],
 };

@@ -9,7 +9,12 @@ export function refuseMethod(): never {
   throw new Refusal('invalid', 'This way of paying is not offered.');
 }
 
-const NO_GATEWAY: Gateway = { createPayout: reject, getPayout: reject, listPayouts: reject, readNotice: refuseMethod };
+const NO_GATEWAY: Gateway = {
+  createPayout: reject,
+  getPayout: reject,
+  listPayouts: reject,
+  readNotice: refuseMethod,
+};
 
 export const NO_PROCESSOR: CardProcessor = {
   ...NO_GATEWAY,

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import { api, refusalSchema, type ParsedInputOf, type TileAddress } from '@hantar/core';
 import { LRUCache } from 'lru-cache';
-import { addressLimit } from '../../platform/http/rate-limit.ts';
+import { callerLimit, whoAsks } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
 
 const CACHE_BYTES = 24 * 1024 * 1024;
@@ -16,7 +16,7 @@ const compress = promisify(gzip);
 const decompress = promisify(gunzip);
 
 export const mapSubject: Subject = {
-  mount(router, { config, geo }) {
+  mount(router, { config, geo, turns }) {
     const tiles = new LRUCache<string, Buffer, TileAddress>({
       maxSize: CACHE_BYTES,
       sizeCalculation: (packed) => packed.length + ENTRY_BYTES,
@@ -32,15 +32,21 @@ export const mapSubject: Subject = {
     router.app.get<{ Params: ParsedInputOf<typeof api.map.tile>['params'] }>(
       path,
       {
-        config: { access, rateLimit: addressLimit(TILES_PER_MINUTE, config) },
+        config: { access, rateLimit: callerLimit(TILES_PER_MINUTE, config) },
         schema: { summary, tags: ['map'], params, response: { 200: tile, '4xx': refusalSchema } },
       },
-      async ({ params: { pack, z, x, y }, headers }, reply) => {
-        const packed = await tiles.forceFetch(`${z}/${x}/${y}`, { context: { z, x, y } });
+      async (request, reply) => {
+        const { pack, z, x, y } = request.params;
+        const key = `${z}/${x}/${y}`;
+        const packed =
+          tiles.get(key) ??
+          (await turns.take(whoAsks(request), () =>
+            tiles.forceFetch(key, { context: { z, x, y } }),
+          ));
         reply.type('application/json').header('vary', 'accept-encoding');
         // An app that has yet to hear of a new pack gets its tiles, but not to keep.
         if (pack === geo.info.id) reply.header('cache-control', FOR_GOOD);
-        if (!headers['accept-encoding']?.includes('gzip')) return decompress(packed);
+        if (!request.headers['accept-encoding']?.includes('gzip')) return decompress(packed);
         reply.header('content-encoding', 'gzip');
         return packed;
       },

@@ -4,10 +4,14 @@ import { requireServed } from './served.ts';
 
 export const placesSubject: Subject = {
   mount(router, { geo }) {
-    router.handle(api.places.search, ({ query }) => ({
-      items: geo.search(query.q),
-      nextCursor: null,
-    }));
+    router.handle(
+      api.places.search,
+      ({ query }) => ({
+        items: geo.search(query.q),
+        nextCursor: null,
+      }),
+      { isCostly: true },
+    );
 
     router.handle(api.places.nearest, ({ query }) => {
       requireServed(geo, query, 'This pin');

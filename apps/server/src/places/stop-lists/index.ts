@@ -7,6 +7,7 @@ export const stopListsSubject: Subject = {
     router.handle(api.stopLists.read, ({ body }) => reviewList(body.text, geo), {
       // Each call is up to a thousand searches.
       perMinute: 20,
+      isCostly: true,
       // JSON may spend six bytes on a character.
       bodyLimit: 8 * MAX_STOP_LIST_BYTES,
     });

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** A database or a transaction, on either engine. */
@@ -7,6 +8,9 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 export interface Database {
   db: Db;
   transaction<T>(run: (tx: Db) => Promise<T>): Promise<T>;
+  /** Names this very database. A restored copy of it gives another name. */
+  identify(): Promise<string>;
+  whyUnwritable(): Promise<string | undefined>;
   close(): Promise<void>;
 }
 
@@ -20,4 +24,12 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export function onlyRow<T>([row]: T[]): T {
   if (row === undefined) throw new Error('The query returned no row.');
   return row;
+}
+
+/** The value of an expression that needs no table, as text. */
+export async function valueOf(db: Db, expression: SQL): Promise<string> {
+  const rows = await db
+    .select({ value: sql<string>`(${expression})::text` })
+    .from(sql`(select) as one`);
+  return onlyRow(rows).value;
 }

@@ -1,4 +1,4 @@
-import { fstatSync, fsyncSync, readdirSync, statSync } from 'node:fs';
+import { fstatSync, fsyncSync, readdirSync, statfsSync, statSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,6 +6,7 @@ import { api, HOUR, sandboxApi } from '@hantar/core';
 import { createClient, startDemo } from '@hantar/stand-ins';
 import { startDemoProcess, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import { sql } from 'drizzle-orm';
+import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { setMarker } from '../markers.ts';
 import { openEmbedded } from './embedded.ts';
@@ -13,7 +14,7 @@ import { lockFolder } from './folder-lock.ts';
 
 vi.mock('node:fs', async (importOriginal) => {
   const fs = await importOriginal<typeof import('node:fs')>();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync), statfsSync: vi.fn(fs.statfsSync) };
 });
 
 const home = await mkdtemp(join(tmpdir(), 'hantar-embedded-'));
@@ -88,4 +89,40 @@ test('a folder is locked until its process dies, and a copy of it is then a whol
       chargedCents: order.payment!.amountCents,
       refundedCents: order.payment!.amountCents,
     });
+});
+
+test('a nearly full disk stops writes, is named by /health and the log, and recovers', async () => {
+  const logged: string[] = [];
+  const log = pino({ level: 'error' }, { write: (line) => logged.push(line) });
+  const environment = { PORT: '0', DATA_DIR: dataDir, STAND_INS: 'manual' };
+  const demo = await startDemo({ environment, log });
+  onTestFinished(demo.close);
+  const body = { name: 'Ravi', email: 'ravi@example.com', password: TEST_PASSWORD };
+  const customer = new TestCustomer(
+    demo.url,
+    await createClient(demo.url)(api.auth.signUp, { body }),
+  );
+  const order = await customer.bookPaid();
+  async function health() {
+    await demo.server.checkHealth();
+    return (await fetch(`${demo.url}/health`)).json();
+  }
+
+  const nearlyFull = { ...statfsSync(dataDir), bsize: 4096, bavail: 2000 };
+  vi.mocked(statfsSync).mockReturnValue(nearlyFull);
+  onTestFinished(() => void vi.mocked(statfsSync).mockReset());
+  const cancel = () => customer.call(api.orders.cancel, { params: { id: order.id } });
+  await expect(customer.book()).rejects.toMatchObject({ code: 'unavailable' });
+  await expect(cancel()).rejects.toMatchObject({ code: 'unavailable' });
+  expect(await customer.order(order.id)).toEqual(order);
+  expect(await health()).toMatchObject({ message: expect.stringMatching(/less than 9 MB free/) });
+  expect(logged).toContainEqual(expect.stringContaining('less than 9 MB free'));
+
+  vi.mocked(statfsSync).mockReset();
+  expect(await health()).toEqual({ status: 'ok' });
+  expect(await cancel()).toMatchObject({ status: 'cancelled' });
+
+  await demo.close();
+  vi.mocked(statfsSync).mockReturnValue(nearlyFull);
+  await expect(openEmbedded(dataDir)).rejects.toThrow(/Make room/);
 });

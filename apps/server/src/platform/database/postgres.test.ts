@@ -1,8 +1,10 @@
-import { linkTo } from '@hantar/testing';
+import { linkTo, PGBOUNCER, startPgBouncer } from '@hantar/testing';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { createPostgresDatabase } from '../../testing/index.ts';
+import { PostgresBus } from '../postgres-bus.ts';
 import { MIGRATIONS } from './database.ts';
 import { isOutage } from './outage.ts';
 import { openPostgres } from './postgres.ts';
@@ -66,4 +68,23 @@ test('a database that cannot be opened is named, and its password is not', async
   expect(name).toBe('StartupError');
   expect(message).toMatch(/DATABASE_URL.*_typo" does not exist/);
   expect(message).not.toContain(`:${url.password}@`);
+});
+
+test('works through PgBouncer in session mode, with its time limits and signals', async ({
+  skip,
+}) => {
+  skip(!PGBOUNCER, 'PgBouncer is not installed');
+  const pooler = await startPgBouncer(await newDatabaseUrl());
+  onTestFinished(pooler.close);
+  const { transaction } = await open(pooler.url);
+  expect(await transaction((tx) => tx.execute('show statement_timeout'))).toMatchObject({
+    rows: [{ statement_timeout: '10s' }],
+  });
+
+  const log = pino({ level: 'silent' });
+  const [near, far] = await Promise.all([1, 2].map(() => PostgresBus.open(pooler.url, log)));
+  for (const bus of [near, far]) onTestFinished(() => bus.close());
+  const heard = new Promise((resolve) => far.subscribe('gap', resolve));
+  near.publish({ kind: 'gap' });
+  expect(await heard).toEqual({ kind: 'gap' });
 });

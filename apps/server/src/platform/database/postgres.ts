@@ -1,22 +1,34 @@
 import { SECOND } from '@hantar/core';
-import { DrizzleQueryError } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartupError } from '../startup-error.ts';
-import { DRIZZLE_OPTIONS, MIGRATIONS, type Database, type Db } from './database.ts';
+import { DRIZZLE_OPTIONS, MIGRATIONS, valueOf, type Database, type Db } from './database.ts';
 import { isOutage } from './outage.ts';
 
 /** Covers the wait for a turn in the pool too. */
 const CONNECTING = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
 
-const TIME_LIMITS = {
-  statement_timeout: 10 * SECOND,
-  /** Kept by the driver, for a database that has stopped answering. */
-  query_timeout: 12 * SECOND,
-  /** Frees the locks of a process that has frozen or been cut off. */
-  idle_in_transaction_session_timeout: 30 * SECOND,
-};
+/** Kept by the driver, for a database that has stopped answering. */
+const ANSWER_LIMIT = { query_timeout: 12 * SECOND };
+
+/**
+ * The second frees the locks of a process that has frozen or been cut off. They are statements
+ * because a pooler refuses them as start-up parameters.
+ */
+const SET_TIME_LIMITS = `set statement_timeout = '10s'; set idle_in_transaction_session_timeout = '30s'`;
+
+/**
+ * A dump is restored into new tables, perhaps of another cluster. Recovering from an archive, or
+ * promoting a standby, starts a new timeline, which opens the names of the log's files.
+ */
+const IDENTITY = sql`concat_ws(
+  ':',
+  (select system_identifier from pg_control_system()),
+  'markers'::regclass::oid,
+  left(pg_walfile_name(pg_current_wal_lsn()), 8)
+)`;
 
 /** A broken connection fails its query by itself, and unheard it would also end the process. */
 const ignore = (): void => undefined;
@@ -25,7 +37,7 @@ const ignore = (): void => undefined;
 export async function connect(
   url: string,
   name: string,
-  limits: Partial<typeof TIME_LIMITS> = TIME_LIMITS,
+  limits: Partial<typeof ANSWER_LIMIT> = ANSWER_LIMIT,
 ): Promise<pg.Client> {
   const options = { connectionString: url, application_name: name, ...CONNECTING, ...limits };
   const client = new pg.Client(options).on('error', ignore);
@@ -53,7 +65,12 @@ async function migrateOnce(url: string): Promise<void> {
 export async function openPostgres(url: string, poolSize: number): Promise<Database> {
   await migrateOnce(url);
   const options = { connectionString: url, application_name: 'hantar', max: poolSize };
-  const pool = new pg.Pool({ ...options, ...CONNECTING, ...TIME_LIMITS });
+  const pool = new pg.Pool({
+    ...options,
+    ...CONNECTING,
+    ...ANSWER_LIMIT,
+    onConnect: (client) => client.query(SET_TIME_LIMITS),
+  });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
   // A connection keeps its handle, and with it the queries that have been prepared on it.
@@ -77,5 +94,16 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     }
   }
 
-  return { db: drizzle(pool, DRIZZLE_OPTIONS), transaction, close: () => pool.end() };
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  return {
+    db,
+    transaction,
+    identify: () => valueOf(db, IDENTITY),
+    async whyUnwritable() {
+      const isReadOnly =
+        (await valueOf(db, sql`current_setting('transaction_read_only')`)) === 'on';
+      return isReadOnly ? 'The database is read-only: a standby, or out of room.' : undefined;
+    },
+    close: () => pool.end(),
+  };
 }

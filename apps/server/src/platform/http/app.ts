@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MINUTE, Refusal, SECOND, SERVER_TIME_HEADER } from '@hantar/core';
@@ -10,16 +9,17 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import type { Services } from '../services.ts';
+import type { Clock } from '../clock.ts';
+import type { Config } from '../config.ts';
+import type { Log } from '../log.ts';
 import { SERVICE_RESTART } from '../sockets.ts';
 import { readBodiesAsJson } from './bodies.ts';
 import { refusalFor } from './errors.ts';
-import { addressLimit } from './rate-limit.ts';
+import { limitRequests } from './rate-limit.ts';
 import { setSecurityHeaders } from './security-headers.ts';
 
 const BODY_LIMIT = 128 * 1024;
 const SOCKET_EVENT_LIMIT = 16 * 1024;
-const REQUESTS_PER_MINUTE = 1200;
 /** For a request to arrive whole. A proof photo on a poor connection is the slowest. */
 const REQUEST_TIME_LIMIT = MINUTE;
 /** How long the requests under way have to finish once the server is closing. */
@@ -27,6 +27,12 @@ const DRAIN_LIMIT = 15 * SECOND;
 /** How long a socket has to answer the closing handshake. */
 const GOODBYE_LIMIT = SECOND;
 const RETRY_AFTER_SECONDS = 2;
+
+export interface HttpParts {
+  config: Config;
+  clock: Clock;
+  log: Log;
+}
 
 async function describeApi(app: FastifyInstance): Promise<void> {
   const bearer = { type: 'http', scheme: 'bearer' } as const;
@@ -60,11 +66,7 @@ export async function drain(app: FastifyInstance): Promise<void> {
 }
 
 /** Fastify with everything that applies to all routes. */
-export async function createHttpApp({
-  config,
-  clock,
-  log,
-}: Pick<Services, 'config' | 'clock' | 'log'>): Promise<FastifyInstance> {
+export async function createHttpApp({ config, clock, log }: HttpParts): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = log;
   const app = Fastify({
     loggerInstance,
@@ -101,7 +103,7 @@ export async function createHttpApp({
   });
   // Routes ask for it one by one, since files and map tiles are kept compressed.
   await app.register(compress, { global: false, encodings: ['gzip'] });
-  await app.register(rateLimit, addressLimit(REQUESTS_PER_MINUTE, config));
+  await limitRequests(app, config);
   await app.register(websocket, {
     options: { maxPayload: SOCKET_EVENT_LIMIT },
     preClose: closeSockets,

@@ -9,6 +9,10 @@ function clientErrorStatus(error: unknown): number | undefined {
   return status >= 400 && status < 500 ? status : undefined;
 }
 
+export function unavailable(): Refusal {
+  return new Refusal('unavailable', 'Hantar is briefly unavailable. Please try again in a moment.');
+}
+
 /** What to tell the caller about an error. Only a surprise is logged, and its detail stays here. */
 export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
   if (error instanceof Refusal) return error;
@@ -28,10 +32,7 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
 
   if (isOutage(error)) {
     log.warn({ err: error }, 'A request could not reach the database');
-    return new Refusal(
-      'unavailable',
-      'Hantar is briefly unavailable. Please try again in a moment.',
-    );
+    return unavailable();
   }
 
   log.error({ err: error }, 'A request failed');

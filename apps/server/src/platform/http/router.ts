@@ -9,9 +9,10 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Config } from '../config.ts';
 import { isSameSecret } from '../secrets.ts';
-import type { Authenticate, Caller } from '../services.ts';
+import type { Authenticate, Caller } from '../sockets.ts';
+import { Turns } from '../turns.ts';
 import { tidyBody } from './bodies.ts';
-import { addressLimit } from './rate-limit.ts';
+import { bearerToken, callerLimit, whoAsks } from './rate-limit.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -30,17 +31,15 @@ type Call<E extends Endpoint> = ParsedInputOf<E> & { request: FastifyRequest } &
     : unknown);
 
 interface RouteOptions {
-  /** A limit of its own for each address, in place of the general one. */
+  /** A limit of its own for each account, in place of the general one. An address gets more. */
   perMinute?: number;
+  /** The handler keeps the processor busy, so callers take turns at it. */
+  isCostly?: boolean;
   bodyLimit?: number;
 }
 
 /** In bytes. A smaller reply arrives in one round trip as it is, so compressing gains it little. */
 const COMPRESSED_FROM = 8 * 1024;
-
-function bearerToken(request: FastifyRequest): string {
-  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-}
 
 /** Turns the contract's endpoints into routes, each behind the check that its `access` names. */
 export class Router {
@@ -48,11 +47,18 @@ export class Router {
   readonly app: FastifyInstance;
   readonly #config: Config;
   readonly #authenticate: Authenticate;
+  readonly #turns: Turns;
 
-  constructor(app: FastifyInstance, config: Config, authenticate: Authenticate) {
+  constructor(
+    app: FastifyInstance,
+    config: Config,
+    authenticate: Authenticate,
+    turns = new Turns(config),
+  ) {
     this.app = app.decorateRequest('caller', null);
     this.#config = config;
     this.#authenticate = authenticate;
+    this.#turns = turns;
   }
 
   /** Refuses a request that lacks the token or key for `access`. */
@@ -60,7 +66,11 @@ export class Router {
     const token = bearerToken(request);
     if (access === 'customer') {
       request.caller = token ? await this.#authenticate(token) : null;
-      if (!request.caller) throw new Refusal('signed_out', 'Please sign in again.');
+      if (!request.caller) {
+        this.app.tokenHolders.delete(token);
+        throw new Refusal('signed_out', 'Please sign in again.');
+      }
+      this.app.tokenHolders.set(token, request.caller.userId);
     } else if (!isSameSecret(token, this.#config.partnerKeys[access])) {
       throw new Refusal('bad_key', `This call needs the ${access} key.`);
     }
@@ -69,11 +79,11 @@ export class Router {
   handle<E extends Endpoint>(
     endpoint: E,
     handler: (call: Call<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
-    { perMinute, bodyLimit }: RouteOptions = {},
+    { perMinute, isCostly, bodyLimit }: RouteOptions = {},
   ): void {
     const { method, path, access, summary, params, query, body, reply } = endpoint;
     const isPartner = access === 'driver' || access === 'support';
-    const ownLimit = perMinute === undefined ? undefined : addressLimit(perMinute, this.#config);
+    const ownLimit = perMinute === undefined ? undefined : callerLimit(perMinute, this.#config);
 
     this.app.route({
       method,
@@ -96,7 +106,8 @@ export class Router {
       // The cast stands on Fastify having run the endpoint's own schemas over each part.
       handler: async (request) => {
         const { params, query, body, caller } = request;
-        return handler({ params, query, body, request, ...caller } as unknown as Call<E>);
+        const call = { params, query, body, request, ...caller } as unknown as Call<E>;
+        return isCostly ? this.#turns.take(whoAsks(request), () => handler(call)) : handler(call);
       },
     });
   }

@@ -9,8 +9,16 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
-import type { Authenticate, Caller, Services } from '../services.ts';
-import { POLICY_VIOLATION, sendEvent, signOut, TRY_AGAIN_LATER } from '../sockets.ts';
+import {
+  POLICY_VIOLATION,
+  sendEvent,
+  signOut,
+  TRY_AGAIN_LATER,
+  type Authenticate,
+  type Caller,
+  type Sockets,
+} from '../sockets.ts';
+import type { HttpParts } from './app.ts';
 import { refusalFor } from './errors.ts';
 
 export type ChatEvent = Extract<ClientEvent, { type: 'chat:message' }>;
@@ -31,13 +39,15 @@ function readJson(text: string): unknown {
   }
 }
 
+type Parts = HttpParts & { sockets: Sockets };
+
 interface Handlers {
   authenticate: Authenticate;
   onChatMessage: ChatHandler;
 }
 
-function serve(socket: WebSocket, services: Services, handlers: Handlers): void {
-  const { clock, config, log, sockets } = services;
+function serve(socket: WebSocket, parts: Parts, handlers: Handlers): void {
+  const { clock, config, log, sockets } = parts;
   let caller: Caller | null = null;
 
   async function signIn(token: string): Promise<void> {
@@ -93,8 +103,8 @@ function serve(socket: WebSocket, services: Services, handlers: Handlers): void 
   });
 }
 
-export function addSocketRoute(app: FastifyInstance, services: Services, handlers: Handlers): void {
+export function addSocketRoute(app: FastifyInstance, parts: Parts, handlers: Handlers): void {
   app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
-    serve(socket, services, handlers);
+    serve(socket, parts, handlers);
   });
 }
