@@ -113,6 +113,8 @@ test('a position renders the map and the arrival times, and nothing else', async
     await expect(headline(page)).toHaveText(atStop ? / 1 min/ : /in ([3-9]|\d\d) min/);
     const time = expect.stringMatching(/^about \d+:\d\d am$/);
     expect(await renderedSince.evaluate((read) => read())).toEqual([
+      '',
+      expect.stringMatching(/^Arrives \d+:\d\d am$/),
       expect.stringMatching(/^Drop-off 1 in \d+ min$/),
       ...[time, time, time],
     ]);

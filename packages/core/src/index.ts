@@ -47,6 +47,7 @@ export * from './orders/schedule.ts';
 export * from './orders/status.ts';
 export * from './orders/stops.ts';
 export * from './orders/tabs.ts';
+export * from './orders/whereabouts.ts';
 export * from './orders/window.ts';
 export * from './payments/declines.ts';
 export * from './payments/paynow.ts';

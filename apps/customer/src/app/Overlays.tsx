@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useEndPaidDraft } from '../features/booking/use-end-paid-draft.ts';
-import { keepChatFlowing } from '../features/chat/outbox.ts';
+import { useChatFlow } from '../features/chat/use-chat-flow.ts';
 import { Celebrations } from '../features/celebration/Celebrations.tsx';
 import { notificationService } from '../services/push/push.ts';
 
@@ -10,7 +10,7 @@ import { notificationService } from '../services/push/push.ts';
  */
 export function Overlays(): ReactElement {
   useEndPaidDraft();
-  useEffect(keepChatFlowing, []);
+  useChatFlow();
   useEffect(() => void notificationService.register(), []);
   return <Celebrations />;
 }

@@ -1,4 +1,12 @@
-import { countOf, formatMoney, VEHICLE_NAMES, type Order, type Quote } from '@hantar/core';
+import {
+  countOf,
+  formatMoney,
+  refundLabel,
+  refundStates,
+  VEHICLE_NAMES,
+  type Order,
+  type Quote,
+} from '@hantar/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
@@ -30,6 +38,15 @@ export function OrderCard({ order, onPress, children }: OrderCardProps): ReactEl
         <Icon icon={MapPin} size={iconSize.inline} tone="red" />
         <TripLine stops={order.stops} />
       </Row>
+      {refundStates(order.refunds).map((refund) => (
+        <Text
+          key={refund.status}
+          variant="label"
+          tone={refund.status === 'done' ? 'green' : 'amber'}
+        >
+          {refundLabel(refund)}
+        </Text>
+      ))}
       <Divider />
       <Row gap="sm">
         <Row grow wrap gap="xs" justify="space-between">

@@ -1,4 +1,4 @@
-import type { Leg } from '@hantar/core';
+import type { Leg, Vehicle } from '@hantar/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -37,6 +37,8 @@ interface TripMapProps {
   searching?: boolean;
   /** The map subscribes to this, so a new position does not render the screen. */
   driver?: DriverFeed;
+  /** What the driver's marker shows. */
+  vehicle?: Vehicle;
   /** What a header or a sheet hides. The route, the buttons and the credits stay clear of it. */
   insets?: Partial<Insets>;
   /** Must give the map a size. */
@@ -61,6 +63,7 @@ function SizedTripMap({
   interactive = false,
   searching = false,
   driver,
+  vehicle = 'car',
   viewport,
 }: TripMapProps & { viewport: Viewport }): ReactElement {
   const route = useRoute(stops, legs, approach?.line);
@@ -91,7 +94,7 @@ function SizedTripMap({
         )}
         {searching && pickup && <SearchPulse at={pickup} />}
         <StopMarkers stops={stops} />
-        <DriverMarker track={track} />
+        <DriverMarker track={track} vehicle={vehicle} />
       </MapView>
       {interactive && (hasDriver || framing === 'free') && (
         <MapButtons bottomInset={viewport.bottom}>

@@ -41,6 +41,7 @@ export const messageSchema = z.object({
   orderId: idSchema.nullable(),
   /** The driver who wrote it or was written to. */
   driverId: z.string().nullable(),
+  driverName: z.string().nullable().default(null),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -26,10 +26,13 @@ export function opaqueId(max: number): z.ZodString {
     .refine((text) => text.search(UNPRINTABLE) < 0, 'An id cannot hold control characters.');
 }
 
+/** Spaces, joiners, direction marks and the blanks of Hangul and Braille, which draw nothing. */
+const ONLY_UNSEEN = /^[\s\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
 function limited(label: string, max: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string(`Enter ${label}.`)
-    .overwrite((text) => tidy(text.replace(UNPRINTABLE, '')).trim())
+    .overwrite((text) => tidy(text.replace(UNPRINTABLE, '').replace(ONLY_UNSEEN, '')).trim())
     .max(max, `Keep ${label} to ${max} characters.`);
 }
 

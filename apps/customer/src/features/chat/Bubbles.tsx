@@ -16,13 +16,22 @@ const SENDERS = { customer: 'You', driver: 'Driver', support: 'Support' };
 interface BubbleProps {
   message: Message | Unsent;
   from: Message['senderRole'];
+  author?: string | null;
   status: string;
   icon?: IconComponent;
   failed?: boolean;
   children?: ReactNode;
 }
 
-function Bubble({ message, from, status, icon, failed, children }: BubbleProps): ReactElement {
+function Bubble({
+  message,
+  from,
+  author,
+  status,
+  icon,
+  failed,
+  children,
+}: BubbleProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isOwn = from === 'customer';
@@ -38,6 +47,7 @@ function Bubble({ message, from, status, icon, failed, children }: BubbleProps):
       {message.threadId === SUPPORT_THREAD && message.orderId && (
         <About orderId={message.orderId} />
       )}
+      {author ? <Text variant="smallStrong">{author}</Text> : null}
       <View style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
         <Text selectable color={isOwn ? colors.red.onFill : colors.text} style={styles.body}>
           {message.body}
@@ -61,10 +71,17 @@ function About({ orderId }: { orderId: string }): ReactElement {
   );
 }
 
-export function SentBubble({ message }: { message: Message }): ReactElement {
+export function SentBubble({
+  message,
+  author,
+}: {
+  message: Message;
+  author: string | null;
+}): ReactElement {
   const { senderRole: from, sentAt, read } = message;
   const time = formatTime(sentAt);
-  if (from !== 'customer') return <Bubble message={message} from={from} status={time} />;
+  if (from !== 'customer')
+    return <Bubble message={message} from={from} author={author} status={time} />;
   return (
     <Bubble
       message={message}

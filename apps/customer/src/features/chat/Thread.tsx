@@ -38,7 +38,7 @@ export function Thread({ id, open, hint }: ThreadProps): ReactElement {
   }, [lastWritten]);
 
   function renderEntry(entry: Entry): ReactElement {
-    if (entry.kind === 'sent') return <SentBubble message={entry.message} />;
+    if (entry.kind === 'sent') return <SentBubble message={entry.message} author={entry.author} />;
     if (entry.kind === 'unsent') return <UnsentBubble message={entry.message} open={open} />;
     return (
       <Text variant="overline" align="center" style={styles.day}>

@@ -4,7 +4,8 @@ import type { Unsent } from './outbox.ts';
 /** One row of a thread. */
 export type Entry = { key: string } & (
   | { kind: 'day'; label: string }
-  | { kind: 'sent'; message: Message }
+  /** `author` names a driver, on the first of each run of their messages. */
+  | { kind: 'sent'; message: Message; author: string | null }
   | { kind: 'unsent'; message: Unsent }
 );
 
@@ -25,10 +26,15 @@ export function entriesOf(
     if (!entries.has(entry.key)) entries.set(entry.key, entry);
   }
 
+  let previous: Message | undefined;
   for (const message of [...history].reverse()) {
-    const label = formatDay(message.sentAt, now);
+    const { senderRole, clientId, driverId, driverName, sentAt } = message;
+    const label = formatDay(sentAt, now);
+    const continues = previous?.senderRole === senderRole && previous.driverId === driverId;
+    const author = senderRole === 'driver' && !continues ? driverName : null;
     add({ kind: 'day', key: label, label });
-    add({ kind: 'sent', key: keyOf(message.senderRole, message.clientId), message });
+    add({ kind: 'sent', key: keyOf(senderRole, clientId), message, author });
+    previous = message;
   }
   for (const message of unsent)
     add({ kind: 'unsent', key: keyOf('customer', message.clientId), message });

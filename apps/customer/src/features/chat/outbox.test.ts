@@ -18,6 +18,7 @@ const refuse = (code) =>
 const acknowledge = () =>
   mockListeners.get('chat:message')({ message: { ...mockSent.at(-1), senderRole: 'customer' } });
 
+const onRefused = jest.fn();
 let stop;
 beforeEach(async () => {
   await AsyncStorage.clear();
@@ -25,7 +26,8 @@ beforeEach(async () => {
   beginSession('aisha', 'secret');
   jest.useFakeTimers();
   mockSent.length = 0;
-  stop = keepChatFlowing();
+  onRefused.mockClear();
+  stop = keepChatFlowing(onRefused);
   for (const body of ['first', 'second']) queueMessage({ threadId: 'support', body });
 });
 afterEach(() => {
@@ -46,12 +48,13 @@ test('a message is repeated under one id until it is answered, and holds back th
   expect(useOutbox.getState()).toEqual([]);
 });
 
-test('a refused message is kept aside until the customer sends it again', () => {
+test('a refused message is reported, and kept aside until the customer sends it again', () => {
   refuse('thread_closed');
   acknowledge();
   jest.runOnlyPendingTimers();
   const unsent = useOutbox.getState();
   expect(unsent).toMatchObject([{ body: 'first', refusal: 'No.' }]);
+  expect(onRefused.mock.calls).toEqual([unsent]);
 
   sendAgain(unsent[0]);
   expect(sentBodies()).toEqual(['first', 'second', 'first']);

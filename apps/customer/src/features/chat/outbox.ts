@@ -50,16 +50,12 @@ function receive(message: Message): void {
   else refresh(api.chat.unread);
 }
 
-function noteRefusal({ code, message: refusal, clientId }: EventOf<'refused'>): void {
-  if (clientId && !PASSING.includes(code)) outbox.change(clientId, { refusal });
-}
-
 /**
  * Sends the outbox and takes in messages, until the returned function is called. Only the oldest
  * message is ever under way, which keeps the order. It is repeated until it is answered, and the
  * server stores each `clientId` once.
  */
-export function keepChatFlowing(): () => void {
+export function keepChatFlowing(onRefused: (message: Unsent) => void): () => void {
   let underWay: string | undefined;
   let resend: ReturnType<typeof setTimeout> | undefined;
 
@@ -74,6 +70,13 @@ export function keepChatFlowing(): () => void {
     if (message && send({ type: 'chat:message', ...message })) {
       resend = setTimeout(sendOldest, RESEND_MS);
     }
+  }
+
+  function noteRefusal({ code, message: refusal, clientId }: EventOf<'refused'>): void {
+    const message = useOutbox.getState().find((unsent) => unsent.clientId === clientId);
+    if (!message || PASSING.includes(code)) return;
+    outbox.change(message.clientId, { refusal });
+    onRefused({ ...message, refusal });
   }
 
   const stops = [

@@ -1,4 +1,13 @@
-import { api, formatCode, formatDate, formatTime, isRefusal, type Order } from '@hantar/core';
+import {
+  api,
+  formatCode,
+  formatDate,
+  formatParcels,
+  formatTime,
+  isRefusal,
+  type Order,
+} from '@hantar/core';
+import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes.ts';
@@ -12,8 +21,9 @@ import { usePullToRefresh } from '../../components/use-pull-to-refresh.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { radius } from '../../theme/index.ts';
-import { Row, BlockHeading, Stack, Text } from '../../ui/index.ts';
+import { BlockHeading, Card, ListRow, Row, Stack, Text } from '../../ui/index.ts';
 import { OrderChats } from '../chat/OrderChats.tsx';
+import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DriverCard } from '../tracking/DriverCard.tsx';
@@ -54,9 +64,15 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         </Stack>
         <OrderStatusPill order={order} />
       </Row>
+      <UnsentNotice threadId={order.id} />
       <RefundNotice order={order} />
       <TripMap stops={order.stops} legs={legs} style={styles.map} />
-      <StopProgress order={order} />
+      <StopProgress inFull order={order} />
+      {order.parcels.length > 0 && (
+        <Card variant="inset" padding="md">
+          <ListRow icon={Package} title={formatParcels(order.parcels)} />
+        </Card>
+      )}
       {order.driver && <DriverCard driver={order.driver} />}
       <BlockHeading title="Price" />
       <OrderMoney order={order} />

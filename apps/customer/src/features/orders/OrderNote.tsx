@@ -28,7 +28,7 @@ function PaymentDeadline({ payBy }: { payBy: string }): ReactElement {
   const left = epochOf(payBy) - useNow(SECOND);
   return (
     <Text variant="label" tone="amber" tabular>
-      {left > 0 ? `Pay within ${formatCountdown(left)}` : 'The time to pay has passed'}
+      {left > 0 ? `Pay within ${formatCountdown(left)}` : 'Checking payment'}
     </Text>
   );
 }

@@ -52,6 +52,7 @@ export function NextAction({ order, phase }: { order: Order; phase: Phase }): Re
     case 'driver_lost':
       return (
         <Button
+          variant={phase.kind === 'partly_delivered' ? 'outline' : 'primary'}
           label="Chat with support"
           onPress={() => navigation.navigate('Chat', { threadId: 'support', orderId: order.id })}
         />

@@ -10,7 +10,8 @@ interface NextStopEtaProps extends Omit<ComponentProps<typeof Text>, 'children'>
 
 /** "Drop-off 2 in 6 min" while the driver is on the road, and otherwise the order's phase. */
 export function NextStopEta({ order, ...text }: NextStopEtaProps): ReactElement {
-  const { arrivals, stale } = useLiveDriver(order);
+  const { arrivals, silentSince } = useLiveDriver(order);
+  const stale = silentSince !== null;
   const { title } = usePhase(order);
   const stop = nextStop(order.stops);
   const arrival = stop?.status === 'pending' ? arrivals.get(stop.seq) : undefined;

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { memo, useState, type ReactElement } from 'react';
-import type { ImageStyle } from 'react-native';
+import { memo, useReducer, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useOnline } from '../../services/server/connection.ts';
 import { usePrivateImage } from '../../services/server/private-image.ts';
 import { makeStyles, radius, sizes } from '../../theme/index.ts';
@@ -15,42 +16,59 @@ interface ProofPhotoProps {
 }
 
 /** Memoised, since in a browser each render of the image would fetch it again. */
-const Photo = memo(function Photo(props: { path: string; label: string; style: ImageStyle }) {
-  const source = usePrivateImage(props.path);
-  const [failed, setFailed] = useState(false);
-  if (failed) {
-    return (
-      <Stack align="center" justify="center" style={props.style}>
-        <Icon icon={ImageOff} tone="secondary" />
-      </Stack>
-    );
-  }
+const PrivateImage = memo(function PrivateImage(props: {
+  path: string;
+  label: string;
+  onLoad: () => void;
+}) {
   return (
     <Image
-      source={source}
+      source={usePrivateImage(props.path)}
       accessibilityLabel={props.label}
       // Nothing is left on the disk for the next person to sign in.
       cachePolicy="memory"
       contentFit="contain"
-      onError={() => setFailed(true)}
-      style={props.style}
+      onLoad={props.onLoad}
+      style={StyleSheet.absoluteFill}
     />
   );
 });
+
+/** A placeholder until the photo has loaded, which is tried afresh whenever the network returns. */
+function Photo({
+  path,
+  label,
+  style,
+}: {
+  path: string;
+  label: string;
+  style: ViewStyle;
+}): ReactElement {
+  const online = useOnline();
+  const [isLoaded, onLoad] = useReducer(() => true, false);
+  return (
+    <Stack align="center" justify="center" style={style} testID={isLoaded ? undefined : 'no-photo'}>
+      {!isLoaded && <Icon icon={online ? ImageIcon : ImageOff} tone="secondary" />}
+      {(online || isLoaded) && (
+        <View style={[StyleSheet.absoluteFill, { opacity: Number(isLoaded) }]}>
+          <PrivateImage path={path} label={label} onLoad={onLoad} />
+        </View>
+      )}
+    </Stack>
+  );
+}
 
 /** A thumbnail that opens the whole photo. */
 export function ProofPhoto({ path, title, caption }: ProofPhotoProps): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  // A photo that failed offline is tried again when the network returns.
-  const attempt = String(useOnline());
   return (
     <>
       <Touchable aria-label={title} onPress={() => setOpen(true)} style={styles.target}>
-        <Photo key={attempt} path={path} label={title} style={styles.thumbnail} />
+        <Photo path={path} label={title} style={styles.thumbnail} />
       </Touchable>
       <Sheet visible={open} onClose={() => setOpen(false)} title={title}>
-        <Photo key={attempt} path={path} label={title} style={styles.whole} />
+        <Photo path={path} label={title} style={styles.whole} />
         <Text variant="caption">{caption}</Text>
       </Sheet>
     </>
@@ -58,7 +76,7 @@ export function ProofPhoto({ path, title, caption }: ProofPhotoProps): ReactElem
 }
 
 const useStyles = makeStyles(({ colors }) => {
-  const frame = { aspectRatio: 4 / 3, backgroundColor: colors.soft };
+  const frame = { aspectRatio: 4 / 3, overflow: 'hidden', backgroundColor: colors.soft } as const;
   return {
     target: { minHeight: sizes.target, justifyContent: 'center' },
     thumbnail: { ...frame, width: sizes.control, borderRadius: radius.thumbnail },

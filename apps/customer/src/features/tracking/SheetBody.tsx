@@ -1,12 +1,13 @@
 import { countOf, formatCode, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
-import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { Banner, MenuGroup, LinkRow } from '../../ui/index.ts';
+import { LinkRow, MenuGroup } from '../../ui/index.ts';
+import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { DemoControls } from './DemoControls.tsx';
 import { DriverCard } from './DriverCard.tsx';
+import { EarnedRewards } from './EarnedRewards.tsx';
 import { NextAction } from './NextAction.tsx';
 import { SearchCountdown } from './SearchCountdown.tsx';
 import { StopProgress } from './StopProgress.tsx';
@@ -19,17 +20,8 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       {phase.kind === 'searching' && order.matchingStartsAt && (
         <SearchCountdown startedAt={order.matchingStartsAt} />
       )}
-      {order.pointsEarned > 0 && (
-        <Banner
-          kind="success"
-          icon={Gift}
-          message={`You earned ${countOf(order.pointsEarned, 'point')}.`}
-          action={{
-            label: 'See rewards',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Rewards' }),
-          }}
-        />
-      )}
+      <UnsentNotice threadId={order.id} />
+      {order.status === 'completed' && <EarnedRewards order={order} />}
       <RefundNotice order={order} />
       <NextAction order={order} phase={phase} />
       {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}

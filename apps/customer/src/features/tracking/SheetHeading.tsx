@@ -1,7 +1,8 @@
 import { hasEnded, isUnderWay, type Order, type Phase } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsCramped } from '../../theme/index.ts';
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { space, useIsCramped } from '../../theme/index.ts';
 import { Row, Stack, Text } from '../../ui/index.ts';
 import { ChatButton } from '../chat/ChatButton.tsx';
 import { NextStopEta } from './NextStopEta.tsx';
@@ -15,16 +16,19 @@ export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): 
     order.status === 'completed' || (phase.kind !== 'unpaid' && !hasEnded(order.status));
   const isCramped = useIsCramped();
   return (
-    <Row gap="sm" wrap={isCramped} style={styles.row}>
-      <Stack gap="none" style={[styles.words, isCramped ? styles.ownLine : styles.shared]}>
-        <NextStopEta order={order} variant="section" heading={1} maxFontSizeMultiplier={GROWTH} />
-        <Text variant="caption" maxFontSizeMultiplier={GROWTH}>
-          {phase.detail}
-        </Text>
-      </Stack>
-      {isUnderWay(order.status) && <ChatButton orderId={order.id} />}
-      {isShareable && <ShareStops order={order} />}
-    </Row>
+    <>
+      <Row gap="sm" wrap={isCramped} style={styles.row}>
+        <Stack gap="none" style={[styles.words, isCramped ? styles.ownLine : styles.shared]}>
+          <NextStopEta order={order} variant="section" heading={1} maxFontSizeMultiplier={GROWTH} />
+          <Text variant="caption" maxFontSizeMultiplier={GROWTH}>
+            {phase.detail}
+          </Text>
+        </Stack>
+        {isUnderWay(order.status) && <ChatButton orderId={order.id} />}
+        {isShareable && <ShareStops order={order} />}
+      </Row>
+      <OfflineBanner note="This is the last that we knew." style={styles.offline} />
+    </>
   );
 }
 
@@ -32,6 +36,7 @@ export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'box-none' },
   words: { pointerEvents: 'none' },
+  offline: { paddingTop: space.sm },
   shared: { flex: 1 },
   ownLine: { width: '100%' },
 });

@@ -1,12 +1,23 @@
-import { hasEnded, stopName, type Order, type Stop } from '@hantar/core';
+import {
+  epochOf,
+  formatPhone,
+  formatTime,
+  formatTimeWindow,
+  stopName,
+  stopOutcome,
+  timesOf,
+  type Order,
+  type OrderStatus,
+  type Stop,
+} from '@hantar/core';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
 import { sizes } from '../../theme/index.ts';
 import { Row, Stack, Text } from '../../ui/index.ts';
 import { ProofPhoto } from './ProofPhoto.tsx';
-import { whenOf } from './Timeline.tsx';
 import { useLiveDriver, type LiveDriver } from './use-live-driver.ts';
+import { whenOf } from './when.ts';
 
 const LiveContext = createContext<LiveDriver | null>(null);
 
@@ -15,47 +26,71 @@ function LiveProvider({ order, children }: { order: Order; children: ReactNode }
   return <LiveContext value={useLiveDriver(order)}>{children}</LiveContext>;
 }
 
-function ArrivalTime({ seq }: { seq: number }): ReactElement | null {
+function ArrivalTime({ stop }: { stop: Stop }): ReactElement | null {
   const live = use(LiveContext);
-  const arrival = live?.arrivals.get(seq);
-  if (!live || !arrival) return null;
+  const due = live?.dueAt(stop);
+  if (!live || !due) return null;
+  const isLate = stop.window?.to !== undefined && due > epochOf(stop.window.to);
+  const tone = live.silentSince || isLate ? 'amber' : 'secondary';
   return (
-    <Text variant="caption" tone={live.stale ? 'amber' : 'secondary'} tabular style={styles.time}>
-      {live.stale ? 'was due' : 'about'} {whenOf(arrival.at)}
+    <Text variant="caption" tone={tone} tabular style={styles.time}>
+      {`${isLate ? 'late, ' : ''}${live.silentSince ? 'was due' : 'about'} ${formatTime(due)}`}
     </Text>
   );
 }
 
-function outcomeOf({ status, kind, finishedAt, failureReason }: Stop): string | null {
-  if (!finishedAt) return null;
-  const when = whenOf(finishedAt);
-  if (status === 'failed')
-    return [`Not delivered ${when}`, failureReason].filter(Boolean).join(': ');
-  return `${kind === 'pickup' ? 'Picked up' : 'Delivered'} ${when}`;
+function joined(parts: (string | null | undefined | false)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
 }
 
-function StopRow({ stop, isOver }: { stop: Stop; isOver: boolean }): ReactElement {
-  const outcome = outcomeOf(stop);
-  const contacts = [stop, ...(stop.mergedContacts ?? [])]
-    .map(({ contactName, unit }) => (unit ? `${contactName}, ${unit}` : contactName))
-    .join(' · ');
-  const isAwaited = !isOver && !outcome;
+function outcomeOf(stop: Stop, orderStatus: OrderStatus): string | null {
+  const { finishedAt, failureReason } = stop;
+  const outcome = stopOutcome(stop, orderStatus);
+  if (!outcome || !finishedAt) return outcome;
+  return joined([`${outcome} ${whenOf(finishedAt)}`, failureReason], ': ');
+}
 
+/** Who is there and when they asked for. In full, also their numbers and what the driver was told. */
+function detailsOf(stop: Stop, inFull: boolean): string[] {
+  const { mergedContacts = [], window, reference, item, note } = stop;
+  const contacts = [stop, ...mergedContacts].map(({ contactName, contactPhone, unit }) =>
+    joined([joined([contactName, unit], ', '), inFull && formatPhone(contactPhone)], ' · '),
+  );
+  const times = timesOf(window);
+  const wish = times && `Window: ${formatTimeWindow(times)}`;
+  const lines = inFull
+    ? [...contacts, wish, joined([reference, item], ' · '), note && `Note: ${note}`]
+    : [contacts.join(' · '), wish];
+  return lines.flatMap((line) => line || []);
+}
+
+interface StopRowProps {
+  stop: Stop;
+  orderStatus: OrderStatus;
+  inFull: boolean;
+}
+
+function StopRow({ stop, orderStatus, inFull }: StopRowProps): ReactElement {
+  const outcome = outcomeOf(stop, orderStatus);
   return (
-    <Row role="listitem" testID={`stop-progress-${stop.seq}`} style={styles.row}>
+    <Row role="listitem" testID={`stop-progress-${stop.seq}`} align="flex-start" style={styles.row}>
       <StopBadge seq={stop.seq} status={stop.status} />
-      <Row grow stacks>
+      <Row grow stacks align="flex-start">
         <Stack grow gap="none">
           <Text variant="bodyStrong">{stop.line}</Text>
-          <Text variant="small">{contacts}</Text>
+          {detailsOf(stop, inFull).map((line, index) => (
+            <Text key={index} variant="small" selectable={inFull}>
+              {line}
+            </Text>
+          ))}
           {outcome && (
-            <Text variant="smallStrong" tone={stop.status === 'failed' ? 'amber' : 'green'}>
+            <Text variant="smallStrong" tone={stop.status === 'done' ? 'green' : 'amber'}>
               {outcome}
             </Text>
           )}
         </Stack>
-        {isAwaited && stop.status === 'pending' && <ArrivalTime seq={stop.seq} />}
-        {isAwaited && stop.status === 'arrived' && (
+        {!outcome && stop.status === 'pending' && <ArrivalTime stop={stop} />}
+        {!outcome && stop.status === 'arrived' && (
           <Text variant="label" tone="green" style={styles.time}>
             Driver is here
           </Text>
@@ -72,13 +107,18 @@ function StopRow({ stop, isOver }: { stop: Stop; isOver: boolean }): ReactElemen
   );
 }
 
-/** An order's stops: finished ones with their time and photo, the rest with an arrival time. */
-export function StopProgress({ order }: { order: Order }): ReactElement {
+interface StopProgressProps {
+  order: Order;
+  inFull?: boolean;
+}
+
+/** An order's stops: finished ones with their outcome and photo, the rest with an arrival time. */
+export function StopProgress({ order, inFull = false }: StopProgressProps): ReactElement {
   return (
     <LiveProvider order={order}>
-      <Stack role="list" aria-label="Stops" gap="sm">
+      <Stack role="list" aria-label="Stops" gap={inFull ? 'md' : 'sm'}>
         {order.stops.map((stop) => (
-          <StopRow key={stop.id} stop={stop} isOver={hasEnded(order.status)} />
+          <StopRow key={stop.id} stop={stop} orderStatus={order.status} inFull={inFull} />
         ))}
       </Stack>
     </LiveProvider>

@@ -1,10 +1,10 @@
-import { formatDate, formatTime, singaporeDate, type Order, type OrderMove } from '@hantar/core';
+import type { Order, OrderMove } from '@hantar/core';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { serverNow } from '../../services/server/clock.ts';
 import type { Tone } from '../../theme/index.ts';
 import { Card, IconBadge, Row, Stack, Text } from '../../ui/index.ts';
+import { whenOf } from './when.ts';
 
 const ENTRIES: Record<OrderMove, [label: string, tone: Tone]> = {
   pay: ['Booking confirmed', 'green'],
@@ -18,13 +18,6 @@ const ENTRIES: Record<OrderMove, [label: string, tone: Tone]> = {
   fail_every_drop: ['No drop-off could be made', 'red'],
   lose_driver: ['Stopped by support', 'red'],
 };
-
-/** The time, with the date unless it is today's. */
-export function whenOf(instant: string | number): string {
-  const now = serverNow();
-  const isToday = singaporeDate(instant) === singaporeDate(now);
-  return isToday ? formatTime(instant) : `${formatDate(instant, now)}, ${formatTime(instant)}`;
-}
 
 /** What has happened to an order, oldest first. */
 export function Timeline({ order }: { order: Order }): ReactElement | null {

@@ -2,10 +2,11 @@ import { api, encodeLine, pointBetween } from '@hantar/core';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { queryClient, setCached } from '../../services/data/cache.ts';
 import { noteDriverLocation, useDriverLocations } from '../../services/data/driver-locations.ts';
 import { storeOrder } from '../../services/data/orders.ts';
+import { hideToast, ToastHost } from '../../ui/index.ts';
 import { TrackingScreen } from './TrackingScreen.tsx';
 
 const Stack = createNativeStackNavigator();
@@ -14,11 +15,13 @@ const PICKUP = { lat: 1.304, lng: 103.832, line: 'ION Orchard', kind: 'pickup' }
 const DROP = { lat: 1.334, lng: 103.849, line: 'HDB Hub', kind: 'drop' };
 const ago = (seconds) => new Date(Date.now() - seconds * 1000).toISOString();
 
+let version = 0;
+
 function orderWith(status, move, ...stopStatuses) {
   return {
     id,
     reference: 'K7M4QX94',
-    version: 1,
+    version: ++version,
     type: 'now',
     vehicle: 'car',
     status,
@@ -32,7 +35,7 @@ function orderWith(status, move, ...stopStatuses) {
     refunds: [],
     driverId: 'd1',
     driver: { id: 'd1', name: 'Siti', plate: 'SKX 4821 T', vehicle: 'car' },
-    timeline: [{ move, at: ago(60) }],
+    timeline: [{ move, at: ago(10) }],
     stops: [PICKUP, DROP].map((stop, seq) => ({
       ...stop,
       id: String(seq),
@@ -61,6 +64,7 @@ async function show(order) {
           />
         </Stack.Navigator>
       </NavigationContainer>
+      <ToastHost />
     </QueryClientProvider>,
   );
   return screen.findByTestId('next-stop-eta');
@@ -73,6 +77,7 @@ function report(share, updatedAt, driverId = 'd1') {
 
 beforeAll(() => onlineManager.setOnline(false));
 beforeEach(() => {
+  hideToast();
   queryClient.clear();
   useDriverLocations.setState({ locations: [] });
 });
@@ -108,4 +113,40 @@ test('the arrival time follows the present driver’s newest fix, and says when 
   report(0.2, ago(5));
   expect(headline).toHaveTextContent('Drop-off 1 in 5 min');
   expect(screen.queryByText(/^Last updated/)).toBeNull();
+});
+
+test('the capsule gives the planned arrival until that has passed, and never the price', async () => {
+  const planned = (seconds) => {
+    const order = orderWith('searching', 'pay');
+    return { ...order, stops: order.stops.map((stop) => ({ ...stop, arrivesAt: ago(seconds) })) };
+  };
+  await show(planned(-900));
+  expect(screen.getByTestId('tracking-time')).toHaveTextContent(/^Pickup .*\d:\d\d [ap]m$/);
+  expect(screen.queryByText('S$11.20')).toBeNull();
+  act(() => storeOrder(planned(120)));
+  expect(screen.queryByTestId('tracking-time')).toBeNull();
+});
+
+test('an order for now is searching, even by a clock that lags behind its payment', async () => {
+  await show({ ...orderWith('searching', 'pay'), matchingStartsAt: ago(-9) });
+  expect(screen.getByTestId('tracking-phase')).toHaveTextContent('Searching');
+});
+
+test('a silent driver is marked even when no position is known', async () => {
+  await show({ ...orderWith('assigned'), timeline: [{ move: 'assign', at: ago(300) }] });
+  expect(screen.getByTestId('tracking-time')).toHaveTextContent(/^Last updated/);
+});
+
+test('a stop that a stopped order never reached is not delivered', async () => {
+  await show(orderWith('failed', 'lose_driver', 'done'));
+  expect(screen.getByTestId('stop-progress-1')).toHaveTextContent(/Not delivered/);
+});
+
+test('a pickup closes the cancel dialog, and says why', async () => {
+  await show(orderWith('assigned', 'assign'));
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel order' }));
+  expect(screen.getByText('Cancel this order?')).toBeOnTheScreen();
+  act(() => storeOrder(orderWith('picked_up', 'pick_up', 'done')));
+  expect(screen.queryByText('Cancel this order?')).toBeNull();
+  expect(screen.getByText(/^The driver has just picked up/)).toBeOnTheScreen();
 });

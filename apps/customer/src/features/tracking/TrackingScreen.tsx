@@ -9,6 +9,7 @@ import { TripMap } from '../../components/TripMap.tsx';
 import { usePhase } from '../../components/use-phase.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
+import { useCloseWatch } from '../../services/server/socket.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { MapSheet } from './MapSheet';
 import { FIRST_REST, heightAt } from './sheet-layout.ts';
@@ -31,9 +32,10 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactElement
 }
 
 function Tracking({ order }: { order: Order }): ReactElement {
+  useCloseWatch();
   const phase = usePhase(order);
   const legs = useApi(api.orders.route, { params: { id: order.id } }).data?.legs;
-  const approach = useApproach(order);
+  const { approach } = useApproach(order);
   const driver = useDriverFeed(order);
   const [height, setHeight] = useState(useWindowDimensions().height);
   const isWide = useIsWide();
@@ -59,6 +61,7 @@ function Tracking({ order }: { order: Order }): ReactElement {
           legs={legs}
           approach={approach}
           driver={driver}
+          vehicle={order.vehicle}
           searching={phase.kind === 'searching'}
           insets={insets}
           style={StyleSheet.absoluteFill}

@@ -1,13 +1,17 @@
 import {
   api,
+  dueAt,
   estimateArrivals,
-  isStale,
+  hasEnded,
   isUnderWay,
+  MINUTE,
   SECOND,
+  silentSince,
+  wasPaid,
   type Arrival,
-  type DriverLocation,
   type Leg,
   type Order,
+  type Stop,
 } from '@hantar/core';
 import { useEffect, useMemo } from 'react';
 import { useNow } from '../../services/server/clock.ts';
@@ -20,38 +24,55 @@ import type { DriverFeed } from '../../services/map/index.ts';
 import { useApi } from '../../services/data/queries.ts';
 
 export interface LiveDriver {
-  location: DriverLocation | undefined;
   /** By `seq`. Empty until the driver's position is known. */
   arrivals: ReadonlyMap<number, Arrival>;
-  /** The position is over a minute old by the server's clock, and so are the arrivals. */
-  stale: boolean;
+  /** When to expect the driver at a stop, also before there is one. */
+  dueAt: (stop: Stop) => number | null;
+  /** When the driver was last heard, if that makes the times above out of date. */
+  silentSince: number | null;
 }
 
-/** The driver's road to the pickup. Fetching it also catches up with a fix that the socket missed. */
-export function useApproach(order: Order): Leg | null {
+interface Approach {
+  /** The driver's road to the pickup. */
+  approach: Leg | null;
+  isAsking: boolean;
+}
+
+/** Fetching it also catches up with a fix that the socket missed. */
+export function useApproach(order: Order): Approach {
   const input = isUnderWay(order.status) ? { params: { id: order.id } } : null;
-  const { data } = useApi(api.tracking.snapshot, input);
+  const { data, isLoading } = useApi(api.tracking.snapshot, input);
   useEffect(() => {
     if (data?.location) noteDriverLocation(data.location);
   }, [data]);
-  return data?.approach ?? null;
+  return { approach: data?.approach ?? null, isAsking: isLoading };
 }
 
 /** Renders its component on every fix, so use it only in the smallest part that shows one. */
 export function useLiveDriver(order: Order): LiveDriver {
-  const approach = useApproach(order);
+  const { approach, isAsking } = useApproach(order);
   const input = isUnderWay(order.status) ? { params: { id: order.id } } : null;
   const legs = useApi(api.orders.route, input).data?.legs;
   const location = useDriverLocations((state) => locationFor(order, state));
   const now = useNow(SECOND);
-  const stale = location !== undefined && isStale(location, now);
+  const quietSince = silentSince(order, location, now);
+  const minute = now - (now % MINUTE);
 
   return useMemo(() => {
-    if (!location || !legs) return { location, stale, arrivals: new Map() };
-    const roads = [approach, ...legs];
+    const roads = [approach, ...(legs ?? [])];
     const stops = order.stops.map((stop) => ({ ...stop, leg: roads[stop.seq] ?? null }));
-    return { location, stale, arrivals: estimateArrivals(stops, location, order.scheduledAt) };
-  }, [order, location, approach, legs, stale]);
+    const arrivals =
+      location && legs
+        ? estimateArrivals(stops, location, order.scheduledAt)
+        : new Map<number, Arrival>();
+    const isAwaited = wasPaid(order) && !hasEnded(order.status);
+    return {
+      arrivals,
+      dueAt: (stop) => (isAwaited ? dueAt(stop, arrivals.get(stop.seq), minute) : null),
+      // A position may be on its way.
+      silentSince: !location && isAsking ? null : quietSince,
+    };
+  }, [order, location, approach, legs, minute, isAsking, quietSince]);
 }
 
 /** The fixes as the map takes them, without rendering the caller. */

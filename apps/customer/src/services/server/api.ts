@@ -25,7 +25,6 @@ const TIMEOUT_MS = 15_000;
 const GATEWAY_FAILURES = [502, 503, 504];
 
 const http = axios.create({
-  timeout: TIMEOUT_MS,
   headers: { Accept: 'application/json' },
   validateStatus: null,
 });
@@ -82,11 +81,17 @@ export async function requestRevocation(token: string): Promise<boolean> {
   return response?.status === 200 || response?.status === 401;
 }
 
+/** Finds out, as every call does, whether the server answers. */
+export function probeServer(timeout?: number): void {
+  void exchange(api.meta.get, {}, null, timeout);
+}
+
 /** Resolves to nothing when the server was not reached. */
 async function exchange(
   endpoint: Endpoint,
   input: AnyInput,
   token: string | null,
+  timeout = TIMEOUT_MS,
 ): Promise<AxiosResponse<unknown> | undefined> {
   if (!hasNetwork()) return undefined;
   const response = await http
@@ -95,6 +100,7 @@ async function exchange(
       url: urlOf(endpoint, input),
       method: endpoint.method,
       data: input.body,
+      timeout,
       headers: {
         Authorization: token && `Bearer ${token}`,
         'Content-Type': input.body === undefined ? false : 'application/json',

@@ -1,6 +1,7 @@
 import { SOCKET_SIGNED_OUT } from '@hantar/core';
-import { HEARTBEAT_MS, SocketLink } from './socket-link.ts';
+import { ANSWER_MS, OPENING_MS, SocketLink } from './socket-link.ts';
 
+const HEARTBEAT_MS = 60_000;
 let sockets;
 let heard;
 let link;
@@ -38,7 +39,12 @@ beforeEach(() => {
   global.WebSocket = ScriptedSocket;
   sockets = [];
   heard = { onEvent: jest.fn(), onLost: jest.fn(), onTokenRefused: jest.fn() };
-  link = new SocketLink({ url: 'ws://127.0.0.1/socket', token: 'secret', ...heard });
+  link = new SocketLink({
+    url: 'ws://127.0.0.1/socket',
+    token: 'secret',
+    pingEveryMs: HEARTBEAT_MS,
+    ...heard,
+  });
 });
 
 afterEach(() => {
@@ -66,7 +72,7 @@ test('a socket that answers its pings is kept', () => {
 
 test('a silent socket is replaced, and what it says later is ignored', () => {
   sockets[0].accept();
-  jest.advanceTimersByTime(2 * HEARTBEAT_MS + 500);
+  jest.advanceTimersByTime(HEARTBEAT_MS + ANSWER_MS + 500);
   expect(sockets.map(({ closed }) => closed)).toEqual([true, false]);
 
   sockets[0].say({ type: 'pong', now: 2 });
@@ -76,8 +82,17 @@ test('a silent socket is replaced, and what it says later is ignored', () => {
   expect(heard.onTokenRefused).not.toHaveBeenCalled();
 });
 
+test('quicker pings find silence sooner, and do not put off the first one’s deadline', () => {
+  sockets[0].accept();
+  link.pingEvery(4000);
+  jest.advanceTimersByTime(4000 + ANSWER_MS - 1);
+  expect(heard.onLost).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(1);
+  expect(heard.onLost).toHaveBeenCalledTimes(1);
+});
+
 test('a socket that never opens is replaced', () => {
-  jest.advanceTimersByTime(HEARTBEAT_MS + 500);
+  jest.advanceTimersByTime(OPENING_MS + 500);
   expect(sockets.map(({ closed }) => closed)).toEqual([true, false]);
 });
 

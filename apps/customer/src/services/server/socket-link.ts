@@ -5,13 +5,17 @@ import {
   type ServerEvent,
 } from '@hantar/core';
 
-export const HEARTBEAT_MS = 10_000;
+/** How long a new socket may take to say that it is ready. */
+export const OPENING_MS = 10_000;
+/** How long a ping may go unanswered. */
+export const ANSWER_MS = 5000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 
 interface SocketLinkOptions {
   url: string;
   token: string;
+  pingEveryMs: number;
   onEvent: (event: ServerEvent) => void;
   /** The socket closed or fell silent, and another will be tried. */
   onLost: () => void;
@@ -38,14 +42,20 @@ export class SocketLink {
   private readonly options: SocketLinkOptions;
   private socket: WebSocket | undefined;
   private heartbeat: ReturnType<typeof setInterval> | undefined;
+  private deadline: ReturnType<typeof setTimeout> | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private ready = false;
-  private awaitingAnswer = false;
 
   constructor(options: SocketLinkOptions) {
     this.options = options;
     this.connect();
+    this.pingEvery(options.pingEveryMs);
+  }
+
+  pingEvery(milliseconds: number): void {
+    clearInterval(this.heartbeat);
+    this.heartbeat = setInterval(() => this.ping(), milliseconds);
   }
 
   /** Whether the event was handed to a socket. That is no promise that it arrives. */
@@ -57,6 +67,11 @@ export class SocketLink {
   close(): void {
     clearInterval(this.heartbeat);
     clearTimeout(this.retry);
+    this.dropSocket();
+  }
+
+  private dropSocket(): void {
+    this.stopWaiting();
     const { socket } = this;
     this.socket = undefined;
     this.ready = false;
@@ -66,8 +81,7 @@ export class SocketLink {
   private connect(): void {
     const socket = new WebSocket(this.options.url);
     this.socket = socket;
-    this.awaitingAnswer = true;
-    this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
+    this.awaitAnswer(OPENING_MS);
 
     // An abandoned socket may report long afterwards, so each handler checks that it is current.
     socket.onopen = () => {
@@ -91,7 +105,7 @@ export class SocketLink {
   }
 
   private receive(data: unknown): void {
-    this.awaitingAnswer = false;
+    this.stopWaiting();
     const event = parseEvent(data);
     if (event?.type === 'ready') {
       this.ready = true;
@@ -101,17 +115,21 @@ export class SocketLink {
   }
 
   /** A socket can die without closing, and only an unanswered ping shows it. */
-  private beat(): void {
-    if (this.awaitingAnswer) {
-      this.replace();
-    } else {
-      this.awaitingAnswer = true;
-      this.send({ type: 'ping' });
-    }
+  private ping(): void {
+    if (this.send({ type: 'ping' })) this.awaitAnswer(ANSWER_MS);
+  }
+
+  private awaitAnswer(milliseconds: number): void {
+    this.deadline ??= setTimeout(() => this.replace(), milliseconds);
+  }
+
+  private stopWaiting(): void {
+    clearTimeout(this.deadline);
+    this.deadline = undefined;
   }
 
   private replace(): void {
-    this.close();
+    this.dropSocket();
     this.retry = setTimeout(() => this.connect(), retryDelay(this.failures++));
     this.options.onLost();
   }

@@ -10,8 +10,13 @@ import { SocketLink } from './socket-link.ts';
 type EventType = ServerEvent['type'];
 export type EventOf<T extends EventType> = Extract<ServerEvent, { type: T }>;
 
+const PING_MS = 10_000;
+/** With the wait for its answer and one probe of the server, silence shows within 14 seconds. */
+const CLOSE_WATCH_PING_MS = 4000;
+
 const listeners = new Set<(event: ServerEvent) => void>();
 let link: SocketLink | undefined;
+let closeWatchers = 0;
 
 function isOfType<T extends EventType>(event: ServerEvent, type: T): event is EventOf<T> {
   return event.type === type;
@@ -42,6 +47,23 @@ export function send(event: ClientEvent): boolean {
   return link?.send(event) ?? false;
 }
 
+function pingInterval(): number {
+  return closeWatchers > 0 ? CLOSE_WATCH_PING_MS : PING_MS;
+}
+
+function countCloseWatchers(change: number): void {
+  closeWatchers += change;
+  link?.pingEvery(pingInterval());
+}
+
+/** For a screen on which a dead connection would pass for nothing happening. */
+export function useCloseWatch(): void {
+  useEffect(() => {
+    countCloseWatchers(1);
+    return () => countCloseWatchers(-1);
+  }, []);
+}
+
 function disconnect(): void {
   link?.close();
   link = undefined;
@@ -56,6 +78,7 @@ export function keepSocketOpen(onLost: () => void): () => void {
     link = new SocketLink({
       url: serverAddress().replace(/^http/, 'ws') + SOCKET_PATH,
       token,
+      pingEveryMs: pingInterval(),
       onEvent: (event) => listeners.forEach((listener) => listener(event)),
       onLost,
       onTokenRefused: () => void tokenRefused(token),

@@ -1,21 +1,16 @@
-import { api } from '@hantar/core';
 import { onlineManager } from '@tanstack/react-query';
-import { call } from '../server/api.ts';
+import { probeServer } from '../server/api.ts';
 import { isOnline, onOnlineChange, watchConnection } from '../server/connection.ts';
 import { startCrashReports } from '../crash/index.ts';
 import { holdFirstReads, releaseReads } from '../data/first-reads.ts';
 import { applyLiveUpdates } from '../data/live-updates.ts';
 import { keepCachePerUser } from '../data/offline-cache.ts';
 import { keepPageOffline } from '../device/offline-page';
+import { ANSWER_MS } from '../server/socket-link.ts';
 import { followOtherTabs } from './other-tabs';
 import { retryRevocations, revoke } from '../server/revocations.ts';
 import { restoreSession } from '../session/session.ts';
 import { keepSocketOpen } from '../server/socket.ts';
-
-/** Any call records whether the server answers, so the outcome itself is of no interest. */
-function probeServer(): void {
-  call(api.meta.get).catch(() => undefined);
-}
 
 /** Starts all that runs behind the screens, and returns the function that stops it. */
 export function startServices(): () => void {
@@ -32,7 +27,7 @@ export function startServices(): () => void {
     holdFirstReads(),
     keepSocketOpen(() => {
       releaseReads();
-      probeServer();
+      probeServer(ANSWER_MS);
     }),
     followOtherTabs(),
   ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   api,
+  dispatchApi,
   driverChatApi,
   MAX_MESSAGE_LENGTH,
   MAX_MESSAGES_PER_MINUTE,
@@ -57,6 +58,31 @@ describe('a driver thread', () => {
     const { items } = await driver.call(driverChatApi.messages, thread);
     expect(items).toEqual([answered, { ...asked, read: true }]);
     expect((await support(supportChatApi.orderMessages, thread)).items).toEqual(items);
+  });
+
+  it('keeps each driver’s messages under their own name', async () => {
+    const { customer, id, driver } = await underWay();
+    await driver.say(id, 'Flat tyre, sorry');
+    await driver.dropOut(id);
+    const next = new TestDriver(demo);
+    const details = { name: 'Second Driver', plate: 'FBB 22 T', vehicle: 'motorcycle' };
+    await next.call(dispatchApi.take, {
+      params: { id },
+      body: { driverId: next.driverId, ...details },
+    });
+    expect(await next.say(id, 'On my way')).toMatchObject({ driverName: 'Second Driver' });
+
+    const { items } = await customer.call(api.chat.messages, { params: { id }, query: {} });
+    expect(items.map(({ driverName }) => driverName)).toEqual(['Second Driver', 'Test Driver']);
+  });
+
+  it('refuses a message with nothing to see, and leaves joined emoji whole', async () => {
+    const { customer, id, driver } = await underWay();
+    for (const unseen of ['\u200B', ' \u2060\n\u200E', '\u3164', '\u2800']) {
+      await expect(driver.say(id, unseen)).rejects.toThrow('Enter a message.');
+    }
+    await driver.say(id, '👩\u200D🍳');
+    expect(await bodiesIn(customer, id)).toEqual(['👩\u200D🍳']);
   });
 
   it('stores a repeated message once, and equal words each time', async () => {

@@ -11,7 +11,7 @@ import {
   countUnread,
   listInbox,
   listMessages,
-  presentMessage,
+  presenterOf,
   readUpTo,
 } from './threads.ts';
 
@@ -38,7 +38,7 @@ function mountForCustomers(router: Router, { db, transact }: Services): void {
 function mountForDrivers(router: Router, { db, transact }: Services): void {
   router.handle(driverChatApi.inbox, async ({ query }) => {
     const { items, nextCursor } = await listInbox(db, 'driver', query);
-    return { items: items.map(presentMessage), nextCursor };
+    return { items: items.map(await presenterOf(db, items)), nextCursor };
   });
   router.handle(driverChatApi.markRead, async ({ body }) => {
     await transact((work) => clearFromInbox(work, 'driver', body.ids));
@@ -57,8 +57,9 @@ function mountForDrivers(router: Router, { db, transact }: Services): void {
 function mountForSupport(router: Router, { db, transact }: Services): void {
   router.handle(supportChatApi.inbox, async ({ query }) => {
     const { items, nextCursor } = await listInbox(db, 'support', query);
+    const present = await presenterOf(db, items);
     return {
-      items: items.map((row) => ({ ...presentMessage(row), customerId: row.userId })),
+      items: items.map((row) => ({ ...present(row), customerId: row.userId })),
       nextCursor,
     };
   });

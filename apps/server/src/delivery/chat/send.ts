@@ -19,7 +19,7 @@ import { after } from '../../platform/clock.ts';
 import { onlyRow } from '../../platform/database/database.ts';
 import type { Work } from '../../platform/work.ts';
 import { messages, type MessageRow } from './tables.ts';
-import { inThread, presentMessage } from './threads.ts';
+import { inThread, presenterOf } from './threads.ts';
 
 type Words = Pick<NewMessage, 'clientId' | 'body'>;
 type Draft = Omit<MessageRow, 'id' | 'position' | 'read' | 'sentAt'>;
@@ -59,7 +59,8 @@ async function post(
     );
     if (row.recipientRole === 'customer') await announce(work, row);
   }
-  const message = presentMessage(row);
+  const present = await presenterOf(db, [row]);
+  const message = present(row);
   work.tell(userId, { type: 'chat:message', message });
   return message;
 }

@@ -5,6 +5,7 @@ import { withdrawNews } from '../../customers/notifications/notify.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { newestFirst } from '../../platform/database/paging.ts';
 import type { Work } from '../../platform/work.ts';
+import { drivers } from '../dispatch/tables.ts';
 import { messages, type MessageRow } from './tables.ts';
 
 export type Thread = Pick<MessageRow, 'userId' | 'threadId'>;
@@ -18,8 +19,19 @@ function unreadBy(role: MessageRow['recipientRole']): SQL | undefined {
   return and(eq(messages.recipientRole, role), not(messages.read));
 }
 
-export function presentMessage({ position, userId, recipientRole, ...row }: MessageRow): Message {
-  return { ...row, sentAt: row.sentAt.toISOString() };
+/** An order can have had several drivers, so each message names its own. */
+export async function presenterOf(
+  db: Db,
+  rows: MessageRow[],
+): Promise<(row: MessageRow) => Message> {
+  const ids = rows.flatMap(({ driverId }) => driverId ?? []);
+  const named =
+    ids.length > 0 ? await db.select().from(drivers).where(inArray(drivers.id, ids)) : [];
+  return ({ position, userId, recipientRole, ...row }) => ({
+    ...row,
+    sentAt: row.sentAt.toISOString(),
+    driverName: named.find(({ id }) => id === row.driverId)?.name ?? null,
+  });
 }
 
 export async function listMessages(
@@ -28,7 +40,7 @@ export async function listMessages(
   page: PageQuery,
 ): Promise<Page<Message>> {
   const { items, nextCursor } = await newestFirst(db, messages, inThread(thread), page);
-  return { items: items.map(presentMessage), nextCursor };
+  return { items: items.map(await presenterOf(db, items)), nextCursor };
 }
 
 export function countUnread(
