@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { birthdayField, formatPlainDate } from '../fields/birthday.ts';
 import { BIRTHDAY_POINTS, bonusDatesUntil, nextBonusDate } from './birthday.ts';
-import { CATALOGUE } from './catalogue.ts';
+import { VOUCHER_REWARDS } from './catalogue.ts';
 import { inviteMessage, mailboxOf, parseReferralCode } from './referral.ts';
 import { prizeFor, prizeName } from './scratch-cards.ts';
 import { pointsFor, tierProgress } from './tiers.ts';
@@ -118,7 +118,7 @@ describe('points', () => {
     [BIRTHDAY_POINTS, true, 'enough for S$2 off a delivery'],
     [999, false, 'enough for S$5 off a delivery'],
   ])('say what %i buy, with a delivery made: %s', (pointsBalance, hasDelivered, words) => {
-    const outlook = voucherOutlook(CATALOGUE, { pointsBalance, hasDelivered });
+    const outlook = voucherOutlook(VOUCHER_REWARDS, { pointsBalance, hasDelivered });
     expect(whatPointsBuy(outlook!, pointsBalance)).toBe(words);
   });
 });

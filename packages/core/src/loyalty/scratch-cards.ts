@@ -40,10 +40,10 @@ export function prizeName({ rewardType, rewardValue }: Prize): string {
 export const SCRATCH_RULES_PATH = '/scratch-card-rules';
 
 /** The official rules, which a promotional game must publish in the app and on the web. */
-export const SCRATCH_RULES: readonly { topic: string; text: string }[] = [
+export const scratchRulesOf = (organiser: string): { topic: string; text: string }[] => [
   {
     topic: 'Organiser',
-    text: 'Hantar organises and sponsors this promotion. Apple and Google are not sponsors, and are not involved in any way.',
+    text: `${organiser} organises and sponsors this promotion. Apple and Google are not sponsors, and are not involved in any way.`,
   },
   {
     topic: 'Taking part',

@@ -1,7 +1,7 @@
 import {
   countOf,
   formatMultiplier,
-  SCRATCH_RULES,
+  scratchRulesOf,
   tierSchema,
   TIERS,
   VOUCHER_DAYS,
@@ -9,6 +9,7 @@ import {
 } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
+import { useMeta } from '../../services/data/meta.ts';
 import { MenuGroup, LinkRow } from '../../ui/index.ts';
 import { ScratchOdds } from './scratch/ScratchOdds.tsx';
 import { Terms } from '../../components/Terms.tsx';
@@ -30,6 +31,7 @@ const POINTS_TERMS = [
 ];
 
 export function RewardRulesScreen(): ReactElement {
+  const organiser = useMeta().data?.operator?.legalName ?? 'The operator of this service';
   return (
     <Page title="How rewards work" gap="xl">
       <Terms title="Points" terms={POINTS_TERMS} />
@@ -44,7 +46,7 @@ export function RewardRulesScreen(): ReactElement {
         ))}
       </MenuGroup>
       <ScratchOdds />
-      <Terms title="Official scratch card rules" terms={SCRATCH_RULES} />
+      <Terms title="Official scratch card rules" terms={scratchRulesOf(organiser)} />
     </Page>
   );
 }

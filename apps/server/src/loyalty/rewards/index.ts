@@ -39,7 +39,10 @@ function mountCustomerRoutes(router: Router, services: Services): void {
   router.handle(api.points.list, ({ userId, query }) => listEntries(db, userId, query));
   router.handle(api.vouchers.list, ({ userId, query }) => listVouchers(services, userId, query));
 
-  router.handle(api.rewards.list, async () => ({ items: await listRewards(db), nextCursor: null }));
+  router.handle(api.rewards.list, async () => ({
+    items: await listRewards(services),
+    nextCursor: null,
+  }));
   router.handle(api.rewards.standing, async ({ userId }) =>
     standingOf(db, await getUser(db, userId)),
   );
@@ -77,7 +80,9 @@ function mountCustomerRoutes(router: Router, services: Services): void {
   }));
 }
 
-function mountSupportRoutes(router: Router, { db, transact }: Services): void {
+function mountSupportRoutes(router: Router, services: Services): void {
+  const { db, transact } = services;
+
   router.handle(supportRewardsApi.pendingShipments, ({ query }) =>
     listShipments(db, eq(shipments.status, 'pending'), query),
   );
@@ -85,7 +90,7 @@ function mountSupportRoutes(router: Router, { db, transact }: Services): void {
     transact((work) => settleShipment(work, params.id, body.status)),
   );
   router.handle(supportRewardsApi.setStock, ({ params, body }) =>
-    setStock(db, params.id, body.stock),
+    setStock(services, params.id, body.stock),
   );
 }
 
@@ -93,7 +98,7 @@ export const rewardsSubject: Subject = {
   mount(router, services) {
     mountCustomerRoutes(router, services);
     mountSupportRoutes(router, services);
-    mountRulesPage(router);
+    mountRulesPage(router, services.config.operator.legalName);
   },
 
   reactions: {

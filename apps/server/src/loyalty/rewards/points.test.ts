@@ -164,7 +164,8 @@ describe('a scratch card', () => {
 
   it('has its odds and rules on a public page', async () => {
     const page = await (await fetch(demo.url + SCRATCH_RULES_PATH)).text();
-    expect(page).toContain('<td>S$5 voucher</td><td>1%</td>');
+    expect(page).toMatch(/<td>S\$5 voucher<\/td>\s*<td>1%<\/td>/);
+    expect(page).toContain('Hantar Demo organises');
     expect(page).toContain('Apple and Google are not sponsors');
   });
 });

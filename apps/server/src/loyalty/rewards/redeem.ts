@@ -50,7 +50,7 @@ async function hand(work: Work, reward: Reward, request: RedeemRequest): Promise
 
 export async function redeem(work: Work, request: RedeemRequest): Promise<Redemption> {
   const { userId, rewardId, address, key = randomUUID() } = request;
-  const reward = getReward(rewardId);
+  const reward = getReward(work.config, rewardId);
   const user = await getUser(work.db, userId, 'lock');
 
   const earlier = await findEntry(work.db, userId, causeKey('redeem', key));

@@ -1,17 +1,29 @@
-import { CATALOGUE, Refusal, type Reward } from '@hantar/core';
+import { Refusal, VOUCHER_REWARDS, type Reward } from '@hantar/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Config } from '../../platform/config.ts';
 import type { Db } from '../../platform/database/database.ts';
+import type { Services } from '../../platform/services.ts';
 import { stockLevels } from './tables.ts';
 
-export function getReward(id: string): Reward {
-  const reward = CATALOGUE.find((candidate) => candidate.id === id);
+/** What points buy. Each `stock` is the opening stock, from which the server counts. */
+function catalogueOf({ operator }: Config): Reward[] {
+  const goods = operator.merchandise.map((item): Reward => ({
+    ...item,
+    kind: 'merch',
+    valueCents: null,
+  }));
+  return [...VOUCHER_REWARDS, ...goods];
+}
+
+export function getReward(config: Config, id: string): Reward {
+  const reward = catalogueOf(config).find((candidate) => candidate.id === id);
   if (!reward) throw new Refusal('not_found', 'There is no such reward.');
   return reward;
 }
 
-export async function listRewards(db: Db): Promise<Reward[]> {
+export async function listRewards({ db, config }: Services): Promise<Reward[]> {
   const levels = await db.select().from(stockLevels);
-  return CATALOGUE.map((reward) => ({
+  return catalogueOf(config).map((reward) => ({
     ...reward,
     stock: levels.find(({ rewardId }) => rewardId === reward.id)?.remaining ?? reward.stock,
   }));
@@ -36,8 +48,12 @@ export async function returnStock(db: Db, rewardId: string): Promise<void> {
     .where(eq(stockLevels.rewardId, rewardId));
 }
 
-export async function setStock(db: Db, rewardId: string, remaining: number): Promise<Reward> {
-  const reward = getReward(rewardId);
+export async function setStock(
+  { db, config }: Services,
+  rewardId: string,
+  remaining: number,
+): Promise<Reward> {
+  const reward = getReward(config, rewardId);
   if (reward.stock === null) throw new Refusal('invalid', 'Only merchandise has a stock.', 'id');
   await db
     .insert(stockLevels)

@@ -23,7 +23,7 @@ const merchandiseSchema = z.strictObject({
     .refine((id) => !id.startsWith('voucher'), 'Ids that begin with "voucher" are taken.'),
   title: lineField('a title', 60),
   costPoints: wholeNumber(1, 1_000_000),
-  /** All that were ever stocked. The server takes off those redeemed. */
+  /** The opening stock. The server counts from there, and support can set it again. */
   stock: wholeNumber(0, 1_000_000),
 });
 
