@@ -20,6 +20,7 @@ import { serveWebApp } from './platform/http/web-app.ts';
 import { requireSameInstallation } from './platform/installation.ts';
 import { createLog, type Log } from './platform/log.ts';
 import { createMetricsApp } from './platform/metrics.ts';
+import { createSenders } from './platform/outbound/senders.ts';
 import { PostgresBus } from './platform/postgres-bus.ts';
 import { noticeRestore } from './platform/restore.ts';
 import type { Services } from './platform/services.ts';
@@ -110,6 +111,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     bus,
     sockets: new Sockets({ bus, clock, config }),
     turns: new Turns(config),
+    senders: createSenders({ config, log }),
     publicUrl: () => config.publicUrl ?? address,
     transact: (run) => (health.trouble ? Promise.reject(unavailable()) : commit(run)),
   };

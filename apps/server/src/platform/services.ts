@@ -5,6 +5,7 @@ import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
 import type { Router } from './http/router.ts';
 import type { Log } from './log.ts';
+import type { Senders } from './outbound/senders.ts';
 import type { Sockets } from './sockets.ts';
 import type { Timer } from './timers.ts';
 import type { Turns } from './turns.ts';
@@ -20,6 +21,7 @@ export interface Services {
   geo: Geo;
   bus: Bus;
   sockets: Sockets;
+  senders: Senders;
   turns: Turns;
   /** The base of links that leave the app. */
   publicUrl(): string;
