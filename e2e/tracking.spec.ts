@@ -215,7 +215,7 @@ test('a scheduled order waits, loses its driver, finds none, and is retried in o
   await expect(page.getByText(/^SGD \d/).first()).toBeVisible();
 });
 
-test('a recipient follows their own stop without an account', async ({
+test('recipients are told one by one, and each follows their own stop without an account', async ({
   demo,
   customer,
   openDevice,
@@ -224,8 +224,19 @@ test('a recipient follows their own stop without an account', async ({
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   const id = await track(customer, { stops: THREE_DROPS });
   await button(page, 'Share with recipients').click();
-  await button(page, 'Share drop-off 1').click();
-  await expect(page.getByText('Link copied')).toBeVisible();
+  await page.evaluate(() => (window.open = (url) => void (document.body.dataset.opened = url)));
+  const expectOpened = (url) => expect(page.locator('body')).toHaveAttribute('data-opened', url);
+  await button(page, 'Send next').click();
+  await expectOpened(/^https:\/\/wa\.me\/6581234501\?text=From%20Test%3A%20today%2C%20about%2010/);
+  await expect(page.getByText('1 of 3 shared')).toBeVisible();
+  await page.getByRole('radio', { name: 'SMS' }).click();
+  await button(page, 'Send next').click();
+  await expectOpened(/^sms:\+6581234502\?&body=From/);
+  await expect(page.getByText('2 of 3 shared')).toBeVisible();
+  await page.reload();
+  await expect(button(page, /^Shared with/)).toHaveCount(2);
+  await button(page, 'Copy all').click();
+  await expect(page.getByText('3 messages copied')).toBeVisible();
   const [url] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
 
   const recipient = await openDevice();

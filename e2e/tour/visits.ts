@@ -56,6 +56,7 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
 
     { name: 'Tracking', path: `/track/${underWay}`, shows: /^Demo driver/ },
     { name: 'Tracking cancel', press: ['Cancel order'], shows: 'Goes back to' },
+    { name: 'Recipients', path: `/track/${underWay}/recipients`, shows: /^From .*about/ },
     { name: 'Chat', path: `/chat/${underWay}`, shows: /stand-in driver/ },
     { name: 'Chat report', press: ['Report to support'], shows: /^Reporting order/ },
 

@@ -37,6 +37,7 @@ export type Routes = {
 
   // Tracking
   Tracking: { orderId: string };
+  Recipients: { orderId: string };
 
   // Chat
   /** The support thread's id is `support`, and with an `orderId` it reports that order. */

@@ -22,6 +22,7 @@ import { EditAddressScreen } from '../features/profile/addresses/EditAddressScre
 import { NewAddressScreen } from '../features/profile/addresses/NewAddressScreen.tsx';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen.tsx';
 import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
+import { RecipientsScreen } from '../features/recipients/RecipientsScreen.tsx';
 import { InviteLandingScreen } from '../features/referral/InviteLandingScreen.tsx';
 import { InviteScreen } from '../features/referral/InviteScreen.tsx';
 import { PointsHistoryScreen } from '../features/rewards/PointsHistoryScreen.tsx';
@@ -84,6 +85,7 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
 
   // Tracking
   Tracking: signedIn('track/:orderId', 'Tracking', TrackingScreen),
+  Recipients: signedIn('track/:orderId/recipients', 'Tell recipients', RecipientsScreen),
 
   // Chat
   Chat: signedIn('chat/:threadId', 'Chat', ChatScreen),

@@ -1,6 +1,7 @@
 import type { Order, Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/server/connection.ts';
 import { Button } from '../../ui/index.ts';
@@ -26,6 +27,15 @@ export function NextAction({ order, phase }: { order: Order; phase: Phase }): Re
           label="Pay now"
           disabled={!online}
           onPress={() => navigation.navigate('Payment', { orderId: order.id })}
+        />
+      );
+    case 'scheduled':
+    case 'searching':
+      return (
+        <Button
+          icon={Send}
+          label={order.stops.length > 2 ? 'Tell the recipients' : 'Tell the recipient'}
+          onPress={() => navigation.navigate('Recipients', { orderId: order.id })}
         />
       );
     case 'delivered':

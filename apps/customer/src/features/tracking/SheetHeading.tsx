@@ -1,17 +1,19 @@
 import { hasEnded, isUnderWay, type Order, type Phase } from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { space, useIsCramped } from '../../theme/index.ts';
-import { Row, Stack, Text } from '../../ui/index.ts';
+import { RoundButton, Row, Stack, Text } from '../../ui/index.ts';
 import { ChatButton } from '../chat/ChatButton.tsx';
 import { NextStopEta } from './NextStopEta.tsx';
-import { ShareStops } from './ShareStops.tsx';
 
 /** The heading does not scroll, so it must leave room for what does. */
 const GROWTH = 1.25;
 
 export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): ReactElement {
+  const navigation = useNavigation();
   const isShareable =
     order.status === 'completed' || (phase.kind !== 'unpaid' && !hasEnded(order.status));
   const isCramped = useIsCramped();
@@ -25,7 +27,13 @@ export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): 
           </Text>
         </Stack>
         {isUnderWay(order.status) && <ChatButton orderId={order.id} />}
-        {isShareable && <ShareStops order={order} />}
+        {isShareable && (
+          <RoundButton
+            icon={Share2}
+            label="Share with recipients"
+            onPress={() => navigation.navigate('Recipients', { orderId: order.id })}
+          />
+        )}
       </Row>
       <OfflineBanner note="This is the last that we knew." style={styles.offline} />
     </>

@@ -14,6 +14,11 @@ header::before { content: ''; width: 10px; height: 24px; border-radius: 3px; bac
 h1 { font-size: 28px; line-height: 1.2; letter-spacing: -0.4px; }
 p, footer { color: var(--quiet); }
 footer { font-size: 12px; }
+.when { font-size: 18px; font-weight: 600; color: var(--text); }
+dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; align-items: baseline; padding: 16px;
+  border: 1px solid var(--soft); border-radius: 12px; }
+dt { color: var(--quiet); white-space: nowrap; }
+dd { font-weight: 600; }
 .stale { color: var(--stale); font-weight: 600; }
 #steps { display: flex; gap: 4px; padding: 0; list-style: none; font-size: 12px; color: var(--quiet); }
 #steps li { flex: 1; padding-top: 6px; border-top: 4px solid var(--soft); }
@@ -37,6 +42,7 @@ async function refresh() {
   if (reply.status === 404) return location.reload();
   if (!reply.ok) throw new Error(reply.statusText);
   const page = new DOMParser().parseFromString(await reply.text(), 'text/html');
+  if (!page.querySelector('[data-live]')) return location.reload();
   for (const fresh of page.querySelectorAll('[data-live]')) {
     const shown = document.getElementById(fresh.id);
     if (shown.innerHTML !== fresh.innerHTML) shown.innerHTML = fresh.innerHTML;

@@ -1,5 +1,7 @@
-import { DAY, Refusal } from '@hantar/core';
-import { eq, inArray } from 'drizzle-orm';
+import { DAY, firstNameOf, Refusal, type RecipientLinks } from '@hantar/core';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
+import { users } from '../../customers/accounts/tables.ts';
+import { getUser } from '../../customers/accounts/users.ts';
 import { getOrder, getStops, type OrderKey } from '../../ordering/orders/store.ts';
 import { orders, stops, type OrderRow, type StopRow } from '../../ordering/orders/tables.ts';
 import { after } from '../../platform/clock.ts';
@@ -7,6 +9,7 @@ import type { Db } from '../../platform/database/database.ts';
 import { newToken } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import { recipientLinks } from '../../delivery/tracking/tables.ts';
+import { linkShares } from './tables.ts';
 
 export const LINK_PATH = '/r';
 const LIFE_AFTER_END = 7 * DAY;
@@ -15,10 +18,17 @@ const TOKEN = /^[\w-]{43}$/;
 export interface LinkTarget {
   order: OrderRow;
   stop: StopRow;
+  accountName: string;
 }
 
-/** Each drop-off's token, made on first asking. */
-export async function issueLinks(db: Db, key: OrderKey): Promise<{ seq: number; token: string }[]> {
+/** All of the sender's name that a recipient sees. */
+export function senderNameOf(accountName: string): string {
+  return firstNameOf(accountName);
+}
+
+/** Each drop-off's link, made on first asking. */
+export async function issueLinks(services: Services, key: OrderKey): Promise<RecipientLinks> {
+  const { db } = services;
   const order = await getOrder(db, key);
   if (order.matchingStartsAt === null) {
     throw new Refusal('wrong_status', 'An order can be shared once it is paid.');
@@ -28,12 +38,39 @@ export async function issueLinks(db: Db, key: OrderKey): Promise<{ seq: number; 
     .insert(recipientLinks)
     .values(dropIds.map((stopId) => ({ stopId, token: newToken() })))
     .onConflictDoNothing();
-  return db
-    .select({ seq: stops.seq, token: recipientLinks.token })
+  const links = await db
+    .select({ ...getTableColumns(recipientLinks), seq: stops.seq })
     .from(recipientLinks)
     .innerJoin(stops, eq(stops.id, recipientLinks.stopId))
     .where(inArray(recipientLinks.stopId, dropIds))
     .orderBy(stops.seq);
+  const shares = await db.select().from(linkShares).where(inArray(linkShares.stopId, dropIds));
+  const base = services.publicUrl() + LINK_PATH;
+  return {
+    senderName: senderNameOf((await getUser(db, order.userId)).name),
+    items: links.map(({ token, ...link }) => ({
+      ...link,
+      url: `${base}/${token}`,
+      sharedWith: shares
+        .filter(({ stopId }) => stopId === link.stopId)
+        .map((it) => it.contactPhone),
+    })),
+    nextCursor: null,
+  };
+}
+
+export async function markShared(
+  db: Db,
+  key: OrderKey,
+  { stopId, contactPhone }: typeof linkShares.$inferInsert,
+): Promise<void> {
+  const order = await getOrder(db, key);
+  const stop = (await getStops(db, order.id)).find(({ id }) => id === stopId)?.details;
+  const contacts = stop ? [stop, ...(stop.mergedContacts ?? [])] : [];
+  if (!contacts.some((contact) => contact.contactPhone === contactPhone)) {
+    throw new Refusal('not_found', 'This order has no such recipient.');
+  }
+  await db.insert(linkShares).values({ stopId, contactPhone }).onConflictDoNothing();
 }
 
 /** An expired link is as absent as one that never existed. */
@@ -43,10 +80,11 @@ export async function followLink(
 ): Promise<LinkTarget | undefined> {
   if (!TOKEN.test(token)) return undefined;
   const [target] = await db
-    .select({ order: orders, stop: stops })
+    .select({ order: orders, stop: stops, accountName: users.name })
     .from(recipientLinks)
     .innerJoin(stops, eq(stops.id, recipientLinks.stopId))
     .innerJoin(orders, eq(orders.id, stops.orderId))
+    .innerJoin(users, eq(users.id, orders.userId))
     .where(eq(recipientLinks.token, token));
   const endedAt = target?.order.endedAt;
   return endedAt && clock.now() >= after(endedAt, LIFE_AFTER_END) ? undefined : target;

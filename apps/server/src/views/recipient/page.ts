@@ -1,4 +1,11 @@
-import { formatDateTime, formatDuration, formatTime, html, type Html } from '@hantar/core';
+import {
+  formatDateTime,
+  formatDuration,
+  formatTime,
+  html,
+  inSingapore,
+  type Html,
+} from '@hantar/core';
 import { LINK_PATH } from './links.ts';
 import { frame } from './map.ts';
 import type { RecipientView, Stage } from './view.ts';
@@ -15,14 +22,18 @@ const STAGES: Record<Stage, { title: string; steps: number; isFinal?: true }> = 
   called_off: { title: 'This delivery is not going ahead', steps: 0, isFinal: true },
 };
 
-function detailOf({ stage, finishedAt, arrival, staleSince }: RecipientView): Html | null {
+function detailOf(view: RecipientView): Html | null {
+  const { stage, finishedAt, dueAt, secondsAway, silentSince } = view;
   if (stage === 'failed' || stage === 'called_off') return html`<p>Please ask the sender.</p>`;
-  if (finishedAt) return html`<p>${formatDateTime(finishedAt)}</p>`;
-  if (!arrival || stage === 'arrived') return null;
-  const due = formatTime(arrival.at);
-  return staleSince
-    ? html`<p class="stale">Was due ${due}. Last updated ${formatTime(staleSince)}.</p>`
-    : html`<p>Arriving in ${formatDuration(arrival.seconds)}, about ${due}</p>`;
+  if (finishedAt) return html`<p class="when">${formatDateTime(finishedAt)}</p>`;
+  if (silentSince) {
+    const due = dueAt && stage !== 'arrived' ? `Was due ${formatDateTime(dueAt)}. ` : '';
+    return html`<p class="stale">${due}Last updated ${formatTime(silentSince)}.</p>`;
+  }
+  if (!dueAt || stage === 'arrived') return null;
+  const when = `${inSingapore(dueAt).format('dddd D MMM')}, about ${formatTime(dueAt)}`;
+  return html`<p class="when">${when}</p>
+    ${secondsAway !== null && html`<p>Arriving in ${formatDuration(secondsAway)}</p>`}`;
 }
 
 function layout(main: Html, footer: string, isFinal: boolean): Html {
@@ -60,11 +71,16 @@ export function recipientPage(view: RecipientView, token: string, credits: strin
     <div id="status" data-live role="status">
       <h1>${title}</h1>
       ${detailOf(view)}
-      <p>To ${view.address}</p>
     </div>
     <ol id="steps" data-live aria-hidden="true" ${hiddenUnless(steps > 0)}>
       ${stepItems}
     </ol>
+    <dl id="facts" data-live>
+      <dt>From</dt>
+      <dd>${view.senderName}</dd>
+      <dt>To</dt>
+      <dd>${view.address}</dd>
+    </dl>
     <div id="proof" data-live class="picture" ${hiddenUnless(view.hasProof)}>
       ${view.hasProof && html`<img src="${base}/proof" alt="The driver’s photo of the drop-off" />`}
     </div>
@@ -82,6 +98,12 @@ export function recipientPage(view: RecipientView, token: string, credits: strin
       ></div>
     </div>`;
   return layout(main, ['Times are Singapore’s', ...credits].join(' · '), isFinal);
+}
+
+export function removedPage(senderName: string): Html {
+  const main = html`<h1>The sender changed this delivery</h1>
+    <p>This drop-off is no longer part of it. Please ask ${senderName}.</p>`;
+  return layout(main, '', true);
 }
 
 export function expiredPage(): Html {

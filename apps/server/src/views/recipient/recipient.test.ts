@@ -1,4 +1,4 @@
-import { api, DAY, pointBetween, SECOND, type LatLng } from '@hantar/core';
+import { api, DAY, formatTime, pointBetween, SECOND, type LatLng } from '@hantar/core';
 import { leave, startTestDemo, STOPS, TestDriver, type TestDemo } from '@hantar/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { proofs } from '../../delivery/tracking/tables.ts';
@@ -61,7 +61,7 @@ describe('a recipient link', () => {
     expect(pages[1]).toContain('<h1>You are next</h1>');
     expect(pages[2]).toContain('<h1>Delivered</h1>');
     for (const page of pages) {
-      expect(page).toContain('To NEX');
+      expect(page).toMatch(/<dd>Test<\/dd>[^]*<dd>NEX/);
       expect(page).not.toMatch(/Contact|8123 ?450|S\$|SGD|ION Orchard|Toa Payoh|#05-67|Ring twice/);
       expect(page).not.toMatch(/Wrong gate|Test Customer|Test Driver/);
       expect(page).not.toContain(id);
@@ -91,6 +91,62 @@ describe('a recipient link', () => {
     expect(await shown()).toEqual([false, false]);
     await moveTo(northOf(toaPayoh, 305));
     expect(await shown()).toEqual([false, true]);
+  });
+
+  it('hides the driver near any other stop, also when a later drop-off failed from afar', async () => {
+    const { id, driver, moveTo, urls } = await sharedOrder([
+      orchard,
+      toaPayoh,
+      serangoon,
+      STOPS.angMoKio,
+    ]);
+    await driver.finish(id, 0);
+    await driver.deliver(id, 1);
+    await driver.fail(id, 2);
+    await moveTo(toaPayoh);
+    expect(await showsDriver(urls[2])).toBe(false);
+    await moveTo(pointBetween(toaPayoh, STOPS.angMoKio, 0.5));
+    expect(await showsDriver(urls[2])).toBe(true);
+  });
+
+  it('gives the day and the planned time before there is a driver', async () => {
+    const customer = await demo.signUp({ name: 'Siti Rahmah' });
+    const order = await customer.bookPaid({
+      type: 'scheduled',
+      scheduledAt: '2027-01-09T11:00:00+08:00',
+    });
+    const { items, senderName } = await customer.call(api.tracking.links, { params: order });
+    const page = await read(items[0].url);
+    expect(senderName).toBe('Siti');
+    expect(page).toContain(`Saturday 9 Jan, about ${formatTime(order.stops[1].arrivesAt)}`);
+    expect(page).not.toContain('Rahmah');
+  });
+
+  it('remembers once whom it was shared with, and only for its own sender and contacts', async () => {
+    const { customer, id } = await sharedOrder();
+    const { id: stopId, contactPhone } = (await customer.order(id)).stops[2];
+    const mark = (who, changes?) =>
+      who.call(api.tracking.markShared, {
+        params: { id },
+        body: { stopId, contactPhone, ...changes },
+      });
+    await mark(customer);
+    expect((await mark(customer)).items.map(({ sharedWith }) => sharedWith)).toEqual([
+      [],
+      [contactPhone],
+    ]);
+    await expect(mark(customer, { contactPhone: '9000 0001' })).rejects.toThrow(
+      'no such recipient',
+    );
+    await expect(mark(await demo.signUp())).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('still says that a driver is silent after a restart has lost their position', async () => {
+    const { moveTo, urls } = await sharedOrder();
+    await moveTo(orchard);
+    await demo.restart();
+    await demo.advance(61 * SECOND);
+    expect(await read(urls[0])).toContain('Last updated');
   });
 
   it('says when the driver was last heard, after 60 seconds', async () => {

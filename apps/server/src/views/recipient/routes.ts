@@ -1,13 +1,14 @@
 import { api, Refusal } from '@hantar/core';
+import { presentOrder } from '../../ordering/orders/present.ts';
 import { getStops } from '../../ordering/orders/store.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services, Subject } from '../../platform/services.ts';
 import { positionsOf } from '../../delivery/tracking/positions.ts';
 import { sendProof } from '../../delivery/tracking/proofs.ts';
 import { SCRIPT, STYLESHEET } from './assets.ts';
-import { followLink, issueLinks, LINK_PATH } from './links.ts';
+import { followLink, issueLinks, LINK_PATH, markShared, senderNameOf } from './links.ts';
 import { drawMap, ZOOMS } from './map.ts';
-import { expiredPage, recipientPage } from './page.ts';
+import { expiredPage, recipientPage, removedPage } from './page.ts';
 import { mayShowProof, recipientView } from './view.ts';
 
 interface ByToken {
@@ -21,11 +22,12 @@ function mount(router: Router, services: Services): void {
   const { app } = router;
   const positions = positionsOf(services);
 
-  router.handle(api.tracking.links, async ({ userId, params: { id } }) => {
-    const links = await issueLinks(db, { id, userId });
-    const base = services.publicUrl() + LINK_PATH;
-    const items = links.map(({ seq, token }) => ({ seq, url: `${base}/${token}` }));
-    return { items, nextCursor: null };
+  router.handle(api.tracking.links, ({ userId, params: { id } }) =>
+    issueLinks(services, { id, userId }),
+  );
+  router.handle(api.tracking.markShared, async ({ userId, params: { id }, body }) => {
+    await markShared(db, { id, userId }, body);
+    return issueLinks(services, { id, userId });
   });
 
   app.get(`${LINK_PATH}/page.css`, UNLISTED, (_, reply) => reply.type('text/css').send(STYLESHEET));
@@ -39,15 +41,22 @@ function mount(router: Router, services: Services): void {
     if (!target) return reply.status(404).send(expiredPage().text);
     const fix = await positions.lastOf(target.order);
     // Read after the fix, so that a fix from beyond this stop is never taken for one before it.
-    const route = await getStops(db, target.order.id);
-    const stop = route[target.stop.seq] ?? target.stop;
-    const view = recipientView({ ...target, stop }, route, fix, clock.now());
+    const order = await presentOrder(db, target.order);
+    const stop = order.stops.find(({ id }) => id === target.stop.id);
+    const senderName = senderNameOf(target.accountName);
+    if (!stop) return removedPage(senderName).text;
+    const roads = (await getStops(db, order.id)).map(({ leg }) => leg);
+    const view = recipientView({ order, stop, senderName, roads, fix }, clock.now());
     return recipientPage(view, token, geo.info.credits).text;
   });
 
   app.get<ByToken>(`${LINK_PATH}/:token/proof`, UNLISTED, async ({ params }, reply) => {
     const stop = (await followLink(services, params.token))?.stop;
-    await sendProof(db, reply, stop && mayShowProof(stop) ? stop : undefined);
+    await sendProof(
+      db,
+      reply,
+      stop && mayShowProof({ ...stop.details, ...stop }) ? stop : undefined,
+    );
   });
 
   app.get<ByToken>(`${LINK_PATH}/:token/map/:zoom`, UNLISTED, async ({ params }, reply) => {

@@ -1,15 +1,17 @@
 import {
+  dueAt,
   epochOf,
   estimateArrivals,
-  isStale,
+  isSamePoint,
   metresBetween,
   nextStop,
-  type Arrival,
+  silentSince,
   type DriverLocation,
   type LatLng,
+  type Leg,
+  type Order,
+  type Stop,
 } from '@hantar/core';
-import type { StopRow } from '../../ordering/orders/tables.ts';
-import type { LinkTarget } from './links.ts';
 
 const CLEARANCE_METRES = 300;
 
@@ -18,55 +20,66 @@ export type Stage = 'booked' | 'collected' | 'next' | 'arrived' | 'done' | 'fail
 /** All that a link's holder may know. The page is made from this and nothing else. */
 export interface RecipientView {
   stage: Stage;
+  senderName: string;
   address: string;
   place: LatLng;
-  finishedAt: Date | null;
-  arrival: Arrival | null;
-  /** When the driver was last heard, if that is over a minute ago. */
-  staleSince: string | null;
+  finishedAt: string | null;
+  dueAt: number | null;
+  /** How far off the driver is, if their position is known. */
+  secondsAway: number | null;
+  silentSince: number | null;
   driver: LatLng | null;
   hasProof: boolean;
 }
 
+export interface Delivery {
+  order: Order;
+  stop: Stop;
+  senderName: string;
+  /** The road to each stop, by `seq`. */
+  roads: (Leg | null)[];
+  fix: DriverLocation | null;
+}
+
 /** A merged stop's photo may show the other recipients' parcels and doors. */
-export function mayShowProof({ proofPhotoUrl, details }: StopRow): boolean {
-  return proofPhotoUrl !== null && !details.mergedContacts?.length;
+export function mayShowProof(stop: Pick<Stop, 'proofPhotoUrl' | 'mergedContacts'>): boolean {
+  return stop.proofPhotoUrl !== null && !stop.mergedContacts?.length;
 }
 
-function stageOf({ order, stop }: LinkTarget, route: StopRow[]): Stage {
+function stageOf({ order, stop }: Delivery): Stage {
   if (stop.status === 'done' || stop.status === 'failed') return stop.status;
-  if (order.endedAt) return 'called_off';
+  if (order.endedAt) return order.timeline.at(-1)?.move === 'lose_driver' ? 'failed' : 'called_off';
   if (stop.status === 'arrived') return 'arrived';
-  const next = nextStop(route);
+  const next = nextStop(order.stops);
   if (next?.seq === 0) return 'booked';
-  return next?.seq === stop.seq ? 'next' : 'collected';
+  return next === stop ? 'next' : 'collected';
 }
 
-/** A fix near the last stop, or from before the driver finished there, would give a stop away. */
-function isClearOf(last: StopRow | undefined, location: DriverLocation): boolean {
-  if (!last?.finishedAt || epochOf(location.updatedAt) < epochOf(last.finishedAt)) return false;
-  return metresBetween(location, last.details) >= CLEARANCE_METRES;
+/** A fix near any other stop, or from before the last one was finished, would give a stop away. */
+function mayShowDriver({ order: { stops }, stop }: Delivery, fix: DriverLocation): boolean {
+  const freeSince = stops[stop.seq - 1]?.finishedAt;
+  if (!freeSince || epochOf(fix.updatedAt) < epochOf(freeSince)) return false;
+  return stops.every(
+    (other) => isSamePoint(other, stop) || metresBetween(fix, other) >= CLEARANCE_METRES,
+  );
 }
 
-export function recipientView(
-  target: LinkTarget,
-  route: StopRow[],
-  lastFix: DriverLocation | null,
-  now: Date,
-): RecipientView {
-  const { order, stop } = target;
-  const { line, lat, lng } = stop.details;
-  const fix = stop.finishedAt ? null : lastFix;
-  const legs = route.map((each) => ({ ...each.details, ...each }));
-  const isDriverShown = fix !== null && isClearOf(route[stop.seq - 1], fix);
+export function recipientView(delivery: Delivery, now: Date): RecipientView {
+  const { order, stop, senderName, roads } = delivery;
+  const isAwaited = !stop.finishedAt && !order.endedAt;
+  const fix = isAwaited ? delivery.fix : null;
+  const route = order.stops.map((each) => ({ ...each, leg: roads[each.seq] ?? null }));
+  const live = fix ? estimateArrivals(route, fix, order.scheduledAt).get(stop.seq) : undefined;
   return {
-    stage: stageOf(target, route),
-    address: line,
-    place: { lat, lng },
+    stage: stageOf(delivery),
+    senderName,
+    address: stop.line,
+    place: { lat: stop.lat, lng: stop.lng },
     finishedAt: stop.finishedAt,
-    arrival: (fix && estimateArrivals(legs, fix, order.scheduledAt).get(stop.seq)) ?? null,
-    staleSince: fix && isStale(fix, now) ? fix.updatedAt : null,
-    driver: isDriverShown ? { lat: fix.lat, lng: fix.lng } : null,
+    dueAt: isAwaited ? dueAt(stop, live, now) : null,
+    secondsAway: live?.seconds ?? null,
+    silentSince: isAwaited ? silentSince(order, fix, now) : null,
+    driver: fix && mayShowDriver(delivery, fix) ? { lat: fix.lat, lng: fix.lng } : null,
     hasProof: mayShowProof(stop),
   };
 }

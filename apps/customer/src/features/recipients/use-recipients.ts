@@ -1,0 +1,38 @@
+import {
+  stopOutcome,
+  type Contact,
+  type Order,
+  type RecipientLinks,
+  type Stop,
+} from '@hantar/core';
+import { serverNow } from '../../services/server/clock.ts';
+import { useLiveDriver } from '../tracking/use-live-driver.ts';
+import { messageFor } from './message.ts';
+
+export interface Recipient extends Pick<Contact, 'contactName' | 'contactPhone'> {
+  key: string;
+  stop: Stop;
+  message: string;
+  isShared: boolean;
+}
+
+/** Everyone whose parcel is coming or has come, in driving order. A merged stop has several. */
+export function useRecipients(order: Order, { senderName, items }: RecipientLinks): Recipient[] {
+  const { dueAt, silentSince } = useLiveDriver(order);
+  return order.stops.flatMap((stop) => {
+    const link = items.find(({ stopId }) => stopId === stop.id);
+    const isDelivered = stop.status === 'done';
+    if (!link || (!isDelivered && stopOutcome(stop, order.status))) return [];
+
+    const due = silentSince ? null : dueAt(stop);
+    const message = messageFor({ senderName, url: link.url, dueAt: due, isDelivered }, serverNow());
+    return [stop, ...(stop.mergedContacts ?? [])].map(({ contactName, contactPhone }, index) => ({
+      key: `${stop.id} ${index}`,
+      stop,
+      contactName,
+      contactPhone,
+      message,
+      isShared: link.sharedWith.includes(contactPhone),
+    }));
+  });
+}
