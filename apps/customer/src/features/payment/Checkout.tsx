@@ -5,81 +5,63 @@ import {
   formatMoney,
   isRefusal,
   type Order,
-  type Quote,
   type RefusalCode,
 } from '@hantar/core';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { DemoLabel } from '../../components/DemoLabel.tsx';
-import { orderTitle } from '../../components/OrderCard.tsx';
 import { Page } from '../../components/Page.tsx';
-import { TripLine } from '../../components/TripLine.tsx';
-import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
+import { retryFailed } from '../../services/data/cache.ts';
+import { useMeta } from '../../services/data/meta.ts';
+import { useApi } from '../../services/data/queries.ts';
+import { usePaymentSheet } from '../../services/payments/index.ts';
 import { useOnline } from '../../services/server/connection.ts';
 import { messageOf } from '../../services/server/failures.ts';
-import { usePaymentSheet } from '../../services/payments/index.ts';
-import { useApi } from '../../services/data/queries.ts';
-import {
-  Banner,
-  Button,
-  Card,
-  EmptyState,
-  Footer,
-  IconBadge,
-  Loading,
-  Pill,
-  Row,
-  Stack,
-  Text,
-} from '../../ui/index.ts';
-import { CancelOrderButton } from './CancelOrderButton.tsx';
-import { EarlierOrderNotice } from './EarlierOrderNotice.tsx';
+import { Banner, Button, EmptyState, Footer, Pill, Row } from '../../ui/index.ts';
+import { CheckingPayment } from './CheckingPayment.tsx';
 import { rememberMethod, useLastMethod } from './last-method.ts';
-import { MethodChoices, optionsFor } from './MethodChoices.tsx';
+import { cardOptions, MethodChoices, PAYNOW_OPTION } from './MethodChoices.tsx';
 import { PayNowCard, SaveQrButton } from './PayNowCard.tsx';
-import { useCheckout } from './use-checkout.ts';
+import { useCheckout, type Bill } from './use-checkout.ts';
 
-const LAST_STEP = { current: 4, total: 4 };
 const CURED_BY_REQUOTING: RefusalCode[] = ['quote_expired', 'bad_schedule', 'voucher_unusable'];
-const INTERRUPTED = 'The payment did not reach your bank, and nothing was charged. Try again.';
 
-interface CheckoutProps {
-  quoteId: string;
-  /** Undefined until Pay is first pressed. */
+interface CheckoutProps extends Pick<Bill, 'place'>, Pick<ComponentProps<typeof Page>, 'step'> {
+  amountCents: number;
+  /** Undefined until `place` has made the money due. */
   order: Order | undefined;
-  trip: Order | Quote;
   leftMs: number;
-  isBookingStep: boolean;
-  onOrdered: (order: Order) => void;
   onRequote: () => void;
+  /** What is being paid for. A PayNow code takes its place. */
+  summary: ReactNode;
+  /** Goes under the ways to pay. */
+  children?: ReactNode;
 }
 
+/** Takes an amount by any method. Its caller watches the order, and moves on once that is paid. */
 export function Checkout(props: CheckoutProps): ReactElement {
-  const { quoteId, order, trip, leftMs, isBookingStep, onOrdered, onRequote } = props;
-  const { totalCents, stops } = trip;
+  const { amountCents, order, place, leftMs, step, onRequote, summary, children } = props;
   const online = useOnline();
   const sheet = usePaymentSheet();
-  const cards = useApi(api.cards.list);
-  const checkout = useCheckout({ quoteId, order, sheet, onOrdered });
+  const meta = useMeta();
+  const offered = meta.data?.features;
+  const cards = useApi(api.cards.list, offered?.cards ? {} : null);
+  const checkout = useCheckout({ orderId: order?.id, place }, sheet);
   const { attempt, isBusy, error } = checkout;
   const [chosenKey, setChosenKey] = useState<string>();
   const lastKey = useLastMethod().key;
 
-  const options = optionsFor(cards.data?.items ?? [], sheet.wallets);
+  const options = [
+    ...(offered?.cards ? cardOptions(cards.data?.items ?? [], sheet.wallets) : []),
+    ...(offered?.paynow ? [PAYNOW_OPTION] : []),
+  ];
   const key = chosenKey ?? (attempt?.qr ? 'paynow' : lastKey);
   const chosen = options.find((option) => option.key === key) ?? options[0];
   const qr = chosen?.key === 'paynow' ? attempt?.qr : undefined;
-  const amount = formatMoney(totalCents);
-  const isFree = totalCents === 0;
-  const step = isBookingStep ? LAST_STEP : undefined;
+  const amount = formatMoney(amountCents);
+  const isFree = amountCents === 0;
 
-  if (checkout.isChecking) {
-    return (
-      <Page title="Checking payment" step={step} offlineNote="We will check once you are back.">
-        <Loading label="We are asking your bank. You will not be charged twice." />
-      </Page>
-    );
-  }
+  if (checkout.isChecking) return <CheckingPayment onGiveUp={checkout.stopChecking} />;
 
   function pay(): void {
     if (!chosen) return;
@@ -90,8 +72,7 @@ export function Checkout(props: CheckoutProps): ReactElement {
 
   function problem(): string | undefined {
     if (error) return messageOf(error);
-    if (attempt?.decline) return DECLINE_ADVICE[attempt.decline];
-    return checkout.wasInterrupted ? INTERRUPTED : undefined;
+    return attempt?.decline ? DECLINE_ADVICE[attempt.decline] : undefined;
   }
 
   function payLabel(): string {
@@ -110,14 +91,14 @@ export function Checkout(props: CheckoutProps): ReactElement {
       offlineNote="Paying needs a connection."
       topKey={message ?? qr?.payload}
       footer={
-        <Footer note="You will never be charged twice">
+        <Footer>
           {order && qr ? (
             <SaveQrButton order={order} />
           ) : (
             <Button
               label={payLabel()}
               busy={isBusy}
-              disabled={!online || cards.isLoading}
+              disabled={!online || !chosen || cards.isLoading}
               onPress={pay}
               testID="pay"
             />
@@ -133,19 +114,7 @@ export function Checkout(props: CheckoutProps): ReactElement {
           action={needsQuote ? { label: 'New quote', onPress: onRequote } : undefined}
         />
       ) : null}
-      <EarlierOrderNotice quoteId={quoteId} />
-      {qr ? <PayNowCard qr={qr} amountCents={totalCents} leftMs={leftMs} /> : null}
-      {!qr && (
-        <Card variant="inset">
-          <Row>
-            <IconBadge icon={VEHICLE_ICONS[trip.vehicle]} tone="red" />
-            <Stack grow gap="none">
-              <Text variant="control">{orderTitle(trip)}</Text>
-              <TripLine stops={stops} />
-            </Stack>
-          </Row>
-        </Card>
-      )}
+      {qr ? <PayNowCard qr={qr} amountCents={amountCents} leftMs={leftMs} /> : summary}
       {isFree ? (
         <EmptyState icon={TicketCheck} tone="green" title="Your voucher covers this delivery" />
       ) : (
@@ -157,18 +126,18 @@ export function Checkout(props: CheckoutProps): ReactElement {
           onChoose={setChosenKey}
         />
       )}
-      {cards.isError && online && (
+      {(cards.isError || meta.isLoadingError) && online && (
         <Banner
           kind="warning"
-          message="Your saved cards did not load."
-          action={{ label: 'Reload', onPress: () => void cards.refetch() }}
+          message="Some ways to pay did not load."
+          action={{ label: 'Reload', onPress: retryFailed }}
         />
       )}
       <Row wrap gap="sm" justify="center">
         {order && !qr && <Pill dot tone="amber" label={`Pay within ${formatCountdown(leftMs)}`} />}
         <DemoLabel />
       </Row>
-      {order && <CancelOrderButton order={order} />}
+      {children}
       {sheet.element}
     </Page>
   );

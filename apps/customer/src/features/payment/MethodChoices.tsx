@@ -3,41 +3,47 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import type { Wallet } from '../../services/payments/index.ts';
-import { Button, ChoiceGroup, ChoiceRow, Text, type IconComponent } from '../../ui/index.ts';
+import { Button, ChoiceGroup, ChoiceRow, Icon, Text } from '../../ui/index.ts';
 import type { Choice } from './use-checkout.ts';
+import { WalletMark } from './WalletMark.tsx';
 
 interface Option {
   key: string;
   name: string;
-  icon: IconComponent;
+  mark: ReactElement;
   choice: Choice;
 }
 
+export const PAYNOW_OPTION: Option = {
+  key: 'paynow',
+  name: METHOD_NAMES.paynow,
+  mark: <Icon icon={QrCode} />,
+  choice: { kind: 'paynow' },
+};
+
 /** The first is the default: the newest saved card, or else a new one. */
-export function optionsFor(cards: readonly SavedCard[], wallets: readonly Wallet[]): Option[] {
+export function cardOptions(cards: readonly SavedCard[], wallets: readonly Wallet[]): Option[] {
   return [
     ...cards.map((card): Option => ({
       key: card.id,
       name: cardName(card),
-      icon: CreditCard,
+      mark: <Icon icon={CreditCard} />,
       choice: { kind: 'saved_card', cardId: card.id },
     })),
     {
       key: 'new_card',
       name: cards.length > 0 ? 'Add a card' : 'Credit or debit card',
-      icon: cards.length > 0 ? Plus : CreditCard,
+      mark: <Icon icon={cards.length > 0 ? Plus : CreditCard} />,
       choice: { kind: 'new_card' },
     },
     ...wallets.map((wallet): Option => ({
       key: wallet,
       name: METHOD_NAMES[wallet],
-      icon: WalletIcon,
+      mark: <WalletMark wallet={wallet} />,
       choice: { kind: 'wallet', wallet },
     })),
-    { key: 'paynow', name: METHOD_NAMES.paynow, icon: QrCode, choice: { kind: 'paynow' } },
   ];
 }
 
@@ -58,11 +64,11 @@ export function MethodChoices(props: MethodChoicesProps): ReactElement {
         {title}
       </Text>
       <ChoiceGroup label="Payment method">
-        {options.map(({ key, name, icon }) => (
+        {options.map(({ key, name, mark }) => (
           <ChoiceRow
             key={key}
             title={name}
-            icon={icon}
+            leading={mark}
             selected={key === chosenKey}
             disabled={disabled}
             onPress={() => onChoose(key)}

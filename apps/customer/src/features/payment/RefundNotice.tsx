@@ -1,4 +1,4 @@
-import { formatMoney, paymentName, REFUND_STATUS_NAMES, type Order } from '@hantar/core';
+import { paymentName, refundLabel, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/index.ts';
@@ -24,7 +24,7 @@ export function RefundNotice({ order }: { order: Order }): ReactElement {
         <Banner
           key={id}
           kind={KINDS[status]}
-          title={`${REFUND_STATUS_NAMES[status]}: ${formatMoney(amountCents)}`}
+          title={refundLabel({ status, amountCents })}
           message={messages[status]}
           action={status === 'failed' ? chat : undefined}
         />

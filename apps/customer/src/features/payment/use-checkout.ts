@@ -1,32 +1,30 @@
-import { api, SECOND, type Attempt, type Order, type PaymentMethod } from '@hantar/core';
+import { api, SECOND, type Attempt, type PaymentMethod } from '@hantar/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { call } from '../../services/server/api.ts';
+import { useEffect } from 'react';
 import { endpointKey, queryClient, refresh, setCached } from '../../services/data/cache.ts';
-import { storeOrder } from '../../services/data/orders.ts';
-import type { PaymentSheet, SheetSource } from '../../services/payments/index.ts';
 import { useApi } from '../../services/data/queries.ts';
+import type { PaymentSheet, SheetSource } from '../../services/payments/index.ts';
+import { call } from '../../services/server/api.ts';
 
 /** The socket usually brings the news first. This covers a socket that has gone quiet. */
-const POLL_MS = 4 * SECOND;
+export const POLL_MS = 4 * SECOND;
 
 export type Choice = SheetSource | { kind: 'paynow' };
 
-interface CheckoutOptions {
-  quoteId: string;
-  order: Order | undefined;
-  sheet: PaymentSheet;
-  onOrdered: (order: Order) => void;
+export interface Bill {
+  /** The order to ask about, once it has money due. */
+  orderId: string | undefined;
+  /** Makes the money due, and gives its order's id, or null if none is. It must be safe to repeat. */
+  place: () => Promise<string | null>;
 }
 
 interface Checkout {
   attempt: Attempt | null;
   pay: (choice: Choice) => void;
   isBusy: boolean;
-  /** The sheet has finished, and the server has not yet said what came of it. */
+  /** The customer has sent a payment, and the server has not yet said that it failed. */
   isChecking: boolean;
-  /** The sheet finished, yet the processor has neither taken the money nor declined. */
-  wasInterrupted: boolean;
+  stopChecking: () => void;
   error: Error | null;
 }
 
@@ -35,10 +33,9 @@ function methodOf(choice: Choice): PaymentMethod {
   return choice.kind === 'paynow' ? 'paynow' : 'card';
 }
 
-/** Every step can be repeated: a quote books one order, and an order is charged once. */
-export function useCheckout({ quoteId, order, sheet, onOrdered }: CheckoutOptions): Checkout {
-  const [sheetFinishedAt, setSheetFinishedAt] = useState<number>();
-  const check = useApi(api.payments.check, order ? { params: { id: order.id } } : null, {
+/** Only the server says what became of a payment, however its sheet ended. */
+export function useCheckout({ orderId, place }: Bill, sheet: PaymentSheet): Checkout {
+  const check = useApi(api.payments.check, orderId ? { params: { id: orderId } } : null, {
     refetchInterval: POLL_MS,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
@@ -50,35 +47,30 @@ export function useCheckout({ quoteId, order, sheet, onOrdered }: CheckoutOption
     if (hasMoney) refresh(api.orders.get, api.orders.list, api.cards.list);
   }, [hasMoney, check.dataUpdatedAt]);
 
-  const { mutate, isPending, error } = useMutation({
+  const paying = useMutation({
     async mutationFn(choice: Choice) {
-      setSheetFinishedAt(undefined);
-      const placed = order ?? (await call(api.orders.create, { body: { quoteId } }));
-      storeOrder(placed);
-      onOrdered(placed);
-      if (placed.status !== 'pending_payment') return;
+      const id = await place();
+      if (!id) return null;
 
-      const body = { orderId: placed.id, method: methodOf(choice) };
+      const body = { orderId: id, method: methodOf(choice) };
       const started = await call(api.payments.create, { body });
       await queryClient.cancelQueries({ queryKey: endpointKey(api.payments.check) });
-      setCached(api.payments.check, { params: { id: placed.id } }, { attempt: started });
-      if (!started.sheet || choice.kind === 'paynow') return;
+      setCached(api.payments.check, { params: { id } }, { attempt: started });
+      if (!started.sheet || choice.kind === 'paynow') return null;
 
       const { sheet: session, amountCents } = started;
-      const ending = await sheet.present({ session, amountCents, source: choice });
-      if (ending === 'finished') setSheetFinishedAt(Date.now());
-      refresh(api.payments.check, api.cards.list);
+      return sheet
+        .present({ session, amountCents, source: choice })
+        .finally(() => refresh(api.payments.check, api.cards.list));
     },
   });
 
-  const hasFinished = sheetFinishedAt !== undefined;
-  const isChecking = hasFinished && (check.dataUpdatedAt <= sheetFinishedAt || hasMoney);
   return {
     attempt,
-    pay: mutate,
-    isBusy: isPending,
-    isChecking,
-    wasInterrupted: hasFinished && !isChecking && !attempt?.decline,
-    error,
+    pay: paying.mutate,
+    isBusy: paying.isPending,
+    isChecking: paying.data === 'finished' && attempt?.status !== 'failed',
+    stopChecking: paying.reset,
+    error: paying.error,
   };
 }

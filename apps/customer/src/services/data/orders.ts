@@ -48,8 +48,8 @@ queryClient.getQueryCache().subscribe((event) => {
 export function storeOrder(order: Order): void {
   hear([order]);
   setCached(api.orders.get, { params: { id: order.id } }, newestCopyOf(order));
-  // Only the server knows which lists the order now belongs to, and where.
-  refresh(api.orders.list);
+  // Only the server knows which lists the order now belongs to, and what cancelling would return.
+  refresh(api.orders.list, api.payments.refundPreview);
 }
 
 function newestCopyOf(order: Order, book = useOrderBook.getState()): Order {
