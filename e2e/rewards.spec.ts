@@ -1,6 +1,8 @@
-import { api } from '@hantar/core';
-import { balanceOf, deliver, STOPS } from '@hantar/testing';
+import { api, supportRewardsApi } from '@hantar/core';
+import { asSupport, balanceOf, deliver, STOPS } from '@hantar/testing';
+import { searchFor } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { loseReply } from './support/network.ts';
 
 /** 15.0 km from Orchard, which makes S$20.00 by car. */
 const SENGKANG = { ...STOPS.toaPayoh, line: 'Sengkang MRT', lat: 1.3917, lng: 103.8955 };
@@ -12,7 +14,7 @@ test('Acceptance 9: a Silver customer’s SGD 20 order adds 25 points and a scra
   const { page } = customer;
   await demo.givePoints(customer, 1000);
   await page.getByRole('tab', { name: 'Rewards' }).click();
-  const hero = page.getByTestId('tier-hero');
+  const hero = page.getByTestId('points-hero');
   await expect(hero).toContainText('Silver');
 
   const order = await customer.bookPaid({ vehicle: 'car', stops: [STOPS.orchard, SENGKANG] });
@@ -40,11 +42,11 @@ test('Acceptance 10: a balance of 100 is refused a 500-point item', async ({ cus
   await expect(page.getByRole('alert')).toContainText('you need 400 more points');
   await expect(page.getByRole('button', { name: 'Spend 500 points' })).toBeDisabled();
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await expect(page.getByTestId('tier-hero')).toContainText('100 points');
+  await expect(page.getByTestId('points-hero')).toContainText('100 points');
   expect(await balanceOf(customer)).toBe(100);
 });
 
-test('points buy a voucher, once though its reply is lost, and merchandise', async ({
+test('points buy a voucher and merchandise once though replies are lost, and the goods can be changed', async ({
   customer,
   demo,
 }) => {
@@ -52,35 +54,51 @@ test('points buy a voucher, once though its reply is lost, and merchandise', asy
   await demo.givePoints(customer, 900);
   await page.getByRole('tab', { name: 'Rewards' }).click();
 
-  await page.route(
-    '**/redeem',
-    async (route) => {
-      await route.fetch();
-      await route.abort('internetdisconnected');
-    },
-    { times: 1 },
-  );
+  await loseReply(page, '**/redeem');
   await page.getByRole('button', { name: 'Redeem S$3 off' }).click();
   await page.getByRole('button', { name: 'Spend 300 points' }).click();
   await expect(page.getByRole('dialog')).toContainText('could not be reached');
   await page.getByRole('button', { name: 'Spend 300 points' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByTestId('tier-hero')).toContainText('600 points');
+  await expect(page.getByTestId('points-hero')).toContainText('600 points');
 
+  await asSupport(demo)(supportRewardsApi.setStock, {
+    params: { id: 'umbrella' },
+    body: { stock: 0 },
+  });
   await page.getByRole('tab', { name: 'Merchandise' }).click();
+  await expect(page.getByText('Out of stock')).toBeVisible();
   await page.getByRole('button', { name: 'Redeem Canvas tote bag' }).click();
-  await page.getByRole('textbox', { name: 'Delivery address' }).fill('1 Tiong Bahru Road');
-  await page.getByRole('button', { name: 'Spend 500 points' }).click();
-  await expect(page.getByRole('alert')).toContainText('Enter a Singapore phone number');
-  await page.getByRole('textbox', { name: 'Phone' }).fill('8123 4501');
-  await expectAccessible(page);
-  await page.getByRole('button', { name: 'Spend 500 points' }).click();
+  await page.getByRole('button', { name: 'Choose an address' }).click();
+  await searchFor(page, 'AMK Hub');
+  const spend = page.getByRole('button', { name: 'Spend 500 points' });
+  const unit = page.getByRole('textbox', { name: /^Unit/ });
+  await spend.click();
+  await expect(page.getByRole('alert')).toContainText('phone number');
+  await page.getByRole('textbox', { name: 'Contact phone' }).fill('8123 4501');
+  await loseReply(page, '**/redeem');
+  await spend.click();
+  await expect(page.getByText('could not be reached')).toBeVisible();
+  await unit.fill('03-12');
+  await spend.click();
 
-  await page.getByRole('button', { name: /Your rewards/ }).click();
-  await expect(page.getByText('Being packed', { exact: true })).toBeVisible();
-  await expect(page.getByText('Ready to use', { exact: true })).toHaveCount(1);
-  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Your rewards/ }).click();
+  const bag = page.getByRole('button', { name: /^Canvas tote bag/ });
+  await expect(bag).toContainText(/#03-12.*Being packed/s);
+  await bag.click();
+  await unit.fill('04-12');
+  await page.getByRole('button', { name: 'Save address' }).click();
+  await expect(bag).toContainText('#04-12');
+  const [voucher] = (await customer.call(api.vouchers.list, { query: {} })).items;
+  await customer.book({ voucherId: voucher.id });
+  await expect(page.getByText(/^Held for order/)).toBeVisible();
   expect(await balanceOf(customer)).toBe(100);
+
+  await bag.click();
+  await page.getByRole('button', { name: 'Cancel this reward' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+  await expect(page.getByText('Your 500 points are back.')).toBeVisible();
+  expect(await balanceOf(customer)).toBe(600);
 });
 
 test('a card is scratched by hand, and the next is revealed by its button', async ({

@@ -61,11 +61,12 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
     { name: 'Chat report', press: ['Report to support'], shows: /^Reporting order/ },
 
     { name: 'Rewards', path: '/rewards', shows: 'S$10 off' },
-    { name: 'Rewards shipping', press: ['Merchandise', /^Redeem Canvas/], shows: /address/ },
+    { name: 'RedeemGoods', press: ['Merchandise', /^Redeem Canvas/], shows: /address/ },
     { name: 'Invite', path: '/rewards/invite', shows: 'No delivery yet' },
     { name: 'Birthday', path: '/rewards/birthday', shows: 'Past bonuses' },
     { name: 'PointsHistory', path: '/rewards/history', shows: 'Birthday bonus' },
     { name: 'Redeemed', path: '/rewards/redeemed', shows: 'Being packed' },
+    { name: 'Shipment', press: [/^Canvas tote bag/], shows: 'Cancel this reward' },
     { name: 'ScratchCard', path: `/rewards/cards/${scratchCard}`, shows: 'Reveal' },
     { name: 'RewardRules', press: ['Official rules'], shows: 'Tiers' },
 

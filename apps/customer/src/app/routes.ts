@@ -56,6 +56,8 @@ export type Routes = {
   Birthday: undefined;
   PointsHistory: undefined;
   Redeemed: undefined;
+  RedeemGoods: { rewardId: string };
+  Shipment: { shipmentId: string };
   RewardRules: undefined;
   ScratchCard: { cardId: string };
 

@@ -23,8 +23,10 @@ import { NewAddressScreen } from '../features/profile/addresses/NewAddressScreen
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen.tsx';
 import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
 import { RecipientsScreen } from '../features/recipients/RecipientsScreen.tsx';
-import { InviteLandingScreen } from '../features/referral/InviteLandingScreen.tsx';
+import { InviteLandingScreen } from '../features/invitation/InviteLandingScreen.tsx';
 import { InviteScreen } from '../features/referral/InviteScreen.tsx';
+import { RedeemGoodsScreen } from '../features/rewards/goods/RedeemGoodsScreen.tsx';
+import { ShipmentScreen } from '../features/rewards/goods/ShipmentScreen.tsx';
 import { PointsHistoryScreen } from '../features/rewards/PointsHistoryScreen.tsx';
 import { RedeemedScreen } from '../features/rewards/RedeemedScreen.tsx';
 import { RewardRulesScreen } from '../features/rewards/RewardRulesScreen.tsx';
@@ -103,6 +105,8 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   Birthday: signedIn('rewards/birthday', 'Birthday bonus', BirthdayScreen),
   PointsHistory: signedIn('rewards/history', 'Points history', PointsHistoryScreen),
   Redeemed: signedIn('rewards/redeemed', 'Your rewards', RedeemedScreen),
+  RedeemGoods: signedIn('rewards/goods/:rewardId', 'Merchandise', RedeemGoodsScreen),
+  Shipment: signedIn('rewards/redeemed/:shipmentId', 'Your merchandise', ShipmentScreen),
   RewardRules: anyone('rewards/rules', 'How rewards work', RewardRulesScreen),
   ScratchCard: signedIn('rewards/cards/:cardId', 'Scratch card', ScratchCardScreen),
 

@@ -6,6 +6,7 @@ export {
   type MapColors,
   type Tone,
 } from './colors.ts';
+export { foilColors } from './foil.ts';
 export { growthLimitOf, useEnlarged, useFontScale, useIsCramped } from './large-text.ts';
 export { makeStyles } from './make-styles.ts';
 export { iconSize, motion, opacity, radius, shadows, sizes, space, type Space } from './metrics.ts';

@@ -139,6 +139,14 @@ export const rewardsApi = {
     query: pageQuery,
     reply: pageOf(shipmentSchema),
   },
+  shipment: {
+    method: 'GET',
+    path: '/rewards/shipments/:id',
+    access: 'customer',
+    summary: 'One redemption of merchandise',
+    params: idParams,
+    reply: shipmentSchema,
+  },
   readdressShipment: {
     method: 'PUT',
     path: '/rewards/shipments/:id/address',

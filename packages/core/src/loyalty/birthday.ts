@@ -56,3 +56,7 @@ export function bonusDatesUntil(birthday: string, first: string, today: string):
     bonusDateIn(birthday, yearOf(first) + index),
   ).filter((date) => date <= today);
 }
+
+export function birthdayGreeting(dueOn: string, today: string): string {
+  return dueOn < today ? 'Happy belated birthday' : 'Happy birthday';
+}

@@ -85,3 +85,9 @@ export function whatPointsBuy({ when, reward }: VoucherOutlook, balance: number)
     saving: `${countOf(reward.costPoints - balance, 'more point')} to ${reward.title}`,
   }[when];
 }
+
+/** "You now have 320 points: enough for S$3 off a delivery." */
+export function balanceInWords(balance: number, outlook: VoucherOutlook | undefined): string {
+  const buys = outlook ? `: ${whatPointsBuy(outlook, balance)}` : '';
+  return `You now have ${countOf(balance, 'point')}${buys}.`;
+}

@@ -28,7 +28,7 @@ function hintFor(text: unknown): string {
 
 /**
  * Takes a birthday in any spelling, and reads it back in words. A birthday is set once, so the form
- * shows a `ConfirmBirthdayDialog` before it saves one.
+ * has those words confirmed before it saves one.
  */
 export function BirthdayField<Values extends FieldValues, Output>({
   label = 'Birthday (optional)',

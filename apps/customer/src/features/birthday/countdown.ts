@@ -1,9 +1,15 @@
-import { countOf, daysBetween, MINUTE, singaporeDate, type BirthdayStatus } from '@hantar/core';
-import { useNow } from '../../services/server/clock.ts';
+import { countOf, daysBetween, SECOND, singaporeDate, type BirthdayStatus } from '@hantar/core';
+import { useSyncExternalStore } from 'react';
+import { serverNow } from '../../services/server/clock.ts';
 
-/** The date in Singapore by the server's clock, wherever the device is. */
+function everySecond(onTick: () => void): () => void {
+  const timer = setInterval(onTick, SECOND);
+  return () => clearInterval(timer);
+}
+
+/** The date in Singapore by the server's clock. It renders again at midnight, and only then. */
 export function useToday(): string {
-  return singaporeDate(useNow(MINUTE));
+  return useSyncExternalStore(everySecond, () => singaporeDate(serverNow()));
 }
 
 /** "tomorrow", "in 53 days" */

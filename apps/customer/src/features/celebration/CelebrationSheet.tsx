@@ -1,22 +1,21 @@
 import {
+  balanceInWords,
+  birthdayGreeting,
   countOf,
   firstNameOf,
-  MINUTE,
-  singaporeDate,
-  whatPointsBuy,
   type Celebration,
   type User,
 } from '@hantar/core';
-import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import Gift from 'lucide-react-native/icons/gift';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../services/server/clock.ts';
-import { Button, haptic, Sheet, Text, useReducedMotion } from '../../ui/index.ts';
 import { Spotlight } from '../../components/Spotlight.tsx';
+import { Button, haptic, Sheet, Text, useReducedMotion } from '../../ui/index.ts';
+import { useToday } from '../birthday/countdown.ts';
 import { useSpending } from '../rewards/use-spending.ts';
 import { Confetti } from './Confetti.tsx';
+import { SpendGift } from './SpendGift.tsx';
 
 interface CelebrationSheetProps {
   celebration: Celebration;
@@ -26,7 +25,7 @@ interface CelebrationSheetProps {
 
 function titleOf({ kind, friendName, dueOn }: Celebration, me: User, today: string): string {
   return {
-    birthday: `Happy ${dueOn < today ? 'belated ' : ''}birthday, ${firstNameOf(me.name)}!`,
+    birthday: `${birthdayGreeting(dueOn, today)}, ${firstNameOf(me.name)}!`,
     welcome: 'Your first delivery is done!',
     friend: `${friendName ?? 'A friend'} sent a first parcel!`,
   }[kind];
@@ -37,19 +36,12 @@ export function CelebrationSheet({
   me,
   onClose,
 }: CelebrationSheetProps): ReactElement {
-  const navigation = useNavigation();
   const reducedMotion = useReducedMotion();
-  const title = titleOf(celebration, me, singaporeDate(useNow(MINUTE)));
+  const spending = useSpending();
+  const title = titleOf(celebration, me, useToday());
   const isBirthday = celebration.kind === 'birthday';
-  const outlook = useSpending()?.outlook;
-  const balance = `You now have ${countOf(me.pointsBalance, 'point')}${outlook ? `:\n${whatPointsBuy(outlook, me.pointsBalance)}` : ''}.`;
-  const canSpend = outlook?.when === 'now';
+  const balance = balanceInWords((spending ?? me).pointsBalance, spending?.outlook);
   useEffect(() => haptic('success'), []);
-
-  function openRewards(): void {
-    onClose();
-    navigation.navigate('Tabs', { screen: 'Rewards' }, { pop: true });
-  }
 
   return (
     <Sheet
@@ -59,7 +51,11 @@ export function CelebrationSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label={canSpend ? 'Spend my points' : 'See my rewards'} onPress={openRewards} />
+          <SpendGift
+            celebration={celebration}
+            redeemable={spending?.redeemable ?? []}
+            onLeave={onClose}
+          />
           <Button label="Later" variant="outline" onPress={onClose} />
         </>
       }
@@ -70,7 +66,7 @@ export function CelebrationSheet({
           icon={isBirthday ? Cake : Gift}
           tone={isBirthday ? 'orange' : 'red'}
           title={title}
-          message={isBirthday ? balance : `That is your referral reward.\n${balance}`}
+          message={isBirthday ? balance : `That is your referral reward. ${balance}`}
         >
           <Text variant="display" tone="red" align="center">
             +{countOf(celebration.points, 'point')}

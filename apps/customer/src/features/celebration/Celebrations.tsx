@@ -6,16 +6,18 @@ import { refresh } from '../../services/data/cache.ts';
 import { useIsForeground } from '../../services/device/foreground.ts';
 import { newId } from '../../services/device/ids.ts';
 import { useApi } from '../../services/data/queries.ts';
+import { useIsOverlayOpen } from '../../ui/index.ts';
 import { CelebrationSheet } from './CelebrationSheet.tsx';
 
-/** Whether someone is looking at the app, and is not in the middle of paying. */
+/** Whether someone is looking at the app, and is not in the middle of paying or of another sheet. */
 function useIsGoodMoment(): boolean {
   const container = use(NavigationContainerRefContext);
   const isPaying = useSyncExternalStore(
     (onChange) => container?.addListener('state', onChange) ?? (() => undefined),
     () => container?.isReady() && container.getCurrentRoute()?.name === 'Payment',
   );
-  return useIsForeground() && !isPaying;
+  const isCovered = useIsOverlayOpen();
+  return useIsForeground() && !isPaying && !isCovered;
 }
 
 /** Shows each bonus once, on the first of the customer's devices that is ready for it. */

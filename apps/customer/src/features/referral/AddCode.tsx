@@ -4,7 +4,7 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { messageOf } from '../../services/server/failures.ts';
-import { Button, MenuGroup, LinkRow, Sheet } from '../../ui/index.ts';
+import { Button, LinkRow, Sheet } from '../../ui/index.ts';
 import { ReferralCodeField } from './ReferralCodeField.tsx';
 import { useAddCode } from './use-add-code.ts';
 
@@ -24,14 +24,13 @@ export function AddCode(): ReactElement {
 
   return (
     <>
-      <MenuGroup>
-        <LinkRow
-          icon={TicketPlus}
-          title="Add a friend’s code"
-          caption="Open until your first delivery"
-          onPress={() => setOpen(true)}
-        />
-      </MenuGroup>
+      <LinkRow
+        icon={TicketPlus}
+        title="Add a friend’s code"
+        caption="Open until your first delivery"
+        onPress={() => setOpen(true)}
+      />
+
       <Sheet
         visible={isOpen}
         title="Add a friend’s code"

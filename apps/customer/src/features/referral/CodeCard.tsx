@@ -17,7 +17,7 @@ import {
   Stack,
   Text,
 } from '../../ui/index.ts';
-import { usePublicUrl } from './use-share-invite.ts';
+import { usePublicUrl } from './use-share.ts';
 
 async function copy(what: 'Code' | 'Link', text: string): Promise<void> {
   haptic('light');

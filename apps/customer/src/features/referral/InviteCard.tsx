@@ -1,20 +1,23 @@
-import { formatCode, REFERRAL_POINTS } from '@hantar/core';
+import { formatCode, REFERRAL_WORTH } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMe } from '../../services/data/account.ts';
 import { sizes } from '../../theme/index.ts';
 import { Card, RoundButton, Text, Touchable } from '../../ui/index.ts';
-import { useShareInvite } from './use-share-invite.ts';
+import { useShare } from './use-share.ts';
 
-/** The customer's code on Rewards. It opens the Invite screen, and shares in one tap. */
-export function InviteCard({ code }: { code: string }): ReactElement {
+/** The customer's code. It opens the Invite screen, and shares in one tap. */
+export function InviteCard(): ReactElement | null {
   const navigation = useNavigation();
-  const share = useShareInvite();
+  const share = useShare();
+  const code = useMe().data?.referralCode;
+  if (!code) return null;
   return (
     <Card variant="dashed" style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Invite')} style={styles.text}>
-        <Text variant="control">Invite a friend, {REFERRAL_POINTS} points each</Text>
+        <Text variant="control">Invite a friend: {REFERRAL_WORTH} each</Text>
         <Text variant="caption" tone="strong">
           Your code <Text variant="label">{formatCode(code)}</Text>
         </Text>
@@ -23,7 +26,7 @@ export function InviteCard({ code }: { code: string }): ReactElement {
         variant="primary"
         icon={Share2}
         label="Share my link"
-        onPress={() => void share(code)}
+        onPress={() => share.invite(code)}
       />
     </Card>
   );

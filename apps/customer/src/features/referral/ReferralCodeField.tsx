@@ -1,9 +1,9 @@
-import { formatCode, isRefusal, parseReferralCode, REFERRAL_POINTS } from '@hantar/core';
+import { formatCode, isRefusal, parseReferralCode, REFERRAL_WORTH } from '@hantar/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Field } from '../../ui/index.ts';
 import { keepPendingCode, usePendingCode } from './pending-code.ts';
-import { useInvitation } from './use-invitation.ts';
+import { useCodeTrial, useInvitation } from './use-invitation.ts';
 
 interface ReferralCodeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -30,6 +30,7 @@ export function ReferralCodeField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const { text } = usePendingCode();
   const invitation = useInvitation(text);
+  const obstacle = useCodeTrial(text).data?.obstacle;
 
   const tellForm = useEffectEvent(() => {
     if (text !== (value ?? '')) onChange(text);
@@ -42,8 +43,8 @@ export function ReferralCodeField<Values extends FieldValues, Output>({
   }
 
   const isMisshapen = fieldState.isTouched && text.trim() !== '' && !parseReferralCode(text);
-  const refusal = isRefusal(invitation.error, 'unknown_code') ? invitation.error : undefined;
-  const reward = `${REFERRAL_POINTS} points after your first delivery`;
+  const refusal = isRefusal(invitation.error, 'unknown_code') ? invitation.error : obstacle;
+  const reward = `${REFERRAL_WORTH} after your first delivery`;
   return (
     <Field
       ref={ref}

@@ -1,4 +1,4 @@
-import { api, REFERRAL_POINTS, worthOf } from '@hantar/core';
+import { api, REFERRAL_POINTS, REFERRAL_WORTH } from '@hantar/core';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useApi } from '../../services/data/queries.ts';
@@ -13,8 +13,8 @@ export function ReferralPromise(): ReactElement | null {
     <Card variant="dashed" testID="referral-promise">
       <ListRow
         leading={<IconBadge icon={Gift} tone="red" filled />}
-        title={`${REFERRAL_POINTS} points after your first delivery`}
-        caption={`Worth ${worthOf(REFERRAL_POINTS)}, thanks to ${inviter}.`}
+        title={`${REFERRAL_WORTH} is waiting for you`}
+        caption={`${REFERRAL_POINTS} points after your first delivery, thanks to ${inviter}.`}
       />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { formatCode, parseReferralCode } from '@hantar/core';
 import { z } from 'zod';
 import { createStoredStore } from '../../services/session/stored-store.ts';
 
@@ -14,4 +15,17 @@ export const usePendingCode = createStoredStore({
 
 export function keepPendingCode(text: string): void {
   usePendingCode.setState({ text });
+}
+
+/**
+ * Takes the code of a link. Until the server has checked it, it fills only an empty place: a poor
+ * connection cannot lose it, and a dead link cannot push a good code out.
+ */
+export function offerCode(code: string, verdict: 'good' | 'dead' | 'unchecked'): void {
+  const held = parseReferralCode(usePendingCode.getState().text);
+  if (verdict === 'good' || (verdict === 'unchecked' && held === null)) {
+    keepPendingCode(formatCode(code));
+  } else if (verdict === 'dead' && held === code) {
+    keepPendingCode('');
+  }
 }

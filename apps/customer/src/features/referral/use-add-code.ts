@@ -1,4 +1,4 @@
-import { api, REFERRAL_POINTS, type InputOf, type ReferralStatus } from '@hantar/core';
+import { api, REFERRAL_WORTH, type InputOf, type ReferralStatus } from '@hantar/core';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { setCached } from '../../services/data/cache.ts';
 import { useApiMutation } from '../../services/data/queries.ts';
@@ -15,7 +15,7 @@ export function useAddCode(): UseMutationResult<ReferralStatus, Error, Input> {
       setCached(api.referrals.status, {}, status);
       keepPendingCode('');
       haptic('success');
-      showToast({ message: `Code added. Your first delivery earns ${REFERRAL_POINTS} points.` });
+      showToast({ message: `Code added. Your first delivery earns ${REFERRAL_WORTH}.` });
     },
   });
 }

@@ -9,3 +9,11 @@ export function useInvitation(text: string): UseQueryResult<ReplyOf<typeof api.r
     staleTime: 'static',
   });
 }
+
+/** Whether that code would earn the signed-in customer anything. It asks nothing for a visitor. */
+export function useCodeTrial(text: string): UseQueryResult<ReplyOf<typeof api.referrals.tryCode>> {
+  const referralCode = useInvitation(text).data?.code;
+  return useApi(api.referrals.tryCode, referralCode ? { query: { referralCode } } : null, {
+    gcTime: 0,
+  });
+}

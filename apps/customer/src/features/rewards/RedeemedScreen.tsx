@@ -1,17 +1,24 @@
-import { api, formatDate, formatRoundMoney, type Shipment, type Voucher } from '@hantar/core';
+import {
+  api,
+  formatCode,
+  formatDate,
+  formatRoundMoney,
+  type Shipment,
+  type Voucher,
+} from '@hantar/core';
+import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { usePagedApi } from '../../services/data/queries.ts';
-import { space } from '../../theme/index.ts';
-import { EmptyState, MenuGroup, LinkRow, Pill, Text } from '../../ui/index.ts';
+import { EmptyState, MenuGroup, LinkRow, Pill } from '../../ui/index.ts';
 import { iconOf } from './catalogue/reward-icons.ts';
 import { ShowMore } from '../../components/ShowMore.tsx';
 
 const STATUS_PILLS = {
   active: { label: 'Ready to use', tone: 'green' },
+  held: { label: 'Held', tone: 'amber' },
   used: { label: 'Used', tone: 'neutral' },
   expired: { label: 'Expired', tone: 'neutral' },
   pending: { label: 'Being packed', tone: 'amber' },
@@ -26,7 +33,11 @@ export function RedeemedScreen(): ReactElement {
   return (
     <Page title="Your rewards" gap="xl">
       {merchandise.length > 0 && (
-        <MenuGroup title="Merchandise">{merchandise.map(shipmentRow)}</MenuGroup>
+        <MenuGroup title="Merchandise">
+          {merchandise.map((item) => (
+            <ShipmentRow key={item.id} shipment={item} />
+          ))}
+        </MenuGroup>
       )}
       <ShowMore list={shipments} />
       <QueryState
@@ -39,48 +50,49 @@ export function RedeemedScreen(): ReactElement {
           />
         }
       >
-        {(items) => <MenuGroup title="Vouchers">{items.map(voucherRow)}</MenuGroup>}
+        {(items) => (
+          <MenuGroup title="Vouchers">
+            {items.map((item) => (
+              <VoucherRow key={item.id} voucher={item} />
+            ))}
+          </MenuGroup>
+        )}
       </QueryState>
       <ShowMore list={vouchers} />
     </Page>
   );
 }
 
-function voucherRow({ id, valueCents, status, expiresAt }: Voucher): ReactElement {
+function VoucherRow({ voucher }: { voucher: Voucher }): ReactElement {
+  const { valueCents, status, heldFor, expiresAt } = voucher;
+  const { navigate } = useNavigation();
   const captions = {
     active: `Expires ${formatDate(expiresAt)}`,
-    used: 'Spent on an order',
+    used: heldFor ? `Held for order ${formatCode(heldFor.reference)}` : 'Spent on an order',
     expired: `Expired ${formatDate(expiresAt)}`,
   };
   return (
     <LinkRow
-      key={id}
       icon={Ticket}
       title={`${formatRoundMoney(valueCents)} off`}
       caption={captions[status]}
-      trailing={<Pill dot {...STATUS_PILLS[status]} />}
+      trailing={<Pill dot {...STATUS_PILLS[heldFor ? 'held' : status]} />}
+      onPress={heldFor && (() => navigate('OrderDetail', { orderId: heldFor.orderId }))}
     />
   );
 }
 
-function shipmentRow({ id, rewardId, title, status, address, createdAt }: Shipment): ReactElement {
+function ShipmentRow({ shipment }: { shipment: Shipment }): ReactElement {
+  const { id, rewardId, title, status, address, createdAt } = shipment;
+  const { navigate } = useNavigation();
+  const place = [address?.line, address?.unit].filter(Boolean).join(' ');
   return (
-    <View key={id}>
-      <LinkRow
-        icon={iconOf(rewardId)}
-        title={title}
-        caption={formatDate(createdAt)}
-        trailing={<Pill dot {...STATUS_PILLS[status]} />}
-      />
-      {address && (
-        <Text variant="caption" style={styles.address}>
-          To {address.line}
-        </Text>
-      )}
-    </View>
+    <LinkRow
+      icon={iconOf(rewardId)}
+      title={title}
+      caption={`${place}\n${status === 'pending' ? 'Tap to edit or cancel' : formatDate(createdAt)}`}
+      trailing={<Pill dot {...STATUS_PILLS[status]} />}
+      onPress={() => navigate('Shipment', { shipmentId: id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  address: { paddingHorizontal: space.lg, paddingBottom: space.md },
-});

@@ -1,23 +1,24 @@
-import { countOf } from '@hantar/core';
+import { countOf, type Reward } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import History from 'lucide-react-native/icons/history';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useMe } from '../../services/data/account.ts';
 import { MenuGroup, LinkRow, RoundButton, Row } from '../../ui/index.ts';
-import { BirthdayPrompt } from '../birthday/BirthdayPrompt.tsx';
 import { BirthdayTile } from '../birthday/BirthdayTile.tsx';
 import { InviteCard } from '../referral/InviteCard.tsx';
 import { Catalogue } from './catalogue/Catalogue.tsx';
+import { RedeemDialog } from './catalogue/RedeemDialog.tsx';
+import { PointsHero } from './PointsHero.tsx';
 import { ScratchCardsTile } from './scratch/ScratchCardsTile.tsx';
-import { TierHero } from './TierHero.tsx';
 import { useVouchers } from './use-vouchers.ts';
 
 export function RewardsScreen(): ReactElement {
   const navigation = useNavigation();
+  const [chosen, setChosen] = useState<Reward>();
   const vouchers = useVouchers().data?.items.length ?? 0;
   return (
     <Page
@@ -35,14 +36,20 @@ export function RewardsScreen(): ReactElement {
       <QueryState query={useMe()}>
         {(me) => (
           <>
-            <TierHero me={me} />
-            {me.birthday === null && <BirthdayPrompt />}
+            <PointsHero me={me} onRedeem={setChosen} />
             <Row stacks>
               <ScratchCardsTile />
-              <BirthdayTile />
+              <BirthdayTile hasBirthday={me.birthday !== null} />
             </Row>
-            <InviteCard code={me.referralCode} />
-            <Catalogue me={me} />
+            <InviteCard />
+            <Catalogue balance={me.pointsBalance} onChoose={setChosen} />
+            {chosen && (
+              <RedeemDialog
+                reward={chosen}
+                balance={me.pointsBalance}
+                onClose={() => setChosen(undefined)}
+              />
+            )}
             <MenuGroup>
               <LinkRow
                 icon={Ticket}

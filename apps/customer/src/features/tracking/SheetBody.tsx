@@ -5,6 +5,7 @@ import { LinkRow, MenuGroup } from '../../ui/index.ts';
 import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
+import { InviteCard } from '../referral/InviteCard.tsx';
 import { DemoControls } from './DemoControls.tsx';
 import { DriverCard } from './DriverCard.tsx';
 import { EarnedRewards } from './EarnedRewards.tsx';
@@ -24,6 +25,7 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       {order.status === 'completed' && <EarnedRewards order={order} />}
       <RefundNotice order={order} />
       <NextAction order={order} phase={phase} />
+      {phase.kind === 'delivered' && <InviteCard />}
       {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}
       <StopProgress order={order} />
       <CancelOrderButton order={order} />

@@ -21,7 +21,9 @@ import {
 import {
   cancelShipment,
   eraseShipments,
+  getShipment,
   listShipments,
+  presentShipment,
   readdressShipment,
   requireDeliverable,
   settleShipment,
@@ -57,6 +59,9 @@ function mountCustomerRoutes(router: Router, services: Services): void {
   });
   router.handle(api.rewards.cancelShipment, ({ userId, params }) =>
     transact((work) => cancelShipment(work, userId, params.id)),
+  );
+  router.handle(api.rewards.shipment, async ({ userId, params }) =>
+    presentShipment(await getShipment(db, params.id, userId)),
   );
   router.handle(api.rewards.shipments, ({ userId, query }) =>
     listShipments(db, eq(shipments.userId, userId), query),

@@ -23,7 +23,7 @@ import type { PickedPlace } from '../../places/PlacePicker.tsx';
 import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import { PlaceChoice } from '../../places/PlaceChoice.tsx';
 import { DeleteAddressButton } from './DeleteAddressButton.tsx';
-import { DiscardGuard } from './DiscardGuard.tsx';
+import { DiscardGuard } from '../../../components/DiscardGuard.tsx';
 
 const formFields = addressFields.omit({ line: true, lat: true, lng: true, postalCode: true });
 

@@ -1,19 +1,26 @@
-import { countOf, redeemRefusal, VOUCHER_DAYS } from '@hantar/core';
+import { countOf, redeemRefusal, VOUCHER_DAYS, type Reward } from '@hantar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { Dialog } from '../../../ui/index.ts';
-import { useSpending } from '../use-spending.ts';
-import { useRedeem, type RedeemProps } from './use-redeem.ts';
+import { useSpender } from '../use-spending.ts';
+import { useRedeem } from './use-redeem.ts';
+
+interface RedeemDialogProps {
+  reward: Reward;
+  balance: number;
+  onClose: () => void;
+}
 
 /** Confirms a voucher, or says why a reward is out of reach. */
-export function RedeemDialog({ reward, me, onClose }: RedeemProps): ReactElement {
+export function RedeemDialog({
+  reward,
+  balance: liveBalance,
+  onClose,
+}: RedeemDialogProps): ReactElement {
   const { redeem, isPending, error } = useRedeem(reward, onClose);
   // The live balance falls before the reply comes, which must not read as a shortfall.
-  const [balance] = useState(me.pointsBalance);
-  const shortfall = redeemRefusal(reward, {
-    pointsBalance: balance,
-    hasDelivered: useSpending()?.hasDelivered ?? true,
-  })?.message;
+  const [balance] = useState(liveBalance);
+  const shortfall = redeemRefusal(reward, useSpender(balance))?.message;
   const left = countOf(balance - reward.costPoints, 'point');
   return (
     <Dialog

@@ -1,4 +1,11 @@
-import { countOf, formatCount, type Reward } from '@hantar/core';
+import {
+  awaitsDelivery,
+  countOf,
+  formatCount,
+  redeemRefusal,
+  type Reward,
+  type Spender,
+} from '@hantar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,10 +16,14 @@ import { iconOf } from './reward-icons.ts';
 
 const LOW_STOCK = 20;
 
-function availabilityOf({ stock, costPoints }: Reward, balance: number): string | undefined {
+function availabilityOf(reward: Reward, spender: Spender): string {
+  const { stock, costPoints } = reward;
+  const toGo = costPoints - spender.pointsBalance;
   if (stock === 0) return 'Out of stock';
   const notes = [
-    balance < costPoints && `${formatCount(costPoints - balance)} to go`,
+    toGo > 0
+      ? `${formatCount(toGo)} to go`
+      : awaitsDelivery(reward, spender) && 'After your first delivery',
     stock !== null && stock <= LOW_STOCK && `${stock} left`,
   ];
   return notes.filter(Boolean).join(' · ');
@@ -20,17 +31,17 @@ function availabilityOf({ stock, costPoints }: Reward, balance: number): string 
 
 interface RewardTileProps {
   reward: Reward;
-  balance: number;
+  spender: Spender;
   /** It has a line of the grid to itself. */
   isAlone: boolean;
   onRedeem: () => void;
 }
 
-export function RewardTile({ reward, balance, isAlone, onRedeem }: RewardTileProps): ReactElement {
+export function RewardTile({ reward, spender, isAlone, onRedeem }: RewardTileProps): ReactElement {
   const online = useOnline();
   const isCramped = useIsCramped();
   const isVoucher = reward.kind === 'discount';
-  const availability = availabilityOf(reward, balance);
+  const availability = availabilityOf(reward, spender);
   const Layout = isAlone && !isCramped ? Row : Stack;
   return (
     <Card style={[styles.tile, isCramped && styles.wide]}>
@@ -50,7 +61,7 @@ export function RewardTile({ reward, balance, isAlone, onRedeem }: RewardTilePro
         </Stack>
         <Button
           small
-          variant={balance < reward.costPoints ? 'soft' : 'outline'}
+          variant={redeemRefusal(reward, spender) ? 'soft' : 'outline'}
           label="Redeem"
           aria-label={`Redeem ${reward.title}`}
           disabled={!online || reward.stock === 0}

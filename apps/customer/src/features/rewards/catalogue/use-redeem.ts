@@ -1,16 +1,12 @@
-import { api, type Reward, type Shipping, type User } from '@hantar/core';
+import { api, type Reward, type Shipping } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { messageOf } from '../../../services/server/failures.ts';
 import { newId } from '../../../services/device/ids.ts';
+import { refresh } from '../../../services/data/cache.ts';
 import { useApiMutation } from '../../../services/data/queries.ts';
 import { haptic, showToast } from '../../../ui/index.ts';
-
-export interface RedeemProps {
-  reward: Reward;
-  me: User;
-  onClose: () => void;
-}
+import { SPENDING_CHANGES } from '../use-spending.ts';
 
 interface Redeeming {
   redeem: (address?: Shipping) => void;
@@ -23,7 +19,8 @@ export function useRedeem(reward: Reward, onDone: () => void): Redeeming {
   const navigation = useNavigation();
   const [key] = useState(newId);
   const { mutate, isPending, error } = useApiMutation(api.rewards.redeem, {
-    refreshes: [api.me.get, api.rewards.list, api.vouchers.list, api.rewards.shipments],
+    refreshes: SPENDING_CHANGES,
+    onError: () => refresh(...SPENDING_CHANGES),
     onSuccess() {
       haptic('success');
       onDone();

@@ -1,9 +1,21 @@
+import { SCRATCH_ODDS, worthOf } from '@hantar/core';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Mask, Path, Rect, Stop, Text } from 'react-native-svg';
-import { fixedColors, lightColors, typography } from '../../../theme/index.ts';
+import Svg, { Defs, G, Mask, Path, Rect, Text } from 'react-native-svg';
+import { fixedColors, foilColors, typography } from '../../../theme/index.ts';
+import { Gold } from './Gold.tsx';
 
 export const SCRATCH_WIDTH = 44;
+/** A point is worth a cent, so points and vouchers compare as they are. */
+export const TOP_PRIZE = `Up to ${worthOf(Math.max(...SCRATCH_ODDS.map(({ rewardValue }) => rewardValue)))}`;
+
+const PRINT = {
+  x: '50%',
+  textAnchor: 'middle',
+  fill: foilColors.ink,
+  fontFamily: 'sans-serif',
+  fontWeight: '700',
+} as const;
 
 export interface FoilProps {
   /** A finger has touched the foil. */
@@ -13,18 +25,13 @@ export interface FoilProps {
   isCleared: boolean;
 }
 
-/** Silver in both schemes, with `scratches`, an SVG path, rubbed out of it. */
+/** The card's face, with `scratches`, an SVG path, rubbed out of it. */
 export function Foil({ scratches }: { scratches?: string }): ReactElement {
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.foil]}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={`${id}sheen`} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={lightColors.map.travelled} />
-            <Stop offset="0.5" stopColor={lightColors.pressed} />
-            <Stop offset="1" stopColor={lightColors.map.travelled} />
-          </LinearGradient>
           <Mask id={`${id}left`}>
             <Rect width="100%" height="100%" fill={fixedColors.white} />
             {scratches ? (
@@ -40,17 +47,12 @@ export function Foil({ scratches }: { scratches?: string }): ReactElement {
           </Mask>
         </Defs>
         <G mask={`url(#${id}left)`}>
-          <Rect width="100%" height="100%" fill={`url(#${id}sheen)`} />
-          <Text
-            x="50%"
-            y="53%"
-            textAnchor="middle"
-            fill={lightColors.textStrong}
-            fontFamily="sans-serif"
-            fontSize={typography.section.fontSize}
-            fontWeight={typography.section.fontWeight}
-          >
-            Scratch here
+          <Gold />
+          <Text {...PRINT} y="49%" fontSize={typography.pageTitle.fontSize}>
+            Scratch to win
+          </Text>
+          <Text {...PRINT} y="63%" fontSize={typography.control.fontSize}>
+            {TOP_PRIZE}
           </Text>
         </G>
       </Svg>

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Dialog } from '../../../ui/index.ts';
+import { Dialog } from '../ui/index.ts';
 
 /** Asks before its screen is left with changes that are not saved. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
