@@ -75,6 +75,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
       .transaction(async (tx) => {
         const work = new Work(tx, clock.now(), config, reactions);
         const result = await run(work);
+        await work.flush();
         hasNews = work.signals.length > 0;
         return { work, result };
       })

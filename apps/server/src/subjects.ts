@@ -10,6 +10,7 @@ import { dispatchSubject } from './delivery/dispatch/index.ts';
 import { metaSubject } from './views/meta/index.ts';
 import { notificationsSubject } from './customers/notifications/index.ts';
 import { ordersSubject } from './ordering/orders/index.ts';
+import { paymentsSubject } from './money/payments/index.ts';
 import { checkoutSubject } from './ordering/checkout/index.ts';
 import { placesSubject } from './places/search/index.ts';
 import type { Subject } from './platform/services.ts';
@@ -32,6 +33,7 @@ export const SUBJECTS: readonly Subject[] = [
   accountsSubject,
   profileSubject,
   addressesSubject,
+  paymentsSubject,
   quotesSubject,
   ordersSubject,
   checkoutSubject,

@@ -39,6 +39,11 @@ export const REFUSAL_STATUS = {
   job_gone: 409,
   too_early: 409,
   proof_needed: 409,
+  not_changeable: 409,
+  job_changed: 409,
+  pin_needed: 409,
+  wrong_pin: 409,
+  pin_locked: 409,
 
   // Payments
   not_payable: 409,

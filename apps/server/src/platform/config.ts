@@ -53,6 +53,8 @@ export interface Config {
   /** The operator's word that a changed secret is meant. */
   replaceSecret: string | undefined;
   partnerKeys: { driver: string; support: string };
+  /** What the operator says that its fleet plays its part in. The demo's does both. */
+  fleet: { pins: boolean; changesUnderWay: boolean };
   payments: PaymentSettings;
   outbound: OutboundSettings;
   appLinks: AppLinkSettings;
@@ -94,6 +96,10 @@ export function readConfig(environment: Environment): Config {
     logLevel: settings.LOG_LEVEL,
     secret: settings.SECRET,
     replaceSecret: settings.REPLACE_SECRET,
+    fleet: {
+      pins: settings.FLEET_CHECKS_PINS ?? mode === 'demo',
+      changesUnderWay: settings.FLEET_FOLLOWS_CHANGES ?? mode === 'demo',
+    },
     payments: settings,
     outbound: settings,
     appLinks: settings,

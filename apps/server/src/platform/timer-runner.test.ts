@@ -6,7 +6,8 @@ import type { Database } from './database/database.ts';
 import type { Services } from './services.ts';
 import { timers } from './tables.ts';
 import { TimerRunner } from './timer-runner.ts';
-import { setTimer, type Timer } from './timers.ts';
+import type { Timer } from './timers.ts';
+import { Work } from './work.ts';
 
 const START = Date.UTC(2027, 0, 6);
 
@@ -27,8 +28,11 @@ function runnerOf(timer: Timer | Timer[], config: object = { databaseUrl: 'postg
   return new TimerRunner(services, [timer].flat(), async () => true);
 }
 
-const set = (timer: Timer, key: string, at = now) =>
-  setTimer(database.db, { kind: timer.kind, key, dueAt: new Date(at) });
+function set(timer: Timer, key: string, at = now) {
+  const work = new Work(database.db, new Date(at), undefined, []);
+  work.schedule(timer, key);
+  return work.flush();
+}
 const rows = () => database.db.select().from(timers);
 
 test('each timer runs once among several servers, and not before its time', async () => {

@@ -1,6 +1,4 @@
-import { prepared } from './database/prepared.ts';
 import type { Services } from './services.ts';
-import { timers } from './tables.ts';
 
 /**
  * Work that must happen at or after a time, whatever becomes of the process. It runs at least once,
@@ -12,13 +10,3 @@ export interface Timer {
   every?: number;
   run(services: Services, key: string): Promise<void>;
 }
-
-export const setTimer = prepared((db, timer: { kind: string; key: string; dueAt: Date }) =>
-  db
-    .insert(timers)
-    .values(timer)
-    .onConflictDoUpdate({
-      target: [timers.kind, timers.key],
-      set: { dueAt: timer.dueAt, claim: null, attempts: 0 },
-    }),
-);

@@ -2,7 +2,8 @@ import type { ServerEvent, Topic } from '@hantar/core';
 import type { Signal } from './bus.ts';
 import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
-import { setTimer, type Timer } from './timers.ts';
+import { Writes } from './database/writes.ts';
+import { timers } from './tables.ts';
 
 /**
  * What a subject tells those above it, by name. Each adds its own by augmenting this interface.
@@ -23,13 +24,17 @@ export class Work {
   readonly db: Db;
   readonly now: Date;
   readonly config: Config;
+  /** Sent by the next `flush`, which comes before the commit at the latest. */
+  readonly writes: Writes;
   /** Published once the transaction has committed. */
   readonly signals: Signal[] = [];
   hasDueTimer = false;
   readonly #reactions: readonly Reactions[];
+  readonly #unraised: (() => Promise<void>)[] = [];
 
   constructor(db: Db, now: Date, config: Config, reactions: readonly Reactions[]) {
     this.db = db;
+    this.writes = new Writes(db);
     this.now = now;
     this.config = config;
     this.#reactions = reactions;
@@ -39,10 +44,26 @@ export class Work {
     for (const reactions of this.#reactions) await reactions[name]?.(this, event);
   }
 
+  /** Raises an event once the waiting writes are made, so that reactions can read them. */
+  raiseOnFlush<E extends keyof Events>(name: E, event: Events[E]): void {
+    this.#unraised.push(() => this.raise(name, event));
+  }
+
+  async flush(): Promise<void> {
+    await this.writes.send();
+    if (this.#unraised.length === 0) return;
+    for (const raise of this.#unraised.splice(0)) await raise();
+    await this.flush();
+  }
+
   /** Sets a timer, or moves it if one of this kind and key is already set. */
-  async schedule(timer: Timer, key: string, dueAt: Date = this.now): Promise<void> {
-    await setTimer(this.db, { kind: timer.kind, key, dueAt });
+  schedule({ kind }: { kind: string }, key: string, dueAt: Date = this.now): void {
+    this.writes.upsert(timers, { kind, key }, { dueAt, claim: null, attempts: 0 });
     this.hasDueTimer ||= dueAt <= this.now;
+  }
+
+  unschedule({ kind }: { kind: string }, key: string): void {
+    this.writes.delete(timers, { kind, key });
   }
 
   /** Sends an event to a customer's sockets after the commit. */

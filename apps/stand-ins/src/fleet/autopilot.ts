@@ -87,8 +87,11 @@ export class Autopilot {
     }
 
     while (reports.length > 0) {
-      const lost = await this.#app.report(reports.splice(0, MAX_POSITIONS_PER_REPORT));
-      for (const id of lost) jobs.delete(id);
+      const news = await this.#app.report(reports.splice(0, MAX_POSITIONS_PER_REPORT));
+      for (const id of news.lostJobs) jobs.delete(id);
+      for (const { id, revision } of news.changedJobs) {
+        if (jobs.get(id)?.revision !== revision) steps.set(id, () => this.#app.job(id));
+      }
     }
     for (const [id, step] of steps) if (jobs.has(id)) await keep(jobs, id, step());
   }
@@ -97,7 +100,10 @@ export class Autopilot {
 /** Remembers a job as a step leaves it, unless it has ended or a cancellation came first. */
 async function keep(jobs: Map<string, Job>, id: string, step: Promise<Job>): Promise<void> {
   const job = await step.catch((error: unknown) => {
-    if (!isRefusal(error, 'job_gone')) throw error;
+    // The next report of positions tells of the change.
+    if (isRefusal(error, 'job_changed')) return jobs.get(id);
+    if (isRefusal(error, 'job_gone')) return undefined;
+    throw error;
   });
   if (job && isUnderWay(job.status)) jobs.set(id, job);
   else jobs.delete(id);

@@ -9,6 +9,7 @@ import {
   type LatLng,
   type JobOffer,
   type PositionReport,
+  type ReplyOf,
 } from '@hantar/core';
 import type { Call } from '@hantar/server';
 import { poseOnRoadTo, type Pose } from './journey.ts';
@@ -29,13 +30,18 @@ export function reportOf(job: Job, pose: Pose): PositionReport {
   return { orderId: job.id, driverId: job.driverId ?? '', ...pose };
 }
 
+/** What the person at a stop answers. */
+type AskForPin = (job: Job, stop: JobStop) => Promise<string | null | undefined>;
+
 /** What a driver does in their app. Each step acts on the job's next stop, and returns the job. */
 export class DriverApp {
   readonly #call: Call;
+  readonly #askForPin: AskForPin;
   #turn = 0;
 
-  constructor(call: Call) {
+  constructor(call: Call, askForPin: AskForPin) {
     this.#call = call;
+    this.#askForPin = askForPin;
   }
 
   async offers(): Promise<JobOffer[]> {
@@ -53,7 +59,7 @@ export class DriverApp {
     return this.#call(dispatchApi.job, { params: { id } });
   }
 
-  async take({ id, vehicle, pickup }: JobOffer): Promise<Job> {
+  async take({ id, revision, vehicle, pickup }: JobOffer): Promise<Job> {
     const { id: driverId, ...driver } = driverFor(vehicle, this.#turn++);
     const away = metresBetween(pickup, INLAND);
     const from =
@@ -62,7 +68,7 @@ export class DriverApp {
         : { lat: pickup.lat - 0.013, lng: pickup.lng };
     const job = await this.#call(dispatchApi.take, {
       params: { id },
-      body: { driverId, ...driver, from },
+      body: { driverId, ...driver, from, revision },
     });
     await this.reportShare(job, 0);
     return job;
@@ -83,11 +89,14 @@ export class DriverApp {
 
   async finish(job: Job): Promise<Job> {
     const { params, body } = this.#step(job);
-    if (params.seq > 0) {
-      const image = drawProofPhoto(params.seq);
-      await this.#call(dispatchApi.uploadProof, { params, body: { ...body, image } });
-    }
-    return this.#call(dispatchApi.finish, { params, body });
+    if (params.seq === 0) return this.#call(dispatchApi.finish, { params, body });
+
+    const image = drawProofPhoto(params.seq);
+    await this.#call(dispatchApi.uploadProof, { params, body: { ...body, image } });
+    const stop = requireNextStop(job);
+    const pin = stop.details?.needsPin ? await this.#askForPin(job, stop) : undefined;
+    const receivedBy = stop.details?.contactName;
+    return this.#call(dispatchApi.finish, { params, body: { ...body, pin, receivedBy } });
   }
 
   failDrop(job: Job): Promise<Job> {
@@ -95,17 +104,23 @@ export class DriverApp {
     return this.#call(dispatchApi.failDrop, { params, body: { ...body, reason: 'Nobody was in' } });
   }
 
-  /** Returns the jobs that their drivers turn out to have lost. */
-  async report(items: PositionReport[]): Promise<string[]> {
-    return (await this.#call(dispatchApi.reportPositions, { body: { items } })).lostJobs;
+  /** Returns the jobs that turn out to have been lost or changed. */
+  report(items: PositionReport[]): Promise<ReplyOf<typeof dispatchApi.reportPositions>> {
+    return this.#call(dispatchApi.reportPositions, { body: { items } });
   }
 
-  reportShare(job: Job, share: number): Promise<string[]> {
-    return this.report([reportOf(job, poseOnRoadTo(requireNextStop(job), share))]);
+  async reportShare(job: Job, share: number): Promise<void> {
+    await this.report([reportOf(job, poseOnRoadTo(requireNextStop(job), share))]);
   }
 
-  #step(job: Job): { params: { id: string; seq: number }; body: { driverId: string } } {
+  #step(job: Job): {
+    params: { id: string; seq: number };
+    body: { driverId: string; revision: number };
+  } {
     const { seq } = requireNextStop(job);
-    return { params: { id: job.id, seq }, body: { driverId: job.driverId ?? '' } };
+    return {
+      params: { id: job.id, seq },
+      body: { driverId: job.driverId ?? '', revision: job.revision },
+    };
   }
 }

@@ -1,4 +1,11 @@
-import { dispatchApi, DONE, Refusal, sandboxApi, type Mishap } from '@hantar/core';
+import {
+  dispatchApi,
+  DONE,
+  Refusal,
+  sandboxApi,
+  supportOrdersApi,
+  type Mishap,
+} from '@hantar/core';
 import { createClient, type Call } from '@hantar/server';
 import { everySecond } from '../every-second.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
@@ -65,8 +72,13 @@ export function startFleet({ config, clock, log, isManual }: StandInContext): St
     },
 
     async connect(serverUrl) {
-      const app = new DriverApp(createClient(serverUrl, config.partnerKeys.driver));
       const support = createClient(serverUrl, config.partnerKeys.support);
+      const fleet = createClient(serverUrl, config.partnerKeys.driver);
+      // Nobody is at the door, so the recipient is played by looking the PIN up as support could.
+      const app = new DriverApp(fleet, async ({ id }, stop) => {
+        const { stops } = await support(supportOrdersApi.get, { params: { id } });
+        return stops.find((each) => each.id === stop.id)?.pin;
+      });
       const autopilot = new Autopilot(app, clock);
       crew = { app, support, autopilot };
       return isManual ? undefined : everySecond('The fleet', () => autopilot.tick(), log);

@@ -36,5 +36,6 @@ export function timetableFor(
   const leaves = since + (stop.seq === 1 ? LOADING : 0);
   const drive = stop.seq === 0 ? APPROACH : ((stop.leg?.metres ?? 0) / METRES_PER_SECOND) * SECOND;
   const arrives = leaves + Math.max(drive, SECOND);
-  return { leaves, arrives, finishes: Math.max(arrives + HANDOVER, epochOf(job.scheduledAt ?? 0)) };
+  const opens = stop.seq === 0 ? job.scheduledAt : stop.details?.window?.from;
+  return { leaves, arrives, finishes: Math.max(arrives + HANDOVER, epochOf(opens ?? 0)) };
 }

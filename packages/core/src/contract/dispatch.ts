@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { lineField } from '../fields/text.ts';
+import { parsePhone } from '../fields/phone.ts';
+import { lineField, optionalField, parsedField } from '../fields/text.ts';
 import { latLngSchema } from '../geometry.ts';
 import { orderTypeSchema } from '../orders/schedule.ts';
 import { orderStatusSchema } from '../orders/status.ts';
@@ -27,6 +28,16 @@ export const driverIdField = z
   .regex(/^[\w.-]{1,64}$/, 'A driver’s id is 1 to 64 letters, digits, dots and dashes.');
 const byDriver = z.object({ driverId: driverIdField });
 
+/** A driver's number may be from across the Causeway. */
+const driverPhoneField = parsedField(
+  (text) => parsePhone(text) ?? /^\+\d{8,15}$/.exec(text.replace(/[\s-]/g, ''))?.[0] ?? null,
+  'Give a Singapore number, or one that starts with + and its country code.',
+);
+
+/** The revision of the job that the caller has in mind. */
+const revisionField = z.int().positive().optional();
+const aboutStop = byDriver.extend({ revision: revisionField });
+
 export const stopParams = idParams.extend({
   seq: z.coerce.number<number>().int().min(0).max(MAX_DROPS),
 });
@@ -34,6 +45,8 @@ export const stopParams = idParams.extend({
 /** What a driver needs to decide on a job. Its id is the order's. */
 const offerSchema = z.object({
   id: idSchema,
+  /** Rises each time that the sender changes the order. */
+  revision: z.int(),
   type: orderTypeSchema,
   vehicle: vehicleSchema,
   scheduledAt: instantSchema.nullable(),
@@ -50,7 +63,7 @@ const offerSchema = z.object({
 export type JobOffer = z.infer<typeof offerSchema>;
 
 const jobStopSchema = latLngSchema.extend({
-  ...stopSchema.pick({ seq: true, status: true, finishedAt: true }).shape,
+  ...stopSchema.pick({ id: true, seq: true, status: true, finishedAt: true }).shape,
   /** The road to this stop. The pickup has one if the driver said where they set off from. */
   leg: legSchema.nullable(),
   /** The address, contacts and note, only while a driver holds the job. */
@@ -77,7 +90,7 @@ const positionReportSchema = latLngSchema.extend({
 export type PositionReport = z.infer<typeof positionReportSchema>;
 
 const driverCall = { access: 'driver', params: idParams, reply: jobSchema } as const;
-const stopCall = { ...driverCall, method: 'POST', params: stopParams, body: byDriver } as const;
+const stopCall = { ...driverCall, method: 'POST', params: stopParams, body: aboutStop } as const;
 
 /** The calls with which a fleet finds and does jobs. Each is safe to repeat. */
 export const dispatchApi = {
@@ -109,6 +122,9 @@ export const dispatchApi = {
       vehicle: vehicleSchema,
       /** Where the driver is, which gives the road to the pickup and its arrival time. */
       from: latLngSchema.optional(),
+      /** A number on which the sender may call the driver until the order ends. */
+      phone: optionalField(driverPhoneField),
+      revision: revisionField,
     }),
   },
   dropOut: {
@@ -128,19 +144,29 @@ export const dispatchApi = {
     ...stopCall,
     path: '/partner/driver/jobs/:id/stops/:seq/proof',
     summary: 'Upload the next stop’s photo: a JPEG, PNG or WebP of up to 2 MB, in Base64',
-    body: byDriver.extend({ image: z.base64('Send the photo in Base64.') }),
+    body: aboutStop.extend({ image: z.base64('Send the photo in Base64.') }),
     reply: doneSchema,
   },
   finish: {
     ...stopCall,
     path: '/partner/driver/jobs/:id/stops/:seq/finish',
     summary: 'Pick up at stop 0, or deliver the next drop-off, which needs its photo first',
+    body: aboutStop.extend({
+      /** What the recipient says, for a drop-off that `needsPin`. */
+      pin: optionalField(
+        z
+          .string()
+          .trim()
+          .regex(/^\d{4}$/, 'A PIN has four digits.'),
+      ),
+      receivedBy: optionalField(lineField('who received it', 80)),
+    }),
   },
   failDrop: {
     ...stopCall,
     path: '/partner/driver/jobs/:id/stops/:seq/fail',
     summary: 'Give up on the next drop-off, and go on',
-    body: byDriver.extend({ reason: lineField('the reason', 200) }),
+    body: aboutStop.extend({ reason: lineField('the reason', 200) }),
   },
   depart: {
     ...driverCall,
@@ -153,9 +179,13 @@ export const dispatchApi = {
     method: 'POST',
     path: '/partner/driver/positions',
     access: 'driver',
-    summary: 'Report where drivers are. The reply lists the jobs that are no longer theirs',
+    summary: 'Report where drivers are. The reply lists the jobs that were lost or changed',
     body: z.object({ items: z.array(positionReportSchema).max(MAX_POSITIONS_PER_REPORT) }),
-    reply: z.object({ lostJobs: z.array(idSchema) }),
+    reply: z.object({
+      lostJobs: z.array(idSchema),
+      /** Each reported job that its sender has ever changed, with its present revision. */
+      changedJobs: z.array(offerSchema.pick({ id: true, revision: true })),
+    }),
   },
   failOrder: {
     method: 'POST',

@@ -10,6 +10,10 @@ const featuresSchema = z.object({
   paynow: z.boolean().default(true),
   /** Codes by text message, and so accounts with a phone number. */
   sms: z.boolean().default(true),
+  /** The fleet's drivers ask for a drop-off's PIN. */
+  pins: z.boolean().default(false),
+  /** The fleet follows a change to a job that a driver already holds. */
+  changesUnderWay: z.boolean().default(false),
 });
 export type Features = z.infer<typeof featuresSchema>;
 

@@ -10,7 +10,7 @@ import {
   pageQuery,
   type Endpoints,
 } from './endpoint.ts';
-import { paymentSchema, refundSchema } from './payments.ts';
+import { billingFields, billingSchema, paymentSchema, refundSchema } from './payments.ts';
 import { legSchema } from './places.ts';
 import { plannedStopSchema, termsSchema } from './quotes.ts';
 
@@ -24,6 +24,10 @@ export const stopSchema = plannedStopSchema.extend({
   finishedAt: instantSchema.nullable(),
   failureReason: z.string().nullable(),
   proofPhotoUrl: z.string().nullable(),
+  /** For a drop-off that `needsPin`. The fleet never sees it. */
+  pin: z.string().nullable().default(null),
+  /** Who took the parcel, if the driver said. */
+  receivedBy: z.string().nullable().default(null),
 });
 export type Stop = z.infer<typeof stopSchema>;
 
@@ -32,8 +36,23 @@ export const driverSchema = z.object({
   name: z.string(),
   plate: z.string(),
   vehicle: vehicleSchema,
+  /** If the fleet gave one, until the order ends. */
+  phone: z.string().nullable().default(null),
 });
 export type Driver = z.infer<typeof driverSchema>;
+
+/** Something that the customer asked a paid order to become. Its id is its quote's. */
+export const orderChangeSchema = z.object({
+  id: idSchema,
+  /** A dearer change is `pending` until its difference is paid. Any other is `applied` at once. */
+  status: z.enum(['pending', 'applied', 'lapsed']),
+  /** The order's total with this change. */
+  totalCents: z.int(),
+  differenceCents: z.int(),
+  createdAt: instantSchema,
+  payBy: instantSchema,
+});
+export type OrderChange = z.infer<typeof orderChangeSchema>;
 
 export const orderSchema = termsSchema.extend({
   id: idSchema,
@@ -43,6 +62,11 @@ export const orderSchema = termsSchema.extend({
   reference: z.string(),
   /** Rises with every change, so that a client can tell the newer of two copies. */
   version: z.int(),
+  /** Rises with each of `changes` that is applied. */
+  revision: z.int().default(1),
+  /** Oldest first. Only the last can be pending. */
+  changes: z.array(orderChangeSchema).default([]),
+  billing: billingSchema.default({}),
   status: orderStatusSchema,
   stops: z.array(stopSchema),
   timeline: z.array(z.object({ move: orderMoveSchema, at: instantSchema })),
@@ -54,9 +78,12 @@ export const orderSchema = termsSchema.extend({
   endedAt: instantSchema.nullable(),
   driverId: z.string().nullable(),
   driver: driverSchema.nullable(),
-  /** The one payment that paid for the order. A total of 0 has none. */
+  /** The payment that paid for the booking. A total of 0 has none. */
   paymentId: idSchema.nullable(),
   payment: paymentSchema.nullable(),
+  /** That payment, and then those that paid for changes. */
+  payments: z.array(paymentSchema).default([]),
+  /** Of all of `payments`. Those for a `change` are already taken off the total. */
   refunds: z.array(refundSchema),
   pointsEarned: z.int(),
 });
@@ -68,7 +95,7 @@ export const ordersApi = {
     path: '/orders',
     access: 'customer',
     summary: 'Book a quote. Repeating the call gives the same order',
-    body: z.object({ quoteId: idSchema }),
+    body: z.object({ quoteId: idSchema, billing: billingFields.optional() }),
     reply: orderSchema,
   },
   list: {
@@ -91,9 +118,18 @@ export const ordersApi = {
     method: 'GET',
     path: '/orders/:id/route',
     access: 'customer',
-    summary: 'The roads between an order’s stops, which never change',
+    summary: 'The roads between an order’s stops, which change only with its revision',
     params: idParams,
     reply: z.object({ legs: z.array(legSchema) }),
+  },
+  change: {
+    method: 'POST',
+    path: '/orders/:id/changes',
+    access: 'customer',
+    summary: 'Make a quoted change, or if it costs more start to. Safe to repeat',
+    params: idParams,
+    body: z.object({ quoteId: idSchema }),
+    reply: orderSchema,
   },
   cancel: {
     method: 'POST',
@@ -103,4 +139,8 @@ export const ordersApi = {
     params: idParams,
     reply: orderSchema,
   },
+} as const satisfies Endpoints;
+
+export const supportOrdersApi = {
+  get: { ...ordersApi.get, path: '/partner/support/orders/:id', access: 'support' },
 } as const satisfies Endpoints;

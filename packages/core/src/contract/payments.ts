@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { opaqueId } from '../fields/text.ts';
+import { lineField, opaqueId, optionalField } from '../fields/text.ts';
+import { orderTypeSchema } from '../orders/schedule.ts';
 import { declineSchema } from '../payments/declines.ts';
+import { priceSchema } from '../pricing/price.ts';
+import { vehicleSchema } from '../pricing/vehicles.ts';
 import {
   doneSchema,
   idParams,
@@ -47,7 +50,12 @@ export const paymentSchema = z.object({
 export type Payment = z.infer<typeof paymentSchema>;
 
 /** What opens the processor's sheet. */
-export const sheetSessionSchema = z.object({ url: z.string(), secret: z.string() });
+export const sheetSessionSchema = z.object({
+  url: z.string(),
+  secret: z.string(),
+  /** The processor's own payment page, if it has one. */
+  pageUrl: z.string().optional(),
+});
 export type SheetSession = z.infer<typeof sheetSessionSchema>;
 
 export const payNowQrSchema = z.object({
@@ -67,12 +75,25 @@ export const attemptSchema = paymentSchema.extend({
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
+const REFUND_REASONS = [
+  // Of money that paid for an order
+  'cancelled',
+  'no_driver',
+  'support',
+  'change',
+  // Of money that paid for nothing, which `cancelled` can be too
+  'late',
+  'twice',
+  'wrong_amount',
+  'change_lapsed',
+] as const;
+
 export const refundSchema = z.object({
   id: idSchema,
   paymentId: idSchema,
   /** `failed` means that it has been passed to support. */
   status: z.enum(['pending', 'done', 'failed']),
-  reason: z.enum(['cancelled', 'no_driver', 'support', 'late', 'twice', 'wrong_amount']),
+  reason: z.enum(REFUND_REASONS),
   amountCents: z.int(),
   createdAt: instantSchema,
 });
@@ -88,12 +109,54 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+/** What a customer may have printed on an order's receipts. */
+export const billingFields = z.object({
+  companyName: optionalField(lineField('the company name', 100)),
+  /** The customer's own, such as a purchase order's number. */
+  reference: optionalField(lineField('your reference', 60)),
+});
+export type Billing = z.output<typeof billingFields>;
+
+export const billingSchema = z.object({
+  companyName: z.string().optional(),
+  reference: z.string().optional(),
+}) satisfies z.ZodType<Billing>;
+
+/** All that a receipt says. It never changes: each payment and each refund has one of its own. */
+export const issuedReceiptSchema = receiptSchema.extend({
+  kind: z.enum(['payment', 'refund']),
+  /** A payment is for a `booking` or a `change`, or else has the reason for which it went back. */
+  reason: z.enum(['booking', ...REFUND_REASONS]),
+  orderId: idSchema,
+  orderReference: z.string(),
+  /** A refund's receipt is issued when it starts. The refund itself says whether it has been sent. */
+  refundId: idSchema.nullable(),
+  /** Negative for a refund, as is its tax. */
+  amountCents: z.int(),
+  customerName: z.string(),
+  billing: billingSchema,
+  /** Null if a voucher covered it all. */
+  paidWith: paymentSchema.pick({ id: true, method: true, card: true }).nullable(),
+  /** The order as a booking or a change left it. */
+  trip: z
+    .object({
+      type: orderTypeSchema,
+      vehicle: vehicleSchema,
+      price: priceSchema,
+      /** Each stop's address and unit, from the pickup. */
+      route: z.array(z.string()),
+    })
+    .nullable(),
+});
+export type IssuedReceipt = z.infer<typeof issuedReceiptSchema>;
+
 export const paymentsApi = {
   create: {
     method: 'POST',
     path: '/payments',
     access: 'customer',
-    summary: 'Start paying for an order. Repeating the call gives the same attempt until it fails',
+    summary:
+      'Start paying for an order, or for its change. Repeating the call gives the same attempt until it fails',
     body: z.object({ orderId: idSchema, method: paymentMethodSchema }),
     reply: attemptSchema,
   },
@@ -101,9 +164,13 @@ export const paymentsApi = {
     method: 'GET',
     path: '/payments/:id',
     access: 'customer',
-    summary: 'A payment, as last heard of',
+    summary: 'A payment as last heard of, with its refunds',
     params: idParams,
-    reply: paymentSchema,
+    reply: paymentSchema.extend({
+      orderReference: z.string(),
+      createdAt: instantSchema,
+      refunds: z.array(refundSchema),
+    }),
   },
   check: {
     method: 'POST',
@@ -125,9 +192,17 @@ export const paymentsApi = {
     method: 'GET',
     path: '/orders/:id/receipt',
     access: 'customer',
-    summary: 'What a paid order’s receipt adds to the order',
+    summary: 'The number, date and tax of a paid order’s first receipt',
     params: idParams,
     reply: receiptSchema,
+  },
+  receipts: {
+    method: 'GET',
+    path: '/orders/:id/receipts',
+    access: 'customer',
+    summary: 'The receipts for an order’s payments and refunds, oldest first',
+    params: idParams,
+    reply: pageOf(issuedReceiptSchema),
   },
   refundPreview: {
     method: 'GET',
@@ -138,6 +213,8 @@ export const paymentsApi = {
     reply: z.object({
       amountCents: z.int(),
       payment: paymentSchema.nullable(),
+      /** What would go back to each payment. A changed order can have several. */
+      shares: z.array(z.object({ payment: paymentSchema, amountCents: z.int() })),
       returnsVoucher: z.boolean(),
     }),
   },
@@ -191,8 +268,12 @@ export const supportPaymentsApi = {
       key: opaqueId(100),
       amountCents: z.int().positive('Refund at least one cent.').optional(),
     }),
-    /** Null for an order whose total was 0, which only gets its voucher back. */
-    reply: z.object({ refund: refundSchema.nullable() }),
+    reply: z.object({
+      /** The first of `refunds`. An order whose total was 0 has none, and gets its voucher back. */
+      refund: refundSchema.nullable(),
+      /** One for each payment that the amount goes back to, newest payment first. */
+      refunds: z.array(refundSchema),
+    }),
   },
   failedRefunds: {
     method: 'GET',

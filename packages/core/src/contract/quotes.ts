@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { optionalField } from '../fields/text.ts';
 import { orderTypeSchema } from '../orders/schedule.ts';
 import { stopDetailsSchema, stopFields, stopListOf } from '../orders/stops.ts';
 import { parcelsSchema } from '../pricing/parcel.ts';
@@ -37,9 +38,12 @@ export const plannedStopSchema = stopDetailsSchema.extend({
 export const quoteSchema = termsSchema.extend({
   id: idSchema,
   /** In driving order. */
-  stops: z.array(plannedStopSchema),
+  stops: z.array(plannedStopSchema.extend({ id: idSchema.optional() })),
   legs: z.array(legSchema),
   expiresAt: instantSchema,
+  /** Only a change has these: its order, and its total less that order's, which may be negative. */
+  orderId: idSchema.optional(),
+  differenceCents: z.int().optional(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
@@ -48,15 +52,18 @@ export const quotesApi = {
     method: 'POST',
     path: '/quotes',
     access: 'customer',
-    summary: 'Fix a price for 10 minutes',
+    summary: 'Fix a price for 10 minutes: of a booking, or with `orderId` of a change',
     body: z.object({
       type: orderTypeSchema,
       vehicle: vehicleSchema,
-      stops: stopListOf(stopFields),
+      /** In a change, a stop that stays carries its `id`. */
+      stops: stopListOf(stopFields.extend({ id: optionalField(z.string()) })),
+      /** A change that names none keeps the order's. */
       parcels: parcelsSchema,
       optimise: z.boolean().default(false),
       scheduledAt: instantSchema.nullish(),
       voucherId: idSchema.nullish(),
+      orderId: idSchema.nullish(),
     }),
     reply: quoteSchema,
   },

@@ -1,6 +1,7 @@
 import { formatCode } from '../codes.ts';
 import type { News } from '../contract/notifications.ts';
 import type { Stop } from '../contract/orders.ts';
+import { formatMoney } from '../money.ts';
 import { formatDateTime, type Instant } from '../time.ts';
 import { deliveredCount, isAllDelivered } from './phase.ts';
 import type { OrderMove, OrderStatus } from './status.ts';
@@ -8,7 +9,8 @@ import { stopName } from './stops.ts';
 import { tabOf } from './tabs.ts';
 
 /** A change of status, or something that the customer should hear of between two of them. */
-export type Happening = OrderMove | 'start_search' | 'reach_pickup' | 'finish_drop';
+export type Happening =
+  OrderMove | 'start_search' | 'reach_pickup' | 'finish_drop' | 'change' | 'lapse_change';
 
 /** An order as the happening leaves it. */
 export interface NewsFacts {
@@ -16,7 +18,8 @@ export interface NewsFacts {
   reference: string;
   status: OrderStatus;
   scheduledAt: Instant | null;
-  paymentId: string | null;
+  /** What the happening has started to refund. */
+  refundCents: number;
   /** In driving order, from the pickup. */
   stops: readonly Pick<Stop, 'status'>[];
 }
@@ -37,8 +40,8 @@ function dropWording({ stops }: NewsFacts): Wording {
     : { title: `${stopName(seq)} not delivered`, rest };
 }
 
-function refundNote({ paymentId }: NewsFacts): string {
-  return paymentId ? ' We have started your full refund.' : '';
+function refundNote({ refundCents }: NewsFacts): string {
+  return refundCents > 0 ? ' We have started your full refund.' : '';
 }
 
 const WORDING: Record<Happening, (order: NewsFacts, now: Instant) => Wording> = {
@@ -70,6 +73,17 @@ const WORDING: Record<Happening, (order: NewsFacts, now: Instant) => Wording> = 
     ...(isAllDelivered(stops)
       ? { title: 'Delivery complete', rest: 'is finished. Open it to see each drop-off.' }
       : { title: deliveredCount(stops), rest: 'has ended. Support can help with the rest.' }),
+  }),
+  change: ({ refundCents }) => ({
+    title: 'Order changed',
+    rest:
+      refundCents > 0
+        ? `has been changed. We have started your refund of ${formatMoney(refundCents)}.`
+        : 'has been changed.',
+  }),
+  lapse_change: () => ({
+    title: 'Change not made',
+    rest: 'goes on as it was, because your change was not paid for while it could be made.',
   }),
   cancel: (order) => ({ title: 'Order cancelled', rest: `is cancelled.${refundNote(order)}` }),
   find_no_driver: (order) => ({

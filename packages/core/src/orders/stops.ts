@@ -8,6 +8,9 @@ import { windowField, windowSchema } from './window.ts';
 export const MAX_DROPS = 24;
 export const TOO_MANY_DROPS = `A booking takes at most ${MAX_DROPS} drop-offs.`;
 
+export const PIN_LENGTH = 4;
+export const MAX_PIN_TRIES = 5;
+
 /** Who to meet at a stop, and where in the building. */
 export const contactFields = z.object({
   contactName: lineField('a contact name', 80),
@@ -26,6 +29,8 @@ export const stopFields = latLngSchema.extend({
   /** What to hand over here: "2 pandan cakes". */
   item: optionalField(lineField('the item', 300)),
   window: windowField.optional(),
+  /** The driver needs a PIN from the recipient to finish this drop-off. */
+  needsPin: z.boolean().optional(),
   /** The other recipients at a stop that was merged from several at one place. */
   mergedContacts: z.array(contactFields).max(MAX_DROPS).optional(),
 });
@@ -42,6 +47,7 @@ export const stopDetailsSchema = latLngSchema.extend({
   reference: z.string().optional(),
   item: z.string().optional(),
   window: windowSchema.optional(),
+  needsPin: z.boolean().optional(),
   mergedContacts: z
     .array(
       z.object({ contactName: z.string(), contactPhone: z.string(), unit: z.string().optional() }),

@@ -32,6 +32,7 @@ export const WHY_UNWANTED: Partial<Record<Refund['reason'], string>> = {
   cancelled: 'arrived after the order was cancelled, so no driver was sent',
   twice: 'arrived when the order was already paid',
   wrong_amount: 'was not the amount due, so it did not pay for the order',
+  change_lapsed: 'arrived after your change had lapsed, so the change was not made',
 };
 
 export type RefundState = Pick<Refund, 'status' | 'amountCents'>;

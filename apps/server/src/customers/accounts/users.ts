@@ -40,10 +40,14 @@ const selectUser = prepared((db, { id, lock }: { id: string; lock?: 'lock' }) =>
   return lock ? query.for('no key update') : query;
 });
 
+export function accountDeleted(): Refusal {
+  return new Refusal('signed_out', 'This account has been deleted.');
+}
+
 /** `lock` holds the row to the end of the transaction, against changes and against deletion. */
 export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRow> {
   const [user] = await selectUser(db, { id, lock });
-  if (!user) throw new Refusal('signed_out', 'This account has been deleted.');
+  if (!user) throw accountDeleted();
   return user;
 }
 

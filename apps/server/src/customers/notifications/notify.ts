@@ -1,27 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import type { News, Notification } from '@hantar/core';
 import { and, eq, not } from 'drizzle-orm';
-import { inserter } from '../../platform/database/prepared.ts';
 import type { Work } from '../../platform/work.ts';
 import { notifications, type NotificationRow } from './tables.ts';
 
 export type { News };
 
-const insertNotification = inserter(notifications);
-
 export function presentNotification({ position, series, ...row }: NotificationRow): Notification {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-/** Stores a notification with the change that it reports, and shows it after the commit. */
-export async function notify(work: Work, userId: string, news: News): Promise<Notification> {
-  if (news.series) {
-    await work.db
-      .delete(notifications)
-      .where(and(eq(notifications.userId, userId), eq(notifications.series, news.series)));
-  }
-  const row = await insertNotification(work.db, { ...news, userId, createdAt: work.now });
-  const notification = presentNotification(row);
+/** Has a notification stored with the transaction's waiting writes, and shown after the commit. */
+export function queueNews(work: Work, userId: string, news: News): Notification {
+  const { title, body, link, orderId = null, series = null } = news;
+  const row = { id: randomUUID(), userId, orderId, link, title, body, read: false };
+  if (series) work.writes.delete(notifications, { userId, series });
+  work.writes.insert(notifications, { ...row, series, createdAt: work.now });
+  const notification = { ...row, createdAt: work.now.toISOString() };
   work.tell(userId, { type: 'notification', notification });
+  return notification;
+}
+
+/** Stores a notification at once, so that the rest of the transaction can read it. */
+export async function notify(work: Work, userId: string, news: News): Promise<Notification> {
+  const notification = queueNews(work, userId, news);
+  await work.writes.send();
   return notification;
 }
 

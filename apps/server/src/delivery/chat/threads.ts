@@ -5,7 +5,7 @@ import { withdrawNews } from '../../customers/notifications/notify.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { newestFirst } from '../../platform/database/paging.ts';
 import type { Work } from '../../platform/work.ts';
-import { drivers } from '../dispatch/tables.ts';
+import { drivers } from '../../ordering/orders/tables.ts';
 import { messages, type MessageRow } from './tables.ts';
 
 export type Thread = Pick<MessageRow, 'userId' | 'threadId'>;

@@ -1,23 +1,35 @@
-import { dispatchApi, DONE, MAX_PROOF_BYTES, type Job, type LatLng, type Leg } from '@hantar/core';
-import type { Services, Subject } from '../../platform/services.ts';
-import type { Work } from '../../platform/work.ts';
-import { readPhoto } from '../tracking/proofs.ts';
-import { getJob, listHeldJobs, listOffers } from './jobs.ts';
 import {
-  dropOut,
-  failForLostDriver,
-  scheduleSearch,
-  searchEnd,
-  searchStart,
-  takeJob,
-} from './matching.ts';
-import { arrive, attachProof, depart, failDrop, finishStop } from './steps.ts';
+  dispatchApi,
+  DONE,
+  isRefusal,
+  MAX_PROOF_BYTES,
+  type Job,
+  type LatLng,
+  type Leg,
+} from '@hantar/core';
+import type { Geo } from '@hantar/geo';
+import { editOrder, type Decision } from '../../ordering/orders/edit.ts';
+import type { OrderFile } from '../../ordering/orders/file.ts';
+import { stopOrder } from '../../ordering/orders/life.ts';
+import type { Subject } from '../../platform/services.ts';
+import { readPhoto } from '../tracking/proofs.ts';
+import { getJob, listHeldJobs, listOffers, presentJob } from './jobs.ts';
+import { dropOut, takeJob } from './matching.ts';
+import {
+  arrive,
+  attachProof,
+  depart,
+  failDrop,
+  finishStop,
+  openVisit,
+  type StopCall,
+  type Visit,
+} from './steps.ts';
 
 /** Room for the largest photo in Base64. */
 const PROOF_BODY_LIMIT = MAX_PROOF_BYTES * 1.5;
 
-async function planApproach({ db, geo }: Services, id: string, from?: LatLng): Promise<Leg | null> {
-  const { pickup } = await getJob(db, id);
+async function planApproach(geo: Geo, pickup: LatLng, from?: LatLng): Promise<Leg | null> {
   if (!from || geo.whyUnserved(from)) return null;
   const { legs } = await geo.plan([from, pickup], { optimise: false });
   return legs[0] ?? null;
@@ -25,10 +37,16 @@ async function planApproach({ db, geo }: Services, id: string, from?: LatLng): P
 
 export const dispatchSubject: Subject = {
   mount(router, services) {
-    const { db, transact } = services;
-    async function change(id: string, run: (work: Work) => Promise<void>): Promise<Job> {
-      await transact(run);
-      return getJob(db, id);
+    const { db, geo, turns } = services;
+
+    async function editJob(id: string, decide: Decision<OrderFile, unknown>): Promise<Job> {
+      const { file, result } = await editOrder(services, { id }, decide);
+      if (isRefusal(result)) throw result;
+      return presentJob(file.order, file.stops);
+    }
+
+    function atStop(call: StopCall & { id: string }, step: Decision<Visit, unknown>): Promise<Job> {
+      return editJob(call.id, (work, file) => step(work, openVisit(file, call)));
     }
 
     router.handle(dispatchApi.offers, async ({ query }) => ({
@@ -39,44 +57,40 @@ export const dispatchSubject: Subject = {
     router.handle(dispatchApi.job, ({ params }) => getJob(db, params.id));
 
     router.handle(dispatchApi.take, async ({ params: { id }, body }) => {
-      const { driverId, from, ...driver } = body;
-      const approach = await planApproach(services, id, from);
-      return change(id, (work) => takeJob(work, id, { id: driverId, ...driver }, approach));
+      const job = await getJob(db, id);
+      const { driverId, from, revision = job.revision, phone = null, ...details } = body;
+      const driver = { id: driverId, ...details, phone };
+      const approach = await planApproach(geo, job.pickup, from);
+      return editJob(id, (work, file) => takeJob(work, file, { driver, revision, approach }));
     });
     router.handle(dispatchApi.dropOut, async ({ params, body }) => {
-      await transact((work) => dropOut(work, params.id, body.driverId));
+      await editOrder(services, params, (work, file) => dropOut(work, file, body.driverId));
       return DONE;
     });
 
-    router.handle(dispatchApi.arrive, ({ params, body }) =>
-      change(params.id, (work) => arrive(work, { ...params, ...body })),
-    );
+    router.handle(dispatchApi.arrive, ({ params, body }) => atStop({ ...params, ...body }, arrive));
     router.handle(
       dispatchApi.uploadProof,
-      async ({ params, body: { driverId, image } }) => {
-        const photo = await readPhoto(image);
-        await transact((work) => attachProof(work, { ...params, driverId }, photo));
+      async ({ params, body }) => {
+        const photo = await turns.take(`driver ${body.driverId}`, () => readPhoto(body.image));
+        await atStop({ ...params, ...body }, (work, visit) => attachProof(work, visit, photo));
         return DONE;
       },
       { bodyLimit: PROOF_BODY_LIMIT },
     );
     router.handle(dispatchApi.finish, ({ params, body }) =>
-      change(params.id, (work) => finishStop(work, { ...params, ...body })),
+      atStop({ ...params, ...body }, (work, visit) => finishStop(work, visit, body)),
     );
-    router.handle(dispatchApi.failDrop, ({ params, body: { driverId, reason } }) =>
-      change(params.id, (work) => failDrop(work, { ...params, driverId }, reason)),
+    router.handle(dispatchApi.failDrop, ({ params, body }) =>
+      atStop({ ...params, ...body }, (work, visit) => failDrop(work, visit, body.reason)),
     );
     router.handle(dispatchApi.depart, ({ params: { id }, body }) =>
-      change(id, (work) => depart(work, id, body.driverId)),
+      editJob(id, (work, file) => depart(work, file, body.driverId)),
     );
 
     router.handle(dispatchApi.failOrder, async ({ params }) => {
-      await transact((work) => failForLostDriver(work, params.id));
+      await editOrder(services, params, stopOrder);
       return DONE;
     });
   },
-
-  timers: [searchStart, searchEnd],
-
-  reactions: { 'order.moved': (work, { order }) => scheduleSearch(work, order) },
 };

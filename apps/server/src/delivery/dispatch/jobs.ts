@@ -18,8 +18,9 @@ import type { Services } from '../../platform/services.ts';
 
 const MAX_OFFERS = 100;
 
-function presentJob(order: OrderRow, route: StopRow[]): Job {
-  const stops = route.map(({ seq, status, finishedAt, leg, details }) => ({
+export function presentJob(order: OrderRow, route: StopRow[]): Job {
+  const stops = route.map(({ id, seq, status, finishedAt, leg, details }) => ({
+    id,
     seq,
     status,
     finishedAt: finishedAt?.toISOString() ?? null,
@@ -32,6 +33,7 @@ function presentJob(order: OrderRow, route: StopRow[]): Job {
   const assignment = order.timeline.findLast(({ move }) => move === 'assign');
   return {
     id: order.id,
+    revision: order.revision,
     reference: order.reference,
     type: order.type,
     vehicle: order.vehicle,

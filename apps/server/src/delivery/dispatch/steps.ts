@@ -1,126 +1,153 @@
-import { formatCode, formatDateTime, isUnderWay, nextStop, Refusal, stopName } from '@hantar/core';
-import { eq } from 'drizzle-orm';
-import { notify } from '../../customers/notifications/notify.ts';
-import { moveOrder } from '../../ordering/orders/moves.ts';
-import { getOrder, getStops, saveOrder } from '../../ordering/orders/store.ts';
-import { stops, type OrderRow, type StopRow } from '../../ordering/orders/tables.ts';
+/** What a driver does at a job's stops. Each step changes nothing when it is repeated. */
+import {
+  formatDateTime,
+  isUnderWay,
+  MAX_PIN_TRIES,
+  nextStop,
+  Refusal,
+  stopName,
+} from '@hantar/core';
+import type { OrderFile } from '../../ordering/orders/file.ts';
+import { moveOrder, report } from '../../ordering/orders/life.ts';
+import type { StopRow } from '../../ordering/orders/tables.ts';
 import type { Work } from '../../platform/work.ts';
 import { proofPathOf, saveProof, type Photo } from '../tracking/proofs.ts';
 
-export interface StopKey {
-  id: string;
-  seq: number;
+export interface StopCall {
   driverId: string;
+  seq: number;
+  /** The revision of the job from which the driver has `seq`. By default, the one that they took. */
+  revision?: number;
 }
 
 /** A driver's business at one stop of a locked order. */
-interface Visit {
-  order: OrderRow;
-  route: StopRow[];
+export interface Visit {
+  file: OrderFile;
   stop: StopRow;
 }
 
-type StopChanges = Partial<Pick<StopRow, 'status' | 'failureReason' | 'proofPhotoUrl'>>;
-
-async function lockOwnOrder({ db }: Work, id: string, driverId: string): Promise<OrderRow> {
-  const order = await getOrder(db, { id }, 'lock');
+function requireOwnJob({ order }: OrderFile, driverId: string): void {
   if (order.driverId !== driverId) throw new Refusal('job_gone', 'This is not that driver’s job.');
-  return order;
 }
 
-async function openVisit(work: Work, { id, seq, driverId }: StopKey): Promise<Visit> {
-  const order = await lockOwnOrder(work, id, driverId);
-  const route = await getStops(work.db, id);
-  const stop = route[seq];
+/** Finds the stop that the driver means, which a change may have moved or removed. */
+export function openVisit(file: OrderFile, { driverId, seq, revision = 1 }: StopCall): Visit {
+  const { order } = file;
+  requireOwnJob(file, driverId);
+  const stop = file.stops[seq];
+  if (revision < (stop ? (stop.movedIn ?? 0) : order.revision)) {
+    const message = `The sender has changed stop ${seq}. Fetch the job, and send its revision.`;
+    throw new Refusal('job_changed', message, 'revision');
+  }
   if (!stop) throw new Refusal('not_found', 'This job has no such stop.');
-  return { order, route, stop };
+  if (!stop.finishedAt && !isUnderWay(order.status))
+    throw new Refusal('job_gone', 'This order has ended.');
+  return { file, stop };
 }
 
-function requireNext({ order, route, stop }: Visit): void {
+function requireNext({ file, stop }: Visit): void {
   if (stop.finishedAt) throw new Refusal('wrong_status', `${stopName(stop.seq)} is finished.`);
-  if (!isUnderWay(order.status)) throw new Refusal('job_gone', 'This order has ended.');
-  const next = nextStop(route) ?? stop;
+  const next = nextStop(file.stops) ?? stop;
   if (next !== stop) throw new Refusal('wrong_status', `${stopName(next.seq)} comes first.`);
 }
 
-async function leavePickup(work: Work, order: OrderRow): Promise<OrderRow> {
-  return order.status === 'picked_up' ? moveOrder(work, order, 'depart') : order;
-}
-
-/** Saves a change to the next stop, and returns the order as that leaves it. */
-async function saveStop(work: Work, visit: Visit, changes: StopChanges): Promise<OrderRow> {
-  const finishedAt = changes.status === 'arrived' ? null : work.now;
-  await work.db
-    .update(stops)
-    .set({ ...changes, finishedAt })
-    .where(eq(stops.id, visit.stop.id));
-  return leavePickup(work, await saveOrder(work, visit.order.id));
-}
-
-async function tellOwner(work: Work, order: OrderRow, title: string, rest: string): Promise<void> {
-  const body = `Order ${formatCode(order.reference)} ${rest}`;
-  await notify(work, order.userId, { title, body, orderId: order.id, link: `/track/${order.id}` });
+function leavePickup(work: Work, file: OrderFile): void {
+  if (file.order.status === 'picked_up') moveOrder(work, file, 'depart');
 }
 
 /** The last drop-off ends the order. */
-async function closeDrop(work: Work, visit: Visit, changes: StopChanges): Promise<void> {
-  const order = await saveStop(work, visit, changes);
-  const drops = visit.route.slice(1);
-  const name = stopName(visit.stop.seq);
-  if (changes.status === 'failed' && drops.length > 1) {
-    await tellOwner(work, order, `${name} not delivered`, 'has a drop-off that could not be made.');
+function closeDrop(work: Work, { file, stop }: Visit, status: 'done' | 'failed'): void {
+  leavePickup(work, file);
+  stop.status = status;
+  stop.finishedAt = work.now;
+
+  const drops = file.stops.slice(1);
+  const isLast = stop === drops.at(-1);
+  if (!isLast || (status === 'failed' && drops.length > 1)) report(work, file, 'finish_drop');
+  if (!isLast) return;
+  moveOrder(
+    work,
+    file,
+    drops.some((drop) => drop.status === 'done') ? 'complete' : 'fail_every_drop',
+  );
+}
+
+/** Counts a wrong PIN once, however often its call is repeated. */
+function checkPin(stop: StopRow, pin: string | undefined): Refusal | undefined {
+  if (stop.pin === null) return undefined;
+  if (stop.wrongPins.length < MAX_PIN_TRIES) {
+    if (pin === undefined)
+      return new Refusal('pin_needed', 'Ask the recipient for the PIN.', 'pin');
+    if (pin === stop.pin) return undefined;
+    if (!stop.wrongPins.includes(pin)) stop.wrongPins = [...stop.wrongPins, pin];
   }
-  if (visit.stop !== drops.at(-1)) return;
-  const isAnyDone = [changes, ...drops].some(({ status }) => status === 'done');
-  await moveOrder(work, order, isAnyDone ? 'complete' : 'fail_every_drop');
+  const triesLeft = MAX_PIN_TRIES - stop.wrongPins.length;
+  return triesLeft > 0
+    ? new Refusal('wrong_pin', `That is not the PIN. Tries left: ${triesLeft}.`, 'pin')
+    : new Refusal('pin_locked', 'There have been too many wrong PINs. Fail this drop-off.');
 }
 
-export async function arrive(work: Work, key: StopKey): Promise<void> {
-  const visit = await openVisit(work, key);
-  if (visit.stop.status !== 'pending') return;
+export function arrive(work: Work, visit: Visit): void {
+  const { file, stop } = visit;
+  if (stop.status !== 'pending') return;
   requireNext(visit);
-  const order = await saveStop(work, visit, { status: 'arrived' });
-  if (key.seq === 0) await tellOwner(work, order, 'Driver has arrived', 'is ready to hand over.');
+  leavePickup(work, file);
+  stop.status = 'arrived';
+  if (stop.seq === 0) report(work, file, 'reach_pickup');
 }
 
-export async function attachProof(work: Work, key: StopKey, photo: Photo): Promise<void> {
-  const visit = await openVisit(work, key);
+export async function attachProof(work: Work, visit: Visit, photo: Photo): Promise<void> {
   // A photo is evidence, so it cannot change once the stop is finished.
   if (visit.stop.finishedAt && visit.stop.proofPhotoUrl) return;
   requireNext(visit);
   await saveProof(work.db, visit.stop, photo);
 }
 
-export async function finishStop(work: Work, key: StopKey): Promise<void> {
-  const visit = await openVisit(work, key);
-  if (visit.stop.status === 'done') return;
-  requireNext(visit);
-  const changes = {
-    status: 'done',
-    proofPhotoUrl: await proofPathOf(work.db, visit.stop),
-  } as const;
-
-  if (key.seq > 0) {
-    if (!changes.proofPhotoUrl) throw new Refusal('proof_needed', 'Upload the photo first.');
-    return closeDrop(work, visit, changes);
-  }
-  const slot = visit.order.scheduledAt;
+function pickUp(work: Work, { file, stop }: Visit): void {
+  const slot = file.order.scheduledAt;
   if (slot && work.now < slot) {
     throw new Refusal('too_early', `This pickup is booked for ${formatDateTime(slot)}.`);
   }
-  await moveOrder(work, await saveStop(work, visit, changes), 'pick_up');
+  stop.status = 'done';
+  stop.finishedAt = work.now;
+  moveOrder(work, file, 'pick_up');
 }
 
-export async function failDrop(work: Work, key: StopKey, failureReason: string): Promise<void> {
-  const visit = await openVisit(work, key);
-  if (key.seq === 0) throw new Refusal('invalid', 'To give up on a pickup, drop out.', 'seq');
-  if (visit.stop.status === 'failed') return;
+/** The refusal of a PIN is returned, not thrown, so that the try is counted. */
+export async function finishStop(
+  work: Work,
+  visit: Visit,
+  { pin, receivedBy }: { pin?: string; receivedBy?: string },
+): Promise<Refusal | undefined> {
+  const { stop } = visit;
+  if (stop.status === 'done') return undefined;
   requireNext(visit);
-  const proofPhotoUrl = await proofPathOf(work.db, visit.stop);
-  await closeDrop(work, visit, { status: 'failed', failureReason, proofPhotoUrl });
+  const proofPhotoUrl = await proofPathOf(work.db, stop);
+  if (stop.seq > 0 && !proofPhotoUrl) throw new Refusal('proof_needed', 'Upload the photo first.');
+  const refusal = checkPin(stop, pin);
+  if (refusal) return refusal;
+
+  stop.proofPhotoUrl = proofPhotoUrl;
+  if (stop.seq === 0) {
+    pickUp(work, visit);
+  } else {
+    stop.receivedBy = receivedBy ?? null;
+    closeDrop(work, visit, 'done');
+  }
+  return undefined;
 }
 
-export async function depart(work: Work, id: string, driverId: string): Promise<void> {
-  const order = await lockOwnOrder(work, id, driverId);
-  if (!order.timeline.some(({ move }) => move === 'depart')) await moveOrder(work, order, 'depart');
+export async function failDrop(work: Work, visit: Visit, reason: string): Promise<void> {
+  const { stop } = visit;
+  if (stop.seq === 0) throw new Refusal('invalid', 'To give up on a pickup, drop out.', 'seq');
+  if (stop.status === 'failed') return;
+  requireNext(visit);
+  stop.proofPhotoUrl = await proofPathOf(work.db, stop);
+  stop.failureReason = reason;
+  closeDrop(work, visit, 'failed');
+}
+
+export function depart(work: Work, file: OrderFile, driverId: string): void {
+  requireOwnJob(file, driverId);
+  if (!file.order.timeline.some(({ move }) => move === 'depart')) moveOrder(work, file, 'depart');
 }

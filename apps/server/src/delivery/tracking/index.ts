@@ -12,11 +12,9 @@ export const trackingSubject: Subject = {
     const { db } = services;
     const positions = positionsOf(services);
 
-    router.handle(
-      dispatchApi.reportPositions,
-      async ({ body }) => ({ lostJobs: await positions.report(body.items) }),
-      { bodyLimit: REPORT_BODY_LIMIT },
-    );
+    router.handle(dispatchApi.reportPositions, ({ body }) => positions.report(body.items), {
+      bodyLimit: REPORT_BODY_LIMIT,
+    });
 
     router.handle(api.tracking.snapshot, async ({ userId, params: { id } }) => {
       const order = await getOrder(db, { id, userId });
@@ -44,6 +42,10 @@ export const trackingSubject: Subject = {
   },
 
   reactions: {
+    async 'order.changed'(work, { order }) {
+      if (order.driverId) work.signals.push({ kind: 'revised', orderId: order.id });
+    },
+
     async 'order.moved'(work, { order, move }) {
       if (move === 'drop_out' || hasEnded(order.status)) {
         work.signals.push({ kind: 'released', orderId: order.id });

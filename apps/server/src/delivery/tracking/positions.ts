@@ -1,5 +1,12 @@
 import { EventEmitter, once } from 'node:events';
-import { epochOf, MINUTE, type DriverLocation, type PositionReport } from '@hantar/core';
+import {
+  epochOf,
+  MINUTE,
+  type dispatchApi,
+  type DriverLocation,
+  type PositionReport,
+  type ReplyOf,
+} from '@hantar/core';
 import { and } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { IS_HELD } from '../../ordering/orders/store.ts';
@@ -15,6 +22,8 @@ declare module '../../platform/bus.ts' {
     position_wanted: { orderId: string };
     /** An order's driver no longer holds it. */
     released: { orderId: string };
+    /** An order that a driver holds has a new revision. */
+    revised: { orderId: string };
   }
 }
 
@@ -25,7 +34,7 @@ const HOLDER_LIFE = MINUTE;
 /** How long to wait, in milliseconds, for another process to repeat a fix. */
 const PEER_WAIT = 250;
 
-type Holder = Pick<OrderRow, 'userId' | 'driverId'>;
+type Holder = Pick<OrderRow, 'userId' | 'driverId' | 'revision'>;
 
 interface Fix {
   userId: string;
@@ -35,12 +44,17 @@ interface Fix {
 /** What has happened since a lookup began, which it may have missed. */
 interface Lookup {
   released: Set<string>;
-  spansGap: boolean;
+  isOutdated: boolean;
 }
 
 const selectHolders = prepared((db, { orderIds }: { orderIds: string[] }) =>
   db
-    .select({ id: orders.id, userId: orders.userId, driverId: orders.driverId })
+    .select({
+      id: orders.id,
+      userId: orders.userId,
+      driverId: orders.driverId,
+      revision: orders.revision,
+    })
     .from(orders)
     .where(and(isAnyOf(orders.id, orderIds), IS_HELD)),
 );
@@ -70,21 +84,27 @@ export class Positions {
       this.#fixes.delete(orderId);
       for (const { released } of this.#lookups) released.add(orderId);
     });
+    bus.subscribe('revised', ({ orderId }) => {
+      this.#holders.delete(orderId);
+      for (const lookup of this.#lookups) lookup.isOutdated = true;
+    });
     bus.subscribe('gap', () => {
       this.#holders.clear();
       this.#fixes.clear();
-      for (const lookup of this.#lookups) lookup.spansGap = true;
+      for (const lookup of this.#lookups) lookup.isOutdated = true;
     });
   }
 
-  /** Publishes each fix whose driver holds its order, and returns the orders of the rest. */
-  async report(reports: PositionReport[]): Promise<string[]> {
+  /** Publishes each fix whose driver holds its order, and says which jobs were lost or changed. */
+  async report(reports: PositionReport[]): Promise<ReplyOf<typeof dispatchApi.reportPositions>> {
     const { bus, clock } = this.#services;
     const now = clock.now().getTime();
+    const changedJobs: { id: string; revision: number }[] = [];
     const publish = (report: PositionReport, holder: Holder | undefined): boolean => {
       if (holder?.driverId !== report.driverId) return false;
       const updatedAt = new Date(Math.min(epochOf(report.updatedAt ?? now), now)).toISOString();
       bus.publish({ kind: 'position', userId: holder.userId, location: { ...report, updatedAt } });
+      if (holder.revision > 1) changedJobs.push({ id: report.orderId, revision: holder.revision });
       return true;
     };
 
@@ -92,11 +112,12 @@ export class Positions {
     const unknown = bus.isListening()
       ? reports.filter((report) => !publish(report, this.#holders.get(report.orderId)))
       : reports;
-    if (unknown.length === 0) return [];
+    if (unknown.length === 0) return { lostJobs: [], changedJobs };
     const found = await this.#lookUp(unknown.map(({ orderId }) => orderId));
-    return unknown
+    const lostJobs = unknown
       .filter((report) => !publish(report, found.get(report.orderId)))
       .map(({ orderId }) => orderId);
+    return { lostJobs, changedJobs };
   }
 
   /** The last fix of an order's present driver. A process that has just started asks the others. */
@@ -122,12 +143,12 @@ export class Positions {
   }
 
   async #lookUp(orderIds: string[]): Promise<Map<string, Holder>> {
-    const lookup: Lookup = { released: new Set(), spansGap: false };
+    const lookup: Lookup = { released: new Set(), isOutdated: false };
     this.#lookups.add(lookup);
     const rows = await selectHolders(this.#services.db, { orderIds }).finally(() =>
       this.#lookups.delete(lookup),
     );
-    if (lookup.spansGap) return this.#lookUp(orderIds);
+    if (lookup.isOutdated) return this.#lookUp(orderIds);
 
     const held = rows.filter(({ id }) => !lookup.released.has(id));
     for (const row of held) this.#holders.set(row.id, row);

@@ -131,7 +131,7 @@ describe('positions', () => {
     const positions = new Positions({ ...services, db });
     for (const share of [0.1, 0.2, 0.3]) {
       const fix = { ...onTheWay(share), orderId: id, driverId: driver.driverId, heading: 0 };
-      expect(await positions.report([fix])).toEqual([]);
+      expect((await positions.report([fix])).lostJobs).toEqual([]);
       forbidDatabase();
     }
   });

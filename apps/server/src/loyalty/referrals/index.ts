@@ -62,7 +62,8 @@ export const referralsSubject: Subject = {
       if (referralCode !== undefined) await addCode(work, user.id, referralCode);
     },
 
-    async 'order.moved'(work, { order, move }) {
+    async 'order.moved'(work, { order, customer, move }) {
+      if (!customer.referredBy) return;
       if (move === 'complete') return payReward(work, order);
       if (move !== 'pay' && !hasEnded(order.status)) return;
       // The friend's progress has moved to or from `booked`.

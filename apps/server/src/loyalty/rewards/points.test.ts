@@ -10,7 +10,7 @@ import {
 } from '@hantar/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { getOrder } from '../../ordering/orders/store.ts';
+import { readFile } from '../../ordering/orders/file.ts';
 import { scratchCards } from './tables.ts';
 
 let demo: TestDemo;
@@ -68,8 +68,8 @@ describe('a completed order', () => {
     await demo.drive(id, 'completed');
     await demo.restart();
     await demo.server.services.transact(async (work) => {
-      const order = await getOrder(work.db, { id }, 'lock');
-      await work.raise('order.moved', { order, move: 'complete' });
+      const file = await readFile(work.db, { id });
+      await work.raise('order.moved', { ...file, move: 'complete' });
     });
 
     expect([await balanceOf(customer), await balanceOf(referrer)]).toEqual([320, 300]);

@@ -1,10 +1,8 @@
 /** Saved cards live at the processor, under the customer's id. We store nothing of them. */
-import { api, DONE, type Card } from '@hantar/core';
-import { hasLeft } from '../../customers/accounts/users.ts';
+import { api, DONE } from '@hantar/core';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
-import type { Work } from '../../platform/work.ts';
 import { gatewaysOf } from '../gateways/index.ts';
 
 /** Saving a card tells whether it is good, which is what people with stolen numbers want to know. */
@@ -32,17 +30,3 @@ export const forgetCardsTimer: Timer = {
   kind: 'payment.forget_cards',
   run: (services, userId) => gatewaysOf(services).processor.forgetCustomer(userId),
 };
-
-/**
- * The card to keep with a payment whose lock the caller holds. Money can arrive after its payer has
- * deleted their account, and may have saved its card at the processor too.
- */
-export async function cardToRecord(
-  work: Work,
-  userId: string,
-  card: Card | null,
-): Promise<Card | null> {
-  if (!(await hasLeft(work.db, userId))) return card;
-  await work.schedule(forgetCardsTimer, userId);
-  return null;
-}

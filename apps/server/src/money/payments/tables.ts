@@ -1,6 +1,15 @@
-import type { Card, Decline, GatewayName, Payment, Receipt, Refund } from '@hantar/core';
+import type {
+  Card,
+  Decline,
+  GatewayName,
+  IssuedReceipt,
+  Payment,
+  Receipt,
+  Refund,
+} from '@hantar/core';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   index,
   integer,
   jsonb,
@@ -25,6 +34,8 @@ export const payments = pgTable(
     /** Not a foreign key: a payment outlives an order that was deleted unpaid. */
     orderId: uuid().notNull(),
     orderReference: text().notNull(),
+    /** The change whose difference it is for, if it is not for the booking. */
+    changeId: uuid(),
     method: text().$type<Payment['method']>().notNull(),
     status: text().$type<Payment['status']>().notNull(),
     /** What was asked for, until money arrives. Then it is what arrived. */
@@ -35,12 +46,14 @@ export const payments = pgTable(
     card: jsonb().$type<Card>(),
     decline: text().$type<Decline>(),
     createdAt: instant().notNull(),
+    /** When we ceased to want an intent that the processor has yet to cancel. */
+    givenUpAt: instant(),
     /** When money arrived or we gave up on it. A declined intent stays open until it is cancelled. */
     closedAt: instant(),
   },
   (table) => [index().on(table.orderId), index().on(table.userId)],
 );
-export type PaymentRow = typeof payments.$inferSelect;
+export type PaymentRow = Omit<typeof payments.$inferSelect, 'position'>;
 
 export const refunds = pgTable(
   'refunds',
@@ -68,8 +81,40 @@ export const refunds = pgTable(
       .where(sql`${table.status} = 'failed'`),
   ],
 );
-export type RefundRow = typeof refunds.$inferSelect;
+export type RefundRow = Omit<typeof refunds.$inferSelect, 'position'>;
 
+/** Rows are only ever added, but deleting an account takes the person out of them. */
+export const issuedReceipts = pgTable(
+  'issued_receipts',
+  {
+    /** The receipt's number. */
+    position: bigint({ mode: 'number' })
+      .primaryKey()
+      .default(sql`nextval('receipts_position_seq')`),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    orderId: uuid().notNull(),
+    orderReference: text().notNull(),
+    refundId: uuid(),
+    reason: text().$type<IssuedReceipt['reason']>().notNull(),
+    /** Negative for a refund. */
+    amountCents: integer().notNull(),
+    gst: jsonb().$type<Receipt['gst']>(),
+    operatorName: text().notNull(),
+    customerName: text().notNull(),
+    billing: jsonb().$type<IssuedReceipt['billing']>().notNull(),
+    paidWith: jsonb().$type<IssuedReceipt['paidWith']>(),
+    trip: jsonb().$type<IssuedReceipt['trip']>(),
+    issuedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.orderId), index().on(table.userId, table.issuedAt)],
+);
+export type ReceiptRow = typeof issuedReceipts.$inferSelect;
+
+// Only 0.2.0 writes to the tables below, and it may be running while the database is migrated.
+
+/** Its sequence numbers every receipt, and a trigger copies its rows to `issued_receipts`. */
 export const receipts = pgTable('receipts', {
   orderId: uuid().primaryKey(),
   position: position(),
@@ -78,7 +123,6 @@ export const receipts = pgTable('receipts', {
   issuedAt: instant().notNull(),
 });
 
-/** The webhooks that have been acted on lately. */
 export const gatewayNotices = pgTable(
   'gateway_notices',
   {

@@ -1,31 +1,32 @@
-import { api, canMove, Refusal } from '@hantar/core';
+import { api, canMove, Refusal, type IssuedReceipt } from '@hantar/core';
 import QRCode from 'qrcode';
-import { getOrder } from '../orders/store.ts';
+import { presentPayment, presentReceipt } from '../../money/payments/present.ts';
+import { receiptsOf, sumOf } from '../../money/payments/store.ts';
 import type { Subject } from '../../platform/services.ts';
+import { sharesOf } from '../orders/bills.ts';
+import { readFile } from '../orders/file.ts';
+import { getOrder, type OrderKey } from '../orders/store.ts';
 import { checkAttempts, startAttempt } from './attempts.ts';
-import { forgetCardsTimer, mountCards } from '../../money/payments/cards.ts';
-import { presentPayment } from '../../money/payments/present.ts';
-import { paymentReactions } from './reactions.ts';
-import { getReceipt } from './receipts.ts';
-import { deadlineTimer, reconcileTimer, statementTimer } from './reconcile.ts';
+import { reconcileTimer, statementTimer } from './reconcile.ts';
 import { refundTimer } from './refunds.ts';
-import { getPayment, paymentFor } from './store.ts';
 import { mountSupportCalls } from './support.ts';
-import { mountWebhooks, noticeSweep } from './webhooks.ts';
+import { mountWebhooks } from './webhooks.ts';
 
 /** Most rows repeat the one above. Naming that PNG filter, "up", is five times faster than trying all. */
 const QR_IMAGE = { scale: 12, rendererOpts: { filterType: 2, deflateLevel: 6 } };
 
+/** Takes an order's money through the gateways, and sends it back. */
 export const checkoutSubject: Subject = {
   mount(router, services) {
     const { db } = services;
 
-    router.handle(api.payments.create, ({ userId, body }) =>
-      startAttempt(services, { id: body.orderId, userId }, body.method),
-    );
+    async function listReceipts(key: OrderKey): Promise<IssuedReceipt[]> {
+      const { id } = await getOrder(db, key);
+      return (await receiptsOf(db, id)).map(presentReceipt);
+    }
 
-    router.handle(api.payments.get, async ({ userId, params: { id } }) =>
-      presentPayment(await getPayment(db, { id, userId })),
+    router.handle(api.payments.create, ({ userId, body: { orderId, method } }) =>
+      startAttempt(services, { id: orderId, userId }, { method }),
     );
 
     router.handle(api.payments.check, async ({ userId, params: { id } }) => ({
@@ -38,34 +39,36 @@ export const checkoutSubject: Subject = {
       return { pngBase64: (await QRCode.toBuffer(qr.payload, QR_IMAGE)).toString('base64') };
     });
 
-    router.handle(api.payments.receipt, async ({ userId, params: { id } }) =>
-      getReceipt(db, await getOrder(db, { id, userId })),
-    );
+    router.handle(api.payments.receipts, async ({ userId, params: { id } }) => ({
+      items: await listReceipts({ id, userId }),
+      nextCursor: null,
+    }));
+
+    router.handle(api.payments.receipt, async ({ userId, params: { id } }) => {
+      const first = (await listReceipts({ id, userId })).find(({ reason }) => reason === 'booking');
+      if (!first) throw new Refusal('not_found', 'This order was not paid, so it has no receipt.');
+      return first;
+    });
 
     router.handle(api.payments.refundPreview, async ({ userId, params: { id } }) => {
-      const order = await getOrder(db, { id, userId });
-      if (!canMove(order.status, 'cancel')) {
+      const file = await readFile(db, { id, userId });
+      if (!canMove(file.order.status, 'cancel')) {
         throw new Refusal('wrong_status', 'This order can no longer be cancelled.');
       }
-      const payment = await paymentFor(db, order);
+      const shares = sharesOf(file).map((share) => ({
+        ...share,
+        payment: presentPayment(share.payment),
+      }));
       return {
-        amountCents: payment?.amountCents ?? 0,
-        payment: payment ? presentPayment(payment) : null,
-        returnsVoucher: order.voucherId !== null,
+        amountCents: sumOf(shares),
+        payment: shares.at(-1)?.payment ?? null,
+        shares,
+        returnsVoucher: file.order.voucherId !== null,
       };
     });
 
-    mountCards(router, services);
     mountSupportCalls(router, services);
     mountWebhooks(router.app, services);
   },
-  timers: [
-    deadlineTimer,
-    reconcileTimer,
-    statementTimer,
-    refundTimer,
-    forgetCardsTimer,
-    noticeSweep,
-  ],
-  reactions: paymentReactions,
+  timers: [reconcileTimer, statementTimer, refundTimer],
 };

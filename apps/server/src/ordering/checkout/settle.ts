@@ -2,102 +2,97 @@
  * What a gateway's word does to a payment. Webhooks, status checks and reconciliation all come
  * through here, in any order and any number of times.
  */
-import type { Credit, Intent, Refund } from '@hantar/core';
-import { moveOrder } from '../orders/moves.ts';
-import type { OrderRow } from '../orders/tables.ts';
-import type { Work } from '../../platform/work.ts';
-import { cardToRecord } from '../../money/payments/cards.ts';
-import { startRefund } from './refunds.ts';
-import {
-  findPayment,
-  hasMoney,
-  insertPayment,
-  isOurReference,
-  isPayable,
-  lockPayment,
-  savePayment,
-  type Locked,
-} from './store.ts';
+import { idSchema, type Credit, type Intent } from '@hantar/core';
+import { gatewaysOf } from '../../money/gateways/index.ts';
+import { forgetCardsTimer } from '../../money/payments/cards.ts';
+import { hasMoney } from '../../money/payments/store.ts';
 import type { PaymentRow } from '../../money/payments/tables.ts';
+import type { Services } from '../../platform/services.ts';
+import type { Work } from '../../platform/work.ts';
+import { editFile } from '../orders/edit.ts';
+import type { PaymentFile } from '../orders/file.ts';
+import { receiveMoney } from '../orders/life.ts';
+import { addPayment, giveUpOn } from '../orders/money.ts';
 
-type Money = Pick<Credit, 'amountCents' | 'currency'>;
-
-function isDue(money: Money, dueCents: number): boolean {
-  return money.currency === 'SGD' && money.amountCents === dueCents;
+/** A gateway may also report on things that are not ours, whose references are not ids. */
+export function isOurReference(reference: string): boolean {
+  return idSchema.safeParse(reference).success;
 }
 
-function whyUnwanted(order: OrderRow | undefined, now: Date): Refund['reason'] {
-  if (isPayable(order, now)) return 'wrong_amount';
-  if (order?.paymentId) return 'twice';
-  return order?.status === 'cancelled' ? 'cancelled' : 'late';
-}
-
-/** The one finishing step: money that has just been recorded pays for its order, or goes back. */
-async function finish(work: Work, { payment, order }: Locked, money: Money): Promise<void> {
-  if (order && isPayable(order, work.now) && isDue(money, order.price.totalCents)) {
-    await moveOrder(work, order, 'pay', { paymentId: payment.id });
-  } else {
-    const reason = whyUnwanted(order, work.now);
-    await startRefund(work, { payment, order }, { reason, amountCents: payment.amountCents });
+function recordIntent(work: Work, file: PaymentFile, payment: PaymentRow, intent: Intent): void {
+  const { id: chargeId, status, method, decline, amountCents } = intent;
+  payment.chargeId = chargeId;
+  if (status !== 'succeeded') {
+    payment.decline = decline ?? payment.decline;
+    if (decline || status === 'cancelled') payment.status = 'failed';
+    if (status === 'cancelled') payment.closedAt ??= work.now;
+    return;
   }
+  // Money can arrive after its payer has left, and may have saved its card at the processor too.
+  const hasLeft = file.customer.deletedAt !== null;
+  if (hasLeft) work.schedule(forgetCardsTimer, payment.userId);
+  const card = hasLeft ? null : intent.card;
+  Object.assign(payment, { status, method, card, amountCents, decline: null, closedAt: work.now });
+  receiveMoney(work, file, payment, intent.currency);
 }
 
 /** Gives the payment as the intent leaves it, or nothing if the intent is not ours. */
-export async function settleIntent(work: Work, intent: Intent): Promise<PaymentRow | undefined> {
-  if (!isOurReference(intent.reference)) return undefined;
-  const known = await findPayment(work.db, { id: intent.reference });
-  if (!known) return undefined;
-  const { payment: before, order } = await lockPayment(work, known);
-  if (hasMoney(before) || before.method === 'paynow') return before;
-
-  const { id: chargeId, status, method, decline, amountCents } = intent;
-  if (status === 'succeeded') {
-    const card = await cardToRecord(work, before.userId, intent.card);
-    const changes = { status, chargeId, method, card, amountCents, decline: null };
-    const payment = await savePayment(work, before.id, { ...changes, closedAt: work.now });
-    await finish(work, { payment, order }, intent);
+export async function settleIntent(
+  services: Services,
+  intent: Intent,
+): Promise<PaymentRow | undefined> {
+  const { reference: paymentId } = intent;
+  if (!isOurReference(paymentId)) return undefined;
+  return editFile(services, { paymentId }, (work, file) => {
+    const payment = file.payments.find(({ id }) => id === paymentId);
+    if (payment && !hasMoney(payment) && payment.method !== 'paynow')
+      recordIntent(work, file, payment, intent);
     return payment;
-  }
-  return savePayment(work, before.id, {
-    chargeId,
-    ...(decline && { status: 'failed', decline }),
-    ...(status === 'cancelled' && { status: 'failed', closedAt: before.closedAt ?? work.now }),
   });
 }
 
-async function lockByQr(work: Work, reference: string): Promise<Locked | undefined> {
-  const attempt = await findPayment(work.db, { qrReference: reference.toUpperCase() });
-  return attempt && lockPayment(work, attempt);
+/** Settles an intent that we have just asked the processor about. */
+export async function settleOwnIntent(services: Services, intent: Intent): Promise<PaymentRow> {
+  const payment = await settleIntent(services, intent);
+  if (!payment) throw new Error('The processor answered with an intent that is not ours.');
+  return payment;
 }
 
-/** A credit with a reference that we never issued is the operator's other business. */
-export async function settleCredit(work: Work, credit: Credit): Promise<void> {
-  const { db, now } = work;
-  const locked = await lockByQr(work, credit.reference);
-  if (!locked || (await findPayment(db, { chargeId: credit.id }))) return;
+/** Gives the payment as it ends up: failed, or succeeded if the payer was first. */
+export async function cancelIntent(services: Services, chargeId: string): Promise<PaymentRow> {
+  return settleOwnIntent(services, await gatewaysOf(services).processor.cancelIntent(chargeId));
+}
 
-  const { payment: attempt, order } = locked;
-  const { id: chargeId, amountCents } = credit;
-  const received = { status: 'succeeded', chargeId, amountCents, closedAt: now } as const;
-  let payment: PaymentRow;
-  if (!hasMoney(attempt) && isDue(credit, attempt.amountCents)) {
-    payment = await savePayment(work, attempt.id, { ...received, decline: null });
-  } else {
+/** A transfer with a reference that we never issued is the operator's other business. */
+function editByQr(
+  services: Services,
+  reference: string,
+  decide: (work: Work, file: PaymentFile, attempt: PaymentRow) => void,
+): Promise<void> {
+  const qrReference = reference.toUpperCase();
+  return editFile(services, { qrReference }, (work, file) => {
+    const attempt = file.payments.find((payment) => payment.qrReference === qrReference);
+    if (attempt) decide(work, file, attempt);
+  });
+}
+
+export function settleCredit(services: Services, credit: Credit): Promise<void> {
+  const { id: chargeId, reference, amountCents, currency } = credit;
+  return editByQr(services, reference, (work, file, attempt) => {
+    if (file.payments.some((payment) => payment.chargeId === chargeId)) return;
     // A code can be paid twice or with another sum. Each such credit is a payment of its own.
-    const { userId, orderId, orderReference, method } = attempt;
-    const values = { ...received, userId, orderId, orderReference, method, createdAt: now };
-    payment = await insertPayment(db, values);
-  }
-  await finish(work, { payment, order }, credit);
+    const isAsked = !hasMoney(attempt) && currency === 'SGD' && amountCents === attempt.amountCents;
+    const payment = isAsked ? attempt : addPayment(work, file, { ...attempt, amountCents });
+    Object.assign(payment, { status: 'succeeded', chargeId, decline: null, closedAt: work.now });
+    receiveMoney(work, file, payment, currency);
+  });
 }
 
-export async function settleFailedCredit(work: Work, reference: string): Promise<void> {
-  const payment = (await lockByQr(work, reference))?.payment;
-  if (payment?.status !== 'pending') return;
-  await savePayment(work, payment.id, {
-    status: 'failed',
-    decline: 'declined',
-    closedAt: work.now,
+export function settleFailedCredit(services: Services, reference: string): Promise<void> {
+  return editByQr(services, reference, (work, _, attempt) => {
+    if (attempt.status !== 'pending') return;
+    attempt.decline = 'declined';
+    giveUpOn(work, [attempt]);
+    work.markStale(attempt.userId, 'payments');
   });
-  work.markStale(payment.userId, 'payments');
 }

@@ -1,79 +1,59 @@
 import { formatMoney, hasEnded, Refusal, supportPaymentsApi } from '@hantar/core';
-import { eq, inArray } from 'drizzle-orm';
-import { getOrder } from '../orders/store.ts';
-import { newestFirst } from '../../platform/database/paging.ts';
+import { presentRefund } from '../../money/payments/present.ts';
+import { sumOf } from '../../money/payments/store.ts';
+import type { RefundRow } from '../../money/payments/tables.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
-import { presentPayment, presentRefund } from '../../money/payments/present.ts';
-import { lockRefund, refundsOf, refundTimer, saveRefund, startRefund, sumOf } from './refunds.ts';
-import { getPayment, paymentFor } from './store.ts';
-import { payments, refunds, type RefundRow } from '../../money/payments/tables.ts';
+import { keptPaymentsOf, sharesOf } from '../orders/bills.ts';
+import { editOrder } from '../orders/edit.ts';
+import type { OrderFile } from '../orders/file.ts';
+import { refundOrder } from '../orders/money.ts';
+import { editRefund, refundTimer, setRefundStatus } from './refunds.ts';
 
-async function refundOrder(
+function refundOnRequest(
   work: Work,
-  id: string,
+  file: OrderFile,
   { key, amountCents }: { key: string; amountCents?: number },
-): Promise<RefundRow | null> {
+): RefundRow[] {
   const refuse = (message: string): Refusal => new Refusal('not_refundable', message);
-  const order = await getOrder(work.db, { id }, 'lock');
-  if (!hasEnded(order.status)) throw refuse('Only an order that has ended can be refunded.');
-  if (order.price.totalCents === 0 && amountCents === undefined) {
-    await work.raise('order.refunded', { order, refundedCents: 0 });
-    return null;
+  const { status, price } = file.order;
+  if (!hasEnded(status)) throw refuse('Only an order that has ended can be refunded.');
+
+  const repeated = file.refunds.filter(({ requestKey }) => requestKey === key);
+  if (repeated.length > 0) {
+    if (amountCents === undefined || amountCents === sumOf(repeated)) return repeated;
+    throw new Refusal('invalid', 'That key was used for another amount.', 'key');
   }
-  const payment = await paymentFor(work.db, order);
-  if (!payment) throw refuse('No money was paid for this order.');
 
-  const earlier = await refundsOf(work.db, payment.id);
-  const repeated = earlier.find(({ requestKey }) => requestKey === key);
-  if (repeated && (amountCents ?? repeated.amountCents) === repeated.amountCents) return repeated;
-  if (repeated) throw new Refusal('invalid', 'That key was used for another amount.', 'key');
-
-  const leftCents = payment.amountCents - sumOf(earlier);
-  if (leftCents === 0) throw refuse('This order has already been refunded in full.');
-  if ((amountCents ?? 0) > leftCents)
-    throw refuse(`Only ${formatMoney(leftCents)} is left to refund.`);
-  const details = { amountCents: amountCents ?? leftCents, requestKey: key };
-  return startRefund(work, { payment, order }, { ...details, reason: 'support' });
+  const isVoucherOnly = price.totalCents === 0 && amountCents === undefined;
+  if (!isVoucherOnly) {
+    const leftCents = sumOf(sharesOf(file));
+    if (keptPaymentsOf(file).length === 0) throw refuse('No money was paid for this order.');
+    if (leftCents === 0) throw refuse('This order has already been refunded in full.');
+    if ((amountCents ?? 0) > leftCents)
+      throw refuse(`Only ${formatMoney(leftCents)} is left to refund.`);
+  }
+  return refundOrder(work, file, { reason: 'support', requestKey: key }, amountCents);
 }
 
-async function resolveRefund(work: Work, id: string, isRetry: boolean): Promise<RefundRow> {
-  const locked = await lockRefund(work, id);
-  if (locked?.refund.status !== 'failed') {
-    throw new Refusal('not_found', 'No such refund is waiting for support.');
-  }
-  if (isRetry) await work.schedule(refundTimer, id);
-  return saveRefund(work, locked, { status: isRetry ? 'pending' : 'done' });
-}
-
-export function mountSupportCalls(router: Router, { db, transact }: Services): void {
-  router.handle(supportPaymentsApi.get, async ({ params }) => {
-    const payment = await getPayment(db, params);
-    const { chargeId, qrReference } = payment;
-    return { ...presentPayment(payment), chargeId, qrReference };
-  });
-
+export function mountSupportCalls(router: Router, services: Services): void {
   router.handle(supportPaymentsApi.refund, async ({ params, body }) => {
-    const refund = await transact((work) => refundOrder(work, params.id, body));
-    return { refund: refund && presentRefund(refund) };
-  });
-
-  router.handle(supportPaymentsApi.failedRefunds, async ({ query }) => {
-    const page = await newestFirst(db, refunds, eq(refunds.status, 'failed'), query);
-    const ids = page.items.map(({ paymentId }) => paymentId);
-    const payers = await db.select().from(payments).where(inArray(payments.id, ids));
-    const items = page.items.flatMap((refund) =>
-      payers
-        .filter(({ id }) => id === refund.paymentId)
-        .map(({ userId, orderId }) => ({ ...presentRefund(refund), userId, orderId })),
+    const { result } = await editOrder(services, params, (work, file) =>
+      refundOnRequest(work, file, body),
     );
-    return { ...page, items };
+    const refunds = result.map(presentRefund);
+    return { refund: refunds[0] ?? null, refunds };
   });
 
-  router.handle(supportPaymentsApi.resolveRefund, async ({ params, body }) =>
-    presentRefund(
-      await transact((work) => resolveRefund(work, params.id, body.action === 'retry')),
-    ),
-  );
+  router.handle(supportPaymentsApi.resolveRefund, async ({ params: { id }, body: { action } }) => {
+    const refund = await editRefund(services, id, (work, locked) => {
+      if (locked.refund.status !== 'failed') return undefined;
+      if (action === 'retry') work.schedule(refundTimer, id);
+      setRefundStatus(work, locked, action === 'retry' ? 'pending' : 'done');
+      return locked.refund;
+    });
+    if (!refund) throw new Refusal('not_found', 'No such refund is waiting for support.');
+    return presentRefund(refund);
+  });
 }

@@ -1,57 +1,86 @@
-import { api, type Order } from '@hantar/core';
-import type { Services, Subject } from '../../platform/services.ts';
-import { cancelOrder, placeOrder } from './lifecycle.ts';
+import { api, supportOrdersApi } from '@hantar/core';
+import type { Subject } from '../../platform/services.ts';
+import type { Timer } from '../../platform/timers.ts';
+import { draftBooking, getQuote, presentQuote, saveQuote } from '../quotes/quotes.ts';
+import { book } from './booking.ts';
+import { draftChange } from './change-quotes.ts';
+import { editFile, editOrder, type Decision } from './edit.ts';
+import { hasOrder, readFile, type OrderFile } from './file.ts';
+import {
+  cancelOrder,
+  deleteIfUnpaid,
+  failIfNoDriver,
+  reportSearch,
+  requestChange,
+  reviewChange,
+} from './life.ts';
 import { listOrders } from './list.ts';
-import { presentOrder } from './present.ts';
-import { eraseStops, findOrder, getLegs, getOrder, type OrderKey } from './store.ts';
+import { legsOf, presentOrder } from './present.ts';
+import { eraseSender } from './store.ts';
+import { TIMER_KINDS } from './waits.ts';
 
-function pushChanges({ db, bus, sockets, log }: Services): void {
-  async function push(userId: string, id: string): Promise<void> {
-    const row = await findOrder(db, { id, userId });
-    if (row) sockets.send(userId, { type: 'order:status', order: await presentOrder(db, row) });
-  }
-
-  // One push at a time for each order, so that a slow read never overtakes a newer one.
-  const pushes = new Map<string, Promise<void>>();
-  bus.subscribe('order', ({ userId, orderId }) => {
-    if (!sockets.has(userId)) return;
-    const latest = Promise.resolve(pushes.get(orderId))
-      .then(() => push(userId, orderId))
-      .catch((err: unknown) => {
-        log.error({ err }, 'Could not push an order');
-        sockets.send(userId, { type: 'stale', topics: ['orders'] });
-      })
-      .finally(() => {
-        if (pushes.get(orderId) === latest) pushes.delete(orderId);
-      });
-    pushes.set(orderId, latest);
-  });
+function orderTimer(kind: string, step: Decision<OrderFile, void>): Timer {
+  return {
+    kind,
+    run: (services, id) =>
+      editFile(services, { id }, (work, file) => (hasOrder(file) ? step(work, file) : undefined)),
+  };
 }
 
 export const ordersSubject: Subject = {
   mount(router, services) {
-    const { db, transact } = services;
-    const load = async (key: OrderKey): Promise<Order> => presentOrder(db, await getOrder(db, key));
+    const { db } = services;
+
+    router.handle(
+      api.quotes.create,
+      async ({ userId, body }) => {
+        const draft = body.orderId
+          ? await draftChange(services, await readFile(db, { id: body.orderId, userId }), body)
+          : await draftBooking(services, userId, body);
+        return presentQuote(await saveQuote(db, userId, draft));
+      },
+      { perMinute: 120, isCostly: true },
+    );
 
     router.handle(api.orders.create, async ({ userId, body }) =>
-      presentOrder(db, await transact((work) => placeOrder(work, userId, body.quoteId))),
+      presentOrder(await book(services, { ...body, userId })),
     );
 
     router.handle(api.orders.list, ({ userId, query }) => listOrders(services, userId, query));
 
-    router.handle(api.orders.get, ({ userId, params: { id } }) => load({ id, userId }));
+    router.handle(api.orders.get, async ({ userId, params: { id } }) =>
+      presentOrder(await readFile(db, { id, userId })),
+    );
+
+    router.handle(supportOrdersApi.get, async ({ params }) =>
+      presentOrder(await readFile(db, params)),
+    );
 
     router.handle(api.orders.route, async ({ userId, params: { id } }) => {
-      await getOrder(db, { id, userId });
-      return { legs: await getLegs(db, id) };
+      const { stops } = await readFile(db, { id, userId });
+      return { legs: legsOf(stops) };
+    });
+
+    router.handle(api.orders.change, async ({ userId, params: { id }, body: { quoteId } }) => {
+      const edited = await editOrder(services, { id, userId }, async (work, file) => {
+        if (file.changes.some((change) => change.id === quoteId)) return;
+        requestChange(work, file, await getQuote(work.db, userId, quoteId));
+      });
+      return presentOrder(edited.file);
     });
 
     router.handle(api.orders.cancel, async ({ userId, params: { id } }) => {
-      await transact((work) => cancelOrder(work, { id, userId }));
-      return load({ id, userId });
+      const { file } = await editOrder(services, { id, userId }, cancelOrder);
+      return presentOrder(file);
     });
-
-    pushChanges(services);
   },
-  reactions: { 'account.deleting': ({ db }, { user }) => eraseStops(db, user.id) },
+
+  timers: [
+    orderTimer(TIMER_KINDS.deadline, deleteIfUnpaid),
+    orderTimer(TIMER_KINDS.searchStart, reportSearch),
+    orderTimer(TIMER_KINDS.searchEnd, failIfNoDriver),
+    orderTimer(TIMER_KINDS.changeDeadline, reviewChange),
+  ],
+
+  reactions: { 'account.deleting': ({ db }, { user }) => eraseSender(db, user.id) },
 };

@@ -1,99 +1,86 @@
 import {
   expectedPickup,
-  PAYMENT_WINDOW,
   withArrivals,
-  type Driver,
+  type Leg,
   type Order,
+  type OrderChange,
   type Stop,
 } from '@hantar/core';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { drivers } from '../../delivery/dispatch/tables.ts';
-import { loadPayments } from '../../money/payments/present.ts';
-import { after } from '../../platform/clock.ts';
-import { onlyRow, type Db } from '../../platform/database/database.ts';
-import { isAnyOf, prepared } from '../../platform/database/prepared.ts';
+import { presentPayment, presentRefund } from '../../money/payments/present.ts';
+import type { Db } from '../../platform/database/database.ts';
 import { presentTerms } from '../quotes/terms.ts';
-import { stops, type OrderRow } from './tables.ts';
+import { deadlineOf, keptPaymentsOf, refundsOf } from './bills.ts';
+import { readFiles, type OrderFile } from './file.ts';
+import type { ChangeRow, StopRow } from './tables.ts';
 
-const { leg, ...STOP_COLUMNS } = getTableColumns(stops);
-
-const selectStops = prepared((db, { orderIds }: { orderIds: string[] }) =>
-  db
-    .select({ ...STOP_COLUMNS, seconds: sql<number>`${leg} -> 'seconds'` })
-    .from(stops)
-    .where(isAnyOf(stops.orderId, orderIds))
-    .orderBy(stops.seq),
-);
-
-const selectDrivers = prepared((db, { ids }: { ids: string[] }) => {
-  const { id, name, plate, vehicle } = drivers;
-  return db.select({ id, name, plate, vehicle }).from(drivers).where(isAnyOf(id, ids));
-});
-
-interface LoadedStop {
-  stop: Omit<Stop, 'arrivesAt' | 'isLate'>;
-  /** The drive from the stop before. */
-  seconds: number;
-}
-
-async function loadStops(db: Db, orderIds: string[]): Promise<LoadedStop[]> {
-  const rows = await selectStops(db, { orderIds });
-  return rows.map(({ details, finishedAt, seconds, ...stop }) => ({
-    seconds,
-    stop: {
-      ...details,
-      ...stop,
-      kind: stop.seq === 0 ? 'pickup' : 'drop',
-      finishedAt: finishedAt?.toISOString() ?? null,
-    },
+function presentStops({ order, stops }: OrderFile): Stop[] {
+  const shown = stops.map((stop) => ({
+    ...stop.details,
+    id: stop.id,
+    orderId: stop.orderId,
+    seq: stop.seq,
+    kind: stop.seq === 0 ? ('pickup' as const) : ('drop' as const),
+    status: stop.status,
+    finishedAt: stop.finishedAt?.toISOString() ?? null,
+    failureReason: stop.failureReason,
+    proofPhotoUrl: stop.proofPhotoUrl,
+    pin: stop.pin,
+    receivedBy: stop.receivedBy,
   }));
-}
-
-function presentStops(order: OrderRow, loaded: LoadedStop[]): Stop[] {
-  const route = loaded.filter(({ stop }) => stop.orderId === order.id);
   const pickupAt = expectedPickup(order.scheduledAt, order.matchingStartsAt ?? order.createdAt);
-  return withArrivals(
-    pickupAt,
-    route.map(({ stop }) => stop),
-    route.slice(1),
-  );
+  return withArrivals(pickupAt, shown, legsOf(stops));
 }
 
-async function loadDrivers(db: Db, ids: string[]): Promise<Driver[]> {
-  return ids.length === 0 ? [] : selectDrivers(db, { ids });
+/** The roads from the pickup onwards. */
+export function legsOf(stops: StopRow[]): Leg[] {
+  return stops.slice(1).flatMap(({ leg }) => leg ?? []);
 }
 
-/** Orders as customers see them, in at most three queries however many there are. */
-export async function presentOrders(db: Db, rows: OrderRow[]): Promise<Order[]> {
-  if (rows.length === 0) return [];
-  const idsOf = (key: 'id' | 'driverId' | 'paymentId'): string[] =>
-    rows.flatMap((row) => row[key] ?? []);
-  const allStops = await loadStops(db, idsOf('id'));
-  const allDrivers = await loadDrivers(db, idsOf('driverId'));
-  const payments = await loadPayments(db, idsOf('paymentId'));
-
-  return rows.map((row) => ({
-    ...presentTerms(row),
-    id: row.id,
-    userId: row.userId,
-    quoteId: row.quoteId,
-    reference: row.reference,
-    version: row.version,
-    status: row.status,
-    stops: presentStops(row, allStops),
-    timeline: row.timeline,
-    createdAt: row.createdAt.toISOString(),
-    payBy: after(row.createdAt, PAYMENT_WINDOW).toISOString(),
-    matchingStartsAt: row.matchingStartsAt?.toISOString() ?? null,
-    endedAt: row.endedAt?.toISOString() ?? null,
-    driverId: row.driverId,
-    driver: allDrivers.find((driver) => driver.id === row.driverId) ?? null,
-    paymentId: row.paymentId,
-    ...(payments.get(row.paymentId ?? '') ?? { payment: null, refunds: [] }),
-    pointsEarned: row.pointsEarned,
-  }));
+function presentChange(change: ChangeRow): OrderChange {
+  return {
+    id: change.id,
+    status: change.status,
+    totalCents: change.price.totalCents,
+    differenceCents: change.differenceCents,
+    createdAt: change.createdAt.toISOString(),
+    payBy: deadlineOf(change).toISOString(),
+  };
 }
 
-export async function presentOrder(db: Db, row: OrderRow): Promise<Order> {
-  return onlyRow(await presentOrders(db, [row]));
+/** An order as its customer sees it. */
+export function presentOrder(file: OrderFile): Order {
+  const { order, driver } = file;
+  const kept = keptPaymentsOf(file);
+  const payments = kept.map(presentPayment);
+  return {
+    ...presentTerms(order),
+    id: order.id,
+    userId: order.userId,
+    quoteId: order.quoteId,
+    reference: order.reference,
+    version: order.version,
+    revision: order.revision,
+    changes: file.changes.map(presentChange),
+    billing: order.billing,
+    status: order.status,
+    stops: presentStops(file),
+    timeline: order.timeline,
+    createdAt: order.createdAt.toISOString(),
+    payBy: deadlineOf(order).toISOString(),
+    matchingStartsAt: order.matchingStartsAt?.toISOString() ?? null,
+    endedAt: order.endedAt?.toISOString() ?? null,
+    driverId: order.driverId,
+    driver: driver && { ...driver, phone: order.driverPhone },
+    paymentId: order.paymentId,
+    payment: payments.find(({ id }) => id === order.paymentId) ?? null,
+    payments,
+    refunds: refundsOf(file, ...kept).map(presentRefund),
+    pointsEarned: order.pointsEarned,
+  };
+}
+
+/** Reads and presents these orders, in one query however many there are. */
+export async function presentOrders(db: Db, rows: { id: string }[]): Promise<Order[]> {
+  const ids = rows.map(({ id }) => id);
+  return (await readFiles(db, ids)).map(presentOrder);
 }

@@ -1,16 +1,8 @@
-import { Refusal, type Leg } from '@hantar/core';
-import { and, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
-import { onlyRow, type Db } from '../../platform/database/database.ts';
+import { Refusal } from '@hantar/core';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database.ts';
 import { prepared } from '../../platform/database/prepared.ts';
-import type { Work } from '../../platform/work.ts';
 import { orders, stops, type OrderRow, type StopRow } from './tables.ts';
-
-declare module '../../platform/bus.ts' {
-  interface Signals {
-    /** An order changed. Whoever holds the customer's sockets loads it. */
-    order: { userId: string; orderId: string };
-  }
-}
 
 /** With a `userId`, another customer's order is as absent as one that never existed. */
 export interface OrderKey {
@@ -26,7 +18,7 @@ const selectOrder = prepared((db, { id, userId, lock }: OrderKey & { lock?: 'loc
   return lock ? query.for('no key update') : query;
 });
 
-/** `lock` holds the order to the end of the transaction, which is what decides every race. */
+/** `lock` keeps the order as it is to the end of the transaction. To change one, see `edit.ts`. */
 export async function findOrder(
   db: Db,
   { id, userId }: OrderKey,
@@ -36,57 +28,31 @@ export async function findOrder(
   return order;
 }
 
+export function noSuchOrder(): Refusal {
+  return new Refusal('not_found', 'There is no such order.');
+}
+
 export async function getOrder(db: Db, key: OrderKey, lock?: 'lock'): Promise<OrderRow> {
   const order = await findOrder(db, key, lock);
-  if (!order) throw new Refusal('not_found', 'There is no such order.');
+  if (!order) throw noSuchOrder();
   return order;
 }
 
 /** Matches the orders that a driver holds now, as `orders_held_index` does. */
 export const IS_HELD = and(isNotNull(orders.driverId), isNull(orders.endedAt));
 
-export async function getLegs(db: Db, orderId: string): Promise<Leg[]> {
-  const rows = await db
-    .select({ leg: stops.leg })
-    .from(stops)
-    .where(and(eq(stops.orderId, orderId), gt(stops.seq, 0)))
-    .orderBy(stops.seq);
-  return rows.flatMap(({ leg }) => leg ?? []);
-}
-
 export async function getStops(db: Db, ...orderIds: string[]): Promise<StopRow[]> {
   return db.select().from(stops).where(inArray(stops.orderId, orderIds)).orderBy(stops.seq);
 }
 
-/** Removes the stops of all of a customer's orders. Their photos and links go with them. */
-export async function eraseStops(db: Db, userId: string): Promise<void> {
-  const theirs = db.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
-  await db.delete(stops).where(inArray(stops.orderId, theirs));
-}
-
-/** Sends the order to its customer's sockets after the commit, once however often it changed. */
-export function announceOrder(work: Work, { id: orderId, userId }: OrderRow): void {
-  if (work.signals.some((signal) => signal.kind === 'order' && signal.orderId === orderId)) return;
-  work.signals.push({ kind: 'order', userId, orderId });
-}
-
-export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'position' | 'version'>>;
-
-const updateOrder = prepared((db, { id, ...changes }: OrderChanges & { id: string }) =>
-  db
+/** Takes the people out of all of a customer's orders. Photos and links go with the stops. */
+export async function eraseSender(db: Db, userId: string): Promise<void> {
+  const isTheirs = eq(orders.userId, userId);
+  await db
     .update(orders)
-    .set({ ...changes, version: sql`${orders.version} + 1` })
-    .where(eq(orders.id, id))
-    .returning(),
-);
-
-/** Saves and announces a change. Call it with none after changing an order's stops or refunds. */
-export async function saveOrder(
-  work: Work,
-  id: string,
-  changes: OrderChanges = {},
-): Promise<OrderRow> {
-  const order = onlyRow(await updateOrder(work.db, { ...changes, id }));
-  announceOrder(work, order);
-  return order;
+    .set({ billing: {}, version: sql`${orders.version} + 1` })
+    .where(isTheirs);
+  await db
+    .delete(stops)
+    .where(inArray(stops.orderId, db.select({ id: orders.id }).from(orders).where(isTheirs)));
 }

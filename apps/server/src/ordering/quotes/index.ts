@@ -4,7 +4,7 @@ import { after } from '../../platform/clock.ts';
 import type { Subject } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
 import { estimate } from './estimates.ts';
-import { createQuote, getQuote, presentQuote } from './quotes.ts';
+import { getQuote, presentQuote } from './quotes.ts';
 import { quotes } from './tables.ts';
 
 /** Quotes hold contacts and addresses, so they go a day after they expire. */
@@ -16,15 +16,13 @@ const sweepQuotes: Timer = {
   },
 };
 
+/** A quote may be for a change to an order, so the call that makes one is in `orders`. */
 export const quotesSubject: Subject = {
   mount(router, services) {
-    router.handle(api.estimates.create, ({ body }) => estimate(services, body), { perMinute: 300 });
-
-    router.handle(
-      api.quotes.create,
-      async ({ userId, body }) => presentQuote(await createQuote(services, userId, body)),
-      { perMinute: 120 },
-    );
+    router.handle(api.estimates.create, ({ body }) => estimate(services, body), {
+      perMinute: 300,
+      isCostly: true,
+    });
 
     router.handle(api.quotes.get, async ({ userId, params }) =>
       presentQuote(await getQuote(services.db, userId, params.id)),

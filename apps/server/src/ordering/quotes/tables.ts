@@ -4,7 +4,7 @@ import {
   type Leg,
   type Parcel,
   type Price,
-  type StopDetails,
+  type WantedStop,
 } from '@hantar/core';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../customers/accounts/tables.ts';
@@ -30,9 +30,13 @@ export const quotes = pgTable(
       .notNull()
       .references(() => users.id),
     ...termsColumns,
-    stops: jsonb().$type<StopDetails[]>().notNull(),
+    stops: jsonb().$type<WantedStop[]>().notNull(),
     legs: jsonb().$type<Leg[]>().notNull(),
     expiresAt: instant().notNull(),
+    /** A change's quote names its order, and the revision that it was priced against. */
+    orderId: uuid(),
+    orderRevision: integer(),
+    differenceCents: integer(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );

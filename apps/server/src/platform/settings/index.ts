@@ -46,6 +46,8 @@ const settingsSchema = z.object({
   REPLACE_SECRET: z.string().optional(),
   DRIVER_API_KEY: secret.optional(),
   SUPPORT_API_KEY: secret.optional(),
+  FLEET_CHECKS_PINS: z.stringbool().optional(),
+  FLEET_FOLLOWS_CHANGES: z.stringbool().optional(),
   ...paymentSettingsSchema.shape,
   ...outboundSettingsSchema.shape,
   ...appLinkSettingsSchema.shape,

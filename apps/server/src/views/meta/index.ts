@@ -13,6 +13,7 @@ export const metaSubject: Subject = {
       includes,
       excludes,
       features: {
+        ...config.fleet,
         cards: gateways.processor !== undefined,
         paynow: gateways.bank !== undefined,
         sms: config.outbound.SMS_WEBHOOK_URL !== undefined,

@@ -168,6 +168,7 @@ test('afterwards no row or photo holds anything of the person, and the accounts 
   // A table that is new here either erases its rows or is meant to keep them.
   expect(await tablesHolding(user.id)).toEqual([
     'identity_hashes',
+    'issued_receipts',
     'orders',
     'payments',
     'points_entries',

@@ -1,5 +1,5 @@
 import { DAY, firstNameOf, Refusal, type RecipientLinks } from '@hantar/core';
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import { users } from '../../customers/accounts/tables.ts';
 import { getUser } from '../../customers/accounts/users.ts';
 import { getOrder, getStops, type OrderKey } from '../../ordering/orders/store.ts';
@@ -9,7 +9,7 @@ import type { Db } from '../../platform/database/database.ts';
 import { newToken } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import { recipientLinks } from '../../delivery/tracking/tables.ts';
-import { linkShares } from './tables.ts';
+import { linkShares, withdrawnLinks } from './tables.ts';
 
 export const LINK_PATH = '/r';
 const LIFE_AFTER_END = 7 * DAY;
@@ -17,13 +17,13 @@ const TOKEN = /^[\w-]{43}$/;
 
 export interface LinkTarget {
   order: OrderRow;
-  stop: StopRow;
-  accountName: string;
+  /** Null once a change has removed it. */
+  stop: StopRow | null;
 }
 
 /** All of the sender's name that a recipient sees. */
-export function senderNameOf(accountName: string): string {
-  return firstNameOf(accountName);
+export function senderNameOf({ billing }: OrderRow, accountName: string): string {
+  return billing.companyName ?? firstNameOf(accountName);
 }
 
 /** Each drop-off's link, made on first asking. */
@@ -47,7 +47,7 @@ export async function issueLinks(services: Services, key: OrderKey): Promise<Rec
   const shares = await db.select().from(linkShares).where(inArray(linkShares.stopId, dropIds));
   const base = services.publicUrl() + LINK_PATH;
   return {
-    senderName: senderNameOf((await getUser(db, order.userId)).name),
+    senderName: senderNameOf(order, (await getUser(db, order.userId)).name),
     items: links.map(({ token, ...link }) => ({
       ...link,
       url: `${base}/${token}`,
@@ -73,19 +73,38 @@ export async function markShared(
   await db.insert(linkShares).values({ stopId, contactPhone }).onConflictDoNothing();
 }
 
+export async function withdrawLinks(db: Db, orderId: string, stopIds: string[]): Promise<void> {
+  const links = await db
+    .select()
+    .from(recipientLinks)
+    .where(inArray(recipientLinks.stopId, stopIds));
+  if (links.length === 0) return;
+  await db.insert(withdrawnLinks).values(links.map(({ token }) => ({ token, orderId })));
+}
+
+async function followWithdrawnLink(db: Db, token: string): Promise<LinkTarget | undefined> {
+  const [found] = await db
+    .select({ order: orders })
+    .from(withdrawnLinks)
+    .innerJoin(orders, eq(orders.id, withdrawnLinks.orderId))
+    .innerJoin(users, eq(users.id, orders.userId))
+    .where(and(eq(withdrawnLinks.token, token), isNull(users.deletedAt)));
+  return found && { ...found, stop: null };
+}
+
 /** An expired link is as absent as one that never existed. */
 export async function followLink(
   { db, clock }: Services,
   token: string,
 ): Promise<LinkTarget | undefined> {
   if (!TOKEN.test(token)) return undefined;
-  const [target] = await db
-    .select({ order: orders, stop: stops, accountName: users.name })
+  const [live] = await db
+    .select({ order: orders, stop: stops })
     .from(recipientLinks)
     .innerJoin(stops, eq(stops.id, recipientLinks.stopId))
     .innerJoin(orders, eq(orders.id, stops.orderId))
-    .innerJoin(users, eq(users.id, orders.userId))
     .where(eq(recipientLinks.token, token));
+  const target = live ?? (await followWithdrawnLink(db, token));
   const endedAt = target?.order.endedAt;
   return endedAt && clock.now() >= after(endedAt, LIFE_AFTER_END) ? undefined : target;
 }

@@ -1,12 +1,19 @@
 import { api, Refusal } from '@hantar/core';
 import { presentOrder } from '../../ordering/orders/present.ts';
-import { getStops } from '../../ordering/orders/store.ts';
+import { readFile } from '../../ordering/orders/file.ts';
 import type { Router } from '../../platform/http/router.ts';
 import type { Services, Subject } from '../../platform/services.ts';
 import { positionsOf } from '../../delivery/tracking/positions.ts';
 import { sendProof } from '../../delivery/tracking/proofs.ts';
 import { SCRIPT, STYLESHEET } from './assets.ts';
-import { followLink, issueLinks, LINK_PATH, markShared, senderNameOf } from './links.ts';
+import {
+  followLink,
+  issueLinks,
+  LINK_PATH,
+  markShared,
+  senderNameOf,
+  withdrawLinks,
+} from './links.ts';
 import { drawMap, ZOOMS } from './map.ts';
 import { expiredPage, recipientPage, removedPage } from './page.ts';
 import { mayShowProof, recipientView } from './view.ts';
@@ -41,11 +48,12 @@ function mount(router: Router, services: Services): void {
     if (!target) return reply.status(404).send(expiredPage().text);
     const fix = await positions.lastOf(target.order);
     // Read after the fix, so that a fix from beyond this stop is never taken for one before it.
-    const order = await presentOrder(db, target.order);
-    const stop = order.stops.find(({ id }) => id === target.stop.id);
-    const senderName = senderNameOf(target.accountName);
+    const file = await readFile(db, target.order);
+    const order = presentOrder(file);
+    const stop = order.stops.find(({ id }) => id === target.stop?.id);
+    const senderName = senderNameOf(file.order, file.customer.name);
     if (!stop) return removedPage(senderName).text;
-    const roads = (await getStops(db, order.id)).map(({ leg }) => leg);
+    const roads = file.stops.map(({ leg }) => leg);
     const view = recipientView({ order, stop, senderName, roads, fix }, clock.now());
     return recipientPage(view, token, geo.info.credits).text;
   });
@@ -62,10 +70,15 @@ function mount(router: Router, services: Services): void {
   app.get<ByToken>(`${LINK_PATH}/:token/map/:zoom`, UNLISTED, async ({ params }, reply) => {
     const target = await followLink(services, params.token);
     const zoom = ZOOMS.find((each) => String(each) === params.zoom);
-    if (!target || !zoom) throw new Refusal('not_found', 'There is no such map.');
+    if (!target?.stop || !zoom) throw new Refusal('not_found', 'There is no such map.');
     const map = await drawMap(geo, target.stop.details, zoom);
     return reply.type('image/svg+xml').send(map.text);
   });
 }
 
-export const recipientSubject: Subject = { mount };
+export const recipientSubject: Subject = {
+  mount,
+  reactions: {
+    'order.stops_removing': ({ db }, { order, stopIds }) => withdrawLinks(db, order.id, stopIds),
+  },
+};

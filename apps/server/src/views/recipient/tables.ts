@@ -12,3 +12,9 @@ export const linkShares = pgTable(
   },
   (table) => [primaryKey({ columns: [table.stopId, table.contactPhone] })],
 );
+
+/** The links of stops that a change removed, which go on saying so. */
+export const withdrawnLinks = pgTable('withdrawn_links', {
+  token: text().primaryKey(),
+  orderId: uuid().notNull(),
+});

@@ -1,0 +1,53 @@
+/** The timers that a file needs follow from its state, so none is left that can no longer matter. */
+import { SEARCH_LIMIT, SECOND } from '@hantar/core';
+import { after } from '../../platform/clock.ts';
+import { deadlineOf, pendingChangeOf } from './bills.ts';
+import type { PaymentFile } from './file.ts';
+import type { OrderRow } from './tables.ts';
+
+/** How often the gateways are asked about what no webhook has reported. */
+export const POLL_INTERVAL = 20 * SECOND;
+
+export const TIMER_KINDS = {
+  deadline: 'payment.deadline',
+  changeDeadline: 'change.deadline',
+  searchStart: 'search_start',
+  searchEnd: 'search_end',
+  reconcile: 'payment.reconcile',
+  refund: 'payment.refund',
+} as const;
+
+export interface Wait {
+  kind: string;
+  key: string;
+  dueAt: Date;
+}
+
+/** When an order's search for a driver runs, or null if it is not searching. */
+export function searchOf({
+  status,
+  matchingStartsAt,
+}: OrderRow): { from: Date; until: Date } | null {
+  if (status !== 'searching' || !matchingStartsAt) return null;
+  return { from: matchingStartsAt, until: after(matchingStartsAt, SEARCH_LIMIT) };
+}
+
+export function* waitsOf(file: PaymentFile, now: Date): Generator<Wait> {
+  for (const { id, method, createdAt, givenUpAt, closedAt } of file.payments) {
+    if (method === 'paynow' || closedAt) continue;
+    yield {
+      kind: TIMER_KINDS.reconcile,
+      key: id,
+      dueAt: givenUpAt ?? after(createdAt, POLL_INTERVAL),
+    };
+  }
+
+  const { order } = file;
+  if (!order) return;
+  const wait = (kind: string, dueAt: Date): Wait => ({ kind, key: order.id, dueAt });
+  const [change, search] = [pendingChangeOf(file), searchOf(order)];
+  if (order.status === 'pending_payment') yield wait(TIMER_KINDS.deadline, deadlineOf(order));
+  if (change) yield wait(TIMER_KINDS.changeDeadline, deadlineOf(change));
+  if (search && search.from > now) yield wait(TIMER_KINDS.searchStart, search.from);
+  if (search) yield wait(TIMER_KINDS.searchEnd, search.until);
+}
