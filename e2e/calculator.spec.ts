@@ -48,7 +48,9 @@ test('a visitor gets five prices within four taps of opening the app', async ({ 
   await expectPrices(page, [1100, 1600, 2400, 4000, 7000]);
   await expect(page.getByTestId('route-summary')).toContainText('10.0 km');
   await expect(page.getByTestId('route-map').getByTestId('stop-marker-1')).toBeVisible();
-  await expect(radio(page, /^Lorry/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('route-map')).toBeInViewport({ ratio: 1 });
+  await expect(radio(page, /^Car,/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('arrival')).toHaveText([/\d:\d\d [ap]m/, /\d:\d\d [ap]m/]);
   await expectAccessible(page);
 
   await radio(page, /^Car/).click();
@@ -105,10 +107,17 @@ test('a parcel marks the cheapest vehicle that fits, and says why others do not'
   page,
 }) => {
   await page.goto('/calculator?km=10');
+  await button(page, 'Enter measures').click();
+  await field(page, 'Parcel size').fill('200x100');
+  await expect(button(page, 'Check the measures')).toBeDisabled();
+  await field(page, 'Parcel size').fill('sofa');
+  await button(page, 'Sofa: use its typical size').click();
+  await expect(page.getByTestId(/^vehicle-/).first()).toContainText('LorryCheapest fit');
+
+  await field(page, 'Parcel size').fill('');
   await field(page, 'Weight').fill('12kg');
   await expect(radio(page, 'Car, S$16.00, Cheapest fit')).toBeChecked();
-  await radio(page, /Motorcycle.*Too heavy: takes 8 kg/).click();
-  await expect(button(page, 'This motorcycle cannot take the parcel')).toBeDisabled();
+  await expect(radio(page, /Motorcycle.*Too heavy: takes 8 kg/)).toBeDisabled();
 
   await field(page, 'Weight').fill('800g');
   await field(page, 'Parcel size').fill('25cm x 1m x 250mm');
@@ -121,7 +130,7 @@ test('a parcel marks the cheapest vehicle that fits, and says why others do not'
   await expect(page.getByText('Cheapest fit')).toBeHidden();
 
   await field(page, 'Weight').fill('1,201 kg');
-  await expect(page.getByText('No vehicle takes this parcel')).toBeVisible();
+  await expect(page.getByText('No vehicle takes all of this')).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -169,7 +178,7 @@ test('a route that cannot be priced says why, and a 25th drop-off is refused', a
   await expect(page.getByRole('alert')).toContainText('Drop-off 1 is in the sea');
 
   await page.goto(linkTo(Array.from({ length: 25 }, (_, seq) => (seq % 2 ? toaPayoh : orchard))));
-  await expect(radio(page, /^Lorry, S/)).toBeInViewport();
+  await expect(radio(page, /^Motorcycle, S/)).toBeInViewport();
   await radio(page, /^Van/).click();
   await expect(page.getByTestId('price-stops')).toContainText('23 × S$3.00');
   await button(page, 'Show 23 more drop-offs').click();
@@ -248,11 +257,11 @@ test('"Book this" carries a whole calculation through sign-up and a reload', asy
   await button(page, 'Choose a vehicle').click();
   await expect(radio(page, 'Emergency')).toBeChecked();
   await expect(radio(page, `Van, ${total}, Cheapest fit`)).toBeChecked();
-  await expect(field(page, 'Weight')).toHaveValue('60');
-  await radio(page, /^MPV.*Too heavy/).click();
-  await expect(page.getByText('This MPV cannot take the parcel.')).toBeVisible();
+  await expect(radio(page, /^MPV.*Too heavy/)).toBeDisabled();
+  await button(page, 'Change Parcel, 60 kg').click();
+  await field(page, 'Parcel size').fill('200x100');
   await expect(button(page, 'Get the quote')).toBeDisabled();
-  await radio(page, /^Van/).click();
+  await field(page, 'Parcel size').fill('');
   await button(page, 'Get the quote').click();
   await expect(page.getByTestId('price-total')).toContainText(total.replace('S$', 'SGD '));
 });

@@ -89,14 +89,22 @@ export function withArrivals<Stop extends Windowed>(
 /** What a route's windows cost it in all. */
 export interface Punctuality {
   lateStops: number;
-  lateSeconds: number;
   waitSeconds: number;
+}
+
+/** Less waiting than this is not worth changing a plan for. */
+export const LONG_WAIT_SECONDS = 20 * 60;
+
+/** Whether a plan misses fewer windows than another or, missing as many, waits much less. */
+export function isMorePunctual(plan: Punctuality, other: Punctuality): boolean {
+  return plan.lateStops === other.lateStops
+    ? other.waitSeconds - plan.waitSeconds >= LONG_WAIT_SECONDS
+    : plan.lateStops < other.lateStops;
 }
 
 export function punctualityOf(arrivals: readonly Arrival[]): Punctuality {
   return {
     lateStops: arrivals.filter(({ lateSeconds }) => lateSeconds > 0).length,
-    lateSeconds: arrivals.reduce((sum, { lateSeconds }) => sum + lateSeconds, 0),
     waitSeconds: arrivals.reduce((sum, { waitSeconds }) => sum + waitSeconds, 0),
   };
 }

@@ -57,6 +57,18 @@ export function formatDay(instant: Instant, now: Instant): string {
   return date === singaporeDate(epochOf(now) - DAY) ? 'Yesterday' : formatDate(instant, now);
 }
 
+/** "Wed 6 Jan" */
+export function formatWeekday(instant: Instant): string {
+  return inSingapore(instant).format('ddd D MMM');
+}
+
+/** "Today", "Tomorrow" or "Sat 9 Jan" */
+export function formatDayAhead(instant: Instant, now: Instant): string {
+  const date = singaporeDate(instant);
+  if (date === singaporeDate(now)) return 'Today';
+  return date === singaporeDate(epochOf(now) + DAY) ? 'Tomorrow' : formatWeekday(instant);
+}
+
 /** "Wed 6 Jan, 2:04 pm" */
 export function formatDateTime(instant: Instant): string {
   return inSingapore(instant).format('ddd D MMM, h:mm a');

@@ -1,17 +1,22 @@
+import { isRoundTrip, type LatLng } from '@hantar/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme/index.ts';
 import { Row, Text } from '../ui/index.ts';
 
-/** "From → to". Long addresses take a line each, so that the first never hides the last. */
-export function TripLine({ stops }: { stops: readonly { line: string }[] }): ReactElement {
+/** "From → to", or "From ⇄ to and back". Long addresses take a line each, so neither is hidden. */
+export function TripLine({
+  stops,
+}: {
+  stops: readonly (LatLng & { line: string })[];
+}): ReactElement {
   return (
     <Row wrap gap="none" style={styles.line}>
       <Text variant="caption" numberOfLines={1}>
         {`${stops[0]?.line} `}
       </Text>
       <Text variant="caption" numberOfLines={1}>
-        → {stops.at(-1)?.line}
+        {isRoundTrip(stops) ? `⇄ ${stops.at(-2)?.line} and back` : `→ ${stops.at(-1)?.line}`}
       </Text>
     </Row>
   );

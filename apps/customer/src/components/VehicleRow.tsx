@@ -9,8 +9,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { iconSize, space } from '../theme/index.ts';
-import { Card, Divider, Icon, IconBadge, Pill, Row, Stack, Text, Touchable } from '../ui/index.ts';
-import { VEHICLE_ICONS } from './vehicle-icons.ts';
+import { Card, Divider, Icon, Pill, Row, Stack, Text, Touchable } from '../ui/index.ts';
+import { VehicleArt } from './VehicleArt.tsx';
 
 interface VehicleRowProps {
   vehicle: Vehicle;
@@ -24,7 +24,7 @@ interface VehicleRowProps {
   onPress: () => void;
   /** A recommendation, such as "Cheapest fit". */
   badge?: string;
-  /** Why the vehicle does not suit, shown in place of its limits. */
+  /** Why the vehicle cannot be chosen, shown in place of its limits. */
   problem?: string;
   open?: boolean;
   /** What the row opens to, such as a PriceBreakdown. */
@@ -48,9 +48,10 @@ export function VehicleRow({
   const caption = problem ?? formatLimits(limits);
   const price = totalCents === undefined ? undefined : formatMoney(totalCents);
   const spokenPrice = price && isStartingPrice ? `from ${price}` : price;
-  const ink = problem && !selected ? 'secondary' : 'neutral';
+  const ink = problem ? 'secondary' : 'neutral';
   return (
     <Card
+      variant={problem ? 'inset' : 'plain'}
       padding="none"
       gap="none"
       selected={selected}
@@ -62,28 +63,24 @@ export function VehicleRow({
         aria-checked={selected}
         aria-label={[name, spokenPrice, badge, caption].filter(Boolean).join(', ')}
         feedback="selection"
+        disabled={Boolean(problem)}
         onPress={onPress}
+        style={styles.legible}
       >
-        <Row style={styles.summary}>
-          <IconBadge
-            icon={VEHICLE_ICONS[vehicle]}
-            tone={selected ? 'red' : 'neutral'}
-            filled={selected}
-          />
-          <Row grow stacks>
+        <Row gap="sm" style={styles.summary}>
+          <VehicleArt vehicle={vehicle} lit={selected} />
+          <Row grow stacks gap="xs">
             <Stack grow gap="none">
-              <Row gap="sm" wrap>
+              <Row gap="xs" wrap>
                 <Text variant="control" tone={ink}>
                   {name}
                 </Text>
-                {children && !open ? (
+                {children && !open && !problem ? (
                   <Icon icon={ChevronDown} size={iconSize.inline} tone="secondary" />
                 ) : null}
                 {badge ? <Pill label={badge} tone="green" /> : null}
               </Row>
-              <Text variant="small" tone={problem ? 'amber' : 'secondary'}>
-                {caption}
-              </Text>
+              <Text variant="small">{caption}</Text>
             </Stack>
             <Stack gap="none" align="flex-end">
               {isStartingPrice && <Text variant="small">from</Text>}
@@ -105,6 +102,7 @@ export function VehicleRow({
 }
 
 const styles = StyleSheet.create({
+  legible: { opacity: 1 },
   summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -7,6 +7,8 @@ import { Touchable } from './Touchable.tsx';
 interface HeroProps {
   /** Drawn large and faint behind the content. */
   art?: IconComponent;
+  /** A page's main action. It is red in the dark scheme, where a dark card would sink. */
+  primary?: boolean;
   onPress?: () => void;
   disabled?: boolean;
   /** The spoken name of a pressable hero, where its text would not do. */
@@ -21,6 +23,7 @@ const ART_SIZE = 156;
 /** A dark card. Its content takes the dark scheme's colours by itself. */
 export function Hero({
   art,
+  primary,
   onPress,
   disabled,
   label,
@@ -29,15 +32,16 @@ export function Hero({
   children,
 }: HeroProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
+  const isRed = primary && dark;
   const card = {
     testID,
-    style: [styles.hero, style],
+    style: [styles.hero, isRed && styles.red, style],
     children: (
       <OnDarkContext value>
         {art && (
-          <View style={styles.art}>
-            <Icon icon={art} size={ART_SIZE} color={colors.heroArt} />
+          <View style={[styles.art, isRed && styles.faint]}>
+            <Icon icon={art} size={ART_SIZE} color={isRed ? colors.red.border : colors.heroArt} />
           </View>
         )}
         {children}
@@ -65,5 +69,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.hero,
     overflow: 'hidden',
   },
+  red: { backgroundColor: colors.red.fill },
+  faint: { opacity: 0.45 },
   art: { position: 'absolute', right: -space.lg, bottom: -space.sm },
 }));

@@ -8,6 +8,7 @@ export { Button } from './Button.tsx';
 export { Card } from './Card.tsx';
 export { Checkbox } from './Checkbox.tsx';
 export { Chip } from './Chip.tsx';
+export { ChipStrip } from './ChipStrip.tsx';
 export { ChoiceGroup } from './ChoiceGroup.tsx';
 export { ChoiceRow } from './ChoiceRow.tsx';
 export { column } from './column.ts';

@@ -1,48 +1,56 @@
-import type { Place, PlannedRoute } from '@hantar/core';
+import { inOrder, isRoundTrip, type Place, type PlannedRoute } from '@hantar/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { joinParts, tripCaption } from '../../components/captions.ts';
 import { TripMap } from '../../components/TripMap.tsx';
 import { radius, shadows, space } from '../../theme/index.ts';
-import { Pill, Stack, Text } from '../../ui/index.ts';
-import { ApproximateNote } from './ApproximateNote.tsx';
-import { tripCaption } from '../../components/captions.ts';
+import { Pill } from '../../ui/index.ts';
 
 interface RoutePreviewProps {
   /** In the order entered, the pickup first. */
   places: readonly Place[];
   route: PlannedRoute | undefined;
+  isLoading: boolean;
+  /** Without one it fills a pane, where it can be panned and zoomed. */
+  height?: number;
 }
 
-const HEIGHT = 200;
 /** Keeps the route from under the summary. */
 const INSETS = { top: 24 };
 
-function Preview({ places, route }: RoutePreviewProps): ReactElement {
-  const stops = route?.order.flatMap((index) => places[index] ?? []) ?? places;
+function Preview({ places, route, isLoading, height }: RoutePreviewProps): ReactElement {
+  const summary = route
+    ? joinParts(isRoundTrip(places) && 'Round trip', tripCaption(route))
+    : isLoading && 'Finding the route…';
   return (
-    <Stack gap="xs">
-      <TripMap stops={stops} legs={route?.legs} insets={INSETS} style={styles.map} />
-      {route && <Pill label={tripCaption(route)} style={styles.summary} />}
-      {route && <ApproximateNote />}
-      {places.some((place) => place.approximate) && (
-        <Text variant="small">A pin here is a guess. Moving it can change the price.</Text>
-      )}
-    </Stack>
+    <View style={height ? { height } : styles.fill}>
+      <TripMap
+        stops={inOrder(places, route?.order)}
+        legs={route?.legs}
+        insets={INSETS}
+        interactive={!height}
+        style={[styles.fill, Boolean(height) && styles.rounded]}
+      />
+      <View aria-live="polite" style={styles.summary}>
+        {summary && <Pill testID="route-summary" label={summary} />}
+      </View>
+    </View>
   );
 }
 
-function pinsOf({ places }: RoutePreviewProps): string {
-  return places.map(({ line, lat, lng, approximate }) => [line, lat, lng, approximate]).join();
+function lookOf({ places, isLoading, height }: RoutePreviewProps): string {
+  return [isLoading, height, places.map(({ line, lat, lng }) => [line, lat, lng])].join();
 }
 
-/** A route's map, with what is uncertain about it. It is left alone while only a contact changes. */
+/** A route's map, with its length and time. It is left alone while only a contact changes. */
 export const RoutePreview = memo(
   Preview,
-  (before, after) => before.route === after.route && pinsOf(before) === pinsOf(after),
+  (before, after) => before.route === after.route && lookOf(before) === lookOf(after),
 );
 
 const styles = StyleSheet.create({
-  map: { height: HEIGHT, borderRadius: radius.map },
+  fill: { flex: 1 },
+  rounded: { borderRadius: radius.map },
   summary: {
     position: 'absolute',
     top: space.sm,

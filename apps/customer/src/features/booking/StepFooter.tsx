@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOnline } from '../../services/server/connection.ts';
 import { Button, Footer, hideToast, Text } from '../../ui/index.ts';
 
@@ -10,6 +10,8 @@ interface StepFooterProps {
   /** Disables the button, for a reason that the page already shows. */
   disabled?: boolean;
   note?: string;
+  /** Goes above the button. */
+  children?: ReactNode;
 }
 
 export function StepFooter({
@@ -18,6 +20,7 @@ export function StepFooter({
   obstacle,
   disabled,
   note,
+  children,
 }: StepFooterProps): ReactElement {
   const reason = useOnline() ? obstacle : 'Go online to continue.';
 
@@ -29,6 +32,7 @@ export function StepFooter({
 
   return (
     <Footer note={reason ? undefined : note}>
+      {children}
       <Button label={label} onPress={goOn} disabled={disabled || Boolean(reason)} />
       {reason ? (
         <Text variant="small" align="center">

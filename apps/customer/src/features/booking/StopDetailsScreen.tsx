@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { EmptyState } from '../../ui/index.ts';
-import { useDraft } from './draft/store.ts';
+import { useDraftWhileFocused } from './draft/store.ts';
 import { StopForm } from './stops/StopForm.tsx';
 import { useDraftRoute } from './use-draft-route.ts';
 
 export function StopDetailsScreen({ navigation, route }: ScreenProps<'StopDetails'>): ReactElement {
-  const draft = useDraft();
+  const draft = useDraftWhileFocused();
   const stops = [draft.pickup, ...useDraftRoute(draft).drops];
   const seq = stops.findIndex((stop) => stop?.id === route.params.stopId);
   const stop = stops[seq];
-  const leave = (): void => navigation.popTo('Stops');
+  const isOverVehicle = navigation.getState().routes.some(({ name }) => name === 'Vehicle');
+  const leave = (): void => navigation.popTo(isOverVehicle ? 'Vehicle' : 'Stops');
 
   if (stop) return <StopForm stop={stop} seq={seq} onDone={leave} />;
   return (

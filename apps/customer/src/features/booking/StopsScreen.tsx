@@ -1,16 +1,27 @@
-import { MAX_DROPS, stopName, TOO_MANY_DROPS } from '@hantar/core';
+import { isRoundTrip, MAX_DROPS, stopName, TOO_MANY_DROPS } from '@hantar/core';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes.ts';
 import { messageOf } from '../../services/server/failures.ts';
-import { Banner, Button, Row } from '../../ui/index.ts';
+import { useHasTwoPanes } from '../../theme/index.ts';
+import { Banner, Button, Row, Stack } from '../../ui/index.ts';
+import { ApproximateNote } from './ApproximateNote.tsx';
 import { BookingPage } from './BookingPage.tsx';
 import { canOptimise, stopsProblem } from './draft/checks.ts';
-import { addDrops, roomIn, stopsOf } from './draft/draft.ts';
+import {
+  addDrops,
+  deliveriesOf,
+  returnOf,
+  returnTo,
+  roomIn,
+  slotOf,
+  stopsOf,
+} from './draft/draft.ts';
 import { newDrop, newPickup } from './draft/new-stop.ts';
-import { changeDraftWithUndo, useDraft, useDraftWhileFocused } from './draft/store.ts';
+import { changeDraftWithUndo, useDraftStore, useDraftWhileFocused } from './draft/store.ts';
 import { OptimiseSwitch } from './OptimiseSwitch.tsx';
 import { WaitingRowsNotice } from './paste/WaitingRowsNotice.tsx';
 import { PlacePicker, type PickedPlace } from '../places/PlacePicker.tsx';
@@ -20,11 +31,20 @@ import { RouteNotice } from './stops/RouteNotice.tsx';
 import { SampleTripCard } from './stops/SampleTripCard.tsx';
 import { StopList } from './stops/StopList.tsx';
 import { useDragScroller } from './stops/use-drag-scroller.ts';
-import { useDraftRoute } from './use-draft-route.ts';
+import { TimesNote } from './time/TimesNote.tsx';
+import { WindowAdvice } from './time/WindowAdvice.tsx';
+import { useDraftRoute, wishOf } from './use-draft-route.ts';
+import { RunningPrice } from './vehicle/RunningPrice.tsx';
+import { useDraftOffers } from './vehicle/use-draft-offers.ts';
+
+const MAP_HEIGHT = 200;
 
 export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement {
+  const store = useDraftStore();
   const draft = useDraftWhileFocused();
   const { estimate, drops } = useDraftRoute(draft);
+  const offer = useDraftOffers(draft, estimate.data)?.selected;
+  const hasTwoPanes = useHasTwoPanes();
   const [picking, setPicking] = useState<'pickup' | 'drop' | null>(null);
   const { scroller, scrollControl } = useDragScroller();
   const places = draft.pickup ? stopsOf(draft) : [];
@@ -39,48 +59,62 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
   function add(place: PickedPlace): void {
     const isPickup = picking === 'pickup';
     const stop = isPickup ? newPickup(place) : newDrop(place);
-    useDraft.setState((current) => (isPickup ? { pickup: stop } : addDrops(current, [stop])));
+    store.setState((current) => (isPickup ? { pickup: stop } : addDrops(current, [stop])));
     setPicking(null);
     edit(stop.id);
   }
 
+  function addReturn(): void {
+    store.setState((current) =>
+      current.pickup ? addDrops(current, [newDrop(returnTo(current.pickup))]) : current,
+    );
+  }
+
   function clear(): void {
-    changeDraftWithUndo('Stops cleared', (current) => ({
+    changeDraftWithUndo(store, 'Stops cleared', (current) => ({
       ...current,
       pickup: null,
       drops: [],
+      parcels: null,
+      vehicle: null,
       plannedDrops: 1,
     }));
   }
 
+  const map = { places, route: estimate.data, isLoading: estimate.isLoading };
   return (
     <BookingPage
       title="Stops"
       step={1}
       scrollControl={scrollControl}
+      aside={<RoutePreview {...map} />}
       footer={
         <StepFooter
           label="Choose a vehicle"
           obstacle={stopsProblem(draft, drops) ?? (estimate.error && messageOf(estimate.error))}
           onPress={() => navigation.navigate('Vehicle')}
-        />
+        >
+          {offer && estimate.data && <RunningPrice offer={offer} stops={places} />}
+        </StepFooter>
       }
     >
-      <RoutePreview places={places} route={estimate.data} />
+      {!hasTwoPanes && <RoutePreview {...map} height={MAP_HEIGHT} />}
       <RouteNotice draft={draft} estimate={estimate} onEdit={edit} />
       <WaitingRowsNotice onReview={() => navigation.navigate('PasteList')} />
+      <WindowAdvice draft={draft} arrivals={estimate.arrivals} />
       {canOptimise(draft) && (
         <OptimiseSwitch
-          places={places}
+          wish={wishOf(draft)}
           type={draft.type}
-          vehicle={draft.vehicle}
-          value={draft.optimise}
-          onChange={(optimise) => useDraft.setState({ optimise })}
+          vehicle={offer?.vehicle}
+          onChange={(optimise) => store.setState({ optimise })}
         />
       )}
       <StopList
         pickup={draft.pickup}
         drops={drops}
+        back={returnOf(draft)}
+        arrivals={estimate.arrivals}
         plannedDrops={draft.plannedDrops}
         onPick={setPicking}
         onEdit={edit}
@@ -112,11 +146,28 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactElement 
       {isEmpty ? (
         <SampleTripCard />
       ) : (
-        <Button variant="link" label="Clear all stops" onPress={clear} />
+        <Row wrap justify="space-around">
+          {places.length > 1 && !isRoundTrip(places) && (
+            <Button
+              variant="link"
+              icon={Undo2}
+              label="Return to pickup"
+              disabled={isFull}
+              onPress={addReturn}
+            />
+          )}
+          <Button variant="link" label="Clear all stops" onPress={clear} />
+        </Row>
+      )}
+      {estimate.data && (
+        <Stack gap="xs">
+          <TimesNote slot={slotOf(draft)} />
+          <ApproximateNote />
+        </Stack>
       )}
       <PlacePicker
         visible={picking !== null}
-        title={stopName(picking === 'pickup' ? 0 : drops.length + 1)}
+        title={stopName(picking === 'pickup' ? 0 : deliveriesOf(draft).length + 1)}
         onPick={add}
         onClose={() => setPicking(null)}
       />

@@ -1,65 +1,117 @@
-import { countOf, SECOND } from '@hantar/core';
-import type { ReactElement } from 'react';
+import { formatTime, SECOND, SLOT_HORIZON } from '@hantar/core';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
+import { joinParts, tripCaption } from '../../components/captions.ts';
 import { QueryState } from '../../components/QueryState.tsx';
-import { useNow } from '../../services/server/clock.ts';
 import { useMeta } from '../../services/data/meta.ts';
-import { Row, Stack, Text } from '../../ui/index.ts';
+import { useNow } from '../../services/server/clock.ts';
+import { Banner, DateTimeField, Row, Stack, Text } from '../../ui/index.ts';
 import { ApproximateNote } from './ApproximateNote.tsx';
 import { BookingPage } from './BookingPage.tsx';
-import { joinParts, tripCaption } from '../../components/captions.ts';
-import { stopsProblem, timeProblem } from './draft/checks.ts';
-import { useDraft } from './draft/store.ts';
-import { compareVehicles, misfitMessage } from './parcel/parcel.ts';
+import { routeProblem, stopProblem, stopsProblem, timeProblem } from './draft/checks.ts';
+import { deliveriesOf, parcelsOf, stopsOf } from './draft/draft.ts';
+import { useDraftStore, useDraftWhileFocused } from './draft/store.ts';
 import { ParcelEntry } from './parcel/ParcelEntry.tsx';
 import { StepFooter } from './StepFooter.tsx';
+import { QuickContact } from './stops/QuickContact.tsx';
+import { TimeChoice } from './time/TimeChoice.tsx';
+import { WindowAdvice } from './time/WindowAdvice.tsx';
 import { UnfinishedStops } from './UnfinishedStops.tsx';
 import { useDraftRoute } from './use-draft-route.ts';
-import { TimeChoice } from './vehicle/TimeChoice.tsx';
+import { RunningPrice } from './vehicle/RunningPrice.tsx';
+import { useDraftOffers } from './vehicle/use-draft-offers.ts';
 import { VehicleOffers } from './vehicle/VehicleOffers.tsx';
 
-const TITLE = 'Vehicle and time';
+const PAGE = { title: 'Vehicle and time', step: 2 };
 
 export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElement {
-  const draft = useDraft();
+  const store = useDraftStore();
+  const draft = useDraftWhileFocused();
   const meta = useMeta();
   const now = useNow(10 * SECOND);
   const { estimate, drops } = useDraftRoute(draft);
+  const comparison = useDraftOffers(draft, estimate.data);
+  // An address entered on Home comes straight here, so its contacts are asked for here.
+  const [askedIds] = useState(() =>
+    stopsOf(draft)
+      .filter(stopProblem)
+      .map(({ id }) => id),
+  );
 
-  const unfinished = stopsProblem(draft, drops);
+  const unfinished = routeProblem(draft);
   if (unfinished) {
     return (
-      <BookingPage title={TITLE} step={2}>
+      <BookingPage {...PAGE}>
         <UnfinishedStops problem={unfinished} />
       </BookingPage>
     );
   }
 
-  const { type, vehicle, parcel } = draft;
-  const problem = timeProblem(draft, now);
-  const trip = { type, distanceKm: estimate.data?.distanceKm ?? 0, drops: drops.length };
-  const comparison = meta.data && compareVehicles(meta.data.rateCard, trip, parcel);
-  const isMisfit = comparison?.offers.some((offer) => offer.vehicle === vehicle && offer.misfit);
+  const stops = stopsOf({ ...draft, drops });
+  const slotProblem = timeProblem(draft, now);
+  const offer = comparison?.selected;
+  const end = estimate.arrivals.at(-1);
+
+  function goOn(): void {
+    store.setState({ vehicle: offer?.vehicle ?? null });
+    navigation.navigate('Quote');
+  }
+
   return (
     <BookingPage
-      title={TITLE}
-      step={2}
+      {...PAGE}
       footer={
         <StepFooter
           label="Get the quote"
-          obstacle={isMisfit ? `${misfitMessage(vehicle)}.` : null}
-          disabled={problem !== null}
-          onPress={() => navigation.navigate('Quote')}
-        />
+          obstacle={stopsProblem(draft, drops) ?? comparison?.problem}
+          disabled={!offer || slotProblem !== null}
+          onPress={goOn}
+        >
+          {offer && estimate.data && <RunningPrice offer={offer} stops={stops} />}
+        </StepFooter>
       }
     >
+      {stops.map(
+        (stop, seq) =>
+          askedIds.includes(stop.id) && (
+            <QuickContact
+              key={stop.id}
+              stop={stop}
+              seq={seq}
+              onEdit={() => navigation.navigate('StopDetails', { stopId: stop.id })}
+            />
+          ),
+      )}
       <QueryState query={meta}>
         {({ rateCard }) => (
           <>
-            <TimeChoice draft={draft} card={rateCard} now={now} problem={problem} />
+            <TimeChoice timing={draft} now={now} onChange={(timing) => store.setState(timing)} />
+            {draft.type === 'scheduled' && (
+              <DateTimeField
+                label="Pickup time"
+                hint="Singapore time, from 30 minutes to 14 days ahead."
+                error={slotProblem ?? undefined}
+                value={draft.scheduledAt}
+                min={now}
+                max={now + SLOT_HORIZON}
+                onChange={(scheduledAt) => store.setState({ scheduledAt })}
+              />
+            )}
+            {draft.type === 'emergency' && (
+              <Banner
+                kind="warning"
+                icon={Zap}
+                message={`It goes now, and is offered to drivers first. The prices include a ${rateCard.emergencyPercent}% surcharge.`}
+              />
+            )}
+            <WindowAdvice draft={draft} arrivals={estimate.arrivals} />
             <ParcelEntry
-              parcel={parcel}
-              onChange={(typed) => useDraft.setState({ parcel: typed })}
+              parcels={parcelsOf(draft)}
+              isGuess={draft.parcels === null}
+              drops={deliveriesOf(draft).length}
+              // Another load may need another vehicle, so the choice goes back to the app.
+              onChange={(parcels) => store.setState({ parcels, vehicle: null })}
             />
             <QueryState query={estimate}>
               {(route) => (
@@ -69,15 +121,14 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactElem
                       Vehicle
                     </Text>
                     <Text variant="caption">
-                      {joinParts(countOf(drops.length, 'drop-off'), tripCaption(route))}
+                      {joinParts(tripCaption(route), end && `ends about ${formatTime(end.at)}`)}
                     </Text>
                   </Row>
                   {comparison && (
                     <VehicleOffers
                       card={rateCard}
                       comparison={comparison}
-                      selected={vehicle}
-                      onSelect={(chosen) => useDraft.setState({ vehicle: chosen })}
+                      onSelect={(vehicle) => store.setState({ vehicle })}
                     />
                   )}
                   <ApproximateNote />

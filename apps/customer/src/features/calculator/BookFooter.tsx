@@ -2,7 +2,7 @@ import { bestVoucher, formatMoney, formatRoundMoney, vehicleNoun, type Offer } f
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/server/connection.ts';
 import { Button, Footer, Text } from '../../ui/index.ts';
-import { misfitMessage } from '../booking/parcel/parcel.ts';
+import { parcelsProblem } from '../booking/parcel/parcel.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
 import { useVouchers } from '../rewards/use-vouchers.ts';
 import { bookingOf, type Calculation } from './calculation.ts';
@@ -14,17 +14,15 @@ interface BookFooterProps {
   isPriced: boolean;
 }
 
-function labelOf({ offer, isPriced }: BookFooterProps): string {
-  if (!offer) return 'No vehicle fits';
-  if (offer.misfit) return misfitMessage(offer.vehicle);
+function labelOf({ calculation, offer, isPriced }: BookFooterProps): string {
+  if (!offer) return parcelsProblem(calculation.parcels) ? 'Check the measures' : 'No vehicle fits';
   const price = isPriced ? ` · ${formatMoney(offer.price.totalCents)}` : '';
   return `Book this ${vehicleNoun(offer.vehicle)}${price}`;
 }
 
 /** It carries the price, which then stays in view above the keyboard. */
 export function BookFooter(props: BookFooterProps): ReactElement {
-  const { calculation, isPriced } = props;
-  const offer = props.offer?.misfit ? undefined : props.offer;
+  const { calculation, offer, isPriced } = props;
   const online = useOnline();
   const startBooking = useStartBooking();
   const vouchers = useVouchers().data?.items ?? [];

@@ -1,4 +1,4 @@
-import { api, ORDER_TYPE_NAMES, ORDER_TYPES } from '@hantar/core';
+import { api, SECOND } from '@hantar/core';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
@@ -7,11 +7,17 @@ import { PriceBreakdown } from '../../components/PriceBreakdown.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { useApi } from '../../services/data/queries.ts';
 import { shareText } from '../../services/device/share.ts';
-import { Banner, RoundButton, Segments, showToast } from '../../ui/index.ts';
+import { useNow } from '../../services/server/clock.ts';
+import { useHasTwoPanes } from '../../theme/index.ts';
+import { Banner, RoundButton, Segments, showToast, Stack, Text } from '../../ui/index.ts';
+import { ApproximateNote } from '../booking/ApproximateNote.tsx';
 import { OptimiseSwitch } from '../booking/OptimiseSwitch.tsx';
-import { compareVehicles } from '../booking/parcel/parcel.ts';
 import { ParcelEntry } from '../booking/parcel/ParcelEntry.tsx';
+import { deliveriesAmong, perDropCaption } from '../booking/per-drop.ts';
 import { RoutePreview } from '../booking/RoutePreview.tsx';
+import { TimeChoice } from '../booking/time/TimeChoice.tsx';
+import { TimesNote } from '../booking/time/TimesNote.tsx';
+import { compareVehicles } from '../booking/vehicle/compare.ts';
 import { VehicleOffers } from '../booking/vehicle/VehicleOffers.tsx';
 import { BookFooter } from './BookFooter.tsx';
 import { placesOf, shortestTripOf } from './calculation.ts';
@@ -29,7 +35,8 @@ const MODES = [
   { value: 'distance', label: 'By distance' },
 ] as const;
 
-const TYPES = ORDER_TYPES.map((value) => ({ value, label: ORDER_TYPE_NAMES[value] }));
+/** Low enough to share a phone's screen with the route and the first prices. */
+const MAP_HEIGHT = 148;
 
 async function share(link: string): Promise<void> {
   const outcome = await shareText(link);
@@ -42,16 +49,23 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
   const meta = useApi(api.meta.get, {}, { staleTime: 0 });
   const { unreadable, ...entry } = useCalculation(screen);
   const { calculation, onChange } = entry;
-  const { trip, isBlank, route } = useTrip(calculation);
+  const { trip, isBlank, wish, route } = useTrip(calculation);
   const comparison =
     meta.data &&
-    compareVehicles(meta.data.rateCard, trip ?? shortestTripOf(calculation), calculation);
-  const selected =
-    comparison?.offers.find(({ vehicle }) => vehicle === calculation.vehicle) ??
-    comparison?.cheapest;
+    compareVehicles(
+      meta.data.rateCard,
+      trip ?? shortestTripOf(calculation),
+      calculation.parcels,
+      calculation.vehicle,
+    );
+  const selected = comparison?.selected;
   const link = meta.data && linkTo(calculation, meta.data.publicUrl);
   const byRoute = calculation.mode === 'route';
-  const places = placesOf(calculation);
+  const places = byRoute ? placesOf(calculation) : [];
+  const deliveries = byRoute ? deliveriesAmong(places) : calculation.dropCount;
+  const map = { places, route: route.data, isLoading: route.isLoading };
+  const hasTwoPanes = useHasTwoPanes();
+  const now = useNow(30 * SECOND);
 
   return (
     <Page
@@ -67,6 +81,7 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
           />
         )
       }
+      aside={<RoutePreview {...map} />}
       footer={
         comparison && (
           <BookFooter calculation={calculation} offer={selected} isPriced={Boolean(trip)} />
@@ -91,7 +106,9 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
             />
             {byRoute ? (
               <>
-                <RouteEntry {...entry} route={route.data} isLoading={route.isLoading} />
+                {!hasTwoPanes && <RoutePreview {...map} height={MAP_HEIGHT} />}
+                <RouteEntry {...entry} route={route} />
+                {route.data && <TimesNote slot={wish.slot} />}
                 <RouteProblem
                   places={places}
                   route={route}
@@ -102,22 +119,17 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
               <DistanceEntry {...entry} />
             )}
             <ParcelEntry
-              parcel={calculation}
-              // Another parcel may need another vehicle, so the choice goes back to the calculator.
-              onChange={(parcel) => onChange({ ...parcel, vehicle: null })}
+              parcels={calculation.parcels}
+              drops={deliveries}
+              // Another load may need another vehicle, so the choice goes back to the calculator.
+              onChange={(parcels) => onChange({ parcels, vehicle: null })}
             />
-            <Segments
-              label="When"
-              options={TYPES}
-              value={calculation.type}
-              onChange={(type) => onChange({ type })}
-            />
+            <TimeChoice timing={calculation} now={now} onChange={onChange} />
             {comparison && (
               <VehicleOffers
                 card={card}
                 comparison={comparison}
                 prices={trip ? 'exact' : isBlank ? 'starting' : 'unknown'}
-                selected={selected?.vehicle}
                 onSelect={(vehicle) => onChange({ vehicle })}
                 // A route's places take the room that the arithmetic would, so it waits for a tap.
                 open={!byRoute || calculation.vehicle !== null}
@@ -125,22 +137,35 @@ export function CalculatorScreen(screen: ScreenProps<'Calculator'>): ReactElemen
                   trip && (
                     <>
                       <PriceBreakdown price={price} type={trip.type} />
+                      {deliveries > 1 && (
+                        <Text variant="label" tone="strong" align="right">
+                          {perDropCaption(price.totalCents, deliveries)}
+                        </Text>
+                      )}
                       <MemberValue card={card} trip={{ ...trip, vehicle }} />
                     </>
                   )
                 }
               />
             )}
-            {byRoute && places.length > 2 && selected && (
+            {byRoute && deliveries > 1 && (
               <OptimiseSwitch
-                places={places}
+                wish={wish}
                 type={calculation.type}
-                vehicle={selected.vehicle}
-                value={calculation.optimise}
+                vehicle={selected?.vehicle}
                 onChange={(optimise) => onChange({ optimise })}
               />
             )}
-            {byRoute && !isBlank && <RoutePreview places={places} route={route.data} />}
+            {route.data && (
+              <Stack gap="xs">
+                <ApproximateNote />
+                {places.some((place) => place.approximate) && (
+                  <Text variant="small">
+                    An address here is not exact. Finishing it can change the price.
+                  </Text>
+                )}
+              </Stack>
+            )}
             <HowPricesWork card={card} />
           </>
         )}

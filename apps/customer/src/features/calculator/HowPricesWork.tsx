@@ -9,17 +9,9 @@ import {
 } from '@hantar/core';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
-import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
-import {
-  Card,
-  IconBadge,
-  ListRow,
-  LinkRow,
-  Sheet,
-  Stack,
-  SummaryLine,
-  Text,
-} from '../../ui/index.ts';
+import { PriceCover } from '../../components/PriceCover.tsx';
+import { VehicleArt } from '../../components/VehicleArt.tsx';
+import { Card, ListRow, LinkRow, Sheet, Stack, SummaryLine, Text } from '../../ui/index.ts';
 
 const TITLE = 'How prices work';
 
@@ -36,7 +28,7 @@ export function HowPricesWork({ card }: { card: RateCard }): ReactElement {
         <LinkRow
           icon={Info}
           title={TITLE}
-          caption="Every rate, and no hidden fees"
+          caption="Every rate, and what is included"
           onPress={() => setOpen(true)}
         />
       </Card>
@@ -48,7 +40,7 @@ export function HowPricesWork({ card }: { card: RateCard }): ReactElement {
         {VEHICLES.map((vehicle) => (
           <ListRow
             key={vehicle}
-            leading={<IconBadge icon={VEHICLE_ICONS[vehicle]} />}
+            leading={<VehicleArt vehicle={vehicle} />}
             title={VEHICLE_NAMES[vehicle]}
             caption={formatLimits(card.vehicles[vehicle])}
             trailing={
@@ -68,6 +60,7 @@ export function HowPricesWork({ card }: { card: RateCard }): ReactElement {
           <SummaryLine label="Scheduled slot" value={feeOf(card.scheduledSlotCents)} />
           <SummaryLine label="Emergency, matched first" value={`+${card.emergencyPercent}%`} />
         </Card>
+        <PriceCover />
         <Text variant="caption">
           Distance is by road, from the pickup to the last drop-off, to the nearest 0.1 km. A quote
           holds its price for {QUOTE_LIFE / MINUTE} minutes. Rate card {card.version}.

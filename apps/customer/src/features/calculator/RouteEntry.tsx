@@ -1,6 +1,7 @@
-import { MAX_DROPS, stopName, TOO_MANY_DROPS, type PlannedRoute } from '@hantar/core';
+import { isRoundTrip, MAX_DROPS, stopName, TOO_MANY_DROPS, type Arrival } from '@hantar/core';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,13 +18,15 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
-import { tripCaption } from '../../components/captions.ts';
+import { inserted } from '../booking/draft/draft.ts';
+import { RETURN_TITLE } from '../booking/stops/wording.ts';
+import { ArrivalTime, spokenArrival } from '../booking/time/ArrivalTime.tsx';
+import type { RouteEstimate } from '../booking/use-route-estimate.ts';
 import { PlacePicker, type PickedPlace } from '../places/PlacePicker.tsx';
 import type { CalculationProps } from './calculation.ts';
 
 interface RouteEntryProps extends CalculationProps {
-  route: PlannedRoute | undefined;
-  isLoading: boolean;
+  route: RouteEstimate;
 }
 
 /** A row: `entered` is its place in the order entered and `seq` in driving order, the pickup being 0. */
@@ -36,12 +39,12 @@ export function RouteEntry({
   calculation: { pickup, drops },
   onChange,
   route,
-  isLoading,
 }: RouteEntryProps): ReactElement {
   const [picking, setPicking] = useState<Slot | null>(null);
   const places = [pickup, ...(drops.length > 0 ? drops : [null])];
-  const order = route?.order ?? places.map((_, entered) => entered);
-  const next = { entered: drops.length + 1, seq: drops.length + 1 };
+  const order = route.data?.order ?? places.map((_, entered) => entered);
+  const isRound = pickup !== null && isRoundTrip([pickup, ...drops]);
+  const next = { entered: drops.length + 1, seq: drops.length + (isRound ? 0 : 1) };
   // A long route shows only its ends, which leaves room for the prices.
   const [unfolded, setUnfolded] = useState(false);
   const isFolded = !unfolded && drops.length > 2;
@@ -49,6 +52,7 @@ export function RouteEntry({
 
   function pick(place: PickedPlace, { entered }: Slot): void {
     if (entered === 0) onChange({ pickup: place });
+    else if (entered > drops.length) onChange({ drops: inserted(drops, next.seq - 1, [place]) });
     else onChange({ drops: [...drops.slice(0, entered - 1), place, ...drops.slice(entered)] });
     // The first drop-off is always wanted next, so its search opens without a tap.
     setPicking(entered === 0 && drops.length === 0 ? next : null);
@@ -72,7 +76,8 @@ export function RouteEntry({
           <PlaceLine
             key={entered}
             seq={seq}
-            line={places[entered]?.line}
+            line={isRound && entered === drops.length ? RETURN_TITLE : places[entered]?.line}
+            arrival={route.arrivals[seq]}
             onPress={() => setPicking({ entered, seq })}
             onRemove={seq > 0 && drops.length > 1 ? () => remove(entered) : undefined}
           />
@@ -81,7 +86,7 @@ export function RouteEntry({
       {drops.length > 0 && (
         <>
           <Divider />
-          <Row wrap justify="space-between" style={styles.foot}>
+          <Row wrap gap="none" justify="space-between" style={styles.foot}>
             <Button
               variant="link"
               icon={Plus}
@@ -89,16 +94,15 @@ export function RouteEntry({
               disabled={isFull}
               onPress={() => setPicking(next)}
             />
-            <Text
-              variant="label"
-              tone="secondary"
-              tabular
-              aria-live="polite"
-              testID="route-summary"
-            >
-              {route && tripCaption(route)}
-              {isLoading && 'Finding the route…'}
-            </Text>
+            {pickup && !isRound && (
+              <Button
+                variant="link"
+                icon={Undo2}
+                label="Return to pickup"
+                disabled={isFull}
+                onPress={() => onChange({ drops: [...drops, pickup] })}
+              />
+            )}
           </Row>
           {isFull && (
             <Text variant="caption" style={styles.limit}>
@@ -139,24 +143,30 @@ function FoldedLine({ count, onPress }: { count: number; onPress: () => void }):
 interface PlaceLineProps {
   seq: number;
   line: string | undefined;
+  arrival: Arrival | undefined;
   onPress: () => void;
   onRemove?: () => void;
 }
 
-function PlaceLine({ seq, line, onPress, onRemove }: PlaceLineProps): ReactElement {
+function PlaceLine({ seq, line, arrival, onPress, onRemove }: PlaceLineProps): ReactElement {
   const name = stopName(seq);
   const prompt = seq === 0 ? 'Pick up from' : 'Deliver to';
   return (
     <Row gap="none">
       <Touchable
-        aria-label={line ? `${name}: ${line}` : prompt}
+        aria-label={
+          line ? `${name}: ${line}${arrival ? `, ${spokenArrival(arrival)}` : ''}` : prompt
+        }
         onPress={onPress}
         style={styles.place}
       >
         <StopBadge seq={seq} />
-        <Text variant="control" tone={line ? 'neutral' : 'secondary'} numberOfLines={2}>
-          {line ?? `${prompt}…`}
-        </Text>
+        <Stack grow>
+          <Text variant="control" tone={line ? 'neutral' : 'secondary'} numberOfLines={2}>
+            {line ?? `${prompt}…`}
+          </Text>
+        </Stack>
+        <ArrivalTime arrival={arrival} />
       </Touchable>
       {onRemove && (
         <RoundButton variant="plain" icon={X} label={`Remove ${line}`} onPress={onRemove} />

@@ -1,5 +1,6 @@
-import type { OpenTrip, OrderType, Vehicle } from '@hantar/core';
+import { isRoundTrip, type OpenTrip, type OrderType, type Vehicle } from '@hantar/core';
 import type { PickedPlace } from '../places/PlacePicker.tsx';
+import type { TypedParcel } from '../booking/parcel/parcel.ts';
 import type { BookingStart } from '../booking/start-booking.ts';
 
 /** All that the customer has entered. Measures stay as typed, and each mode keeps its own entries. */
@@ -12,8 +13,9 @@ export interface Calculation {
   distance: string;
   dropCount: number;
   type: OrderType;
-  weight: string;
-  size: string;
+  /** Epoch milliseconds. It counts only for a scheduled delivery. */
+  scheduledAt: number | null;
+  parcels: TypedParcel[];
   /** Until the customer chooses, the cheapest vehicle that fits is selected. */
   vehicle: Vehicle | null;
 }
@@ -32,8 +34,8 @@ export const BLANK_CALCULATION: Calculation = {
   distance: '',
   dropCount: 1,
   type: 'now',
-  weight: '',
-  size: '',
+  scheduledAt: null,
+  parcels: [],
   vehicle: null,
 };
 
@@ -49,9 +51,11 @@ export function shortestTripOf({ mode, type, dropCount }: Calculation): OpenTrip
 
 /** All of a calculation that a booking can use. A mode's entries count only while it is showing. */
 export function bookingOf(calculation: Calculation): BookingStart {
-  const { mode, pickup, drops, optimise, dropCount, type, weight, size } = calculation;
-  const start = { type, parcel: { weight, size } };
+  const { mode, pickup, drops, optimise, dropCount, type, scheduledAt, parcels } = calculation;
+  const start = { type, scheduledAt, parcels: parcels.length > 0 ? parcels : null };
   if (mode === 'distance') return { ...start, plannedDrops: dropCount };
   if (!pickup && drops.length === 0) return start;
-  return { ...start, route: { pickup, drops }, optimise, plannedDrops: 1 };
+  const returnsAt = isRoundTrip(placesOf(calculation)) ? drops.length - 1 : null;
+  const seeds = drops.map((drop, index) => ({ ...drop, isReturn: index === returnsAt }));
+  return { ...start, route: { pickup, drops: seeds }, optimise, plannedDrops: 1 };
 }

@@ -2,11 +2,12 @@ import { getStateFromPath } from '@react-navigation/native';
 import { BLANK_CALCULATION } from './calculation.ts';
 import { linkTo, openLink } from './link.ts';
 
+const NOW = Date.parse('2027-01-06T02:00Z');
 const ION = { line: 'ION Orchard', lat: 1.304, lng: 103.8318, approximate: false };
 
 function reopen(calculation) {
   const state = getStateFromPath(linkTo(calculation, ''));
-  return openLink(state.routes[0].params);
+  return openLink(state.routes[0].params, NOW);
 }
 
 test('a link reopens a calculation by distance', () => {
@@ -15,9 +16,18 @@ test('a link reopens a calculation by distance', () => {
     mode: 'distance',
     distance: '7,3 km',
     dropCount: 24,
-    type: 'emergency',
-    weight: '1,200 kg',
-    size: '40 × 25 × 25',
+    type: 'scheduled',
+    scheduledAt: Date.parse('2027-01-09T02:00Z'),
+    parcels: [
+      {
+        name: 'Oven & 100% "trays"',
+        count: 2,
+        weight: '1,200 kg',
+        size: '40 × 25 × 25',
+        upright: true,
+        nothingOnTop: false,
+      },
+    ],
     vehicle: 'lorry',
   };
   expect(reopen(calculation)).toEqual({ calculation, unreadable: [] });
@@ -49,9 +59,15 @@ test.each([
   [{ drops: '1.5' }, 'the number of drop-offs'],
   [{ km: '1'.repeat(61) }, 'the distance'],
   [{ type: ['now', 'emergency'] }, 'the kind of delivery'],
+  [{ at: 'Saturday' }, 'the pickup time'],
+  [{ items: '[{' }, 'what is being sent'],
   [{ vehicle: 'constructor' }, 'the vehicle'],
 ])('a bad part is named and left out, and the rest is kept: %#', (params, part) => {
-  const { calculation, unreadable } = openLink({ ...params, weight: '12' });
+  const { calculation, unreadable } = openLink({ ...params, weight: '12' }, NOW);
   expect(unreadable).toEqual([part]);
-  expect(calculation).toEqual({ ...BLANK_CALCULATION, mode: calculation.mode, weight: '12' });
+  expect(calculation).toEqual({
+    ...BLANK_CALCULATION,
+    mode: calculation.mode,
+    parcels: [expect.objectContaining({ weight: '12' })],
+  });
 });

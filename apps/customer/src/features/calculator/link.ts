@@ -1,13 +1,20 @@
 import {
+  epochOf,
+  instantSchema,
   latLngSchema,
   MAX_DROPS,
   MAX_MEASURE_LENGTH,
+  MAX_PARCEL_KINDS,
+  MAX_PARCEL_NAME,
   orderTypeSchema,
+  parcelSchema,
   stopFields,
   vehicleSchema,
   type Place,
 } from '@hantar/core';
 import { z } from 'zod';
+import { slotOf, withType } from '../booking/draft/draft.ts';
+import { measuredParcels, typedParcelSchema } from '../booking/parcel/parcel.ts';
 import { BLANK_CALCULATION, type Calculation } from './calculation.ts';
 
 export type LinkParams = Record<string, string>;
@@ -58,10 +65,26 @@ const countParam = z.string().regex(/^\d+$/).transform(Number).pipe(z.int().min(
 const flagParam = z.literal('yes').transform(() => true);
 /** The field that receives it says what is wrong with it, as if it had been typed. */
 const measureParam = z.string().max(MAX_MEASURE_LENGTH);
+const parcelParam = typedParcelSchema.extend({
+  name: z.string().max(MAX_PARCEL_NAME),
+  count: parcelSchema.shape.count,
+  weight: measureParam,
+  size: measureParam,
+});
+const parcelsParam = z
+  .string()
+  .transform((text): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      return null;
+    }
+  })
+  .pipe(z.array(parcelParam).max(MAX_PARCEL_KINDS));
 
 /** Only what differs from a blank calculator, and only the mode in use. */
 export function linkParamsOf(calculation: Calculation): LinkParams {
-  const { mode, pickup, drops, optimise, distance, dropCount, type, weight, size, vehicle } =
+  const { mode, pickup, drops, optimise, distance, dropCount, type, parcels, vehicle } =
     calculation;
   const trip =
     mode === 'distance'
@@ -71,7 +94,14 @@ export function linkParamsOf(calculation: Calculation): LinkParams {
           to: drops.map(writePlace).join(PLACE_SEPARATOR),
           optimise: optimise && 'yes',
         };
-  const params = { ...trip, type: type !== 'now' && type, weight, size, vehicle };
+  const slot = slotOf(calculation);
+  const params = {
+    ...trip,
+    type: type !== 'now' && type,
+    at: slot && new Date(slot).toISOString(),
+    items: parcels.length > 0 && JSON.stringify(parcels),
+    vehicle,
+  };
   return Object.fromEntries(
     Object.entries(params).flatMap(([name, value]) => (value ? [[name, value]] : [])),
   );
@@ -83,7 +113,7 @@ export function linkTo(calculation: Calculation, publicUrl: string): string {
 }
 
 /** A link is input like any other: each part is checked, and a bad one spoils no other. */
-export function openLink(params: Record<string, unknown> = {}): OpenedLink {
+export function openLink(params: Record<string, unknown>, now: number): OpenedLink {
   const unreadable: string[] = [];
   function read<Value>(name: string, schema: z.ZodType<Value>, part: string): Value | undefined {
     if (params[name] === undefined) return undefined;
@@ -101,9 +131,15 @@ export function openLink(params: Record<string, unknown> = {}): OpenedLink {
     distance: read('km', measureParam, 'the distance') ?? blank.distance,
     dropCount: read('drops', countParam, 'the number of drop-offs') ?? blank.dropCount,
     type: read('type', orderTypeSchema, 'the kind of delivery') ?? blank.type,
-    weight: read('weight', measureParam, 'the weight') ?? blank.weight,
-    size: read('size', measureParam, 'the size') ?? blank.size,
+    scheduledAt:
+      read('at', instantSchema.transform(epochOf), 'the pickup time') ?? blank.scheduledAt,
+    parcels:
+      read('items', parcelsParam, 'what is being sent') ??
+      measuredParcels(
+        read('weight', measureParam, 'the weight'),
+        read('size', measureParam, 'the size'),
+      ),
     vehicle: read('vehicle', vehicleSchema, 'the vehicle') ?? blank.vehicle,
   };
-  return { calculation, unreadable };
+  return { calculation: withType(calculation, calculation.type, now), unreadable };
 }

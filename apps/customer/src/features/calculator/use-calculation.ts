@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { useSettled } from '../../components/use-settled.ts';
+import { serverNow } from '../../services/server/clock.ts';
 import type { CalculationProps } from './calculation.ts';
 import { linkParamsOf, openLink, type OpenedLink } from './link.ts';
 
@@ -12,7 +13,7 @@ export function useCalculation({
   route,
   navigation,
 }: ScreenProps<'Calculator'>): OpenedLink & CalculationProps {
-  const [state, setState] = useState(() => openLink(route.params));
+  const [state, setState] = useState(() => openLink(route.params ?? {}, serverNow()));
   const settled = useSettled(state.calculation, ADDRESS_PAUSE_MS);
   useEffect(() => navigation.replaceParams(linkParamsOf(settled)), [navigation, settled]);
 
@@ -21,7 +22,8 @@ export function useCalculation({
   const [seenParams, setSeenParams] = useState(params);
   if (params !== seenParams) {
     setSeenParams(params);
-    if (params !== JSON.stringify(linkParamsOf(settled))) setState(openLink(route.params));
+    if (params !== JSON.stringify(linkParamsOf(settled)))
+      setState(openLink(route.params ?? {}, serverNow()));
   }
 
   return {

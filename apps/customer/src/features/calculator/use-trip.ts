@@ -1,5 +1,10 @@
 import { readDistance, type OpenTrip } from '@hantar/core';
-import { useRouteEstimate, type RouteEstimate } from '../booking/use-route-estimate.ts';
+import { slotOf } from '../booking/draft/draft.ts';
+import {
+  useRouteEstimate,
+  type RouteEstimate,
+  type RouteWish,
+} from '../booking/use-route-estimate.ts';
 import { placesOf, type Calculation } from './calculation.ts';
 
 export interface CalculatedTrip {
@@ -7,6 +12,7 @@ export interface CalculatedTrip {
   isBlank: boolean;
   /** Missing until the distance is known, so that no price outlives the places it was for. */
   trip: OpenTrip | undefined;
+  wish: RouteWish;
   route: RouteEstimate;
 }
 
@@ -14,12 +20,17 @@ export interface CalculatedTrip {
 export function useTrip(calculation: Calculation): CalculatedTrip {
   const { mode, type, optimise, distance, dropCount } = calculation;
   const places = mode === 'route' ? placesOf(calculation) : [];
-  const route = useRouteEstimate(places, optimise && places.length > 2);
+  const wish = {
+    stops: places,
+    optimise: optimise && places.length > 2,
+    slot: slotOf(calculation),
+  };
+  const route = useRouteEstimate(wish);
 
   const [distanceKm, drops, isBlank] =
     mode === 'route'
       ? [route.data?.distanceKm, places.length - 1, places.length < 2]
       : [readDistance(distance).value, dropCount, distance.trim() === ''];
   const trip = distanceKm === undefined ? undefined : { type, distanceKm, drops };
-  return { isBlank, trip, route };
+  return { isBlank, trip, wish, route };
 }

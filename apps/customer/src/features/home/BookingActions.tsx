@@ -1,16 +1,13 @@
-import { countOf, DAY, MAX_DROPS, SLOT_HORIZON } from '@hantar/core';
+import { DAY, MAX_DROPS, SLOT_HORIZON } from '@hantar/core';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Truck from 'lucide-react-native/icons/truck';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../services/server/connection.ts';
 import { useMeta } from '../../services/data/meta.ts';
 import { iconSize } from '../../theme/index.ts';
-import { ActionTile, Card, Hero, Icon, IconBadge, LinkRow, Row, Text } from '../../ui/index.ts';
-import { joinParts } from '../../components/captions.ts';
-import { useDraft } from '../booking/draft/store.ts';
+import { ActionTile, Hero, Icon, Row, Text } from '../../ui/index.ts';
 import { useStartBooking } from '../booking/start-booking.ts';
 
 /** The ways into a booking. */
@@ -21,12 +18,13 @@ export function BookingActions(): ReactElement {
   return (
     <>
       <Hero
+        primary
         art={Truck}
         label="Book now"
         disabled={disabled}
         onPress={() => startBooking({ type: 'now' })}
       >
-        <Text variant="overline" tone="strong">
+        <Text variant="overline" tone="neutral">
           Up to {MAX_DROPS} drop-offs
         </Text>
         <Text variant="title">{'Send a parcel\nacross Singapore'}</Text>
@@ -52,23 +50,6 @@ export function BookingActions(): ReactElement {
           onPress={() => startBooking({ type: 'emergency' })}
         />
       </Row>
-      <SavedDraft disabled={disabled} onPress={() => startBooking({})} />
     </>
-  );
-}
-
-function SavedDraft(control: { disabled: boolean; onPress: () => void }): ReactElement | null {
-  const from = useDraft((draft) => draft.pickup?.line);
-  const drops = useDraft((draft) => draft.drops.length);
-  if (!from && drops === 0) return null;
-  return (
-    <Card padding="none">
-      <LinkRow
-        {...control}
-        leading={<IconBadge icon={PencilLine} />}
-        title="Continue your booking"
-        caption={joinParts(from && `From ${from}`, drops > 0 && countOf(drops, 'drop-off'))}
-      />
-    </Card>
   );
 }

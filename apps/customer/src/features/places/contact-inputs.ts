@@ -4,13 +4,25 @@ export const CONTACT_INPUTS = {
   contactPhone: { label: 'Contact phone', inputMode: 'tel', placeholder: '8123 4567' },
   unit: {
     label: 'Unit (optional)',
-    placeholder: '#12-345',
-    autoCapitalize: 'characters',
+    placeholder: '#12-345, Level 3, Ward 82',
+    autoCapitalize: 'words',
     autoCorrect: false,
   },
   note: {
     label: 'Note for the driver (optional)',
     placeholder: 'Loading bay, gate code, what to say',
     multiline: true,
+  },
+  window: {
+    label: 'Delivery window (optional)',
+    placeholder: '10-12, 2-4pm or before 11.30',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
+  item: { label: 'What to hand over (optional)', placeholder: '2 cakes' },
+  reference: {
+    label: 'Your reference (optional)',
+    placeholder: 'An order number',
+    autoCorrect: false,
   },
 } as const;

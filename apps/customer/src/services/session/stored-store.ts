@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { onUserChange, userKey } from './session.ts';
-import { readStored, writeStored } from '../device/storage.ts';
+import { onOutsideChange, readStored, writeStored } from '../device/storage.ts';
 
 interface StoredStoreOptions<State> {
   name: string;
@@ -13,8 +13,8 @@ interface StoredStoreOptions<State> {
 }
 
 /**
- * A zustand store that survives a restart. It holds JSON data only: write its actions as plain
- * functions that call `setState`. It is filled before the first screen renders.
+ * A zustand store that survives a restart, and that a browser's tabs share. It holds JSON data only:
+ * write its actions as plain functions that call `setState`. It is filled before the first render.
  */
 export function createStoredStore<State extends object>({
   name,
@@ -39,5 +39,8 @@ export function createStoredStore<State extends object>({
     if (!isLoading) writeStored(key(), state);
   });
   onUserChange(load);
+  onOutsideChange((changed) => {
+    if (changed === key()) load();
+  });
   return store;
 }

@@ -2,6 +2,8 @@ import {
   atTimeOfDay,
   DAY,
   inOrder,
+  isMorePunctual,
+  LONG_WAIT_SECONDS,
   MINUTE,
   planArrivals,
   punctualityOf,
@@ -14,8 +16,6 @@ import {
 import type { Geo } from '@hantar/geo';
 import { planRoute, type RouteRequest } from './route-plan.ts';
 
-/** A smaller cut in the driver's waiting is not worth moving a pickup for. */
-const WORTHWHILE_SECONDS = 20 * 60;
 /** Where it can, a suggested time keeps its windows even if the driver is this late. */
 const SPARE = 10 * MINUTE;
 
@@ -52,12 +52,6 @@ function bestSlotFor(request: RouteRequest, route: PlannedRoute, slots: number[]
   return best?.at ?? request.pickupAt;
 }
 
-function isBetter(offer: Outcome, present: Outcome): boolean {
-  return offer.lateStops === present.lateStops
-    ? present.waitSeconds - offer.waitSeconds >= WORTHWHILE_SECONDS
-    : offer.lateStops < present.lateStops;
-}
-
 /** Another time on the same day that misses fewer windows, or waits much less, if there is one. */
 export async function betterPickup(
   geo: Geo,
@@ -66,7 +60,7 @@ export async function betterPickup(
   now: Date,
 ): Promise<PlannedRoute['betterPickup']> {
   const present = outcomeOf(request, route, request.pickupAt);
-  if (present.lateStops === 0 && present.waitSeconds < WORTHWHILE_SECONDS) return undefined;
+  if (present.lateStops === 0 && present.waitSeconds < LONG_WAIT_SECONDS) return undefined;
   const slots = bookableSlotsOn(request.pickupAt, now);
   const [earliest] = slots;
   if (earliest === undefined) return undefined;
@@ -83,9 +77,9 @@ export async function betterPickup(
   if (offer.lateStops > 0) {
     // An order that was chosen when already late may suit no time. The earliest start has most choice.
     const other = await offerFrom(await routeAt(earliest));
-    if (isBetter(other, offer)) offer = other;
+    if (isMorePunctual(other, offer)) offer = other;
   }
-  if (!isBetter(offer, present)) return undefined;
+  if (!isMorePunctual(offer, present)) return undefined;
   const { at, lateStops, waitSeconds } = offer;
   return { at: new Date(at).toISOString(), lateStops, waitSeconds };
 }

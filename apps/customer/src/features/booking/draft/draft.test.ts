@@ -1,9 +1,11 @@
 import { quoteRequestOf, stopsProblem } from './checks.ts';
 import {
   addDrops,
+  changeStop,
   draftSchema,
   EMPTY_DRAFT,
   moveDrop,
+  returnTo,
   type Draft,
   type DraftStop,
 } from './draft.ts';
@@ -15,11 +17,36 @@ function stop(n: number, changes: Partial<DraftStop> = {}): DraftStop {
   return { id: String(n), ...place, ...contact, ...changes };
 }
 
-const draftOf = (...drops: DraftStop[]): Draft => ({ ...EMPTY_DRAFT, pickup: stop(0), drops });
+const draftOf = (...drops: DraftStop[]): Draft => ({
+  ...EMPTY_DRAFT,
+  vehicle: 'car',
+  pickup: stop(0),
+  drops,
+});
 
-test('a stored draft that has no parcel or planned drop-offs still loads', () => {
-  const { parcel, plannedDrops, ...stored } = draftOf(stop(1));
-  expect(draftSchema.parse(stored)).toEqual({ ...stored, parcel, plannedDrops });
+test('a draft that was stored with one weight and size opens with them as its parcel', () => {
+  const { parcels, redemption, plannedDrops, ...stored } = draftOf(stop(1));
+  expect(draftSchema.parse(stored)).toEqual({ ...stored, parcels, redemption, plannedDrops });
+  const parcel = { weight: '12kg', size: '200x100' };
+  const opened = draftSchema.parse({ ...stored, parcel });
+  expect(opened).toMatchObject({ ...stored, parcels: [{ ...parcel, count: 1 }] });
+  expect(quoteRequestOf(opened, 0)).toBeNull();
+});
+
+test('a return stays last as drop-offs are added and moved, and follows the pickup', () => {
+  const added = addDrops(draftOf(stop(1), { ...returnTo(stop(0)), id: 'back' }), [stop(2)]);
+  const draft = changeStop(moveDrop(added, ['1', '2'], 0, 1), '0', { lat: 1.4 });
+  expect(draft.drops).toMatchObject([{ id: '2' }, { id: '1' }, { id: 'back', lat: 1.4 }]);
+});
+
+test('a window falls on the day of the pickup', () => {
+  const scheduledAt = Date.parse('2027-01-09T07:00+08:00');
+  const draft: Draft = {
+    ...draftOf(stop(1, { window: { to: '11:30' } })),
+    type: 'scheduled',
+    scheduledAt,
+  };
+  expect(quoteRequestOf(draft, 0)?.stops[1]?.window).toEqual({ to: '2027-01-09T03:30:00.000Z' });
 });
 
 test('a 25th drop-off is refused', () => {
@@ -43,9 +70,9 @@ test('merging keeps both units, contacts and notes', () => {
   });
 });
 
-test('an unconfirmed pin or a repeated place cannot be quoted, but a return can', () => {
+test('an unfinished address or a repeated place cannot be quoted, but a return can', () => {
   expect(stopsProblem(draftOf(stop(1, { approximate: true })))).toBe(
-    'Drop-off 1: Confirm the pin.',
+    'Drop-off 1: Finish this address.',
   );
   expect(quoteRequestOf(draftOf(stop(1), stop(1)), 0)).toBeNull();
   expect(quoteRequestOf(draftOf(stop(1), stop(0)), 0)?.stops).toHaveLength(3);

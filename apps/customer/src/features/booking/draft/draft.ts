@@ -1,4 +1,5 @@
 import {
+  isSamePoint,
   MAX_DROPS,
   orderTypeSchema,
   slotProblem,
@@ -9,7 +10,8 @@ import {
   type OrderType,
 } from '@hantar/core';
 import { z } from 'zod';
-import { NO_PARCEL, typedParcelSchema } from '../parcel/parcel.ts';
+import { guessParcels } from '../parcel/guess.ts';
+import { measuredParcels, typedParcelSchema, type TypedParcel } from '../parcel/parcel.ts';
 import type { PickedPlace } from '../../places/picked-place.ts';
 
 /** A stop as entered so far: its contact may still be blank or mistyped. */
@@ -20,35 +22,59 @@ export const draftStopSchema = stopDetailsSchema.extend({
   approximate: z.boolean(),
   /** As times of day, which follow the pickup to whichever day is chosen. */
   window: timeWindowSchema.optional(),
+  /** What was typed for the window, while it cannot be read. */
+  unreadWindow: z.string().optional(),
+  /** It was added as the return to the pickup, so it follows the pickup and stays last. */
+  isReturn: z.boolean().optional(),
 });
 export type DraftStop = z.infer<typeof draftStopSchema>;
 
-export const draftSchema = z.object({
+export const draftFields = z.object({
   pickup: draftStopSchema.nullable(),
   /** In the order entered. Optimising never changes it, so switching that off restores it. */
   drops: z.array(draftStopSchema),
   optimise: z.boolean(),
-  vehicle: vehicleSchema,
+  /** Until the customer chooses, the cheapest vehicle that fits is selected. */
+  vehicle: vehicleSchema.nullable(),
   type: orderTypeSchema,
   /** Epoch milliseconds. It counts only for a scheduled delivery. */
   scheduledAt: z.number().nullable(),
   voucherId: z.string().nullable(),
-  /** It guides the choice of vehicle, and is not part of the order. */
-  parcel: typedParcelSchema.default(NO_PARCEL),
+  /** Points that are being spent on a voucher for this booking, until the voucher is seen. */
+  redemption: z
+    .object({ key: z.string(), rewardId: z.string(), earlierVoucherIds: z.array(z.string()) })
+    .nullable()
+    .default(null),
+  /** Null until the customer says what is being sent. */
+  parcels: z.array(typedParcelSchema).nullable().default(null),
   /** How many drop-offs the customer priced by distance, and so is expected to enter. */
   plannedDrops: z.int().default(1),
 });
-export type Draft = z.infer<typeof draftSchema>;
+export type Draft = z.infer<typeof draftFields>;
+
+const singleParcelSchema = z.looseObject({
+  parcel: typedParcelSchema.pick({ weight: true, size: true }),
+});
+
+/** Release 0.2.0 stored one `parcel`, as a weight and a size. */
+export function withParcelList(stored: unknown): unknown {
+  const old = singleParcelSchema.safeParse(stored).data;
+  const parcels = measuredParcels(old?.parcel.weight, old?.parcel.size);
+  return parcels.length > 0 ? { ...old, parcels } : stored;
+}
+
+export const draftSchema = z.preprocess(withParcelList, draftFields);
 
 export const EMPTY_DRAFT: Draft = {
   pickup: null,
   drops: [],
   optimise: false,
-  vehicle: 'motorcycle',
+  vehicle: null,
   type: 'now',
   scheduledAt: null,
   voucherId: null,
-  parcel: NO_PARCEL,
+  redemption: null,
+  parcels: null,
   plannedDrops: 1,
 };
 
@@ -61,22 +87,65 @@ export function roomIn(draft: Draft): number {
   return MAX_DROPS - draft.drops.length;
 }
 
+export type Timing = Pick<Draft, 'type' | 'scheduledAt'>;
+
+/** The pickup time that counts, which is null for a delivery that goes now. */
+export function slotOf({ type, scheduledAt }: Timing): number | null {
+  return type === 'scheduled' ? scheduledAt : null;
+}
+
+export function returnOf({ pickup, drops }: Draft): DraftStop | undefined {
+  const last = drops.at(-1);
+  return pickup && last?.isReturn && isSamePoint(pickup, last) ? last : undefined;
+}
+
+/** The drop-offs at which something is delivered, which a return is not. */
+export function deliveriesOf(draft: Draft): DraftStop[] {
+  return returnOf(draft) ? draft.drops.slice(0, -1) : draft.drops;
+}
+
+/** What the customer said is being sent or, until they do, what their drop-offs suggest. */
+export function parcelsOf(draft: Draft): TypedParcel[] {
+  return draft.parcels ?? guessParcels(deliveriesOf(draft).map(({ item }) => item));
+}
+
 /** Scheduling keeps a time that can still be booked, and otherwise suggests one. */
-export function withType(draft: Draft, type: OrderType, now: number): Draft {
+export function withType<T extends Timing>(draft: T, type: OrderType, now: number): T {
   const isBookable = draft.scheduledAt !== null && !slotProblem(draft.scheduledAt, now);
   const needsSlot = type === 'scheduled' && !isBookable;
   return { ...draft, type, scheduledAt: needsSlot ? suggestedSlot(now) : draft.scheduledAt };
 }
 
 /** Adds all the stops or, if they would pass the limit, none. */
-export function addDrops(draft: Draft, stops: DraftStop[], at = draft.drops.length): Draft {
+export function addDrops(draft: Draft, stops: DraftStop[], at = deliveriesOf(draft).length): Draft {
   if (stops.length > roomIn(draft)) return draft;
   return { ...draft, drops: inserted(draft.drops, at, stops) };
 }
 
 export function changeStop(draft: Draft, id: string, changes: Partial<DraftStop>): Draft {
   const change = (stop: DraftStop): DraftStop => (stop.id === id ? { ...stop, ...changes } : stop);
-  return { ...draft, pickup: draft.pickup && change(draft.pickup), drops: draft.drops.map(change) };
+  const pickup = draft.pickup && change(draft.pickup);
+  const back = id === pickup?.id ? returnOf(draft) : undefined;
+  const drops = draft.drops.map((drop) =>
+    pickup && drop === back ? { ...drop, ...returnTo(pickup) } : change(drop),
+  );
+  return { ...draft, pickup, drops };
+}
+
+/** A return has the pickup's place and contact, and its own note and window. */
+export function returnTo(pickup: DraftStop): Omit<DraftStop, 'id'> {
+  const { line, lat, lng, postalCode, approximate, unit, contactName, contactPhone } = pickup;
+  return {
+    line,
+    lat,
+    lng,
+    postalCode,
+    approximate,
+    unit,
+    contactName,
+    contactPhone,
+    isReturn: true,
+  };
 }
 
 /** Gives a stop another address. Its contact stays, unless the new place brings one. */
@@ -104,13 +173,9 @@ export function removeDrop(draft: Draft, id: string): Draft {
 export function moveDrop(draft: Draft, shownIds: string[], from: number, to: number): Draft {
   const others = shownIds.filter((_, index) => index !== from);
   const ids = inserted(others, to, shownIds.slice(from, from + 1));
-  const drops = [...draft.drops].sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const placeOf = ({ id }: DraftStop): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+  const drops = [...draft.drops].sort((a, b) => placeOf(a) - placeOf(b));
   return { ...draft, optimise: false, drops };
-}
-
-/** The drop-offs in a planned route's `order`, which counts the pickup as 0. */
-export function dropsInOrder({ drops }: Draft, order: number[] | undefined): DraftStop[] {
-  return order ? order.flatMap((seq) => drops[seq - 1] ?? []) : drops;
 }
 
 export function inserted<Item>(list: Item[], at: number, items: Item[]): Item[] {

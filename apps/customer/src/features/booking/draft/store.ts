@@ -1,10 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
 import { useSession } from '../../../services/session/session.ts';
 import { createStoredStore } from '../../../services/session/stored-store.ts';
 import { showToast } from '../../../ui/index.ts';
-import { draftSchema, EMPTY_DRAFT, type Draft } from './draft.ts';
+import { addDrops, draftSchema, EMPTY_DRAFT, type Draft, type DraftStop } from './draft.ts';
 
+export type DraftStore = StoreApi<Draft>;
+
+/** The draft of a new booking. The booking's screens reach theirs through `useDraftStore`. */
 export const useDraft = createStoredStore({
   name: 'booking-draft',
   scope: 'user',
@@ -12,12 +16,20 @@ export const useDraft = createStoredStore({
   initial: EMPTY_DRAFT,
 });
 
+/** Provide another store to have the booking's screens edit something other than a new booking. */
+export const DraftContext = createContext<DraftStore>(useDraft);
+
+export function useDraftStore(): DraftStore {
+  return useContext(DraftContext);
+}
+
 const ignoreChanges = (): (() => void) => () => {};
 
 /** The draft, for a screen that need not render while the customer types on another above it. */
 export function useDraftWhileFocused(): Draft {
-  const subscribe = useIsFocused() ? useDraft.subscribe : ignoreChanges;
-  return useSyncExternalStore(subscribe, useDraft.getState);
+  const store = useDraftStore();
+  const subscribe = useIsFocused() ? store.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 /** Says what happened, with a way to take it back that only the same user can use. */
@@ -29,8 +41,16 @@ export function offerUndo(message: string, undo: () => void): void {
   showToast({ message, action: { label: 'Undo', onPress } });
 }
 
-export function changeDraftWithUndo(message: string, change: (draft: Draft) => Draft): void {
-  const before = useDraft.getState();
-  useDraft.setState(change);
-  offerUndo(message, () => useDraft.setState(before));
+/** Undoing keeps any drop-off that has been added since, in this tab or another. */
+export function changeDraftWithUndo(
+  store: DraftStore,
+  message: string,
+  change: (draft: Draft) => Draft,
+): void {
+  const before = store.getState();
+  const after = change(before);
+  store.setState(after);
+  const isNew = ({ id }: DraftStop): boolean =>
+    ![...before.drops, ...after.drops].some((drop) => drop.id === id);
+  offerUndo(message, () => store.setState(({ drops }) => addDrops(before, drops.filter(isNew))));
 }

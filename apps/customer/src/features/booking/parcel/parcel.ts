@@ -1,42 +1,51 @@
-import {
-  cheapestFit,
-  offersFor,
-  readSize,
-  readWeight,
-  vehicleNoun,
-  type Offer,
-  type OpenTrip,
-  type RateCard,
-  type Vehicle,
-} from '@hantar/core';
+import { formatSize, readSize, readWeight, type Parcel } from '@hantar/core';
 import { z } from 'zod';
 
-/** A parcel's measures as typed. Either may be blank or unreadable. */
-export const typedParcelSchema = z.object({ weight: z.string(), size: z.string() });
+/** One kind of thing being sent, with its measures as typed. Either may be blank or unreadable. */
+export const typedParcelSchema = z.object({
+  name: z.string(),
+  count: z.int(),
+  weight: z.string(),
+  size: z.string(),
+  upright: z.boolean(),
+  nothingOnTop: z.boolean(),
+});
 export type TypedParcel = z.infer<typeof typedParcelSchema>;
 
-export const NO_PARCEL: TypedParcel = { weight: '', size: '' };
-
-export interface Comparison {
-  offers: Offer[];
-  /** Missing when nothing takes the parcel. */
-  cheapest: Offer | undefined;
-  /** Set only for a parcel that was given, read in full and fits something. */
-  recommended: Vehicle | undefined;
+export function typedParcelOf({
+  name,
+  count = 1,
+  weightKg,
+  sizeCm,
+  upright = false,
+  nothingOnTop = false,
+}: Partial<Parcel>): TypedParcel {
+  const size = sizeCm ? formatSize(sizeCm) : '';
+  return { name: name ?? '', count, weight: String(weightKg ?? ''), size, upright, nothingOnTop };
 }
 
-/** The five vehicles' prices for a trip, and which of them take the parcel. */
-export function compareVehicles(card: RateCard, trip: OpenTrip, parcel: TypedParcel): Comparison {
-  const weight = readWeight(parcel.weight);
-  const size = readSize(parcel.size);
-  const offers = offersFor(card, trip, [
-    { name: 'Parcel', count: 1, weightKg: weight.value, sizeCm: size.value && [...size.value] },
-  ]);
-  const cheapest = cheapestFit(offers);
-  const isParcelKnown = (weight.value ?? size.value) && !weight.problem && !size.problem;
-  return { offers, cheapest, recommended: isParcelKnown ? cheapest?.vehicle : undefined };
+export function nameOf({ name }: TypedParcel): string {
+  return name.trim() || 'Parcel';
 }
 
-export function misfitMessage(vehicle: Vehicle): string {
-  return `This ${vehicleNoun(vehicle)} cannot take the parcel`;
+/** As much of the parcel as can be read. */
+export function parcelOf(typed: TypedParcel): Parcel {
+  const { count, upright, nothingOnTop } = typed;
+  const size = readSize(typed.size).value;
+  const weightKg = readWeight(typed.weight).value;
+  return { name: nameOf(typed), count, sizeCm: size && [...size], weightKg, upright, nothingOnTop };
+}
+
+/** Why a measure cannot be read, or null. No vehicle is chosen while there is a reason. */
+export function parcelsProblem(parcels: readonly TypedParcel[]): string | null {
+  for (const parcel of parcels) {
+    const problem = readWeight(parcel.weight).problem ?? readSize(parcel.size).problem;
+    if (problem) return `${nameOf(parcel)}: ${problem}`;
+  }
+  return null;
+}
+
+/** A weight and a size on their own, as one unnamed parcel or as none. */
+export function measuredParcels(weight = '', size = ''): TypedParcel[] {
+  return weight || size ? [{ ...typedParcelOf({}), weight, size }] : [];
 }

@@ -1,40 +1,55 @@
-import { countOf, type StopDetails } from '@hantar/core';
+import { isRoundTrip, timesOf, type Arrival, type StopDetails } from '@hantar/core';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
+import { joinParts } from '../../../components/captions.ts';
 import { StopBadge } from '../../../components/StopBadge.tsx';
-import { Button, ListRow, Sheet, Stack } from '../../../ui/index.ts';
-import { contactCaption } from '../../../components/captions.ts';
+import { Button, ListRow, Stack } from '../../../ui/index.ts';
+import { deliveryCaption, RETURN_TITLE } from '../stops/wording.ts';
+import { ArrivalTime } from '../time/ArrivalTime.tsx';
 
-/** The route's two ends, with the stops between them one tap away. */
-export function QuoteStops({ stops }: { stops: StopDetails[] }): ReactElement {
-  const [open, setOpen] = useState(false);
+/** A longer route starts folded, so that its price stays in view. */
+const MOST_UNFOLDED = 5;
+
+/** Each stop with its time. Folded, a route shows its two ends and any stop that would be late. */
+export function QuoteStops({
+  stops,
+  arrivals,
+}: {
+  stops: StopDetails[];
+  arrivals: Arrival[];
+}): ReactElement {
+  const [unfolded, setUnfolded] = useState(false);
+  const isLong = stops.length > MOST_UNFOLDED;
   const last = stops.length - 1;
-  const via = last > 1 && (
-    <Button
-      variant="link"
-      label={`via ${countOf(last - 1, 'stop')}`}
-      onPress={() => setOpen(true)}
-    />
-  );
+  const isShown = (seq: number): boolean =>
+    unfolded || !isLong || seq === 0 || seq === last || Boolean(arrivals[seq]?.lateSeconds);
   return (
     <Stack gap="sm">
-      {[0, last].map((seq) => (
-        <ListRow
-          key={seq}
-          leading={<StopBadge seq={seq} />}
-          title={stops[seq]?.line ?? ''}
-          trailing={seq === last && via}
+      {stops.map(
+        (stop, seq) =>
+          isShown(seq) && (
+            <ListRow
+              key={seq}
+              leading={<StopBadge seq={seq} />}
+              title={seq === last && isRoundTrip(stops) ? RETURN_TITLE : stop.line}
+              caption={joinParts(
+                stop.unit,
+                stop.contactName,
+                deliveryCaption({ window: timesOf(stop.window) }),
+              )}
+              trailing={<ArrivalTime arrival={arrivals[seq]} />}
+            />
+          ),
+      )}
+      {isLong && (
+        <Button
+          small
+          variant="soft"
+          icon={ChevronsUpDown}
+          label={unfolded ? 'Show fewer' : `Show all ${last} drop-offs and times`}
+          onPress={() => setUnfolded(!unfolded)}
         />
-      ))}
-      <Sheet visible={open} title="The route" onClose={() => setOpen(false)}>
-        {stops.map((stop, seq) => (
-          <ListRow
-            key={seq}
-            leading={<StopBadge seq={seq} />}
-            title={stop.line}
-            caption={contactCaption(stop)}
-          />
-        ))}
-      </Sheet>
+      )}
     </Stack>
   );
 }

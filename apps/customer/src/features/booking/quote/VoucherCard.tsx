@@ -1,21 +1,40 @@
-import { bestVoucher, formatRoundMoney, type Quote } from '@hantar/core';
+import {
+  bestVoucher,
+  countOf,
+  formatCount,
+  formatRoundMoney,
+  whatPointsBuy,
+  type Quote,
+} from '@hantar/core';
+import Coins from 'lucide-react-native/icons/coins';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
+import { useOnline } from '../../../services/server/connection.ts';
+import { messageOf } from '../../../services/server/failures.ts';
 import { Banner, Button, Card, IconBadge, ListRow } from '../../../ui/index.ts';
+import { useSpending } from '../../rewards/use-spending.ts';
 import { useVouchers } from '../../rewards/use-vouchers.ts';
-import { useDraft } from '../draft/store.ts';
+import { useDraftStore } from '../draft/store.ts';
+import { useSpendPoints } from './use-spend-points.ts';
 import { VoucherSheet } from './VoucherSheet.tsx';
 
 /** The voucher on this quote, or the offer of one. None is spent unless the customer chooses it. */
 export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
+  const store = useDraftStore();
+  const online = useOnline();
   const vouchers = useVouchers();
   const [choosing, setChoosing] = useState(false);
   const { priceCents, voucherCents, voucherLostCents } = quote.price;
   const usable = vouchers.data?.items ?? [];
   const best = bestVoucher(usable, priceCents);
+  const spending = useSpending();
+  const points = useSpendPoints(priceCents, usable);
+  // Points are offered only for more than a voucher in hand would save.
+  const isWorthBuying = (points.reward?.valueCents ?? 0) > (best?.valueCents ?? 0);
+  const forSale = vouchers.data && !quote.voucherId && isWorthBuying ? points.reward : undefined;
   const choose = (voucherId: string | null): void => {
     setChoosing(false);
-    useDraft.setState({ voucherId });
+    store.setState({ voucherId, redemption: null });
   };
 
   const open = (label: string): ReactElement => (
@@ -58,7 +77,10 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
       <ListRow
         leading={<IconBadge icon={Ticket} />}
         title={vouchers.data ? 'No voucher to use' : 'Looking for vouchers…'}
-        caption="Points buy vouchers in Rewards"
+        caption={
+          spending?.outlook &&
+          `You have ${countOf(spending.pointsBalance, 'point')}: ${whatPointsBuy(spending.outlook, spending.pointsBalance)}`
+        }
       />
     );
   }
@@ -66,7 +88,24 @@ export function VoucherCard({ quote }: { quote: Quote }): ReactElement {
   return (
     <>
       <Card padding="md" testID="voucher">
-        {row()}
+        {forSale && (
+          <ListRow
+            leading={<IconBadge icon={Coins} tone="orange" />}
+            title={`${formatRoundMoney(forSale.valueCents ?? 0)} off for ${countOf(forSale.costPoints, 'point')}`}
+            caption={`You have ${formatCount(spending?.pointsBalance ?? 0)}`}
+            trailing={
+              <Button
+                variant="link"
+                label="Use points"
+                busy={points.isPending}
+                disabled={!online}
+                onPress={points.spend}
+              />
+            }
+          />
+        )}
+        {forSale && points.error && <Banner kind="error" message={messageOf(points.error)} />}
+        {(!forSale || best) && row()}
         {!quote.voucherId && usable.length > 1 && open('Choose another')}
         {voucherLostCents > 0 && (
           <Banner

@@ -1,4 +1,4 @@
-import { stopName } from '@hantar/core';
+import { stopName, type Arrival } from '@hantar/core';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
@@ -11,6 +11,7 @@ import type { RowHandles } from './use-row-drag.ts';
 interface DraggableDropProps {
   stop: DraftStop;
   index: number;
+  arrival: Arrival | undefined;
   lifted: boolean;
   /** How far the row is from its place: under the finger if lifted, or standing aside. */
   shift: Animated.Value | number;
@@ -23,6 +24,7 @@ interface DraggableDropProps {
 export const DraggableDrop = memo(function DraggableDrop({
   stop,
   index,
+  arrival,
   lifted,
   shift,
   handles,
@@ -38,6 +40,7 @@ export const DraggableDrop = memo(function DraggableDrop({
       <StopRow
         seq={index + 1}
         stop={stop}
+        arrival={arrival}
         onPress={() => onEdit(stop.id)}
         trailing={
           <View {...handles.propsFor(index)} style={styles.handle}>

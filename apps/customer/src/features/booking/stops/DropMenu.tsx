@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { MenuGroup, LinkRow, Sheet, Text } from '../../../ui/index.ts';
 import type { DraftStop } from '../draft/draft.ts';
+import { useDraftStore } from '../draft/store.ts';
 import { removeDropWithUndo, reorderDrop } from './drop-actions.ts';
 
 interface DropMenuProps {
@@ -18,6 +19,7 @@ interface DropMenuProps {
 }
 
 export function DropMenu({ drops, stopId, onClose }: DropMenuProps): ReactElement | null {
+  const store = useDraftStore();
   const ids = drops.map(({ id }) => id);
   const from = drops.findIndex(({ id }) => id === stopId);
   const stop = drops[from];
@@ -46,7 +48,7 @@ export function DropMenu({ drops, stopId, onClose }: DropMenuProps): ReactElemen
             icon={icon}
             title={title}
             trailing={false}
-            onPress={thenClose(() => reorderDrop(ids, from, to))}
+            onPress={thenClose(() => reorderDrop(store, ids, from, to))}
           />
         ))}
         <LinkRow
@@ -54,7 +56,7 @@ export function DropMenu({ drops, stopId, onClose }: DropMenuProps): ReactElemen
           icon={Trash}
           title="Remove"
           trailing={false}
-          onPress={thenClose(() => removeDropWithUndo(stop, from + 1))}
+          onPress={thenClose(() => removeDropWithUndo(store, stop, from + 1))}
         />
       </MenuGroup>
     </Sheet>

@@ -4,7 +4,7 @@ import { messageOf } from '../../../services/server/failures.ts';
 import { Banner } from '../../../ui/index.ts';
 import { stopsOf, type Draft } from '../draft/draft.ts';
 import { mergePair, repeatedDrops } from '../draft/merge.ts';
-import { changeDraftWithUndo } from '../draft/store.ts';
+import { changeDraftWithUndo, useDraftStore } from '../draft/store.ts';
 import type { RouteEstimate } from '../use-route-estimate.ts';
 
 interface RouteNoticeProps {
@@ -15,6 +15,7 @@ interface RouteNoticeProps {
 
 /** Why there is no route through the stops, with the way to mend it. */
 export function RouteNotice({ draft, estimate, onEdit }: RouteNoticeProps): ReactElement | null {
+  const store = useDraftStore();
   const { pickup, drops } = draft;
   const [first] = drops;
   if (pickup && first && isSamePoint(pickup, first)) {
@@ -31,7 +32,10 @@ export function RouteNotice({ draft, estimate, onEdit }: RouteNoticeProps): Reac
   if (pair) {
     const seq = drops.indexOf(pair[0]) + 1;
     const merge = (): void =>
-      changeDraftWithUndo('Stops merged', () => ({ ...draft, drops: mergePair(drops, pair) }));
+      changeDraftWithUndo(store, 'Stops merged', () => ({
+        ...draft,
+        drops: mergePair(drops, pair),
+      }));
     return (
       <Banner
         kind="warning"

@@ -1,13 +1,21 @@
-import { formatPhone, stopFields, stopName } from '@hantar/core';
+import {
+  formatPhone,
+  formatTimeWindow,
+  optionalField,
+  parseTimeWindow,
+  stopFields,
+  stopName,
+  timeWindowField,
+} from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useFieldArray, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Page } from '../../../components/Page.tsx';
 import { StopBadge } from '../../../components/StopBadge.tsx';
 import { Button, Footer, FormField, BlockHeading, Stack } from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
-import { useDraft } from '../draft/store.ts';
+import { useDraftStore } from '../draft/store.ts';
 import type { PickedPlace } from '../../places/PlacePicker.tsx';
 import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import { removeDropWithUndo } from './drop-actions.ts';
@@ -18,21 +26,23 @@ const FIELDS = {
   contactPhone: true,
   unit: true,
   note: true,
+  reference: true,
+  item: true,
   mergedContacts: true,
 } as const;
-const formFields = stopFields.pick(FIELDS);
+const formFields = stopFields.pick(FIELDS).extend({ window: optionalField(timeWindowField) });
 const typedFields = draftStopSchema.pick(FIELDS);
 
-type Typed = z.infer<typeof typedFields>;
+type Typed = z.infer<typeof typedFields> & { window?: string };
 type Checked = z.output<typeof formFields>;
 type FormControl = Control<z.input<typeof formFields>, unknown, Checked>;
 
-function typedOf({ contactName, contactPhone, unit, note, mergedContacts }: DraftStop): Typed {
+function typedOf(stop: DraftStop): Typed {
+  const { contactPhone, mergedContacts, window, unreadWindow } = stop;
   return {
-    contactName,
+    ...typedFields.parse(stop),
     contactPhone: formatPhone(contactPhone),
-    unit,
-    note,
+    window: window ? formatTimeWindow(window) : unreadWindow,
     mergedContacts: mergedContacts?.map((other) => ({
       ...other,
       contactPhone: formatPhone(other.contactPhone),
@@ -40,8 +50,9 @@ function typedOf({ contactName, contactPhone, unit, note, mergedContacts }: Draf
   };
 }
 
-function save(id: string, changes: Partial<DraftStop>): void {
-  useDraft.setState((draft) => changeStop(draft, id, changes));
+function readWindow(text: string): Pick<DraftStop, 'window' | 'unreadWindow'> {
+  const window = parseTimeWindow(text) ?? undefined;
+  return { window, unreadWindow: window ? undefined : text.trim() || undefined };
 }
 
 interface StopFormProps {
@@ -58,31 +69,37 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
   });
   const others = useFieldArray({ control, name: 'mergedContacts' });
   const { id } = stop;
+  const store = useDraftStore();
+  const save = useCallback(
+    (changes: Partial<DraftStop>) => store.setState((draft) => changeStop(draft, id, changes)),
+    [id, store],
+  );
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         // Parsing copies the values, which the form goes on changing in place.
-        callback: ({ values }) => save(id, typedFields.parse(values)),
+        callback: ({ values }) =>
+          save({ ...typedFields.parse(values), ...readWindow(values.window ?? '') }),
       }),
-    [id, subscribe],
+    [save, subscribe],
   );
 
   const done = handleSubmit((checked) => {
-    save(id, checked);
+    save(checked);
     onDone();
   });
 
   function relocate(place: PickedPlace): void {
     const moved = relocated(stop, place);
-    save(id, moved);
+    save(moved);
     reset(typedOf(moved));
   }
 
   function remove(): void {
     onDone();
-    removeDropWithUndo(stop, seq);
+    removeDropWithUndo(store, stop, seq);
   }
 
   return (
@@ -118,6 +135,18 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
         </Stack>
       ))}
       <FormField control={control} name="note" {...CONTACT_INPUTS.note} />
+      {seq > 0 && (
+        <>
+          <FormField
+            control={control}
+            name="window"
+            {...CONTACT_INPUTS.window}
+            hint={stop.window && `${formatTimeWindow(stop.window)}, on the day of the pickup.`}
+          />
+          <FormField control={control} name="item" {...CONTACT_INPUTS.item} />
+          <FormField control={control} name="reference" {...CONTACT_INPUTS.reference} />
+        </>
+      )}
       {seq > 0 && <Button variant="link" label="Remove this stop" onPress={remove} />}
     </Page>
   );

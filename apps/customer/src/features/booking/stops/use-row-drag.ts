@@ -6,8 +6,10 @@ import {
   type ViewProps,
 } from 'react-native';
 import { haptic } from '../../../ui/index.ts';
+import { useDraftStore, type DraftStore } from '../draft/store.ts';
 import { dragOf, type Drag } from './drag.ts';
 import { reorderDrop } from './drop-actions.ts';
+import { swallowClick } from './swallow-click';
 import type { DragScroller } from './use-drag-scroller.ts';
 
 export interface RowHandles {
@@ -31,6 +33,7 @@ const DRAG_TO_START = 4;
 
 /** Reorders the drop-offs, given in the order shown, when one is dragged by its handle. */
 export function useRowDrag(ids: string[], scroller: DragScroller): RowDrag {
+  const store = useDraftStore();
   const [drag, setDrag] = useState<Drag | null>(null);
   const [lift] = useState(() => new Animated.Value(0));
   const [heights] = useState(() => new Map<string, number>());
@@ -38,16 +41,17 @@ export function useRowDrag(ids: string[], scroller: DragScroller): RowDrag {
   const order = ids.join();
   const gestures = useMemo(
     () =>
-      createGestures(order.split(','), heights, scroller, (next, distance) => {
+      createGestures(store, order.split(','), heights, scroller, (next, distance) => {
         lift.setValue(distance);
         setDrag((current) => (current?.to === next?.to ? current : next));
       }),
-    [heights, lift, order, scroller],
+    [heights, lift, order, scroller, store],
   );
   return { ...gestures, drag, lift };
 }
 
 function createGestures(
+  store: DraftStore,
   ids: string[],
   heights: Map<string, number>,
   scroller: DragScroller,
@@ -85,8 +89,9 @@ function createGestures(
       scroller.follow(moveY, (scrolled) => show(dragAt(index, dy + scrolled), dy + scrolled));
     },
     onPanResponderRelease(_event, { dy }) {
+      swallowClick();
       const distance = dy + letGo();
-      if (gripped !== null) reorderDrop(ids, gripped, dragAt(gripped, distance).to);
+      if (gripped !== null) reorderDrop(store, ids, gripped, dragAt(gripped, distance).to);
     },
     onPanResponderTerminate: letGo,
   });

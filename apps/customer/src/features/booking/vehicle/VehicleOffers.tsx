@@ -2,14 +2,13 @@ import type { Offer, RateCard, Vehicle } from '@hantar/core';
 import type { ReactElement, ReactNode } from 'react';
 import { VehicleRow } from '../../../components/VehicleRow.tsx';
 import { Banner, ChoiceGroup } from '../../../ui/index.ts';
-import type { Comparison } from '../parcel/parcel.ts';
+import { NOTHING_FITS, type Comparison } from './compare.ts';
 
 interface VehicleOffersProps {
   card: RateCard;
   comparison: Comparison;
   /** Until the trip is known, the prices are the least possible, or are left out. */
   prices?: 'exact' | 'starting' | 'unknown';
-  selected: Vehicle | undefined;
   onSelect: (vehicle: Vehicle) => void;
   /** The selected vehicle shows its details. */
   open?: boolean;
@@ -19,21 +18,15 @@ interface VehicleOffersProps {
 /** The five vehicles to choose from, in the calculator and in a booking. */
 export function VehicleOffers({
   card,
-  comparison: { offers, cheapest, recommended },
+  comparison: { offers, selected, recommended },
   prices = 'exact',
-  selected,
   onSelect,
   open,
   detailsOf,
 }: VehicleOffersProps): ReactElement {
   return (
     <>
-      {!cheapest && (
-        <Banner
-          kind="warning"
-          message="No vehicle takes this parcel. Check the figures, or split it into smaller ones."
-        />
-      )}
+      {offers.every(({ misfit }) => misfit) && <Banner kind="warning" message={NOTHING_FITS} />}
       <ChoiceGroup label="Vehicle">
         {offers.map((offer) => (
           <VehicleRow
@@ -42,8 +35,8 @@ export function VehicleOffers({
             limits={card.vehicles[offer.vehicle]}
             totalCents={prices === 'unknown' ? undefined : offer.price.totalCents}
             isStartingPrice={prices === 'starting'}
-            selected={offer.vehicle === selected}
-            open={open && offer.vehicle === selected}
+            selected={offer === selected}
+            open={open && offer === selected}
             badge={offer.vehicle === recommended ? 'Cheapest fit' : undefined}
             problem={offer.misfit}
             onPress={() => onSelect(offer.vehicle)}

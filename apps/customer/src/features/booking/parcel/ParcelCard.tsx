@@ -1,0 +1,162 @@
+import {
+  formatSize,
+  formatWeight,
+  MAX_PARCEL_COUNT,
+  MAX_PARCEL_NAME,
+  readSize,
+  readWeight,
+} from '@hantar/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinParts } from '../../../components/captions.ts';
+import { iconSize, sizes, space } from '../../../theme/index.ts';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Field,
+  Icon,
+  Row,
+  Stack,
+  Stepper,
+  Text,
+  Touchable,
+} from '../../../ui/index.ts';
+import { MeasureRow, worded } from './MeasureRow.tsx';
+import { nameOf, parcelOf, parcelsProblem, typedParcelOf, type TypedParcel } from './parcel.ts';
+import { presetFor, PRESETS } from './presets.ts';
+
+interface ParcelProps {
+  parcel: TypedParcel;
+  /** A count of 0 removes it. */
+  onChange: (parcel: TypedParcel) => void;
+}
+
+interface ParcelCardProps extends ParcelProps {
+  open: boolean;
+  onOpen: (open: boolean) => void;
+}
+
+function captionOf(typed: TypedParcel): string {
+  const { sizeCm, weightKg, upright, nothingOnTop } = parcelOf(typed);
+  const isTypical = PRESETS.map(typedParcelOf).some(
+    ({ name, size }) => name === typed.name && size === typed.size,
+  );
+  return joinParts(
+    sizeCm && `${isTypical ? 'Typically ' : ''}${formatSize(sizeCm)}`,
+    weightKg !== undefined && formatWeight(weightKg),
+    upright && 'upright',
+    nothingOnTop && 'nothing on top',
+  );
+}
+
+/** One kind of thing and its count. It opens to its measures, and stays open while one is unreadable. */
+export function ParcelCard({ parcel, open, onOpen, onChange }: ParcelCardProps): ReactElement {
+  const isOpen = open || parcelsProblem([parcel]) !== null;
+  const name = nameOf(parcel);
+  const caption = captionOf(parcel) || 'No measures yet';
+
+  function edit(changed: TypedParcel): void {
+    onOpen(true);
+    onChange(changed);
+  }
+
+  return (
+    <Card padding="md" testID="parcel">
+      <Row stacks gap="xs">
+        <Touchable
+          aria-label={`Change ${name}, ${caption}`}
+          aria-expanded={isOpen}
+          onPress={() => onOpen(!isOpen)}
+          style={styles.summary}
+        >
+          <Row gap="xs">
+            <Text variant="control">{name}</Text>
+            <Icon icon={isOpen ? ChevronUp : ChevronDown} size={iconSize.inline} tone="secondary" />
+          </Row>
+          <Text variant="small">{caption}</Text>
+        </Touchable>
+        <Stepper
+          label={name}
+          value={parcel.count}
+          min={0}
+          max={MAX_PARCEL_COUNT}
+          onChange={(count) => onChange({ ...parcel, count })}
+        />
+      </Row>
+      {isOpen && <Measures parcel={parcel} onChange={edit} />}
+    </Card>
+  );
+}
+
+function Measures({ parcel, onChange }: ParcelProps): ReactElement {
+  const { name, count, weight, size } = parcel;
+  const change = (changes: Partial<TypedParcel>): void => onChange({ ...parcel, ...changes });
+  const meant = presetFor(size || name);
+  return (
+    <Stack gap="sm">
+      <MeasureRow
+        measures={[
+          {
+            label: 'Weight, kg',
+            placeholder: 'Of one',
+            keyboardType: 'numbers-and-punctuation',
+            flex: 2,
+            text: weight,
+            onChangeText: (text) => change({ weight: text }),
+            reading: worded(readWeight(weight), formatWeight),
+          },
+          {
+            label: 'Parcel size, cm',
+            placeholder: 'Long x wide x high',
+            keyboardType: 'numbers-and-punctuation',
+            flex: 3.5,
+            text: size,
+            onChangeText: (text) => change({ size: text }),
+            reading: worded(readSize(size), formatSize),
+          },
+        ]}
+      />
+      {meant && (
+        <Button
+          small
+          variant="soft"
+          icon={meant.icon}
+          label={`${meant.name}: use its typical size`}
+          onPress={() =>
+            change({
+              ...typedParcelOf({ ...meant, count }),
+              ...(weight && { weight }),
+              ...(name && { name }),
+            })
+          }
+        />
+      )}
+      <Field
+        label="What it is (optional)"
+        value={name}
+        maxLength={MAX_PARCEL_NAME}
+        onChangeText={(text) => change({ name: text })}
+      />
+      <Row wrap gap="none" style={styles.handling}>
+        <Checkbox
+          label="Keep upright"
+          value={parcel.upright}
+          onChange={(upright) => change({ upright })}
+        />
+        <Checkbox
+          label="Nothing on top"
+          value={parcel.nothingOnTop}
+          onChange={(nothingOnTop) => change({ nothingOnTop })}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
+  handling: { columnGap: space.xxl },
+});

@@ -1,0 +1,85 @@
+import { TEST_PASSWORD } from '@hantar/testing';
+import type { Locator, Page } from '@playwright/test';
+import { giveContact, searchFor, startSampleTrip } from './support/booking.ts';
+import { expect, expectAccessible, test } from './support/index.ts';
+import { expectTracking } from './support/payment.ts';
+
+const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name });
+const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+const field = (scope: Page | Locator, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+
+test('a first booking takes 18 taps and fields with sign-up, and a repeat takes 3', async ({
+  page,
+}) => {
+  let steps = 0;
+  async function step(control: Locator, text?: string) {
+    steps += 1;
+    await (text ? control.fill(text) : control.click());
+  }
+  const sheet = page.getByRole('dialog');
+  const stop = (name: string) => page.getByRole('group', { name });
+
+  await page.goto('/');
+  await step(button(page, 'Create an account'));
+  await step(field(page, 'Name'), 'Nora');
+  await step(field(page, 'Email'), `${crypto.randomUUID()}@example.com`);
+  await step(field(page, 'Password'), TEST_PASSWORD);
+  await step(button(page, 'Create account'));
+  await step(button(page, 'Enter the delivery address'));
+  for (const place of ['Sengkang MRT', 'AMK Hub']) {
+    await step(page.getByRole('searchbox'), place);
+    await step(page.getByTestId('place-result').filter({ hasText: place }).first());
+  }
+  await step(field(stop('Pickup'), 'Contact phone'), '81234500');
+  await step(field(stop('Drop-off 1'), 'Contact name'), 'Ben');
+  await step(field(stop('Drop-off 1'), 'Contact phone'), '+65 8123-4501');
+  await expectAccessible(page);
+  await step(button(page, 'Get the quote'));
+  await step(button(page, 'Continue · S$11.00'));
+  await step(page.getByTestId('pay'));
+  await step(button(sheet, 'Succeeds'));
+  await step(button(sheet, /^Pay /));
+  const first = await expectTracking(page);
+  expect(steps).toBeLessThanOrEqual(18);
+
+  steps = 0;
+  await page.goto('/profile/cards');
+  await button(page, 'Add a card').click();
+  await button(sheet, 'Succeeds').click();
+  await button(sheet, 'Save card').click();
+  await expect(page.getByText('Visa ending 4242')).toBeVisible();
+  await page.goto('/');
+  await step(button(page, /^Book again/));
+  await step(button(page, 'Continue · S$11.00'));
+  await expect(radio(page, /Visa ending/)).toBeChecked();
+  await step(page.getByTestId('pay'));
+  expect(await expectTracking(page)).not.toBe(first);
+  expect(steps).toBeLessThanOrEqual(4);
+});
+
+test('stops that are added in two tabs are all kept, with their windows', async ({
+  customer: { page },
+}) => {
+  await startSampleTrip(page);
+  const other = await page.context().newPage();
+  await other.goto('/book');
+  for (const [tab, place] of [
+    [other, 'Jewel'],
+    [page, 'Nex'],
+  ] as const) {
+    await button(tab, /^Add \(/).click();
+    await searchFor(tab, place);
+    await tab.getByLabel('Delivery window').fill('2 to 4');
+    await giveContact(tab, 'Ben');
+  }
+  await page.reload();
+  for (const tab of [page, other]) {
+    await expect(tab.getByTestId('stop-row')).toContainText([
+      /Sengkang/,
+      /Jewel.*2 pm – 4 pm/,
+      /Nex.*2 pm – 4 pm/,
+    ]);
+  }
+});
