@@ -1,4 +1,8 @@
+import { MINUTE } from '@hantar/core';
 import { StartupError } from './startup-error.ts';
+
+/** Longer than the longest shutdown delay and the requests under way can take together. */
+const CLOSING_LIMIT = 1.5 * MINUTE;
 
 interface Part {
   close(): Promise<void>;
@@ -37,6 +41,7 @@ export async function runUntilStopped(start: () => Promise<Running>, note: strin
     for (const signal of ['SIGINT', 'SIGTERM'] as const) {
       process.on(signal, () => {
         closing ??= running.close().then(() => process.exit(0));
+        setTimeout(() => process.exit(1), CLOSING_LIMIT);
       });
     }
     console.log(`\nHantar is running at ${running.url}\n${note}`);
