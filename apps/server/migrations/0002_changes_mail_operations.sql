@@ -61,6 +61,7 @@ ALTER TABLE "quotes" ADD COLUMN "order_id" uuid;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "order_revision" integer;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "difference_cents" integer;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD COLUMN "was_reminded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "proofs" ADD COLUMN "is_clean" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "issued_receipts" ADD CONSTRAINT "issued_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_changes" ADD CONSTRAINT "order_changes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_changes" ADD CONSTRAINT "order_changes_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

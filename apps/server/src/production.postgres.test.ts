@@ -123,7 +123,7 @@ describe('two servers', () => {
     const photo = await fetch(near.url + order.stops[1].proofPhotoUrl, {
       headers: { authorization: `Bearer ${customer.token}` },
     });
-    expect(photo.headers.get('content-type')).toBe('image/png');
+    expect(photo.headers.get('content-type')).toBe('image/jpeg');
   });
 
   test('guesses from one address count together', async () => {

@@ -1,4 +1,4 @@
-import { customType, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, customType, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { stops } from '../../ordering/orders/tables.ts';
 
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
@@ -10,6 +10,8 @@ export const proofs = pgTable('proofs', {
     .references(() => stops.id, { onDelete: 'cascade' }),
   mediaType: text().notNull(),
   image: bytes().notNull(),
+  /** False for one stored as it was sent, which is cleaned each time that it is served. */
+  isClean: boolean().notNull().default(false),
 });
 
 export const recipientLinks = pgTable('recipient_links', {

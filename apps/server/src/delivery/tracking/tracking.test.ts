@@ -67,7 +67,7 @@ describe('positions', () => {
       fetch(demo.url + order.stops[1].proofPhotoUrl, {
         headers: { authorization: `Bearer ${token}` },
       });
-    expect((await photo(own.customer.token)).headers.get('content-type')).toBe('image/png');
+    expect((await photo(own.customer.token)).headers.get('content-type')).toBe('image/jpeg');
     expect((await photo(other.customer.token)).status).toBe(404);
     expect((await photo('')).status).toBe(401);
 

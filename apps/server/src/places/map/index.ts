@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import { api, refusalSchema, type ParsedInputOf, type TileAddress } from '@hantar/core';
 import { LRUCache } from 'lru-cache';
-import { callerLimit, whoAsks } from '../../platform/http/rate-limit.ts';
+import { callerLimit } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
 
 const CACHE_BYTES = 24 * 1024 * 1024;
@@ -16,7 +16,7 @@ const compress = promisify(gzip);
 const decompress = promisify(gunzip);
 
 export const mapSubject: Subject = {
-  mount(router, { config, geo, turns }) {
+  mount(router, { config, geo }) {
     const tiles = new LRUCache<string, Buffer, TileAddress>({
       maxSize: CACHE_BYTES,
       sizeCalculation: (packed) => packed.length + ENTRY_BYTES,
@@ -40,7 +40,7 @@ export const mapSubject: Subject = {
         const key = `${z}/${x}/${y}`;
         const packed =
           tiles.get(key) ??
-          (await turns.take(whoAsks(request), () =>
+          (await request.inTurn(() =>
             tiles.forceFetch(key, { context: { z, x, y } }),
           ));
         reply.type('application/json').header('vary', 'accept-encoding');

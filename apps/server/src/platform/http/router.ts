@@ -17,6 +17,8 @@ import { bearerToken, callerLimit, whoAsks } from './rate-limit.ts';
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
+    /** Runs costly work in the turn of whoever is asking. */
+    inTurn<T>(work: () => T | Promise<T>): Promise<T>;
   }
   interface FastifyContextConfig {
     /** Set on the contract's routes. */
@@ -47,7 +49,6 @@ export class Router {
   readonly app: FastifyInstance;
   readonly #config: Config;
   readonly #authenticate: Authenticate;
-  readonly #turns: Turns;
 
   constructor(
     app: FastifyInstance,
@@ -58,7 +59,9 @@ export class Router {
     this.app = app.decorateRequest('caller', null);
     this.#config = config;
     this.#authenticate = authenticate;
-    this.#turns = turns;
+    app.decorateRequest('inTurn', function (work) {
+      return turns.take(whoAsks(this), work);
+    });
   }
 
   /** Refuses a request that lacks the token or key for `access`. */
@@ -107,7 +110,7 @@ export class Router {
       handler: async (request) => {
         const { params, query, body, caller } = request;
         const call = { params, query, body, request, ...caller } as unknown as Call<E>;
-        return isCostly ? this.#turns.take(whoAsks(request), () => handler(call)) : handler(call);
+        return isCostly ? request.inTurn(() => handler(call)) : handler(call);
       },
     });
   }
