@@ -46,7 +46,10 @@ test('a phone’s photo is stored and served upright, smaller, and without its p
   await driver.upload(id, 1, fromPhone.toString('base64'));
   await driver.finish(id, 1);
   await expectClean(url);
-  const [stored] = await demo.server.services.db.select().from(proofs).where(eq(proofs.stopId, stopId));
+  const [stored] = await demo.server.services.db
+    .select()
+    .from(proofs)
+    .where(eq(proofs.stopId, stopId));
   expect(Buffer.from(stored.image).includes('Pinhole')).toBe(false);
 });
 
@@ -57,7 +60,10 @@ test('a photo that was stored as it was sent is served clean too, or not at all'
   await driver.finish(id, 1);
   await expectClean(url);
 
-  await db.update(proofs).set({ image: fromPhone.subarray(0, 900) }).where(eq(proofs.stopId, stopId));
+  await db
+    .update(proofs)
+    .set({ image: fromPhone.subarray(0, 900) })
+    .where(eq(proofs.stopId, stopId));
   expect((await fetch(url)).status).toBe(404);
 });
 

@@ -40,9 +40,7 @@ export const mapSubject: Subject = {
         const key = `${z}/${x}/${y}`;
         const packed =
           tiles.get(key) ??
-          (await request.inTurn(() =>
-            tiles.forceFetch(key, { context: { z, x, y } }),
-          ));
+          (await request.inTurn(() => tiles.forceFetch(key, { context: { z, x, y } })));
         reply.type('application/json').header('vary', 'accept-encoding');
         // An app that has yet to hear of a new pack gets its tiles, but not to keep.
         if (pack === geo.info.id) reply.header('cache-control', FOR_GOOD);
