@@ -6,7 +6,7 @@ import { readPack } from './pack/store.ts';
 import { planTrip } from './routing/plan.ts';
 import { Router } from './routing/router.ts';
 import { createGazetteer } from './search/index.ts';
-import { starterSource } from './starter/index.ts';
+import { starterNames, starterSource } from './starter/index.ts';
 import { DRIVABLE_ISLANDS } from './starter/outline.ts';
 import { cutTile } from './view/tile.ts';
 
@@ -20,10 +20,11 @@ export async function loadGeo(dir?: string): Promise<Geo> {
 export function createGeo(pack: Pack): Geo {
   const { info, land } = pack;
   const router = new Router(pack);
+  const { streets = [], places = [] } = info.kind === 'starter' ? starterNames() : {};
 
   return {
     info,
-    ...createGazetteer({ ...pack, kind: info.kind }),
+    ...createGazetteer({ ...pack, kind: info.kind, roadNames: [...streets, ...pack.roadNames], places: [...pack.places, ...places] }),
     whyUnserved(point) {
       const offLand = whyOffLand(land, point);
       if (offLand) return offLand;

@@ -57,6 +57,10 @@ const OTHER_WORDS = [
   'upper upp up',
   'west w',
   'one 1',
+  'two 2',
+  'three 3',
+  'four 4',
+  'five 5',
   'first 1st',
   'second 2nd',
   'third 3rd',
@@ -65,7 +69,7 @@ const OTHER_WORDS = [
   'sixth 6th',
 ];
 
-/** Initials that stand for several words. */
+/** Initials that stand for several words, less any "of" or "and". */
 export const INITIALS = new Map(
   Object.entries({
     amk: 'ang mo kio',
@@ -73,14 +77,14 @@ export const INITIALS = new Map(
     cck: 'choa chu kang',
     cgh: 'changi general hospital',
     jc: 'junior college',
-    kkh: 'kk womens and childrens hospital',
+    kkh: 'kk womens childrens hospital',
     ktph: 'khoo teck puat hospital',
     lck: 'lim chu kang',
     mbfc: 'marina bay financial centre',
     mbs: 'marina bay sands',
     ntu: 'nanyang technological university',
     nuh: 'national university hospital',
-    nus: 'national university of singapore',
+    nus: 'national university singapore',
     rws: 'resorts world sentosa',
     sgh: 'singapore general hospital',
     smu: 'singapore management university',
@@ -95,6 +99,11 @@ export const SPELLINGS = new Map<string, string[]>();
 for (const line of [...STREET_TYPES, ...OTHER_WORDS]) {
   const group = line.split(' ');
   for (const word of group) SPELLINGS.set(word, [...(SPELLINGS.get(word) ?? []), ...group]);
+}
+
+/** Every spelling of each of some words, which are given with spaces between them. */
+export function spellingsOfAll(words: string): Set<string> {
+  return new Set(words.split(' ').flatMap((word) => SPELLINGS.get(word) ?? word));
 }
 
 export const STREET_TYPE_WORDS = new Set(STREET_TYPES.flatMap((line) => line.split(' ')));

@@ -46,7 +46,8 @@ const ON_A_LEVEL = anyOf([
   raw`#(?:b\d|\d{1,2})-?${PHRASE_END}`,
 ]);
 const IN_A_ROOM = anyOf([
-  raw`\b(?:(?:cargo|lift|loading|meeting) )?${ROOM}(?:${LABELLED}${NUMBER}| (?:[a-z]|${COUNT})\b)`,
+  raw`\b(?:(?:cargo|lift|loading|meeting) )?${ROOM}(?:${LABELLED}${NUMBER}| [a-z]\b)`,
+  raw`\btower ${COUNT}\b`,
   raw`\b(?:blk|block) [a-z]\d?\b`,
   raw`\b(?:north|south|east|west) (?:lobby|tower|wing)\b`,
 ]);
@@ -115,6 +116,10 @@ export const BLOCK_OR_ROAD = shape(
     raw`${OPENING_TYPE}${AFTER_OPENING}`,
   ])})`,
 );
+
+/** Our neighbours' postal codes have five digits, like one of ours that has lost its zero. */
+export const ABROAD =
+  /\b(?:batam|indonesia|jakarta|jb|johor(?: bahru)?|kl|kuala lumpur|malaysia|penang|selangor)$/i;
 
 /** A word that marks the name of a company or a building, as against a person's. */
 export const PREMISES = new RegExp(

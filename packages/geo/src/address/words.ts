@@ -1,14 +1,21 @@
 import { STREET_TYPE_WORDS } from './abbreviations.ts';
 
-const FILLERS = new Set(['and', 'at', 'of', 'the', 'singapore', 'spore', 'sg']);
+const FILLERS = new Set(['and', 'at', 'of', 'the']);
 
-/** Lower-case words without accents or apostrophes. A block such as "46-1" stays whole. */
-export function wordsOf(text: string): string[] {
-  const plain = text
+/** Blocks ("123A", "46-1", "25/27") and names such as "E1" stay whole, while "Ave6" is two words. */
+export const WORD =
+  /\d+(?:st|nd|rd|th|[a-z]?(?:[-/](?:\d+[a-z]?|[a-z]))?)(?![\p{L}\d])|\d+|\p{L}\d+|\p{L}[\p{L}\p{M}'’`]*/giu;
+
+/** In lower case, without accents or apostrophes. */
+export function plainWord(word: string): string {
+  return word
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’`]/gu, '');
-  return plain.match(/\d+-\d+[a-z]?|[\p{L}\d]+/gu) ?? [];
+}
+
+export function wordsOf(text: string): string[] {
+  return (plainWord(text).match(WORD) ?? []).filter((word) => !isFiller(word));
 }
 
 export function isNumber(word: string): boolean {
@@ -22,6 +29,5 @@ export function isFiller(word: string): boolean {
 
 /** How much a word says about which place is meant, from 0 to 1. */
 export function weightOf(word: string): number {
-  if (isFiller(word)) return 0.1;
   return STREET_TYPE_WORDS.has(word) ? 0.5 : 1;
 }

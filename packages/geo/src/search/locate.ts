@@ -1,87 +1,135 @@
-import type { Located, Place } from '@hantar/core';
-import type { Match } from './match.ts';
+import { metresBetween, stopFields, type Located, type Place } from '@hantar/core';
+import { ABROAD } from '../address/shapes.ts';
+import { wordsOf } from '../address/words.ts';
+import type { Atlas } from './atlas.ts';
+import { asTyped, describeMatch } from './describe.ts';
+import { isStreet, likenessIn } from './match.ts';
+import { checkKnownCode, checkUnknownCode } from './postal-codes.ts';
 import type { Query } from './query.ts';
-import { LIKENESS } from './word-index.ts';
-import { isNumber, weightOf, wordsOf } from '../address/words.ts';
+import type { Ranked } from './rank.ts';
+import { LIKENESS } from './vocabulary.ts';
 
 const MAX_CANDIDATES = 4;
 /** A match that leads the next by less than this is not clearly the one meant. */
 const CLEAR_LEAD = 0.04;
+/** Results with one name are one place when they lie this close. */
+const NAMESAKE_METRES = 200;
 
-type Described = Match & { place: Place };
+const wordingFields = stopFields.pick({ line: true, unit: true }).partial();
 
-/** What a query's words and its postal code each point to. */
-export interface Findings {
-  query: Query;
-  matches: Described[];
-  /** Not trusted when a full pack lacks the code. */
-  byCode?: { place: Place; isTrusted: boolean };
+interface Described {
+  match: Ranked;
+  place: Place;
 }
 
-export function locate({ query, matches, byCode }: Findings): Located {
-  const sure = sureMatches(matches);
-  const placesOf = (some: Described[]): Place[] =>
-    some.slice(0, MAX_CANDIDATES).map((match) => match.place);
-
-  const [best] = matches;
-
-  if (byCode?.isTrusted) {
-    const { place } = byCode;
-    const agrees = matches.some(
-      (match) => match.isComplete && match.place.postalCode === place.postalCode,
-    );
-    // A chain's name fits many postal codes, so it contradicts none.
-    const rivals = sure.filter((match) => match.place.postalCode && match.entry.kind !== 'other');
-    if (best?.isGuess && !place.approximate && !sharesName(best, place)) rivals.push(best);
-    if (agrees || rivals.length === 0) return { outcome: 'found', place };
-    return {
-      outcome: 'postal_code_mismatch',
-      question: 'The address and the postal code are different places. Choose one.',
-      candidates: [...placesOf(rivals), place],
-    };
+/** The first few distinct places that some matches stand for. */
+export function describeBest(
+  matches: Ranked[],
+  limit: number,
+  query: Query,
+  atlas: Atlas,
+): Described[] {
+  const described: Described[] = [];
+  for (const match of matches) {
+    if (described.length === limit) break;
+    if (match.address && described.some((one) => one.match.address === match.address)) continue;
+    const place = describeMatch(match, query, atlas);
+    if (!described.some((one) => isRepeat(one.place, place))) described.push({ match, place });
   }
-  if (query.postalDigits) {
-    const known = placesOf(sure.length > 0 ? sure : matches);
-    const candidates = byCode ? [...known, byCode.place] : known;
+  return described;
+}
+
+/** The one place that a query names, or the question that stands in the way. */
+export function locate(query: Query, atlas: Atlas): Located {
+  const wording = { line: query.line || undefined, unit: query.unit };
+  const [tooLong] = wordingFields.safeParse(wording).error?.issues ?? [];
+  if (tooLong) return { outcome: 'address_not_found', question: tooLong.message, candidates: [] };
+  const matches = atlas.rank(query);
+  return locateByCodes(query, matches, atlas) ?? locateByWords(query, matches, atlas);
+}
+
+/** Undefined for a query with no postal code. */
+export function locateByCodes(query: Query, matches: Ranked[], atlas: Atlas): Located | undefined {
+  const codes = query.postalCodes.slice(0, MAX_CANDIDATES);
+  const each = codes.map((code) => locateByCode(code, query, matches, atlas));
+  if (each.length <= 1) return each[0];
+  const found = each.flatMap((located) => (located.outcome === 'found' ? located.place : []));
+  const others = each.flatMap((located) => (located.outcome === 'found' ? [] : located.candidates));
+  const candidates = [...found, ...others].filter(
+    (place, at, all) => all.findIndex((one) => one.postalCode === place.postalCode) === at,
+  );
+  const question = `There is more than one postal code: ${codes.join(' and ')}. Which is right?`;
+  return { outcome: 'ambiguous', question, candidates };
+}
+
+function locateByCode(postalCode: string, query: Query, matches: Ranked[], atlas: Atlas): Located {
+  const byWords = (): Place[] =>
+    describeBest(leadersOf(matches), MAX_CANDIDATES, query, atlas).map(({ place }) => place);
+  const mismatch = (conflict: string, candidates: Place[]): Located => ({
+    outcome: 'postal_code_mismatch',
+    question: `${conflict} Which is right?`,
+    candidates,
+  });
+
+  const address = atlas.byPostalCode.get(postalCode);
+  if (address) {
+    const { place, conflict } = checkKnownCode(address, query, matches, atlas);
+    if (!conflict) return { outcome: 'found', place };
+    // A building can have a second address, which the map does not list.
+    const { lat, lng } = place;
+    const both = asTyped(query, { lat, lng, postalCode, detail: 'As typed' });
+    return mismatch(conflict, [...byWords(), place, ...(matches[0]?.address ? [] : [both])]);
+  }
+
+  if (ABROAD.test(query.line)) {
+    const question = 'This address is outside Singapore. We deliver within Singapore only.';
+    return { outcome: 'address_not_found', question, candidates: [] };
+  }
+  const point = atlas.guessPoint(postalCode);
+  const coded = point && checkUnknownCode(postalCode, point, query, matches, atlas);
+  // A full pack lacks only the newest buildings, so a code that it lacks is most likely mistyped.
+  if (!coded || atlas.hasEveryRoad) {
     return {
       outcome: 'unknown_postal_code',
-      question: 'This postal code was not found. Check it, or choose the address.',
-      candidates,
+      question: `Postal code ${postalCode} was not found. Check it first.`,
+      candidates: coded ? [...byWords(), coded.place] : byWords(),
     };
   }
-
-  const [only, ...others] = sure;
-  if (only && others.length === 0) return { outcome: 'found', place: only.place };
-  if (only)
-    return {
-      outcome: 'ambiguous',
-      question: 'This could be more than one place. Choose the right one.',
-      candidates: placesOf(sure),
-    };
-  if (best?.isGuess && query.words.some(isNumber)) return { outcome: 'found', place: best.place };
-  const mayBeMeant = matches.some(
-    (match) => match.address || (!match.isGuess && match.unexplained.length === 0),
-  );
-  const outcome = mayBeMeant ? 'ambiguous' : 'address_not_found';
-  return {
-    outcome,
-    question: 'This address was not found. Search for it, or add its postal code.',
-    candidates: placesOf(matches),
-  };
+  const { place, conflict } = coded;
+  return conflict ? mismatch(conflict, [...byWords(), place]) : { outcome: 'found', place };
 }
 
-/** The leading matches, if they are exact places that were typed whole and with nothing to spare. */
-function sureMatches(matches: Described[]): Described[] {
+function locateByWords(query: Query, matches: Ranked[], atlas: Atlas): Located {
+  const leaders = describeBest(leadersOf(matches), MAX_CANDIDATES, query, atlas);
+  const sure = leaders[0] && isSure(leaders[0], atlas) ? leaders.filter((one) => isSure(one, atlas)) : [];
+  if (sure[0] && sure.length === 1) return { outcome: 'found', place: sure[0].place };
+
+  const likely = sure.length > 0 ? sure : describeBest(matches, MAX_CANDIDATES, query, atlas);
+  const candidates = likely.map(({ place }) => place);
+  if (sure.length > 0 || likely.some(({ match }) => match.explainsAll && !isStreet(match))) {
+    const question = 'This could be more than one place. Choose one, or add its postal code.';
+    return { outcome: 'ambiguous', question, candidates };
+  }
+  const question = 'This address is not on the map. Add its postal code.';
+  return { outcome: 'address_not_found', question, candidates };
+}
+
+function leadersOf(matches: Ranked[]): Ranked[] {
   const lead = (matches[0]?.score ?? 0) - CLEAR_LEAD;
-  const leaders = matches.filter((match) => match.score > lead);
-  const isSure = ({ place, isComplete, explained, unexplained }: Described): boolean =>
-    !place.approximate && isComplete && unexplained.length === 0 && explained >= LIKENESS.typo;
-  return leaders[0] && isSure(leaders[0]) ? leaders.filter(isSure) : [];
+  return matches.filter(({ score }) => score > lead);
 }
 
-function sharesName({ entry }: Match, { line, detail = '' }: Place): boolean {
-  const words = wordsOf(`${line} ${detail}`);
-  return entry.words.some(
-    (word) => weightOf(word) === 1 && !isNumber(word) && words.includes(word),
-  );
+/** Whether a match names one building in full, and the map has nothing to say against it. */
+function isSure({ match, place }: Described, { hasEveryRoad }: Atlas): boolean {
+  if (place.partial || place.doubt || match.named < 1) return false;
+  if (likenessIn(match) < LIKENESS.typo) return false;
+  if (!place.approximate || !hasEveryRoad) return true;
+  const lacksBlocks = match.entry.addresses.some(({ block }) => !block);
+  return isStreet(match) && lacksBlocks;
+}
+
+function isRepeat(a: Place, b: Place): boolean {
+  if (a.postalCode && b.postalCode) return a.postalCode === b.postalCode;
+  if (!a.approximate && !b.approximate && metresBetween(a, b) >= NAMESAKE_METRES) return false;
+  return wordsOf(a.line).join() === wordsOf(b.line).join();
 }

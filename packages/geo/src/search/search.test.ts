@@ -71,6 +71,40 @@ describe('search', () => {
     });
   });
 
+  it.each([
+    ['Level 3, 11 Ang Mo Kio Avenue 6', '11 Ang Mo Kio Avenue 6', 'Level 3'],
+    ['ang mo kio ave 6 blk 11 level 3 unit 6', '11 Ang Mo Kio Avenue 6', 'level 3 unit 6'],
+    ['Lotus Galleria Pte Ltd, 3 amk ave 6', '3 Ang Mo Kio Avenue 6, Lotus Galleria Pte Ltd', undefined],
+    ['9 Holland Drive #01-22 multi storey car park', '9 Holland Drive, multi storey car park', '#01-22'],
+    ['Fern Tower 9 Holland Drive', '9 Holland Drive, Fern Tower', undefined],
+    ['Ang Mo Kio Avenue 6 3 boxes 9 Holland Drive', '9 Holland Drive, Ang Mo Kio Avenue 6 3 boxes', undefined],
+    ['Lotus Tower 2 Room 1804 231111', '9 Holland Drive, Lotus', 'Tower 2 Room 1804'],
+    ['9B Holland Drive, Singapore 231111', '9B Holland Drive', undefined],
+  ])('goes by the block and road of "%s", and keeps the rest', (text, line, unit) => {
+    expect(full.search(text)[0]).toMatchObject({ line, unit, approximate: false });
+    expect(full.locate(text).place).toMatchObject({ line, unit });
+  });
+
+  it('offers both readings of an address whose postal code is another’s, and says why', () => {
+    const doubt = 'Postal code 560011 is for 11 Ang Mo Kio Avenue 6. Which is right?';
+    expect(full.search('9 Holland Drive Level 2 560011')).toMatchObject([
+      { line: '9 Holland Drive', postalCode: '231111', unit: 'Level 2', doubt },
+      { line: '11 Ang Mo Kio Avenue 6', postalCode: '560011', unit: 'Level 2', doubt },
+    ]);
+  });
+
+  it('keeps the typed block on a map whose addresses have none', () => {
+    const addresses = [
+      address('560011', '', 'ANG MO KIO AVENUE 6', at(0, 0)),
+      address('561011', '', 'ANG MO KIO AVENUE 6', at(0, 10)),
+      address('278111', '', 'HOLLAND DRIVE', at(300, 0)),
+    ];
+    const { locate } = createGazetteer({ kind: 'full', addresses, places: [], sectors: [], roadNames: [] });
+    expect(locate('blk 11a amk ave 6').place).toMatchObject({ line: '11A Ang Mo Kio Avenue 6', postalCode: '561011' });
+    expect(locate('9 Holland Dr 278111').place).toMatchObject({ line: '9 Holland Drive', approximate: false });
+    expect(locate('9 Holland Dr').place).toMatchObject({ line: '9 Holland Drive', approximate: true });
+  });
+
   it('puts a mall before a shop of its name, and names an address by the mall, not a tenant', () => {
     expect(full.search('lotus')[0]).toMatchObject({
       line: 'Lotus Galleria',
@@ -86,21 +120,21 @@ describe('search', () => {
     expect(full.search('kopi stop toa payoh')[0]).toMatchObject(at(103, 3));
   });
 
-  it('keeps a block that the pack lacks as typed, on its own road', () => {
+  it('keeps a block that the pack lacks, on its own road', () => {
     const [first] = full.search('9 holland grove drive #02-01');
     expect(first).toMatchObject({
-      line: '9 holland grove drive',
+      line: '9 Holland Grove Drive',
       unit: '#02-01',
       approximate: true,
     });
     expect(metresBetween(first, at(350, 0))).toBeLessThan(100);
-    expect(full.search('4 Empty Lane')[0]).toMatchObject({ detail: 'Near Empty Lane' });
+    expect(full.search('4 Empty Lane')[0]).toMatchObject({ line: '4 Empty Lane', approximate: true });
   });
 
   it('says so when a full pack lacks a postal code', () => {
     expect(full.search('999999')).toEqual([]);
     expect(full.search('569999')).toMatchObject([
-      { approximate: true, detail: expect.stringContaining('not found') },
+      { approximate: true, doubt: expect.stringContaining('not found') },
     ]);
   });
 
@@ -126,6 +160,8 @@ describe('search', () => {
 describe('search on the starter pack', () => {
   it.each([
     ['ion', 'ION Orchard'],
+    ['nus', 'National University of Singapore (NUS)'],
+    ['suss', 'Singapore University of Social Sciences (SUSS)'],
     ['jewel', 'Jewel Changi Airport'],
     ['tampines mrt', 'Tampines MRT'],
     ['vivo city', 'VivoCity'],
@@ -137,17 +173,66 @@ describe('search on the starter pack', () => {
 
   it('places an unknown address by its sector, road or town', () => {
     expect(starter.search('Blk 456 Some St 41 #10-123 S640456')[0]).toMatchObject({
-      line: 'Blk 456 Some St 41 S640456',
+      line: 'Blk 456 Some St 41',
       postalCode: '640456',
       unit: '#10-123',
       approximate: true,
     });
-    expect(starter.search('blk 123 amk ave 6')[0].detail).toBe('Near Ang Mo Kio Avenue 6');
-    expect(starter.search('808 yishun st 81')[0]).toMatchObject({
-      line: '808 yishun st 81',
+    expect(starter.search('blk 123 amk ave 6')[0].line).toBe('123 Ang Mo Kio Avenue 6');
+    expect(starter.search('808 yishun st 99')[0]).toMatchObject({
+      line: '808 yishun st 99',
       detail: expect.stringContaining('Yishun'),
       approximate: true,
     });
+  });
+
+  it.each([
+    ['The Interlace', 'The Interlace'],
+    ['Blk 88 Dawson Road', '88 Dawson Road'],
+    ['88 daws', '88 Dawson Road'],
+    ['toa payoh lor 6 blk 190', '190 Lorong 6 Toa Payoh'],
+    ['interlace condo blk 180', 'The Interlace, blk 180'],
+    ['9 Jalan Kilang Timor', '9 Jalan Kilang Timor'],
+    ['normanton park', 'Normanton Park'],
+    ['Queen Street', 'Queen Street'],
+  ])('places "%s" roughly', (text, line) => {
+    expect(starter.search(text)[0]).toMatchObject({ line, approximate: true });
+  });
+
+  it.each(['Fernleigh Park', 'Queen Lane', 'Orchard Dental, 5 Fernleigh Road', '5 Paragon Road'])(
+    'offers no weak match for "%s", and keeps it once it has a postal code',
+    (line) => {
+      expect(starter.search(line)).toEqual([]);
+      expect(starter.locate(`${line} 109684`).place).toMatchObject({ line, postalCode: '109684' });
+    },
+  );
+
+  it.each(['Paragon Engineering', 'Kopi Stop opposite Tampines Mall'])(
+    'is not sure of the mall in "%s"',
+    (line) => expect(starter.search(line)).toMatchObject([{ line, partial: true }]),
+  );
+
+  it('names a bare postal code by its area, and asks for the rest', () => {
+    expect(starter.search('109684')).toMatchObject([
+      { line: 'Singapore 109684, near Telok Blangah', partial: true },
+    ]);
+  });
+
+  it.each([
+    ['201 Tampines St 21 640201', 'is near Jurong West, far from Tampines Street 21'],
+    ['201 Tampines Unheard Road 640201', 'far from Tampines'],
+    ['201 Tampines St 21 520210', 'is for block 210, not 201'],
+    ['10 Marina Boulevard 018981', 'is for 8 Marina Boulevard'],
+    ['2 Orchard Turn 238802', 'has postal code 238801'],
+  ])('questions "%s"', (text, reason) => {
+    expect(starter.locate(text)).toMatchObject({
+      outcome: 'postal_code_mismatch',
+      question: expect.stringContaining(reason),
+    });
+  });
+
+  it('does not take a Malaysian postal code for one that lost its zero', () => {
+    expect(starter.locate('KLCC, Kuala Lumpur 50088').question).toContain('outside Singapore');
   });
 
   it('gives each code of a sector its own repeatable point', () => {
@@ -183,7 +268,15 @@ describe('locating a written address', () => {
     ['Kopi Stop 310077', 'found'],
     ['Kopi Stop', 'ambiguous'],
     ['Holland Drive', 'ambiguous'],
-    ['9 Upper Holland Drive', 'ambiguous'],
+    ['9 Upper Holland Drive', 'address_not_found'],
+    ['Blk 9 Holland Drive West', 'address_not_found'],
+    ['8 Holland Drive', 'address_not_found'],
+    ['8 Holland Drive 231111', 'postal_code_mismatch'],
+    ['11 Ang Mo Kio Ave 6 561011', 'postal_code_mismatch'],
+    ['Ang Mo Kio Ave 3 560011', 'postal_code_mismatch'],
+    ['9 Unheard Road 231111', 'postal_code_mismatch'],
+    ['Lotus Galleria 560011', 'postal_code_mismatch'],
+    ['560011 or 231111', 'ambiguous'],
     ['9 Holland Drive 560011', 'postal_code_mismatch'],
     ['4 Empty Lane 560011', 'postal_code_mismatch'],
     ['11 Ang Mo Kio Ave 6 569999', 'unknown_postal_code'],

@@ -9,6 +9,7 @@ const METRES_PER_DEGREE = 111_195;
 const NAMESAKE_METRES = 150;
 /** A mall or hospital this close to an address is that address, whatever tenant it lists. */
 const SAME_BUILDING_METRES = 30;
+const AREA_METRES = 1000;
 
 /** The items nearest to a point, nearest first. */
 type Finder<T> = (point: LatLng, limit: number, withinMetres?: number) => T[];
@@ -21,6 +22,8 @@ export interface Surroundings {
   roads: Finder<Entry>;
   addressOf(place: Entry): StreetAddress | undefined;
   placeAt(address: StreetAddress): Entry | undefined;
+  /** The block, roads, building and area that a person may name a place by. */
+  namesAround(place: Entry): (string | undefined)[];
 }
 
 export function createSurroundings(
@@ -31,6 +34,7 @@ export function createSurroundings(
 ): Surroundings {
   const addresses = finderOf(allAddresses);
   const places = finderOf(allPlaces.filter((place) => !isArea(place)));
+  const areas = finderOf(allPlaces.filter(isArea));
   const landmarks = finderOf(allPlaces.filter((place) => !isArea(place) && place.kind !== 'other'));
 
   function isOneBuilding(place: Entry, address: StreetAddress): boolean {
@@ -42,14 +46,22 @@ export function createSurroundings(
     return hasTenants && metresBetween(place, address) <= SAME_BUILDING_METRES;
   }
 
+  function addressOf(place: Entry): StreetAddress | undefined {
+    if (place.place?.postalCode) return byPostalCode.get(place.place.postalCode);
+    return addresses(place, 12, NAMESAKE_METRES).find((near) => isOneBuilding(place, near));
+  }
+
   return {
     addresses,
     places,
-    areas: finderOf(allPlaces.filter(isArea)),
+    areas,
     roads: finderOf(allRoads),
-    addressOf(place) {
-      if (place.place?.postalCode) return byPostalCode.get(place.place.postalCode);
-      return addresses(place, 12, NAMESAKE_METRES).find((near) => isOneBuilding(place, near));
+    addressOf,
+    namesAround(place) {
+      const street = place.addresses[0] ?? addressOf(place);
+      const [neighbour] = addresses(place, 1, NAMESAKE_METRES);
+      const [area] = areas(place, 1, AREA_METRES);
+      return [street?.block, street?.road, neighbour?.road, neighbour?.building, area?.name];
     },
     // Lesser places are left out, as they are often the very tenant that the address lists.
     placeAt: (address) =>

@@ -1,12 +1,16 @@
+import type { LatLng } from '@hantar/core';
 import type { NamedPlace, PackSource, Road } from '../pack/source.ts';
-import { NEIGHBOURHOODS, TOWNS } from './areas.ts';
+import { ESTATES, NEIGHBOURHOODS, TOWNS } from './areas.ts';
+import { CONDOMINIUMS, TOWERS } from './buildings.ts';
+import { HOUSING_STREETS } from './housing-streets.ts';
 import { joinLines } from './junctions.ts';
+import { OTHER_STREETS } from './other-streets.ts';
 import { ISLANDS } from './outline.ts';
 import { CAMPUSES, HOSPITALS, LANDMARKS, MALLS } from './places.ts';
 import { ROAD_TABLES } from './roads.ts';
 import { SECTORS } from './sectors.ts';
 import { STATIONS } from './stations.ts';
-import { readLine, readPoint, readRows } from './table.ts';
+import { readLine, readNames, readPoint, readRows } from './table.ts';
 
 const PLACE_TABLES: [NamedPlace['kind'], string][] = [
   ['town', TOWNS],
@@ -29,6 +33,41 @@ export function starterSource(): PackSource {
     places: starterPlaces(),
     sectors: readRows(SECTORS).map(([prefix = '', point]) => ({ prefix, ...readPoint(point) })),
   };
+}
+
+type NamedPoint = LatLng & { name: string };
+
+/** What search knows beyond the map: names that are placed too roughly to draw. */
+export function starterNames(): {
+  streets: (NamedPoint & { course: LatLng[] })[];
+  places: NamedPlace[];
+} {
+  const courses = new Map(
+    ROAD_TABLES.flatMap(([, table]) => readRows(table)).map(([name = '', line]) => [
+      name,
+      readLine(line),
+    ]),
+  );
+  const drawn = [...courses].flatMap(([name, course]) => {
+    const middle = course[Math.floor(course.length / 2)];
+    return middle ? { name, ...middle } : [];
+  });
+  return {
+    streets: [...namedPoints(HOUSING_STREETS + OTHER_STREETS), ...drawn].map((street) => ({
+      ...street,
+      course: courses.get(street.name) ?? [],
+    })),
+    places: [
+      ...namedPoints(ESTATES).map((place) => ({ ...place, kind: 'neighbourhood' as const })),
+      ...namedPoints(CONDOMINIUMS + TOWERS).map((place) => ({ ...place, kind: 'other' as const })),
+    ],
+  };
+}
+
+function namedPoints(table: string): NamedPoint[] {
+  return readRows(table).flatMap(([names, point]) =>
+    readNames(names).map((name) => ({ name, ...readPoint(point) })),
+  );
 }
 
 function starterRoads(): Road[] {

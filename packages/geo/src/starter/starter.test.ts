@@ -1,16 +1,18 @@
 import { metresBetween } from '@hantar/core';
 import { describe, expect, it } from 'vitest';
 import { whyOffLand } from '../coverage.ts';
-import { starterSource } from './index.ts';
+import { starterNames, starterSource } from './index.ts';
 import { joinLines } from './junctions.ts';
 import { readLine, readPoint } from './table.ts';
 
-const { land, roads, places, sectors } = starterSource();
+const { land, roads, places: drawn, sectors } = starterSource();
+const { streets, places: undrawn } = starterNames();
+const places = [...drawn, ...undrawn];
 
 describe('the starter map', () => {
   it('keeps every place, sector and road on land, but for the bridge to Jurong Island', () => {
     const ashore = roads.filter(({ name }) => name !== 'Jurong Island Highway');
-    const points = [...places, ...sectors, ...ashore.flatMap((road) => road.points)];
+    const points = [...places, ...streets, ...sectors, ...ashore.flatMap((road) => road.points)];
     expect(points.filter((point) => whyOffLand(land, point))).toEqual([]);
   });
 

@@ -21,3 +21,11 @@ export function readPoint(text = ''): LatLng {
 export function readLine(text = ''): LatLng[] {
   return text.trim().split(/\s+/).map(readPoint);
 }
+
+/** Reads names with `;` between them. "Dover {Crescent,Road}" stands for two. */
+export function readNames(text = ''): string[] {
+  return text.split(/; */).flatMap((name) => {
+    const [braces, choices] = /\{(.+)\}/.exec(name) ?? [];
+    return braces && choices ? choices.split(',').map((one) => name.replace(braces, one)) : name;
+  });
+}
