@@ -45,6 +45,7 @@ CREATE TABLE "withdrawn_links" (
 	"order_id" uuid NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "addresses" ADD COLUMN "key" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "series" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "parcels" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "billing" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint

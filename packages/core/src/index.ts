@@ -28,6 +28,7 @@ export * from './fields/birthday.ts';
 export * from './fields/email.ts';
 export * from './fields/measures.ts';
 export * from './fields/phone.ts';
+export * from './fields/postal-code.ts';
 export * from './fields/text.ts';
 export * from './fields/unit.ts';
 export * from './fields/window.ts';

@@ -24,7 +24,12 @@ export function createGeo(pack: Pack): Geo {
 
   return {
     info,
-    ...createGazetteer({ ...pack, kind: info.kind, roadNames: [...streets, ...pack.roadNames], places: [...pack.places, ...places] }),
+    ...createGazetteer({
+      ...pack,
+      kind: info.kind,
+      roadNames: [...streets, ...pack.roadNames],
+      places: [...pack.places, ...places],
+    }),
     whyUnserved(point) {
       const offLand = whyOffLand(land, point);
       if (offLand) return offLand;

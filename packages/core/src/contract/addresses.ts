@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineField, optionalField } from '../fields/text.ts';
+import { lineField, opaqueId, optionalField } from '../fields/text.ts';
 import { latLngSchema } from '../geometry.ts';
 import { stopFields } from '../orders/stops.ts';
 import { doneSchema, idParams, idSchema, pageOf, type Endpoints } from './endpoint.ts';
@@ -42,8 +42,8 @@ export const addressesApi = {
     method: 'POST',
     path: '/addresses',
     access: 'customer',
-    summary: 'Save an address',
-    body: addressFields,
+    summary: 'Save an address. Saving it again, or with the same key, changes that entry',
+    body: addressFields.extend({ key: opaqueId(100).optional() }),
     reply: addressSchema,
   },
   update: {

@@ -62,6 +62,14 @@ export const placesApi = {
     query: z.object({ q: z.string().max(200, 'Search for at most 200 characters.') }),
     reply: pageOf(placeSchema),
   },
+  locate: {
+    method: 'GET',
+    path: '/places/locate',
+    access: 'public',
+    summary: 'The one place that a whole address names, or what to ask about it',
+    query: z.object({ q: z.string().max(300, 'An address has at most 300 characters.') }),
+    reply: locatedSchema,
+  },
   nearest: {
     method: 'GET',
     path: '/places/nearest',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { phoneField } from '../fields/phone.ts';
+import { postalCodeField } from '../fields/postal-code.ts';
 import { lineField, optionalField, paragraphField } from '../fields/text.ts';
 import { unitField } from '../fields/unit.ts';
 import { isSamePoint, latLngSchema, type LatLng } from '../geometry.ts';
@@ -22,7 +23,7 @@ export type Contact = z.output<typeof contactFields>;
 export const stopFields = latLngSchema.extend({
   ...contactFields.shape,
   line: lineField('an address', 200),
-  postalCode: optionalField(z.string().regex(/^\d{6}$/, 'A postal code has six digits.')),
+  postalCode: optionalField(postalCodeField),
   note: optionalField(paragraphField('the note', 500)),
   /** The sender's own name for this drop, such as a shop's order number. */
   reference: optionalField(lineField('the reference', 60)),

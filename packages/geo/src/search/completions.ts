@@ -16,7 +16,9 @@ export function createCompleter(
   { hasEveryRoad }: { hasEveryRoad: boolean },
 ): (typed: TypedWord[]) => Match[] {
   const byWord = indexBy(entries, (entry) => [...entry.words, ...impliedBy(entry)]);
-  const byBlock = indexBy(entries, ({ addresses }) => addresses.map((address) => numberOf(blockOf(address) ?? '')));
+  const byBlock = indexBy(entries, ({ addresses }) =>
+    addresses.map((address) => numberOf(blockOf(address) ?? '')),
+  );
 
   function holdersOf(words: Iterable<string>): Entry[][] {
     return Array.from(words, (word) => byWord.get(word) ?? []);
@@ -68,7 +70,12 @@ function holds(words: readonly string[], typed: TypedWord): boolean {
  * A road `isSketched` on a map that lacks its blocks and many of its neighbours. There any block may
  * be on it, and its name must be typed from the start: "Tuas Avenue 3" is not Tuas South Avenue 3.
  */
-function completionsOf(entry: Entry, typed: TypedWord[], needed: TypedWord[], isSketched: boolean): Match[] {
+function completionsOf(
+  entry: Entry,
+  typed: TypedWord[],
+  needed: TypedWord[],
+  isSketched: boolean,
+): Match[] {
   const { skipsWord, ...match } = align(entry, typed);
   if (match.fits.length === 0 || (isSketched && skipsWord && needed.length > 1)) return [];
   const spare: TypedWord[] = [];
@@ -85,7 +92,8 @@ function completionsOf(entry: Entry, typed: TypedWord[], needed: TypedWord[], is
   const block = token.word.toUpperCase();
   const exact = addressesAt(entry, block);
   const atBlock = { ...match, block, fits: [...match.fits, { token, likeness: LIKENESS.same }] };
-  if (exact.length > 0) return exact.slice(0, MAX_BLOCKS).map((address) => ({ ...atBlock, address }));
+  if (exact.length > 0)
+    return exact.slice(0, MAX_BLOCKS).map((address) => ({ ...atBlock, address }));
   if (isSketched) return token.isBlock || token === needed[0] ? [atBlock] : [];
   const similar =
     token === typed.at(-1)

@@ -75,15 +75,15 @@ export function blockOf({ block, postalCode = '' }: StreetAddress): string | und
 
 export function addressesAt(entry: Entry, typed: string): StreetAddress[] {
   const wanted = typed.toUpperCase().replace(/^0+(?=\d)/, '');
-  return entry.addresses.filter(
-    (address) => blockOf(address) === wanted,
-  );
+  return entry.addresses.filter((address) => blockOf(address) === wanted);
 }
 
 /** Its addresses that differ from this block only by a letter, or that lie in its range. */
 export function addressesLike(entry: Entry, typed: string): StreetAddress[] {
   const digit = typed.charAt(0);
-  return entry.addresses.filter(({ block }) => block.startsWith(digit) && shareNumber(block, typed));
+  return entry.addresses.filter(
+    ({ block }) => block.startsWith(digit) && shareNumber(block, typed),
+  );
 }
 
 /** Files each entry under each of its keys. */

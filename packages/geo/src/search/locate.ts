@@ -101,7 +101,8 @@ function locateByCode(postalCode: string, query: Query, matches: Ranked[], atlas
 
 function locateByWords(query: Query, matches: Ranked[], atlas: Atlas): Located {
   const leaders = describeBest(leadersOf(matches), MAX_CANDIDATES, query, atlas);
-  const sure = leaders[0] && isSure(leaders[0], atlas) ? leaders.filter((one) => isSure(one, atlas)) : [];
+  const sure =
+    leaders[0] && isSure(leaders[0], atlas) ? leaders.filter((one) => isSure(one, atlas)) : [];
   if (sure[0] && sure.length === 1) return { outcome: 'found', place: sure[0].place };
 
   const likely = sure.length > 0 ? sure : describeBest(matches, MAX_CANDIDATES, query, atlas);

@@ -7,8 +7,13 @@ import type { Surroundings } from './surroundings.ts';
 import { LIKENESS, likenessOf, type TypedWord } from './vocabulary.ts';
 
 /** Beside a road's name, these make it another road's: "Upper Thomson Road", "Tampines Central 9". */
-const BEFORE_A_ROAD = spellingsOfAll('upper lower old new north south east west jalan lorong bukit');
-const AFTER_A_ROAD = new Set([...spellingsOfAll('north south east west central'), ...STREET_TYPE_WORDS]);
+const BEFORE_A_ROAD = spellingsOfAll(
+  'upper lower old new north south east west jalan lorong bukit',
+);
+const AFTER_A_ROAD = new Set([
+  ...spellingsOfAll('north south east west central'),
+  ...STREET_TYPE_WORDS,
+]);
 const BESIDE = /^(?:behind|beside|near|next to|opp|opposite)$/;
 /** Each costs a look at the map, and a chain has a branch on every corner. */
 const MAX_PLACES = 200;
@@ -50,11 +55,15 @@ export function createMentionFinder(
     const streets = onRoads.filter(isStreet);
     if (streets.some(({ address }) => address)) return streets;
 
-    const others = mentions.filter((mention) => mention.entry.kind !== 'road' && likenessIn(mention) >= LIKENESS.typo);
+    const others = mentions.filter(
+      (mention) => mention.entry.kind !== 'road' && likenessIn(mention) >= LIKENESS.typo,
+    );
     const places = others.filter(({ entry }) => !isArea(entry)).slice(0, MAX_PLACES);
     const loose = withoutShorter([
       ...onRoads,
-      ...others.filter(({ entry }) => isArea(entry)).flatMap((area) => matchOfArea(area, typed) ?? []),
+      ...others
+        .filter(({ entry }) => isArea(entry))
+        .flatMap((area) => matchOfArea(area, typed) ?? []),
       ...places.flatMap((place) => matchOfPlace(place, typed, around) ?? []),
     ]);
     return [...new Set([...streets, ...loose])];
@@ -72,7 +81,10 @@ function fitsFrom(from: number, entry: Entry, typed: TypedWord[]): Fit[] | undef
   if (!entry.words.every(likenessAt)) return undefined;
   const tokens = typed.slice(from, from + entry.words.length);
   if (tokens.every(isOptional) && tokens.length < typed.length) return undefined;
-  const fits = tokens.map((token, at) => ({ token, likeness: likenessAt(entry.words[at] ?? '', at) }));
+  const fits = tokens.map((token, at) => ({
+    token,
+    likeness: likenessAt(entry.words[at] ?? '', at),
+  }));
   for (const token of typed.slice(from + fits.length)) {
     const isImplied = impliedBy(entry).some((word) => token.meanings.get(word) === LIKENESS.same);
     if (token.opensPhrase || !isImplied) break;
@@ -109,7 +121,12 @@ function matchesOnRoad(road: Mention, typed: TypedWord[]): Placed[] {
   if (!token) return [wholeMatch(road)];
 
   const fits = [...road.fits, { token, likeness: LIKENESS.same }];
-  const street = { ...wholeMatch(road), fits, block: token.word.toUpperCase(), blockLeads: token === typed[road.from - 1] && !endsPhrase(typed, road.from) };
+  const street = {
+    ...wholeMatch(road),
+    fits,
+    block: token.word.toUpperCase(),
+    blockLeads: token === typed[road.from - 1] && !endsPhrase(typed, road.from),
+  };
   const addresses = addressesAt(road.entry, token.word);
   if (addresses.length === 0) return [street];
   // A building's name tells apart the postal codes that share a block.
@@ -122,7 +139,8 @@ function matchesOnRoad(road: Mention, typed: TypedWord[]): Placed[] {
 
 /** The numbers that may be the block: just before the road or marked as one, or else just after. */
 function blocksBeside({ entry, from, to }: Mention, typed: TypedWord[]): TypedWord[] {
-  const isPlainNumber = (token: TypedWord): boolean => isNumber(token.word) && !isInside(token.part);
+  const isPlainNumber = (token: TypedWord): boolean =>
+    isNumber(token.word) && !isInside(token.part);
   const likely = [typed[from - 1] ?? [], typed.filter(({ isBlock }) => isBlock)].flat();
   if (likely.some(isPlainNumber)) return likely.filter(isPlainNumber);
 
@@ -135,7 +153,13 @@ function blocksBeside({ entry, from, to }: Mention, typed: TypedWord[]): TypedWo
 function isCutShort({ from, to }: Mention, typed: TypedWord[], block?: TypedWord): boolean {
   const [before, after] = [typed[from - 1], typed[to]];
   if (before && !endsPhrase(typed, from) && BEFORE_A_ROAD.has(before.word)) return true;
-  if (!after || after === block || after.opensPhrase || after.word.length === 1 && after.isUnfinished) return false;
+  if (
+    !after ||
+    after === block ||
+    after.opensPhrase ||
+    (after.word.length === 1 && after.isUnfinished)
+  )
+    return false;
   if (isNumber(typed[to - 1]?.word ?? '')) return false;
   const isRoadNumber = /^\d{1,2}[a-z]?$/.test(after.word) && !after.isBlock;
   return (isRoadNumber || AFTER_A_ROAD.has(after.word)) && endsPhrase(typed, to + 1);
@@ -146,7 +170,8 @@ function matchOfArea(area: Mention, typed: TypedWord[]): Placed | undefined {
   const match = wholeMatch(area);
   const spare = spareWords(match, typed);
   const followsBlock = isNumber(typed[area.from - 1]?.word ?? '') && !endsPhrase(typed, area.from);
-  const isAside = namesStreet(spare) && !isInStreet(area) && !followsBlock && !isPhrase(area, typed);
+  const isAside =
+    namesStreet(spare) && !isInStreet(area) && !followsBlock && !isPhrase(area, typed);
   return isAside ? undefined : { ...match, isNearby: spare.length > 0 };
 }
 
@@ -154,14 +179,19 @@ function matchOfArea(area: Mention, typed: TypedWord[]): Placed | undefined {
  * Among other words, a name must stand out as one, or the words must be true of its surroundings:
  * "Paragon Engineering" is not the mall, and no name outweighs an address that the map lacks.
  */
-function matchOfPlace(place: Mention, typed: TypedWord[], around: Surroundings): Placed | undefined {
+function matchOfPlace(
+  place: Mention,
+  typed: TypedWord[],
+  around: Surroundings,
+): Placed | undefined {
   const { entry, fits } = place;
   const match = wholeMatch(place);
   const spare = spareWords(match, typed);
   if (spare.length === 0) return match;
   if (likenessIn(match) < LIKENESS.same && fits.length === 1) return undefined;
 
-  const context = spare.length > MAX_CONTEXT_WORDS ? [] : fitsAmong(around.namesAround(entry), spare);
+  const context =
+    spare.length > MAX_CONTEXT_WORDS ? [] : fitsAmong(around.namesAround(entry), spare);
   if (context.length === spare.length) return { ...match, context };
   const nearby = { ...match, isNearby: true };
   if (namesStreet(spare)) return isPhrase(place, typed) && !isInStreet(place) ? nearby : undefined;

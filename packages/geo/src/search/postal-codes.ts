@@ -50,12 +50,16 @@ export function checkKnownCode(
   const typedBlock = agreeing?.block ?? '';
   const block = typedBlock.length > address.block.length ? typedBlock : address.block;
   const named = describeAddress({ ...address, block }, around);
-  const blockTokens = query.tokens.filter(({ isBlock, word }) => isBlock && word.toUpperCase() === block);
+  const blockTokens = query.tokens.filter(
+    ({ isBlock, word }) => isBlock && word.toUpperCase() === block,
+  );
   const place = withRest(named, query, agreeing ? tokensIn(agreeing) : blockTokens);
   if (agreeing || (streets.length === 0 && wordsAgree(address, query, matches))) return { place };
 
   const [street] = streets;
-  const disputed = street ? tokensIn(street) : query.tokens.filter(({ part }) => part.kind === 'street');
+  const disputed = street
+    ? tokensIn(street)
+    : query.tokens.filter(({ part }) => part.kind === 'street');
   const known = streetLine({ ...address, block: blockOf(address) ?? '' });
   return {
     place: withRest({ ...named, line: known }, query, disputed),
@@ -84,21 +88,31 @@ export function checkUnknownCode(
   const conflicting = (reason: string): Coded => ({ place, conflict: reason });
 
   if (street?.address?.postalCode) {
-    return conflicting(`${streetLine(street.address)} has postal code ${street.address.postalCode}.`);
+    return conflicting(
+      `${streetLine(street.address)} has postal code ${street.address.postalCode}.`,
+    );
   }
   const far = farFrom(point, matches, () => DISTRICT_METRES);
   if (far && area) {
-    return conflicting(`Postal code ${postalCode} is near ${area}, far from ${titleCase(far.entry.name)}.`);
+    return conflicting(
+      `Postal code ${postalCode} is near ${area}, far from ${titleCase(far.entry.name)}.`,
+    );
   }
   const [block, spelled] = [street?.block ?? query.block, blockOfCode(postalCode)];
   if (block && spelled && !shareNumber(block, spelled)) {
-    return conflicting(`Postal code ${postalCode} is for block ${parseInt(spelled)}, not ${block}.`);
+    return conflicting(
+      `Postal code ${postalCode} is for block ${parseInt(spelled)}, not ${block}.`,
+    );
   }
   return { place };
 }
 
 /** "12A" may be upstairs at 12, unless the map has `own` address for it. */
-function blockAgrees(typed: string | undefined, address: StreetAddress, own?: StreetAddress): boolean {
+function blockAgrees(
+  typed: string | undefined,
+  address: StreetAddress,
+  own?: StreetAddress,
+): boolean {
   const block = blockOf(address);
   if (!typed || !block) return true;
   if (own?.block && address.block) return own.block === address.block.toUpperCase();
@@ -113,7 +127,10 @@ function wordsAgree(address: StreetAddress, query: Query, matches: Ranked[]): bo
   const isHere = ({ entry }: Ranked): boolean =>
     !isArea(entry) && metresFrom(entry, address) <= BUILDING_METRES;
   if (matches.some(isHere)) return true;
-  if (matches.some((match) => match.entry.kind === 'road' && isSpelledOut(match) && !match.isNearby)) return false;
+  if (
+    matches.some((match) => match.entry.kind === 'road' && isSpelledOut(match) && !match.isNearby)
+  )
+    return false;
   return !farFrom(address, matches, ({ entry }) =>
     isArea(entry) ? DISTRICT_METRES : BUILDING_METRES,
   );
@@ -136,6 +153,10 @@ function farFrom(
   if (whole.some((match) => metresFrom(match.entry, point) <= reachOf(match))) return undefined;
   const [best, second] = whole;
   // A chain's name fits branches that the map lacks, so it contradicts no postal code.
-  const isChain = best && isMinor(best.entry) && second?.entry.words.join() === best.entry.words.join() && metresFrom(best.entry, second.entry) > BUILDING_METRES;
+  const isChain =
+    best &&
+    isMinor(best.entry) &&
+    second?.entry.words.join() === best.entry.words.join() &&
+    metresFrom(best.entry, second.entry) > BUILDING_METRES;
   return isChain ? undefined : best;
 }

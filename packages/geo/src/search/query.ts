@@ -101,7 +101,12 @@ function withoutFillers(tokens: Token[]): Token[] {
     const isBlock = BLOCK_MARKERS.has(before?.word ?? '') && isNumber(token.word);
     const isSecondMarker = BLOCK_MARKERS.has(before?.word ?? '') && BLOCK_MARKERS.has(token.word);
     if (before && (isBlock || isSecondMarker || (isFiller(before.word) && !token.opensPhrase))) {
-      kept.splice(-1, 1, { ...token, start: before.start, opensPhrase: before.opensPhrase, isBlock });
+      kept.splice(-1, 1, {
+        ...token,
+        start: before.start,
+        opensPhrase: before.opensPhrase,
+        isBlock,
+      });
     } else {
       kept.push(token);
     }

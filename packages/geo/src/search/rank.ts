@@ -29,7 +29,10 @@ export function createRanker(
   around: Surroundings,
   map: { hasEveryRoad: boolean },
 ): (query: Query) => Ranked[] {
-  const vocabulary = createVocabulary(entries.flatMap(({ words }) => words), map);
+  const vocabulary = createVocabulary(
+    entries.flatMap(({ words }) => words),
+    map,
+  );
   const findMentions = createMentionFinder(entries, around);
   const complete = createCompleter(entries, vocabulary, map);
 

@@ -74,10 +74,22 @@ describe('search', () => {
   it.each([
     ['Level 3, 11 Ang Mo Kio Avenue 6', '11 Ang Mo Kio Avenue 6', 'Level 3'],
     ['ang mo kio ave 6 blk 11 level 3 unit 6', '11 Ang Mo Kio Avenue 6', 'level 3 unit 6'],
-    ['Lotus Galleria Pte Ltd, 3 amk ave 6', '3 Ang Mo Kio Avenue 6, Lotus Galleria Pte Ltd', undefined],
-    ['9 Holland Drive #01-22 multi storey car park', '9 Holland Drive, multi storey car park', '#01-22'],
+    [
+      'Lotus Galleria Pte Ltd, 3 amk ave 6',
+      '3 Ang Mo Kio Avenue 6, Lotus Galleria Pte Ltd',
+      undefined,
+    ],
+    [
+      '9 Holland Drive #01-22 multi storey car park',
+      '9 Holland Drive, multi storey car park',
+      '#01-22',
+    ],
     ['Fern Tower 9 Holland Drive', '9 Holland Drive, Fern Tower', undefined],
-    ['Ang Mo Kio Avenue 6 3 boxes 9 Holland Drive', '9 Holland Drive, Ang Mo Kio Avenue 6 3 boxes', undefined],
+    [
+      'Ang Mo Kio Avenue 6 3 boxes 9 Holland Drive',
+      '9 Holland Drive, Ang Mo Kio Avenue 6 3 boxes',
+      undefined,
+    ],
     ['Lotus Tower 2 Room 1804 231111', '9 Holland Drive, Lotus', 'Tower 2 Room 1804'],
     ['9B Holland Drive, Singapore 231111', '9B Holland Drive', undefined],
   ])('goes by the block and road of "%s", and keeps the rest', (text, line, unit) => {
@@ -99,10 +111,25 @@ describe('search', () => {
       address('561011', '', 'ANG MO KIO AVENUE 6', at(0, 10)),
       address('278111', '', 'HOLLAND DRIVE', at(300, 0)),
     ];
-    const { locate } = createGazetteer({ kind: 'full', addresses, places: [], sectors: [], roadNames: [] });
-    expect(locate('blk 11a amk ave 6').place).toMatchObject({ line: '11A Ang Mo Kio Avenue 6', postalCode: '561011' });
-    expect(locate('9 Holland Dr 278111').place).toMatchObject({ line: '9 Holland Drive', approximate: false });
-    expect(locate('9 Holland Dr').place).toMatchObject({ line: '9 Holland Drive', approximate: true });
+    const { locate } = createGazetteer({
+      kind: 'full',
+      addresses,
+      places: [],
+      sectors: [],
+      roadNames: [],
+    });
+    expect(locate('blk 11a amk ave 6').place).toMatchObject({
+      line: '11A Ang Mo Kio Avenue 6',
+      postalCode: '561011',
+    });
+    expect(locate('9 Holland Dr 278111').place).toMatchObject({
+      line: '9 Holland Drive',
+      approximate: false,
+    });
+    expect(locate('9 Holland Dr').place).toMatchObject({
+      line: '9 Holland Drive',
+      approximate: true,
+    });
   });
 
   it('puts a mall before a shop of its name, and names an address by the mall, not a tenant', () => {
@@ -128,7 +155,10 @@ describe('search', () => {
       approximate: true,
     });
     expect(metresBetween(first, at(350, 0))).toBeLessThan(100);
-    expect(full.search('4 Empty Lane')[0]).toMatchObject({ line: '4 Empty Lane', approximate: true });
+    expect(full.search('4 Empty Lane')[0]).toMatchObject({
+      line: '4 Empty Lane',
+      approximate: true,
+    });
   });
 
   it('says so when a full pack lacks a postal code', () => {

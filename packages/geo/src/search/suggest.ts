@@ -20,7 +20,10 @@ export function suggest(query: Query, atlas: Atlas): Place[] {
   // Five digits at the end are more often a code half typed than one that lost its zero.
   if (!located || /(?<!\d)\d{5}$/.test(query.text)) {
     const guess = located?.outcome === 'found' ? [located.place] : [];
-    return [...byStartOfCode(query, atlas), ...byWords(query, matches, atlas), ...guess].slice(0, MAX_RESULTS);
+    return [...byStartOfCode(query, atlas), ...byWords(query, matches, atlas), ...guess].slice(
+      0,
+      MAX_RESULTS,
+    );
   }
   if (located.outcome === 'found') return [located.place];
   return located.candidates.map((place) => ({ ...place, doubt: located.question }));
@@ -28,10 +31,16 @@ export function suggest(query: Query, atlas: Atlas): Place[] {
 
 function byWords(query: Query, matches: Ranked[], atlas: Atlas): Place[] {
   const described = describeBest(matches, MAX_RESULTS, query, atlas);
-  const tied = described.filter(({ match }) => isStreet(match) && match.address && match.score === matches[0]?.score);
-  const isSplit = tied.some(({ place }) => metresBetween(place, tied[0]?.place ?? place) > RIVAL_METRES);
+  const tied = described.filter(
+    ({ match }) => isStreet(match) && match.address && match.score === matches[0]?.score,
+  );
+  const isSplit = tied.some(
+    ({ place }) => metresBetween(place, tied[0]?.place ?? place) > RIVAL_METRES,
+  );
   const doubt = 'More than one address fits. Which is right?';
-  return described.map((one) => (isSplit && tied.includes(one) ? { ...one.place, doubt } : one.place));
+  return described.map((one) =>
+    isSplit && tied.includes(one) ? { ...one.place, doubt } : one.place,
+  );
 }
 
 /** The addresses whose postal code starts with four or five digits typed alone. */

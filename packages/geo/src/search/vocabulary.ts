@@ -49,7 +49,9 @@ export function createVocabulary(
 ): Vocabulary {
   const known = new Set([...words, ...SPELLINGS.keys()]);
   // A number one digit off is another address, not a typo.
-  const tree = SearchableMap.from([...known].filter((word) => !isNumber(word)).map((word) => [word, 0]));
+  const tree = SearchableMap.from(
+    [...known].filter((word) => !isNumber(word)).map((word) => [word, 0]),
+  );
 
   function spellingsOf(word: string): TypedWord['meanings'] {
     return new Map((SPELLINGS.get(word) ?? [word]).map((spelling) => [spelling, LIKENESS.same]));
@@ -62,7 +64,10 @@ export function createVocabulary(
     const add = (some: Iterable<string>, likeness: number): void => {
       for (const word of some) meanings.set(word, Math.max(likeness, meanings.get(word) ?? 0));
     };
-    const slips = [...tree.fuzzyGet(typed, 1).keys(), ...swapsOf(typed).filter((word) => known.has(word))];
+    const slips = [
+      ...tree.fuzzyGet(typed, 1).keys(),
+      ...swapsOf(typed).filter((word) => known.has(word)),
+    ];
     add(
       slips.flatMap((word) => SPELLINGS.get(word) ?? word).filter((word) => !isNumber(word)),
       length >= 5 || !known.has(typed) ? LIKENESS.typo : LIKENESS.loose,

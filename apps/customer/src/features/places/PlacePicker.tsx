@@ -1,9 +1,12 @@
-import type { Place } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
-import type { PickedPlace } from './picked-place.ts';
-import { PinStep, type PinStart } from './picker/PinStep.tsx';
+import { useMapPack } from '../../services/map/index.ts';
+import { isUnfinished, settled, type PickedPlace } from './picked-place.ts';
+import { PinStep } from './picker/PinStep.tsx';
+import type { PinStart } from './picker/pinned.ts';
 import { SearchStep } from './picker/SearchStep.tsx';
+import { WordingStep } from './picker/WordingStep.tsx';
+import { wordingOfPlace, wordingOfText, type Wording } from './picker/wording.ts';
 
 export type { PickedPlace };
 
@@ -13,14 +16,18 @@ interface PlacePickerProps {
   title: string;
   /** Text to start the search with. */
   query?: string;
-  /** Opens on the map, to confirm or move this place's pin. */
-  pinOf?: Place;
-  /** Lets an approximate place through unconfirmed, as is enough for an estimate. */
+  /** Opens on the map, to move this place's pin. */
+  pinOf?: PickedPlace;
+  /** Opens on this place's address and postal code, to edit them. */
+  wordingOf?: PickedPlace;
+  /** Lets a town or a guess through, marked approximate, as is enough for an estimate. */
   allowApproximate?: boolean;
   /** The picker stays open until `visible` is false. */
   onPick: (place: PickedPlace) => void;
   onClose: () => void;
 }
+
+type Step = { pin: PinStart } | { wording: Wording };
 
 /** Finds a place by search, map pin, current location, favourite or recent stop, signed in or not. */
 export function PlacePicker({ visible, ...steps }: PlacePickerProps): ReactElement | null {
@@ -31,32 +38,43 @@ function Steps({
   title,
   query = '',
   pinOf,
+  wordingOf,
   allowApproximate,
   onPick,
   onClose,
 }: Omit<PlacePickerProps, 'visible'>): ReactElement {
+  const hasBuildings = useMapPack()?.kind === 'full';
   const [text, setText] = useState(query);
-  const [pin, setPin] = useState<PinStart | null>(pinOf ? { place: pinOf } : null);
-  const goBack = pin && !pinOf ? (): void => setPin(null) : onClose;
+  const [later, setLater] = useState<Step[]>([]);
+  const first = pinOf
+    ? { pin: { place: pinOf } }
+    : wordingOf && { wording: wordingOfPlace(wordingOf) };
+  const step: Step | undefined = later.at(-1) ?? first;
+  const goTo = (next: Step): void => setLater([...later, next]);
+  const goBack = later.length > 0 ? (): void => setLater(later.slice(0, -1)) : onClose;
 
   function choose(place: PickedPlace): void {
-    if (place.approximate && !allowApproximate) setPin({ place });
-    else onPick(place);
+    if (!isUnfinished(place, hasBuildings)) onPick(settled(place));
+    else if (allowApproximate) onPick({ ...settled(place), approximate: true });
+    else goTo(place.partial ? { wording: wordingOfPlace(place) } : { pin: { place } });
   }
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={goBack}>
-      {pin ? (
-        <PinStep start={pin} onConfirm={onPick} onBack={goBack} />
-      ) : (
+      {!step ? (
         <SearchStep
           title={title}
           text={text}
           onChangeText={setText}
           onChoose={choose}
-          onDropPin={(point) => setPin({ point })}
+          onKeepText={() => goTo({ wording: wordingOfText(text) })}
+          onDropPin={(point) => goTo({ pin: { point, words: text.trim() } })}
           onClose={onClose}
         />
+      ) : 'pin' in step ? (
+        <PinStep start={step.pin} hasBuildings={hasBuildings} onConfirm={choose} onBack={goBack} />
+      ) : (
+        <WordingStep key={later.length} start={step.wording} onChoose={choose} onBack={goBack} />
       )}
     </Modal>
   );

@@ -10,8 +10,8 @@ export function placeOf(address: Address): PickedPlace {
     lng,
     postalCode: address.postalCode ?? undefined,
     unit: address.unit ?? undefined,
-    contactName: address.contactName ?? undefined,
-    contactPhone: address.contactPhone ?? undefined,
+    contactName: address.contactName ?? '',
+    contactPhone: address.contactPhone ?? '',
     approximate: false,
   };
 }
@@ -19,4 +19,30 @@ export function placeOf(address: Address): PickedPlace {
 /** The address, with its unit and contact on a second line. */
 export function addressCaption(address: Address): string {
   return `${address.line}\n${contactCaption(placeOf(address))}`.trim();
+}
+
+/** The addresses in which each typed word begins a word of the label, the contact or the address. */
+export function savedMatching(addresses: Address[], typed: string): Address[] {
+  const wanted = wordsOf(typed);
+  const holdsAll = (...texts: (string | null)[]): boolean => {
+    const words = wordsOf(texts.join(' '));
+    return (
+      wanted.length > 0 && wanted.every((start) => words.some((word) => word.startsWith(start)))
+    );
+  };
+  const byLabel = addresses.filter(({ label }) => holdsAll(label));
+  const byAnything = addresses.filter(({ label, contactName, line, postalCode }) =>
+    holdsAll(label, contactName, line, postalCode),
+  );
+  return [...new Set([...byLabel, ...byAnything])];
+}
+
+function wordsOf(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\p{M}'’]/gu, '')
+      .match(/[\p{L}\d]+/gu) ?? []
+  );
 }

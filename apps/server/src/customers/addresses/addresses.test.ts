@@ -42,6 +42,37 @@ test('an address is tidied as it is saved, listed by label, and deleted', async 
   expect(await list()).toHaveLength(2);
 });
 
+test('an address saved twice, at once or later, is one entry that loses nothing', async () => {
+  const { add, list } = await addressBook();
+  const home = { unit: '5-67', contactName: 'Mei' };
+  const [first] = await Promise.all([add(home), add(home)]);
+  await add({ label: 'HOME', unit: '#05-67', contactPhone: '81234567' });
+  expect(await list()).toMatchObject([
+    { id: first.id, contactName: 'Mei', contactPhone: '+6581234567' },
+  ]);
+});
+
+test('another door, person, place or label is another entry', async () => {
+  const { add, list } = await addressBook();
+  for (const change of [
+    {},
+    { unit: '5-68' },
+    { contactName: 'Raj' },
+    STOPS.tampines,
+    { label: 'Mum' },
+  ]) {
+    await add({ unit: '5-67', contactName: 'Mei', ...change });
+  }
+  expect(await list()).toHaveLength(5);
+});
+
+test('a retry that corrects an address changes the entry that the first try made', async () => {
+  const { add, list } = await addressBook();
+  const { id } = await add({ key: 'form-1', unit: '5-67', contactName: 'Mei' });
+  await add({ key: 'form-1', label: 'Mum', unit: 'Level 3' });
+  expect(await list()).toMatchObject([{ id, label: 'Mum', unit: 'Level 3', contactName: null }]);
+});
+
 test('a change keeps what it leaves out, and clears what it sends blank', async () => {
   const { add, change } = await addressBook();
   const saved = await add({ unit: '5-67', contactName: 'Mei', contactPhone: '81234567' });
@@ -74,7 +105,9 @@ test('the last free place goes to one of several addresses saved at once', async
   const { customer, add, list } = await addressBook();
   const row = { userId: customer.user.id, label: 'Shop', line, lat, lng };
   await demo.server.services.db.insert(addresses).values(Array(MAX_ADDRESSES - 1).fill(row));
-  const outcomes = await Promise.all([1, 2, 3].map(() => add().catch(({ code }) => code)));
+  const outcomes = await Promise.all(
+    ['A', 'B', 'C'].map((label) => add({ label }).catch(({ code }) => code)),
+  );
   expect(outcomes.filter((outcome) => outcome === 'too_many_addresses')).toHaveLength(2);
   expect(await list()).toHaveLength(MAX_ADDRESSES);
 });

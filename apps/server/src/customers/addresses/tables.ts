@@ -18,6 +18,8 @@ export const addresses = pgTable(
     contactName: text(),
     contactPhone: text(),
     isFavourite: boolean().notNull().default(false),
+    /** Sent with each try at saving it, so that a retry that corrects it makes no second entry. */
+    key: text(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -13,6 +13,8 @@ export const placesSubject: Subject = {
       { isCostly: true },
     );
 
+    router.handle(api.places.locate, ({ query }) => geo.locate(query.q), { isCostly: true });
+
     router.handle(api.places.nearest, ({ query }) => {
       requireServed(geo, query, 'This pin');
       return geo.nearest(query);

@@ -9,26 +9,26 @@ import { useApi } from '../../../services/data/queries.ts';
 import { sizes, space } from '../../../theme/index.ts';
 import { Banner, Button, Footer, IconBadge, ListRow } from '../../../ui/index.ts';
 import type { PickedPlace } from '../picked-place.ts';
-
-/** A place keeps its name wherever its pin goes. A bare pin takes that of the nearest address. */
-export interface PinStart {
-  place?: PickedPlace;
-  point?: LatLng;
-}
+import { keepsAddress, withWords, type PinStart } from './pinned.ts';
 
 interface PinStepProps {
   start: PinStart;
+  hasBuildings: boolean;
   onConfirm: (place: PickedPlace) => void;
   onBack: () => void;
 }
 
-export function PinStep({ start, onConfirm, onBack }: PinStepProps): ReactElement {
+export function PinStep({ start, hasBuildings, onConfirm, onBack }: PinStepProps): ReactElement {
   const [moved, setMoved] = useState<LatLng>();
+  const [insists, setInsists] = useState(false);
   const at = moved ?? start.place ?? start.point;
   const point = at && { lat: at.lat, lng: at.lng };
   // The server also refuses a pin that no driver can reach.
   const nearest = useApi(api.places.nearest, point ? { query: point } : null);
-  const named = start.place ?? nearest.data;
+  const keeps = start.place && point && keepsAddress(start.place, point, hasBuildings);
+  const isKept = keeps === 'yes' || (keeps === 'maybe' && insists);
+  const named = isKept ? start.place : nearest.data && withWords(nearest.data, start.words);
+  const keep = { label: 'Keep it', onPress: () => setInsists(true) };
   const retry = { label: 'Try again', onPress: () => void nearest.refetch() };
 
   function confirm(): void {
@@ -44,6 +44,13 @@ export function PinStep({ start, onConfirm, onBack }: PinStepProps): ReactElemen
       gutter="none"
       footer={
         <Footer>
+          {start.place && !isKept && !nearest.error && (
+            <Banner
+              kind="warning"
+              message={`The pin has left ${start.place.line}, so the address changes too.`}
+              action={keeps === 'maybe' ? keep : undefined}
+            />
+          )}
           {nearest.error ? (
             <Banner
               kind="error"
@@ -54,11 +61,7 @@ export function PinStep({ start, onConfirm, onBack }: PinStepProps): ReactElemen
             <ListRow
               leading={<IconBadge icon={MapPin} tone="red" />}
               title={named?.line ?? (point ? 'Finding the address…' : 'Where is it?')}
-              caption={
-                start.place?.approximate
-                  ? 'This pin is approximate. Move the map to put it on the entrance.'
-                  : 'Move the map to put the pin on the entrance.'
-              }
+              caption={adviceFor(start, hasBuildings)}
               style={styles.summary}
             />
           )}
@@ -69,6 +72,12 @@ export function PinStep({ start, onConfirm, onBack }: PinStepProps): ReactElemen
       <PinMap point={point} onChange={setMoved} style={styles.map} />
     </Page>
   );
+}
+
+function adviceFor({ place }: PinStart, hasBuildings: boolean): string {
+  if (!hasBuildings) return 'Near is enough. The driver goes by the address.';
+  const advice = 'Move the map to put the pin on the entrance.';
+  return place?.approximate ? `This pin is approximate. ${advice}` : advice;
 }
 
 const styles = StyleSheet.create({

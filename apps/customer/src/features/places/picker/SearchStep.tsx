@@ -1,16 +1,18 @@
 import { api, type LatLng } from '@hantar/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../../components/Page.tsx';
 import { QueryState } from '../../../components/QueryState.tsx';
 import { useApi } from '../../../services/data/queries.ts';
 import { space } from '../../../theme/index.ts';
-import { Button, EmptyState, MenuGroup, SearchField } from '../../../ui/index.ts';
+import { LinkRow, MenuGroup, SearchField, Text } from '../../../ui/index.ts';
 import type { PickedPlace } from '../picked-place.ts';
-import { PlaceRow } from '../PlaceRow.tsx';
+import { placeOf, savedMatching } from '../saved-address.ts';
+import { PlaceList } from './PlaceList.tsx';
+import { SavedAddresses } from './SavedAddresses.tsx';
 import { Shortcuts } from './Shortcuts.tsx';
 import { useSettled } from '../../../components/use-settled.ts';
 
@@ -19,11 +21,14 @@ interface SearchStepProps {
   text: string;
   onChangeText: (text: string) => void;
   onChoose: (place: PickedPlace) => void;
+  /** Goes on with the text as typed, which the map need not know. */
+  onKeepText: () => void;
   onDropPin: (near?: LatLng) => void;
   onClose: () => void;
 }
 
 const SHORTEST_QUERY = 2;
+const MAX_SAVED_MATCHES = 4;
 const TYPING_PAUSE_MS = 200;
 
 export function SearchStep({
@@ -31,6 +36,7 @@ export function SearchStep({
   text,
   onChangeText,
   onChoose,
+  onKeepText,
   onDropPin,
   onClose,
 }: SearchStepProps): ReactElement {
@@ -40,10 +46,16 @@ export function SearchStep({
   const results = useApi(api.places.search, isSearching ? { query: { q } } : null, {
     placeholderData: keepPreviousData,
   });
+  const saved = useApi(api.addresses.list).data?.items ?? [];
+  const savedMatches = savedMatching(saved, typed).slice(0, MAX_SAVED_MATCHES);
 
-  function chooseFirst(): void {
-    const first = results.data?.items[0];
-    if (first && isSearching && q === typed && !results.isPlaceholderData) onChoose(first);
+  function submit(): void {
+    const labelled = savedMatches.find(({ label }) => label.toLowerCase() === typed.toLowerCase());
+    if (labelled) return onChoose(placeOf(labelled));
+    if (!results.data || !isSearching || q !== typed || results.isPlaceholderData) return;
+    const [first] = results.data.items;
+    if (!first && savedMatches.length === 0) onKeepText();
+    if (first && !first.doubt) onChoose(first);
   }
 
   return (
@@ -61,40 +73,38 @@ export function SearchStep({
             value={text}
             onChangeText={onChangeText}
             blurOnSubmit={false}
-            onSubmitEditing={chooseFirst}
+            onSubmitEditing={submit}
           />
         </View>
       }
     >
       {isSearching ? (
         <>
+          <SavedAddresses title="Saved" addresses={savedMatches} onChoose={onChoose} />
           <QueryState
             query={results}
             empty={
-              <EmptyState
-                icon={SearchX}
-                title="No such place"
-                message="Try the six-digit postal code, or put a pin on the map."
-              />
+              <Text tone="secondary">
+                The map has no place of that name. With its postal code, a driver can still find it.
+              </Text>
             }
           >
             {({ items }) => (
-              <MenuGroup>
-                {items.map((place, rank) => (
-                  <PlaceRow key={rank} place={place} onPress={() => onChoose(place)} />
-                ))}
-              </MenuGroup>
+              <PlaceList places={items} question={items[0]?.doubt} onChoose={onChoose} />
             )}
           </QueryState>
-          <Button
-            variant="outline"
-            icon={MapIcon}
-            label="Choose on the map"
-            onPress={() => onDropPin()}
-          />
+          <MenuGroup>
+            <LinkRow
+              icon={Pencil}
+              title="Use what I typed"
+              caption="With its postal code"
+              onPress={onKeepText}
+            />
+            <LinkRow icon={MapIcon} title="Choose on the map" onPress={() => onDropPin()} />
+          </MenuGroup>
         </>
       ) : (
-        <Shortcuts onChoose={onChoose} onDropPin={onDropPin} />
+        <Shortcuts saved={saved} onChoose={onChoose} onDropPin={onDropPin} />
       )}
     </Page>
   );

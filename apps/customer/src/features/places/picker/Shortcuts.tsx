@@ -1,4 +1,4 @@
-import { api, type LatLng } from '@hantar/core';
+import { api, type Address, type LatLng } from '@hantar/core';
 import { useMutation } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -14,6 +14,7 @@ import { recentStops, type PickedPlace } from '../picked-place.ts';
 import { SavedAddresses } from './SavedAddresses.tsx';
 
 interface ShortcutsProps {
+  saved: Address[];
   onChoose: (place: PickedPlace) => void;
   onDropPin: (near?: LatLng) => void;
 }
@@ -31,7 +32,7 @@ async function locate(): Promise<Whereabouts> {
 }
 
 /** What the picker offers before any typing. */
-export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement {
+export function Shortcuts({ saved, onChoose, onDropPin }: ShortcutsProps): ReactElement {
   const recents = recentStops(useRecentOrders().data?.items ?? []);
   const here = useMutation({ mutationFn: locate });
 
@@ -58,7 +59,11 @@ export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement
         <LinkRow icon={MapIcon} title="Choose on the map" onPress={() => onDropPin()} />
       </MenuGroup>
       {here.data && 'problem' in here.data && <Banner kind="warning" message={here.data.problem} />}
-      <SavedAddresses starred onChoose={onChoose} />
+      <SavedAddresses
+        title="Favourites"
+        addresses={saved.filter(({ isFavourite }) => isFavourite)}
+        onChoose={onChoose}
+      />
       {recents.length > 0 && (
         <MenuGroup title="Recent stops">
           {recents.map((place, index) => (
@@ -72,7 +77,11 @@ export function Shortcuts({ onChoose, onDropPin }: ShortcutsProps): ReactElement
           ))}
         </MenuGroup>
       )}
-      <SavedAddresses starred={false} onChoose={onChoose} />
+      <SavedAddresses
+        title="Other saved addresses"
+        addresses={saved.filter(({ isFavourite }) => !isFavourite)}
+        onChoose={onChoose}
+      />
     </>
   );
 }

@@ -1,27 +1,22 @@
-import {
-  addressFields,
-  api,
-  formatPhone,
-  isSamePoint,
-  type Address,
-  type AddressFields,
-} from '@hantar/core';
+import { addressFields, api, formatPhone, type Address, type AddressFields } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Star from 'lucide-react-native/icons/star';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Page } from '../../../components/Page.tsx';
 import { call } from '../../../services/server/api.ts';
 import { refresh } from '../../../services/data/cache.ts';
+import { newId } from '../../../services/device/ids.ts';
 import { useOnline } from '../../../services/server/connection.ts';
 import { messageOf } from '../../../services/server/failures.ts';
 import { Banner, Button, Footer, FormField, Icon, SwitchRow } from '../../../ui/index.ts';
 import type { PickedPlace } from '../../places/PlacePicker.tsx';
 import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import { PlaceChoice } from '../../places/PlaceChoice.tsx';
+import { changesTo, isSamePlace } from './changes.ts';
 import { DeleteAddressButton } from './DeleteAddressButton.tsx';
 import { DiscardGuard } from '../../../components/DiscardGuard.tsx';
 
@@ -33,12 +28,14 @@ interface AddressFormProps {
   place: PickedPlace;
 }
 
-async function saveAddress(saved: Address | undefined, fields: AddressFields): Promise<void> {
-  // JSON leaves `undefined` out, and a field that is left out keeps its old value.
-  const { postalCode = null, unit = null, contactName = null, contactPhone = null } = fields;
-  const body = { ...fields, postalCode, unit, contactName, contactPhone };
-  if (saved) await call(api.addresses.update, { params: { id: saved.id }, body });
-  else await call(api.addresses.create, { body });
+async function saveAddress(
+  saved: Address | undefined,
+  fields: AddressFields,
+  key: string,
+): Promise<void> {
+  if (saved)
+    await call(api.addresses.update, { params: { id: saved.id }, body: changesTo(saved, fields) });
+  else await call(api.addresses.create, { body: { ...fields, key } });
   refresh(api.addresses.list);
 }
 
@@ -46,6 +43,7 @@ export function AddressForm({ saved, place: firstPlace }: AddressFormProps): Rea
   const navigation = useNavigation();
   const online = useOnline();
   const [place, setPlace] = useState(firstPlace);
+  const [key] = useState(newId);
   const [isDone, setIsDone] = useState(false);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(formFields),
@@ -57,8 +55,9 @@ export function AddressForm({ saved, place: firstPlace }: AddressFormProps): Rea
       isFavourite: saved?.isFavourite ?? true,
     },
   });
+  const unit = useWatch({ control, name: 'unit' }) ?? undefined;
   const save = useMutation({
-    mutationFn: (fields: AddressFields) => saveAddress(saved, fields),
+    mutationFn: (fields: AddressFields) => saveAddress(saved, fields, key),
     onSuccess: () => setIsDone(true),
   });
 
@@ -73,10 +72,10 @@ export function AddressForm({ saved, place: firstPlace }: AddressFormProps): Rea
   });
   const field = { control, onSubmitEditing: () => void submit() };
 
-  const isMoved = place.line !== firstPlace.line || !isSamePoint(place, firstPlace);
+  const isMoved = !isSamePlace(place, firstPlace);
 
   function relocate(picked: PickedPlace): void {
-    if (picked.line !== place.line) setValue('unit', picked.unit ?? '');
+    if (picked.unit || picked.line !== place.line) setValue('unit', picked.unit ?? '');
     setPlace(picked);
   }
 
@@ -99,7 +98,7 @@ export function AddressForm({ saved, place: firstPlace }: AddressFormProps): Rea
     >
       <PlaceChoice
         title="Address"
-        place={place}
+        place={{ ...place, unit }}
         leading={<Icon icon={MapPin} tone="red" />}
         onChange={relocate}
       />
