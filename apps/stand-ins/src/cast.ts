@@ -1,6 +1,6 @@
 import { startChatPartners } from './chat/index.ts';
 import { startFleet } from './fleet/index.ts';
-import { startGateways } from './gateway/index.ts';
+import { startGateways } from './gateways.ts';
 import { startOutbox } from './outbox/index.ts';
 import type { StartStandIn } from './stand-in.ts';
 

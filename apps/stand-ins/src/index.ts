@@ -3,7 +3,7 @@ export { CAST } from './cast.ts';
 export { runDemo, startDemo, type Demo, type DemoOptions } from './demo.ts';
 export { drawProofPhoto } from './fleet/proof-photo.ts';
 export type { Milestone } from './fleet/scenes.ts';
-export { startGateways } from './gateway/index.ts';
+export { startGateways } from './gateways.ts';
 export { Journal } from './gateway/journal.ts';
 export { seededRandom } from './random.ts';
 export { Sandbox } from './sandbox.ts';

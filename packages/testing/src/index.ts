@@ -7,7 +7,7 @@ export * from './socket.ts';
 export * from './test-demo.ts';
 export * from './trips.ts';
 export * from './fault-run/run.ts';
-export * from './payer.ts';
+export { submitCard } from '@hantar/server/testing';
 export * from './server-process.ts';
 export * from './outbox.ts';
 export * from './bad-input/run.ts';

@@ -1,3 +1,4 @@
+import { PAYMENT_RETURN_LINK } from '@hantar/core';
 import {
   getStateFromPath,
   type LinkingOptions,
@@ -55,6 +56,8 @@ export function signInStack(): PartialState<NavigationState> {
 export function linkingFor(signedIn: boolean): LinkingOptions<Routes> {
   return {
     prefixes: [createURL('/'), ...(LINK_HOST ? [`https://${LINK_HOST}`] : [])],
+    // It only closes the processor's page, over a screen that is waiting for that.
+    filter: (url) => !url.startsWith(PAYMENT_RETURN_LINK),
     config: configFor(signedIn),
     getStateFromPath: (path) => stackFor(path, signedIn),
   };

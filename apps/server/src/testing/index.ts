@@ -10,6 +10,7 @@ import { MIGRATIONS, type Database } from '../platform/database/database.ts';
 import { databaseOn } from '../platform/database/embedded.ts';
 import { openPostgres } from '../platform/database/postgres.ts';
 
+export { scanCode, submitCard } from '../money/gateways/test-payer.ts';
 export { createHttpApp } from '../platform/http/app.ts';
 export { Router } from '../platform/http/router.ts';
 export { writeOperatorFiles } from './operator-files.ts';

@@ -1,4 +1,5 @@
-import { bankApi, DONE, payerApi, Refusal, sgqrChecksum, type Credit } from '@hantar/core';
+import { bankApi, DONE, Refusal, sgqrChecksum, type Credit } from '@hantar/core';
+import { payerApi } from '@hantar/core/test-payer';
 import { idForKey, newId } from '../gateway/ids.ts';
 import type { Journal } from '../gateway/journal.ts';
 import { Payouts } from '../gateway/payouts.ts';

@@ -4,9 +4,7 @@ import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import cors from '@fastify/cors';
 import {
-  DONE,
   isRefusal,
-  payerApi,
   Refusal,
   type Endpoint,
   type GatewayName,
@@ -49,7 +47,9 @@ export class GatewayService {
   readonly webhooks: Webhooks;
   readonly faults: Faults;
   readonly context: StandInContext;
-  readonly #app = Fastify({ forceCloseConnections: true });
+  readonly app = Fastify({ forceCloseConnections: true });
+  /** Known once it is listening. */
+  url = '';
   readonly #journals: { close(): void }[] = [];
   readonly #payerPaths = new Set<string | undefined>();
   readonly #accounts: Journal<Account>;
@@ -66,14 +66,13 @@ export class GatewayService {
       port: 0,
     };
     this.webhooks = new Webhooks(this.#account.webhookSecret, context.clock, faults);
-    void this.#app.register(cors);
-    this.#app.setErrorHandler((error, _, reply) => {
+    void this.app.register(cors);
+    this.app.setErrorHandler((error, _, reply) => {
       const refusal = isRefusal(error)
         ? error
         : new Refusal('invalid', 'The request is not valid.');
       return reply.status(refusal.status).send(refusal.toJSON());
     });
-    this.handlePayer(payerApi.ping, () => DONE);
   }
 
   openJournal<T>(title: string): Journal<T> {
@@ -87,19 +86,19 @@ export class GatewayService {
   /** A call from the payer's device. */
   handlePayer<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
     this.#payerPaths.add(endpoint.path);
-    this.#app.post(endpoint.path, async (request) => answer(endpoint, handler, request));
+    this.app.post(endpoint.path, async (request) => answer(endpoint, handler, request));
   }
 
   /** Answers a payer's call that arrived on another port. False for any other request. */
   takePayerCall(request: IncomingMessage, response: ServerResponse): boolean {
     if (!this.#payerPaths.has(request.url)) return false;
-    this.#app.routing(request, response);
+    this.app.routing(request, response);
     return true;
   }
 
   /** A call from the server, which needs the key and can be made to go wrong. */
   handle<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
-    this.#app.route({
+    this.app.route({
       method: endpoint.method,
       url: endpoint.path,
       handler: async (request, reply) => {
@@ -118,23 +117,24 @@ export class GatewayService {
   async listen(): Promise<Record<string, string>> {
     const { host } = this.context.config;
     const { key, webhookSecret, port: lastPort } = this.#account;
-    const address = await this.#app
+    const address = await this.app
       .listen({ host, port: lastPort })
-      .catch(() => this.#app.listen({ host, port: 0 }));
+      .catch(() => this.app.listen({ host, port: 0 }));
     const port = Number(new URL(address).port);
     if (port !== lastPort) this.#accounts.set(this.name, { key, webhookSecret, port });
 
     const hostname = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+    this.url = `http://${isIPv6(hostname) ? `[${hostname}]` : hostname}:${port}`;
     const prefix = this.name.toUpperCase();
     return {
-      [`${prefix}_URL`]: `http://${isIPv6(hostname) ? `[${hostname}]` : hostname}:${port}`,
+      [`${prefix}_URL`]: this.url,
       [`${prefix}_KEY`]: key,
       [`${prefix}_WEBHOOK_SECRET`]: webhookSecret,
     };
   }
 
   async close(): Promise<void> {
-    await this.#app.close();
+    await this.app.close();
     for (const journal of this.#journals) journal.close();
   }
 }

@@ -1,4 +1,5 @@
-import { inSingapore, TEST_CARDS, type Decline, type SavedCard } from '@hantar/core';
+import { inSingapore, type Decline, type SavedCard } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import { newId } from '../gateway/ids.ts';
 import type { Charge } from '../gateway/payouts.ts';
 

@@ -1,22 +1,14 @@
-import {
-  DONE,
-  intentSchema,
-  MINIMUM_CHARGE_CENTS,
-  payerApi,
-  processorApi,
-  Refusal,
-  type CardMethod,
-  type Decline,
-  type Intent,
-  type ParsedInputOf,
-  type ReplyOf,
-} from '@hantar/core';
+import { CHOSEN_CARD, DONE, intentSchema, MINIMUM_CHARGE_CENTS, processorApi, Refusal, type CardMethod, type Decline, type Intent, type ParsedInputOf, type ReplyOf } from '@hantar/core';
+import { payerApi } from '@hantar/core/test-payer';
 import { newToken } from '@hantar/server';
 import { found, idForKey, newId, requireSameRequest } from '../gateway/ids.ts';
 import type { Journal } from '../gateway/journal.ts';
 import { Payouts, type Charge } from '../gateway/payouts.ts';
 import type { GatewayService } from '../gateway/service.ts';
 import { declineOf, GOOD_CARD, holdCard, type HeldCard } from './issuer.ts';
+import type { Visit } from './page-views.ts';
+
+export const PAGE_PATH = '/page';
 
 type Request = ParsedInputOf<typeof processorApi.createIntent>['body'];
 type Source = ParsedInputOf<typeof payerApi.confirm>['body']['source'];
@@ -71,6 +63,30 @@ export class Processor {
     }
   }
 
+  confirm(secret: string, source: Source): SheetReply {
+    const intent = this.#bySecret(secret);
+    if (intent.status !== 'open') return { status: intent.status };
+    const offer = this.#offerOf(source, intent.request.customerId);
+    const decline = declineOf(offer.card, this.#service.context.clock.now());
+    if (decline) return this.#decline(intent, decline);
+    if (!offer.card.isChallenged) return this.#accept(intent, offer);
+    this.#intents.set(intent.id, { ...intent, challenged: offer });
+    return { status: 'challenged' };
+  }
+
+  answerChallenge(secret: string, passed: boolean): SheetReply {
+    const { challenged, ...intent } = this.#bySecret(secret);
+    if (intent.status !== 'open') return { status: intent.status };
+    if (challenged && passed) return this.#accept(intent, challenged);
+    return this.#decline(intent, 'not_verified');
+  }
+
+  visitOf(secret: string): Visit {
+    const intent = this.#bySecret(secret);
+    const { customerId, returnUrl } = intent.request;
+    return { intent, cards: this.#cardsOf(customerId), returnUrl: found(returnUrl) };
+  }
+
   #serveIntents(): void {
     this.#service.handle(processorApi.createIntent, ({ body }) => {
       if (body.amountCents >= MINIMUM_CHARGE_CENTS) return this.#open(body);
@@ -86,9 +102,9 @@ export class Processor {
   }
 
   #serveCards(): void {
-    this.#service.handle(processorApi.createCardSetup, ({ params: { id: customerId } }) => {
+    this.#service.handle(processorApi.createCardSetup, ({ params: { id: customerId }, body }) => {
       const noCharge = { reference: '', amountCents: 0, currency: 'SGD', method: 'card' } as const;
-      return this.#open({ ...noCharge, key: newToken(), customerId });
+      return this.#open({ ...noCharge, ...body, key: newToken(), customerId });
     });
     this.#service.handle(processorApi.listCards, ({ params }) => this.#cardsOf(params.id));
     this.#service.handle(processorApi.removeCard, ({ params: { id, cardId } }) => {
@@ -103,22 +119,8 @@ export class Processor {
   }
 
   #serveSheet(): void {
-    this.#service.handlePayer(payerApi.confirm, ({ body }): SheetReply => {
-      const intent = this.#bySecret(body.secret);
-      if (intent.status !== 'open') return { status: intent.status };
-      const offer = this.#offerOf(body.source, intent.request.customerId);
-      const decline = declineOf(offer.card, this.#service.context.clock.now());
-      if (decline) return this.#decline(intent, decline);
-      if (!offer.card.isChallenged) return this.#accept(intent, offer);
-      this.#intents.set(intent.id, { ...intent, challenged: offer });
-      return { status: 'challenged' };
-    });
-    this.#service.handlePayer(payerApi.answerChallenge, ({ body }): SheetReply => {
-      const { challenged, ...intent } = this.#bySecret(body.secret);
-      if (intent.status !== 'open') return { status: intent.status };
-      if (challenged && body.passed) return this.#accept(intent, challenged);
-      return this.#decline(intent, 'not_verified');
-    });
+    this.#service.handlePayer(payerApi.confirm, ({ body }) => this.confirm(body.secret, body.source));
+    this.#service.handlePayer(payerApi.answerChallenge, ({ body }) => this.answerChallenge(body.secret, body.passed));
   }
 
   #open(request: Request): IntentRecord {
@@ -129,7 +131,8 @@ export class Processor {
       return repeated;
     }
     const secret = `${id}.${newToken()}`;
-    const fresh = { id, secret, request, status: 'open', card: null, decline: null } as const;
+    const pageUrl = request.returnUrl && `${this.#service.url}${PAGE_PATH}/${secret}?card=${CHOSEN_CARD}`;
+    const fresh = { id, secret, pageUrl, request, status: 'open', card: null, decline: null } as const;
     return this.#intents.set(id, { ...intentSchema.parse({ ...request, ...fresh }), request });
   }
 

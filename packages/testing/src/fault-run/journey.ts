@@ -1,18 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import {
-  api,
-  DAY,
-  payerApi,
-  SUPPORT_THREAD,
-  TEST_CARDS,
-  type Attempt,
-  type Order,
-  type PaymentMethod,
-} from '@hantar/core';
-import { createClient } from '@hantar/server';
+import { api, DAY, SUPPORT_THREAD, type Attempt, type Order, type PaymentMethod } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
+import { scanCode, submitCard } from '@hantar/server/testing';
 import type { TestCustomer } from '../customer.ts';
 import { TestDriver } from '../driver.ts';
-import { submitCard } from '../payer.ts';
 import { STOPS, trip } from '../trips.ts';
 import type { Acknowledged } from './acknowledged.ts';
 import { persist } from './persist.ts';
@@ -26,9 +17,8 @@ export interface Traveller {
 
 async function payAttempt({ sheet, qr }: Attempt, number?: string): Promise<void> {
   if (sheet) await persist(() => submitCard(sheet, number));
-  if (!qr?.testBankUrl) return;
-  const bank = createClient(qr.testBankUrl);
-  await persist(() => bank(payerApi.scanQr, { body: { payload: qr.payload } }));
+  const bankUrl = qr?.testBankUrl;
+  if (bankUrl) await persist(() => scanCode(bankUrl, qr.payload));
 }
 
 /** On a socket of its own each time, since the last may have died with the server. */

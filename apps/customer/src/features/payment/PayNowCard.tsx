@@ -29,7 +29,7 @@ interface PayNowCardProps {
 export function PayNowCard({ qr, amountCents, leftMs }: PayNowCardProps): ReactElement {
   const { payload, payee, reference, testBankUrl } = qr;
   const testBank = useMutation({
-    mutationFn: (url: string) => payWithTestBank(url, payload),
+    mutationFn: () => payWithTestBank(payload),
     onError,
   });
   return (
@@ -56,7 +56,7 @@ export function PayNowCard({ qr, amountCents, leftMs }: PayNowCardProps): ReactE
           label="Demo: pay from a test bank app"
           variant="soft"
           busy={testBank.isPending}
-          onPress={() => testBank.mutate(testBankUrl)}
+          onPress={() => testBank.mutate()}
         />
       ) : null}
     </Card>

@@ -16,9 +16,10 @@ import {
 export class GatewayFailure extends Refusal {
   readonly isRejection: boolean;
 
-  constructor(isRejection: boolean) {
+  constructor(isRejection: boolean, cause?: unknown) {
     super('unavailable', 'The payment service is not answering. Please try again.');
     this.isRejection = isRejection;
+    this.cause = cause;
   }
 }
 

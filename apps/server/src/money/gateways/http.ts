@@ -2,6 +2,7 @@ import {
   bankApi,
   isRefusal,
   noticeSchema,
+  PAYMENT_RETURN_PATH,
   payNowPayload,
   payoutsApi,
   processorApi,
@@ -22,7 +23,7 @@ import {
 } from './gateway.ts';
 import { requireSignature, SIGNATURE_HEADER } from './signature.ts';
 
-export interface GatewayLink {
+interface GatewayLink {
   url: string;
   key: string;
   webhookSecret: string;
@@ -41,7 +42,7 @@ function clientFor({ url, key, timeout, log }: GatewayLink): Call {
       return await call(endpoint, ...input);
     } catch (err) {
       log.warn({ err, route: endpoint.path }, 'A call to a payment gateway failed');
-      throw new GatewayFailure(isRefusal(err) && REJECTIONS.includes(err.code));
+      throw new GatewayFailure(isRefusal(err) && REJECTIONS.includes(err.code), err);
     }
   };
 }
@@ -66,17 +67,25 @@ function httpGateway(call: Call, { webhookSecret }: GatewayLink): Gateway {
   };
 }
 
+interface PayerUrls {
+  /** Where a native sheet reaches the processor. */
+  sheetUrl?: string;
+  /** Where the processor's page sends the payer back to. */
+  returnUrl?: string;
+}
+
 /** The adapter for a processor that speaks the contract's own protocol. */
-export function httpProcessor(link: GatewayLink, sheetUrl: string = link.url): CardProcessor {
+function httpProcessor(link: GatewayLink, { sheetUrl = link.url, returnUrl }: PayerUrls): CardProcessor {
   const call = clientFor(link);
   return {
     ...httpGateway(call, link),
-    createIntent: (body) => call(processorApi.createIntent, { body }),
+    createIntent: (request) => call(processorApi.createIntent, { body: { ...request, returnUrl } }),
     getIntent: (id) => call(processorApi.getIntent, { params: { id } }),
     cancelIntent: (id) => call(processorApi.cancelIntent, { params: { id } }),
-    sheetFor: ({ secret }) => ({ url: sheetUrl, secret }),
+    sheetFor: ({ secret, pageUrl }) => ({ url: sheetUrl, secret, pageUrl }),
     async createCardSetup(id) {
-      return { url: sheetUrl, ...(await call(processorApi.createCardSetup, { params: { id } })) };
+const setup = await call(processorApi.createCardSetup, { params: { id }, body: { returnUrl } });
+return { url: sheetUrl, ...setup };
     },
     listCards: (id) => call(processorApi.listCards, { params: { id } }),
     async removeCard(id, cardId) {
@@ -116,8 +125,9 @@ export function httpGateways(config: Config, log: Log): Partial<Gateways> {
   }
 
   const [processor, bank, uen] = [linkTo('PROCESSOR'), linkTo('BANK'), settings.PAYNOW_UEN];
+  const returnUrl = config.publicUrl && config.publicUrl + PAYMENT_RETURN_PATH;
   return {
-    processor: processor && httpProcessor(processor, settings.PROCESSOR_SHEET_URL),
+    processor: processor && httpProcessor(processor, { sheetUrl: settings.PROCESSOR_SHEET_URL, returnUrl }),
     bank: bank && uen ? httpBank(bank, uen, config) : undefined,
   };
 }

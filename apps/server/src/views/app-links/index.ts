@@ -1,11 +1,15 @@
 import { PHONE_APP_ID, PHONE_APP_PATHS } from '@hantar/core';
 import type { Subject } from '../../platform/services.ts';
+import { servePaymentReturn } from './payment-return.ts';
 
 const UNLISTED = { schema: { hide: true } };
 
-/** Vouches for the phone app, without which iOS and Android open this host's links in a browser. */
+/** What leads from the web into the app. */
 export const appLinksSubject: Subject = {
   mount({ app }, { config }) {
+    servePaymentReturn(app);
+
+    // Unless this host vouches for the app, iOS and Android open its links in a browser.
     const { APPLE_TEAM_ID, ANDROID_CERT_SHA256 } = config.appLinks;
 
     if (APPLE_TEAM_ID) {

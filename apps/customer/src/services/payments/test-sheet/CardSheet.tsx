@@ -1,4 +1,5 @@
-import { formatMoney, inSingapore, TEST_CARDS } from '@hantar/core';
+import { formatMoney, inSingapore } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ComponentProps, ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -14,7 +15,6 @@ import {
   Text,
 } from '../../../ui/index.ts';
 import { serverNow } from '../../server/clock.ts';
-import { useIsDemo } from '../../data/meta.ts';
 import {
   brandOf,
   cardSchemaAt,
@@ -45,7 +45,6 @@ interface CardSheetProps {
 
 export function CardSheet(props: CardSheetProps): ReactElement {
   const { amountCents, busy, problem, onSubmit, onClose } = props;
-  const isDemo = useIsDemo();
   const { control, handleSubmit, reset, getValues, trigger } = useForm<CardEntry, unknown, NewCard>(
     {
       resolver: zodResolver(cardSchemaAt(serverNow())),
@@ -103,7 +102,6 @@ export function CardSheet(props: CardSheetProps): ReactElement {
         />
       }
     >
-      {isDemo && (
         <Stack gap="sm">
           <Text variant="overline">Test cards</Text>
           <Row wrap gap="xs">
@@ -112,7 +110,6 @@ export function CardSheet(props: CardSheetProps): ReactElement {
             ))}
           </Row>
         </Stack>
-      )}
       {digitField('number', formatCardNumber, {
         label: 'Card number',
         autoComplete: 'cc-number',

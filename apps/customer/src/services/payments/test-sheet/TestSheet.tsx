@@ -1,12 +1,5 @@
-import {
-  DECLINE_ADVICE,
-  formatMoney,
-  isRefusal,
-  METHOD_NAMES,
-  payerApi,
-  type InputOf,
-  type ReplyOf,
-} from '@hantar/core';
+import { DECLINE_ADVICE, formatMoney, isRefusal, METHOD_NAMES, type InputOf, type ReplyOf } from '@hantar/core';
+import { payerApi } from '@hantar/core/test-payer';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Banner, Button, Sheet, SummaryLine } from '../../../ui/index.ts';
 import { messageOf } from '../../server/failures.ts';
@@ -24,7 +17,7 @@ export interface TestSheetProps extends SheetRequest {
 /** The stand-in processor's sheet: a card form, a wallet, and the bank's 3-D Secure check. */
 export function TestSheet(props: TestSheetProps): ReactElement | null {
   const { session, source, amountCents, onEnd, onRefused } = props;
-  const { url, secret } = session;
+  const { secret } = session;
   const [busy, setBusy] = useState(false);
   const [isChallenged, setChallenged] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -48,11 +41,11 @@ export function TestSheet(props: TestSheetProps): ReactElement | null {
   }
 
   function confirm(chosen: Source): void {
-    void send(callAsPayer(url, payerApi.confirm, { body: { secret, source: chosen } }));
+    void send(callAsPayer(payerApi.confirm, { body: { secret, source: chosen } }));
   }
 
   function answer(passed: boolean): void {
-    void send(callAsPayer(url, payerApi.answerChallenge, { body: { secret, passed } }));
+    void send(callAsPayer(payerApi.answerChallenge, { body: { secret, passed } }));
   }
 
   const confirmSavedCard = useEffectEvent(() => source.kind === 'saved_card' && confirm(source));

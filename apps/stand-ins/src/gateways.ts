@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DONE, sandboxApi, SECOND, supportPaymentsApi, webhookPath } from '@hantar/core';
 import { createClient } from '@hantar/server';
-import { Bank } from '../bank/bank.ts';
-import { Processor } from '../processor/processor.ts';
-import type { StandIn, StandInContext } from '../stand-in.ts';
-import { Faults } from './faults.ts';
-import { GatewayService } from './service.ts';
+import { Bank } from './bank/bank.ts';
+import { servePaymentPage } from './processor/page.ts';
+import { Processor } from './processor/processor.ts';
+import type { StandIn, StandInContext } from './stand-in.ts';
+import { Faults } from './gateway/faults.ts';
+import { GatewayService } from './gateway/service.ts';
 
 /** No UEN begins with a year 0000, so no real bank can pay the demo's codes. */
 const PAYNOW_UEN = '000000000X';
@@ -18,6 +19,7 @@ export async function startGateways(context: StandInContext): Promise<StandIn> {
   const services = [processorService, bankService];
   const processor = new Processor(processorService);
   const bank = new Bank(bankService);
+  servePaymentPage(processorService.app, processor);
   let support = createClient('');
 
   async function settle(): Promise<boolean> {

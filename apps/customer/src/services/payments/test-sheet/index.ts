@@ -1,0 +1,2 @@
+export { scanCode } from './payer.ts';
+export { TestSheet } from './TestSheet.tsx';
