@@ -49,8 +49,11 @@ export async function buildCommand(): Promise<void> {
     absWorkingDir: ROOT,
     entryPoints: ['bin/hantar.ts'],
     outdir: OUT,
-    // One file: with splitting, an `import()` of a CommonJS library loses its named exports.
     bundle: true,
+    // The stand-ins get a file of their own, which production never opens.
+    splitting: true,
+    // Across files, an `import()` of a CommonJS library loses its named exports.
+    alias: { '@zxcvbn-ts/language-common': '@zxcvbn-ts/language-common/dist/index.mjs' },
     platform: 'node',
     format: 'esm',
     target: 'node20',

@@ -11,6 +11,8 @@ export interface StandInContext {
   dataDir: string;
   /** Drivers move only when `/sandbox` says so. */
   isManual: boolean;
+  /** In PEM. With it the mail server offers TLS, as production insists. */
+  mailCertificate?: { key: string; cert: string };
 }
 
 /** An outside party that the demo plays. */

@@ -15,3 +15,5 @@ export { SPOILERS } from './bad-input/values.ts';
 export * from './cluster/balancer.ts';
 export { buildWorld } from './bad-input/world.ts';
 export * from './cluster/pgbouncer.ts';
+export * from './mail-certificate.ts';
+export * from './test-production.ts';

@@ -1,9 +1,8 @@
 import { join, resolve } from 'node:path';
-import { DAY, SAMPLE_RATE_CARD, type RateCard } from '@hantar/core';
+import { DAY, type RateCard } from '@hantar/core';
 import { hasPack } from '@hantar/geo';
-import { loadOperator, loadRateCard } from './operator/files.ts';
+import { loadOperatorFiles } from './operator/files.ts';
 import type { Operator } from './operator/operator.ts';
-import { SAMPLE_OPERATOR } from './operator/sample.ts';
 import { newToken } from './secrets.ts';
 import type { AppLinkSettings } from './settings/app-links.ts';
 import {
@@ -89,8 +88,7 @@ export function readConfig(environment: Environment): Config {
         : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
     shutdownDelay: settings.SHUTDOWN_DELAY_MS,
     geoPack: settings.GEO_PACK,
-    rateCard: settings.RATE_CARD ? loadRateCard(settings.RATE_CARD) : SAMPLE_RATE_CARD,
-    operator: settings.OPERATOR_FILE ? loadOperator(settings.OPERATOR_FILE) : SAMPLE_OPERATOR,
+    ...loadOperatorFiles(settings),
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     sessionIdleLimit: DAY * (settings.SESSION_IDLE_DAYS ?? IDLE_DAYS[mode]),
     logLevel: settings.LOG_LEVEL,

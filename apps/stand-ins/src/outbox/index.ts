@@ -15,9 +15,13 @@ const smsSchema = z.object({ to: z.string(), text: z.string() });
 
 type Deliver = (message: Omit<SentMessage, 'sentAt'>) => void;
 
-async function startMailServer(deliver: Deliver): Promise<StandIn> {
+async function startMailServer(
+  deliver: Deliver,
+  tls: StandInContext['mailCertificate'],
+): Promise<StandIn> {
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...tls,
+    disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onData(stream, { envelope }, done) {
@@ -36,7 +40,12 @@ async function startMailServer(deliver: Deliver): Promise<StandIn> {
   await once(smtp.listen(0, HOST), 'listening');
   const { port } = z.object({ port: z.number() }).parse(smtp.server.address());
   return {
-    settings: { SMTP_HOST: HOST, SMTP_PORT: String(port), MAIL_FROM: 'Hantar <demo@hantar.test>' },
+    settings: {
+      SMTP_HOST: HOST,
+      SMTP_PORT: String(port),
+      MAIL_FROM: 'Hantar <demo@hantar.test>',
+      ...(tls && { SMTP_CA: tls.cert }),
+    },
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }
@@ -56,13 +65,13 @@ async function startSmsWebhook(deliver: Deliver): Promise<StandIn> {
 }
 
 /** A mail server and an SMS webhook that deliver nothing, and keep the latest messages in memory. */
-export async function startOutbox({ clock }: StandInContext): Promise<StandIn> {
+export async function startOutbox({ clock, mailCertificate }: StandInContext): Promise<StandIn> {
   let messages: SentMessage[] = [];
   const deliver: Deliver = (message) => {
     const sent = { ...message, sentAt: clock.now().toISOString() };
     messages = [sent, ...messages].slice(0, KEPT_MESSAGES);
   };
-  const mail = await startMailServer(deliver);
+  const mail = await startMailServer(deliver, mailCertificate);
   const sms = await startSmsWebhook(deliver);
 
   return {

@@ -1,4 +1,13 @@
-import { cardName, DECLINE_ADVICE, formatTotal, html, METHOD_NAMES, type Html, type Intent, type SavedCard } from '@hantar/core';
+import {
+  cardName,
+  DECLINE_ADVICE,
+  formatTotal,
+  html,
+  METHOD_NAMES,
+  type Html,
+  type Intent,
+  type SavedCard,
+} from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 
 export interface Visit {
@@ -46,7 +55,10 @@ function choice(name: string, value: string, label: string): Html {
 
 function newCardForm(isCharged: boolean): Html {
   return html`<form method="post">
-    <label>Card number <input name="number" inputmode="numeric" placeholder="${TEST_CARDS.succeeds}" required /></label>
+    <label
+      >Card number
+      <input name="number" inputmode="numeric" placeholder="${TEST_CARDS.succeeds}" required
+    /></label>
     ${isCharged && html`<label><input type="checkbox" name="save" /> Save this card</label>`}
     <button>${isCharged ? 'Pay' : 'Save card'}</button>
   </form>`;
@@ -68,6 +80,6 @@ export function challengePage(visit: Visit): Html {
   return frame(
     visit,
     html`<p>With a real card, your bank would ask for a code or open its app here.</p>
-    ${choice('challenge', 'passed', 'Approve')} ${choice('challenge', 'failed', 'Reject')}`,
+      ${choice('challenge', 'passed', 'Approve')} ${choice('challenge', 'failed', 'Reject')}`,
   );
 }

@@ -13,8 +13,12 @@ interface PageRequest {
 
 const HTML = 'text/html; charset=utf-8';
 
-function sourceOf(form: URLSearchParams, { intent }: Visit): ParsedInputOf<typeof payerApi.confirm>['body']['source'] {
-  if (form.has('wallet') && intent.method !== 'card') return { kind: 'wallet', wallet: intent.method };
+function sourceOf(
+  form: URLSearchParams,
+  { intent }: Visit,
+): ParsedInputOf<typeof payerApi.confirm>['body']['source'] {
+  if (form.has('wallet') && intent.method !== 'card')
+    return { kind: 'wallet', wallet: intent.method };
   const cardId = form.get('cardId');
   if (cardId) return { kind: 'saved_card', cardId };
   return {
@@ -30,7 +34,11 @@ function sourceOf(form: URLSearchParams, { intent }: Visit): ParsedInputOf<typeo
 /** The processor's own payment page, which a production app sends its customers to. */
 export function servePaymentPage(app: FastifyInstance, processor: Processor): void {
   const path = `${PAGE_PATH}/:secret`;
-  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_, text, done) => done(null, text));
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_, text, done) => done(null, text),
+  );
 
   app.get<PageRequest>(path, ({ params, query }, reply) => {
     const visit = processor.visitOf(params.secret);

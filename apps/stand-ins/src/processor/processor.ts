@@ -1,4 +1,16 @@
-import { CHOSEN_CARD, DONE, intentSchema, MINIMUM_CHARGE_CENTS, processorApi, Refusal, type CardMethod, type Decline, type Intent, type ParsedInputOf, type ReplyOf } from '@hantar/core';
+import {
+  CHOSEN_CARD,
+  DONE,
+  intentSchema,
+  MINIMUM_CHARGE_CENTS,
+  processorApi,
+  Refusal,
+  type CardMethod,
+  type Decline,
+  type Intent,
+  type ParsedInputOf,
+  type ReplyOf,
+} from '@hantar/core';
 import { payerApi } from '@hantar/core/test-payer';
 import { newToken } from '@hantar/server';
 import { found, idForKey, newId, requireSameRequest } from '../gateway/ids.ts';
@@ -119,8 +131,12 @@ export class Processor {
   }
 
   #serveSheet(): void {
-    this.#service.handlePayer(payerApi.confirm, ({ body }) => this.confirm(body.secret, body.source));
-    this.#service.handlePayer(payerApi.answerChallenge, ({ body }) => this.answerChallenge(body.secret, body.passed));
+    this.#service.handlePayer(payerApi.confirm, ({ body }) =>
+      this.confirm(body.secret, body.source),
+    );
+    this.#service.handlePayer(payerApi.answerChallenge, ({ body }) =>
+      this.answerChallenge(body.secret, body.passed),
+    );
   }
 
   #open(request: Request): IntentRecord {
@@ -131,8 +147,17 @@ export class Processor {
       return repeated;
     }
     const secret = `${id}.${newToken()}`;
-    const pageUrl = request.returnUrl && `${this.#service.url}${PAGE_PATH}/${secret}?card=${CHOSEN_CARD}`;
-    const fresh = { id, secret, pageUrl, request, status: 'open', card: null, decline: null } as const;
+    const pageUrl =
+      request.returnUrl && `${this.#service.url}${PAGE_PATH}/${secret}?card=${CHOSEN_CARD}`;
+    const fresh = {
+      id,
+      secret,
+      pageUrl,
+      request,
+      status: 'open',
+      card: null,
+      decline: null,
+    } as const;
     return this.#intents.set(id, { ...intentSchema.parse({ ...request, ...fresh }), request });
   }
 

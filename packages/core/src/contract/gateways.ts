@@ -17,7 +17,10 @@ const gatewayId = opaqueId(255);
 /** The processor's own payment page. Cards are typed there, so only this machine's may be http. */
 const pageUrl = z
   .string()
-  .regex(/^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/, 'Give an https address.')
+  .regex(
+    /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/,
+    'Give an https address.',
+  )
   .optional();
 /** Where that page sends the payer afterwards, paid or not. */
 const returnUrl = z.string().optional();
@@ -185,7 +188,6 @@ export const bankApi = {
     reply: z.object({ credits: z.array(creditSchema), cursor: z.string() }),
   },
 } as const satisfies Endpoints;
-
 
 /** Where a processor's page sends the payer when it is done, whatever came of it. */
 export const PAYMENT_RETURN_PATH = '/payment-return';

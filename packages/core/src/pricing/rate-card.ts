@@ -6,7 +6,10 @@ const centimetres = z.number().positive();
 
 export const rateCardSchema = z.strictObject({
   /** Stored with every price that the card produces. */
-  version: z.string().min(1).max(40),
+  version: z
+    .string()
+    .min(1, 'Once the prices are your own, name their version, such as "2027-01".')
+    .max(40),
   extraStopCents: cents,
   emergencyPercent: z.int().min(0).max(500),
   scheduledSlotCents: cents,

@@ -16,6 +16,8 @@ export interface ClusterOptions {
   servers: number;
   /** Settings on top of the defaults, such as `GEO_PACK` or `{ STAND_INS: 'auto' }`. */
   environment?: Record<string, string>;
+  /** Starts a server in some other way than from source. */
+  launch?: (settings: Record<string, string>) => Promise<ServerProcess>;
 }
 
 /** A production process. `new TestDriver(server)` reports to this one alone. */
@@ -42,6 +44,16 @@ export interface Cluster {
   close(): Promise<void>;
 }
 
+/** A new customer of any server. */
+export async function signUpAt(url: string, sandboxUrl?: string): Promise<TestCustomer> {
+  const body = {
+    name: 'Test Customer',
+    email: `${randomUUID()}@example.com`,
+    password: TEST_PASSWORD,
+  };
+  return new TestCustomer(url, await createClient(url)(api.auth.signUp, { body }), sandboxUrl);
+}
+
 async function kill(child: ServerProcess | undefined): Promise<void> {
   child?.stop();
   await child?.ended;
@@ -49,6 +61,8 @@ async function kill(child: ServerProcess | undefined): Promise<void> {
 
 /** Production servers that start together on one new database, and the stand-ins apart from them. */
 export function startCluster(options: ClusterOptions): Promise<Cluster> {
+  const { launch = (settings) => startServerProcess('apps/server/src/main.ts', settings) } =
+    options;
   return startInOrder(async (track) => {
     const dataDir = await mkdtemp(join(tmpdir(), 'hantar-cluster-'));
     track({ close: () => rm(dataDir, { recursive: true, force: true }) });
@@ -86,7 +100,7 @@ export function startCluster(options: ClusterOptions): Promise<Cluster> {
     const servers: ClusterServer[] = [];
     track({ close: async () => void (await Promise.all(servers.map(kill))) });
     async function start(index: number, PORT = '0'): Promise<void> {
-      const server = await startServerProcess('apps/server/src/main.ts', { ...settings, PORT });
+      const server = await launch({ ...settings, PORT });
       servers[index] = { ...server, driverKey };
     }
     await Promise.all(Array.from({ length: options.servers }, (_, index) => start(index)));
@@ -106,12 +120,7 @@ export function startCluster(options: ClusterOptions): Promise<Cluster> {
       sandbox: createClient(standIns.url),
       driverKey,
       supportKey,
-      async signUp(serverUrl = url) {
-        const email = `${randomUUID()}@example.com`;
-        const body = { name: 'Test Customer', email, password: TEST_PASSWORD };
-        const session = await createClient(serverUrl)(api.auth.signUp, { body });
-        return new TestCustomer(serverUrl, session, standIns.url);
-      },
+      signUp: (serverUrl = url) => signUpAt(serverUrl, standIns.url),
       async restart(index: number) {
         const old = servers[index]!;
         await kill(old);

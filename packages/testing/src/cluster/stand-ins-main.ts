@@ -3,6 +3,7 @@
 import { createLog, readConfig, systemClock } from '@hantar/server';
 import { createHttpApp, Router } from '@hantar/server/testing';
 import { CAST, Sandbox, settingsOf, settle } from '@hantar/stand-ins';
+import { newMailCertificate } from '../mail-certificate.ts';
 import { startBalancer } from './balancer.ts';
 
 const config = readConfig(process.env);
@@ -12,6 +13,7 @@ const context = {
   log: createLog(config),
   dataDir: config.dataDir,
   isManual: process.env.STAND_INS === 'manual',
+  mailCertificate: await newMailCertificate(),
 };
 const standIns = await Promise.all(CAST.map(async (start) => start(context)));
 const balancer = await startBalancer();

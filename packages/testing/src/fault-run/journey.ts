@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { api, DAY, SUPPORT_THREAD, type Attempt, type Order, type PaymentMethod } from '@hantar/core';
+import {
+  api,
+  DAY,
+  SUPPORT_THREAD,
+  type Attempt,
+  type Order,
+  type PaymentMethod,
+} from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 import { scanCode, submitCard } from '@hantar/server/testing';
 import type { TestCustomer } from '../customer.ts';

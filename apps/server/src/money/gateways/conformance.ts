@@ -54,7 +54,10 @@ export function processorCases(processor: CardProcessor, submitCard: SubmitCard)
       const { id, reference, status } = await processor.createIntent(request);
       assert.deepEqual([reference, status], [request.reference, 'open']);
       assert.equal((await processor.createIntent(request)).id, id);
-      await assert.rejects(processor.createIntent({ ...request, amountCents: CENTS + 1 }), REJECTED);
+      await assert.rejects(
+        processor.createIntent({ ...request, amountCents: CENTS + 1 }),
+        REJECTED,
+      );
     },
 
     async 'a processor with a page for saving cards has one for each open intent'() {
@@ -92,7 +95,10 @@ export function processorCases(processor: CardProcessor, submitCard: SubmitCard)
         await submitCard(await processor.createCardSetup(owner), number, true);
       }
       const cards = await processor.listCards(owner);
-      assert.deepEqual(cards.map(({ last4 }) => last4), ['4444', '4242']);
+      assert.deepEqual(
+        cards.map(({ last4 }) => last4),
+        ['4444', '4242'],
+      );
       for (const { id, last4 } of cards) {
         await processor.removeCard(last4 === '4444' ? owner : randomUUID(), id);
       }
@@ -106,7 +112,11 @@ export function processorCases(processor: CardProcessor, submitCard: SubmitCard)
 }
 
 /** `scanCode` does what a payer's bank app does. */
-export function bankCases(bank: Bank, scanCode: (payload: string) => Promise<unknown>, now: Date): Cases {
+export function bankCases(
+  bank: Bank,
+  scanCode: (payload: string) => Promise<unknown>,
+  now: Date,
+): Cases {
   async function transfer(): Promise<Credit> {
     const reference = newCode() + newCode();
     const expiresAt = new Date(now.getTime() + HOUR).toISOString();

@@ -29,7 +29,10 @@ afterAll(async () => {
 });
 
 const connect = (changes = {}) =>
-  httpGateways(readConfig({ ...standIn.settings, PUBLIC_URL: 'https://hantar.example', ...changes }), log);
+  httpGateways(
+    readConfig({ ...standIn.settings, PUBLIC_URL: 'https://hantar.example', ...changes }),
+    log,
+  );
 const { processor, bank } = connect();
 
 describe.each([
@@ -55,13 +58,17 @@ test('a processor that ignores keys does not conform', async () => {
 test('a success is announced by a webhook, which is refused if altered or old', async () => {
   const reference = crypto.randomUUID();
   const charge = { customerId: 'mei', amountCents: 812, currency: 'SGD', method: 'card' };
-  await submitCard(processor.sheetFor(await processor.createIntent({ ...charge, key: reference, reference })));
+  await submitCard(
+    processor.sheetFor(await processor.createIntent({ ...charge, key: reference, reference })),
+  );
   const find = () => webhooks.find(({ body }) => body.includes(reference));
   await expect.poll(find).toBeDefined();
 
   const { body, headers } = find();
   const now = new Date();
-  expect(processor.readNotice(body, headers, now)).toMatchObject({ intent: { reference, status: 'succeeded' } });
+  expect(processor.readNotice(body, headers, now)).toMatchObject({
+    intent: { reference, status: 'succeeded' },
+  });
   expect(() => processor.readNotice(`${body} `, headers, now)).toThrow('signature');
   expect(() => processor.readNotice(body, headers, after(now, HOUR))).toThrow('signature');
 });

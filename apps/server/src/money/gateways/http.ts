@@ -75,7 +75,10 @@ interface PayerUrls {
 }
 
 /** The adapter for a processor that speaks the contract's own protocol. */
-function httpProcessor(link: GatewayLink, { sheetUrl = link.url, returnUrl }: PayerUrls): CardProcessor {
+function httpProcessor(
+  link: GatewayLink,
+  { sheetUrl = link.url, returnUrl }: PayerUrls,
+): CardProcessor {
   const call = clientFor(link);
   return {
     ...httpGateway(call, link),
@@ -84,8 +87,11 @@ function httpProcessor(link: GatewayLink, { sheetUrl = link.url, returnUrl }: Pa
     cancelIntent: (id) => call(processorApi.cancelIntent, { params: { id } }),
     sheetFor: ({ secret, pageUrl }) => ({ url: sheetUrl, secret, pageUrl }),
     async createCardSetup(id) {
-const setup = await call(processorApi.createCardSetup, { params: { id }, body: { returnUrl } });
-return { url: sheetUrl, ...setup };
+      const setup = await call(processorApi.createCardSetup, {
+        params: { id },
+        body: { returnUrl },
+      });
+      return { url: sheetUrl, ...setup };
     },
     listCards: (id) => call(processorApi.listCards, { params: { id } }),
     async removeCard(id, cardId) {
@@ -127,7 +133,8 @@ export function httpGateways(config: Config, log: Log): Partial<Gateways> {
   const [processor, bank, uen] = [linkTo('PROCESSOR'), linkTo('BANK'), settings.PAYNOW_UEN];
   const returnUrl = config.publicUrl && config.publicUrl + PAYMENT_RETURN_PATH;
   return {
-    processor: processor && httpProcessor(processor, { sheetUrl: settings.PROCESSOR_SHEET_URL, returnUrl }),
+    processor:
+      processor && httpProcessor(processor, { sheetUrl: settings.PROCESSOR_SHEET_URL, returnUrl }),
     bank: bank && uen ? httpBank(bank, uen, config) : undefined,
   };
 }

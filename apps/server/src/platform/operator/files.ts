@@ -1,51 +1,75 @@
 import { readFileSync } from 'node:fs';
-import { rateCardSchema, type RateCard } from '@hantar/core';
-import { parse as parseYaml } from 'yaml';
+import { rateCardSchema, SAMPLE_RATE_CARD, type RateCard } from '@hantar/core';
+import { LineCounter, parseDocument, visit } from 'yaml';
 import { z } from 'zod';
 import { StartupError } from '../startup-error.ts';
 import { operatorSchema, type Operator } from './operator.ts';
+import { SAMPLE_OPERATOR } from './sample.ts';
 
 interface FileKind<T> {
   setting: string;
   noun: string;
   format: string;
-  parse(text: string): unknown;
+  parse: (text: string) => unknown;
   schema: z.ZodType<T>;
 }
 
-function load<T>(file: string, kind: FileKind<T>): T {
+/** The file's content, or what is wrong with it. */
+function load<T extends object>(file: string, kind: FileKind<T>): T | string {
   let content: unknown;
   try {
     content = kind.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)));
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new StartupError(`${kind.setting}: ${file} cannot be read as ${kind.format}.\n${reason}`);
+    return `${kind.setting}: ${file} cannot be read as ${kind.format}.\n${reason}`;
   }
   const parsed = kind.schema.safeParse(content);
   if (parsed.success) return parsed.data;
+  return `${kind.setting}: ${file} is not a valid ${kind.noun}.\n${z.prettifyError(parsed.error)}`;
+}
+
+/** Every value is text, and a blank one is left out. */
+function parseYaml(text: string): unknown {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, { schema: 'failsafe', lineCounter });
+  if (document.errors[0]) throw document.errors[0];
+  visit(document, {
+    Scalar(_, { comment, range }) {
+      if (!/^B?\d/.test(comment ?? '')) return;
+      const { line } = lineCounter.linePos(range?.[0] ?? 0);
+      throw new Error(
+        `Line ${line} would lose "#${comment}" as a comment. Put its text in quotes.`,
+      );
+    },
+  });
+  return document.toJS({ reviver: (_, value) => (value === '' ? undefined : value) });
+}
+
+const RATE_CARD: FileKind<RateCard> = {
+  setting: 'RATE_CARD',
+  noun: 'rate card',
+  format: 'JSON',
+  parse: JSON.parse,
+  schema: rateCardSchema,
+};
+
+const OPERATOR: FileKind<Operator> = {
+  setting: 'OPERATOR_FILE',
+  noun: 'operator’s file',
+  format: 'YAML',
+  parse: parseYaml,
+  schema: operatorSchema,
+};
+
+/** A sample serves for a file that is not named. Throws a `StartupError` with the faults of both. */
+export function loadOperatorFiles(files: { RATE_CARD?: string; OPERATOR_FILE?: string }): {
+  rateCard: RateCard;
+  operator: Operator;
+} {
+  const rateCard = files.RATE_CARD ? load(files.RATE_CARD, RATE_CARD) : SAMPLE_RATE_CARD;
+  const operator = files.OPERATOR_FILE ? load(files.OPERATOR_FILE, OPERATOR) : SAMPLE_OPERATOR;
+  if (typeof rateCard !== 'string' && typeof operator !== 'string') return { rateCard, operator };
   throw new StartupError(
-    `${kind.setting}: ${file} is not a valid ${kind.noun}.\n${z.prettifyError(parsed.error)}`,
+    [rateCard, operator].filter((each) => typeof each === 'string').join('\n'),
   );
-}
-
-export function loadRateCard(file: string): RateCard {
-  return load(file, {
-    setting: 'RATE_CARD',
-    noun: 'rate card',
-    format: 'JSON',
-    parse: JSON.parse,
-    schema: rateCardSchema,
-  });
-}
-
-const withoutBlanks = (_: unknown, value: unknown): unknown => (value === '' ? undefined : value);
-
-export function loadOperator(file: string): Operator {
-  return load(file, {
-    setting: 'OPERATOR_FILE',
-    noun: 'operator’s file',
-    format: 'YAML',
-    parse: (text): unknown => parseYaml(text, withoutBlanks, { schema: 'failsafe' }),
-    schema: operatorSchema,
-  });
 }

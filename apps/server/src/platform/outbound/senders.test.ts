@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json, text } from 'node:stream/consumers';
-import { generate } from 'selfsigned';
+import { newMailCertificate } from '@hantar/testing';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readConfig, type Environment } from '../config.ts';
@@ -13,11 +13,7 @@ const MAIL = { to: 'mei@example.com', subject: 'Reset', text: 'A secret link' };
 const SMS = { to: '+6581234501', text: '123456 is your code' };
 const UNSENT = { code: 'unavailable', message: expect.stringMatching(/^We could not send/) };
 
-const certificate = await generate([{ name: 'commonName', value: 'localhost' }], {
-  keyType: 'ec',
-  algorithm: 'sha256',
-  extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-});
+const certificate = await newMailCertificate();
 
 function productionSenders(settings: Environment) {
   const logged: string[] = [];
@@ -40,8 +36,7 @@ function productionSenders(settings: Environment) {
 async function startSmtp(options?: SMTPServerOptions) {
   const seen: object[] = [];
   const server = new SMTPServer({
-    key: certificate.private,
-    cert: certificate.cert,
+    ...certificate,
     allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 1,

@@ -1,7 +1,8 @@
 import { Refusal, SECOND } from '@hantar/core';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config.ts';
 import type { Log } from '../log.ts';
+import type { OutboundSettings } from '../settings/outbound.ts';
 
 export interface Sms {
   /** In E.164. */
@@ -32,41 +33,53 @@ function kindOf(error: unknown): unknown {
   return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
 }
 
-export function createSenders({ config, log }: { config: Config; log: Log }): Senders {
-  const settings = config.outbound;
+export function mailTransport({ outbound: settings, mode }: Config): Transporter {
   const { SMTP_USER: user, SMTP_PASSWORD: pass } = settings;
-  const smtp = createTransport({
+  const server = {
     host: settings.SMTP_HOST,
     port: settings.SMTP_PORT,
     // Port 465 is encrypted from the start. On any other, a server could otherwise decline to be.
-    requireTLS: config.mode === 'production',
+    requireTLS: mode === 'production',
     tls: { ca: settings.SMTP_CA },
     auth: user === undefined ? undefined : { user, pass },
     dnsTimeout: TIMEOUT,
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,
     socketTimeout: TIMEOUT,
+  };
+  return createTransport(server, { from: settings.MAIL_FROM });
+}
+
+export async function postSms(
+  url: string,
+  settings: OutboundSettings,
+  { to, text }: Sms,
+): Promise<Response> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${settings.SMS_WEBHOOK_KEY}`,
+      'content-type': 'application/json',
+    },
+    body: JSON.stringify({ to, from: settings.SMS_SENDER, text }),
+    redirect: 'manual',
+    signal: AbortSignal.timeout(TIMEOUT),
   });
+  await response.body?.cancel();
+  return response;
+}
+
+export function createSenders({ config, log }: { config: Config; log: Log }): Senders {
+  const settings = config.outbound;
+  const smtp = mailTransport(config);
 
   return {
-    async sendSms({ to, text }) {
+    async sendSms(sms) {
       if (!settings.SMS_WEBHOOK_URL) {
         throw new Refusal('invalid', 'We do not send text messages. Use your email address.');
       }
-      const outcome = await fetch(settings.SMS_WEBHOOK_URL, {
-        method: 'POST',
-        headers: {
-          authorization: `Bearer ${settings.SMS_WEBHOOK_KEY}`,
-          'content-type': 'application/json',
-        },
-        body: JSON.stringify({ to, from: settings.SMS_SENDER, text }),
-        redirect: 'manual',
-        signal: AbortSignal.timeout(TIMEOUT),
-      }).then(
-        async (response) => {
-          await response.body?.cancel();
-          return { ok: response.ok, reason: response.status };
-        },
+      const outcome = await postSms(settings.SMS_WEBHOOK_URL, settings, sms).then(
+        ({ ok, status }) => ({ ok, reason: status }),
         (error: unknown) => ({ ok: false, reason: kindOf(error) }),
       );
       if (outcome.ok) return;
@@ -76,7 +89,7 @@ export function createSenders({ config, log }: { config: Config; log: Log }): Se
 
     async sendMail(mail) {
       try {
-        await smtp.sendMail({ from: settings.MAIL_FROM, ...mail });
+        await smtp.sendMail(mail);
       } catch (error) {
         log.error({ reason: kindOf(error) }, 'The mail server did not take a message');
         throw new Refusal(

@@ -72,11 +72,11 @@ const REQUIRED: Names = [
   'MAIL_FROM',
 ];
 
-/** Each is set up by all of its settings, and left out by none. */
-const OPTIONAL_PARTIES: Record<string, Names> = {
-  'Taking cards': ['PROCESSOR_URL', 'PROCESSOR_KEY', 'PROCESSOR_WEBHOOK_SECRET'],
-  'Taking PayNow': ['BANK_URL', 'BANK_KEY', 'BANK_WEBHOOK_SECRET', 'PAYNOW_UEN'],
-  'Sending SMS': ['SMS_WEBHOOK_URL', 'SMS_WEBHOOK_KEY'],
+/** Each is set up by its address, and then needs the rest. */
+const OPTIONAL_PARTIES: Partial<Record<keyof Settings, Names>> = {
+  PROCESSOR_URL: ['PROCESSOR_KEY', 'PROCESSOR_WEBHOOK_SECRET'],
+  BANK_URL: ['BANK_KEY', 'BANK_WEBHOOK_SECRET', 'PAYNOW_UEN'],
+  SMS_WEBHOOK_URL: ['SMS_WEBHOOK_KEY'],
 };
 
 /** Sessions, keys or cards travel to these. */
@@ -93,9 +93,8 @@ function* productionProblems(given: Environment): Generator<string> {
   if (!given.PROCESSOR_URL && !given.BANK_URL) {
     yield 'Production needs a way to be paid: PROCESSOR_URL for cards, or BANK_URL for PayNow.';
   }
-  for (const [job, names] of Object.entries(OPTIONAL_PARTIES)) {
-    const isBegun = names.some((name) => given[name]);
-    if (isBegun && missingOf(names)) yield `${job} also needs: ${missingOf(names)}.`;
+  for (const [address, rest] of Object.entries(OPTIONAL_PARTIES)) {
+    if (given[address] && missingOf(rest)) yield `${address} also needs: ${missingOf(rest)}.`;
   }
   for (const name of PRIVATE_URLS) {
     const url = baseUrl.safeParse(given[name]).data;

@@ -13,6 +13,8 @@ const BODY = html`<p>Hantar will show you how it went.</p>
 
 /** Leads from the processor's page back to the screen that opened it. */
 export function servePaymentReturn(app: FastifyInstance): void {
-    servePlainPage(app, { path: PAYMENT_RETURN_PATH, title: 'Back to Hantar' }, BODY);
-    app.get(SCRIPT_PATH, { schema: { hide: true } }, (_, reply) => reply.type('text/javascript').send(SCRIPT));
+  servePlainPage(app, { path: PAYMENT_RETURN_PATH, title: 'Back to Hantar' }, BODY);
+  app.get(SCRIPT_PATH, { schema: { hide: true } }, (_, reply) =>
+    reply.type('text/javascript').send(SCRIPT),
+  );
 }

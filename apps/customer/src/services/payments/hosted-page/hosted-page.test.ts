@@ -21,7 +21,9 @@ test.each([
 
 test('the link that leads back leaves the app on the screen where it was', () => {
   const { filter } = linkingFor(true);
-  expect(['hantar://payment-return', 'hantar://orders'].filter(filter)).toEqual(['hantar://orders']);
+  expect(['hantar://payment-return', 'hantar://orders'].filter(filter)).toEqual([
+    'hantar://orders',
+  ]);
 });
 
 test('a phone is offered its own wallet only', () => {

@@ -102,14 +102,14 @@ export function CardSheet(props: CardSheetProps): ReactElement {
         />
       }
     >
-        <Stack gap="sm">
-          <Text variant="overline">Test cards</Text>
-          <Row wrap gap="xs">
-            {Object.entries(SAMPLES).map(([label, sample]) => (
-              <Chip key={label} label={label} onPress={() => fill(sample)} />
-            ))}
-          </Row>
-        </Stack>
+      <Stack gap="sm">
+        <Text variant="overline">Test cards</Text>
+        <Row wrap gap="xs">
+          {Object.entries(SAMPLES).map(([label, sample]) => (
+            <Chip key={label} label={label} onPress={() => fill(sample)} />
+          ))}
+        </Row>
+      </Stack>
       {digitField('number', formatCardNumber, {
         label: 'Card number',
         autoComplete: 'cc-number',

@@ -1,4 +1,11 @@
-import { DECLINE_ADVICE, formatMoney, isRefusal, METHOD_NAMES, type InputOf, type ReplyOf } from '@hantar/core';
+import {
+  DECLINE_ADVICE,
+  formatMoney,
+  isRefusal,
+  METHOD_NAMES,
+  type InputOf,
+  type ReplyOf,
+} from '@hantar/core';
 import { payerApi } from '@hantar/core/test-payer';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Banner, Button, Sheet, SummaryLine } from '../../../ui/index.ts';

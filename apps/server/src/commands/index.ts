@@ -1,0 +1,2 @@
+export { checkCommand } from './check/command.ts';
+export { initFolder } from './init/index.ts';
