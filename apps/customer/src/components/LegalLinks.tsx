@@ -1,12 +1,13 @@
 import { LEGAL_PAGES } from '@hantar/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { openWebPage } from '../services/device/browser';
 import { serverAddress } from '../services/server/server-address';
 import { Button, LinkRow, MenuGroup, Row, Stack, Text } from '../ui/index.ts';
 
-const { terms, privacy } = LEGAL_PAGES;
+const { terms, privacy, deletion } = LEGAL_PAGES;
 
 const open = ({ path }: { path: string }): void => openWebPage(serverAddress() + path);
 
@@ -30,6 +31,7 @@ export function LegalRows(): ReactElement {
     <MenuGroup title="Legal">
       <LinkRow icon={FileText} title={terms.title} onPress={() => open(terms)} />
       <LinkRow icon={ShieldCheck} title={privacy.title} onPress={() => open(privacy)} />
+      <LinkRow icon={UserX} title="How deletion works" onPress={() => open(deletion)} />
     </MenuGroup>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useIsOffered } from '../../services/data/meta.ts';
 import { Segments } from '../../ui/index.ts';
 import type { Method } from './visitor.ts';
 
@@ -12,7 +13,15 @@ interface MethodSwitchProps {
   onChange: (method: Method) => void;
 }
 
-export function MethodSwitch(props: MethodSwitchProps): ReactElement {
+/** Where no texts are sent, there is only email and nothing to choose. */
+export function MethodSwitch(props: MethodSwitchProps): ReactElement | null {
+  const { value, onChange } = props;
+  const hasSms = useIsOffered('sms');
+  useEffect(() => {
+    if (!hasSms && value === 'phone') onChange('email');
+  }, [hasSms, value, onChange]);
+
+  if (!hasSms) return null;
   return (
     <Segments tabs label="Use an email address or a phone number" options={OPTIONS} {...props} />
   );

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes.ts';
+import { SignUpConsent } from '../../components/LegalLinks.tsx';
 import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, FormField, Stack } from '../../ui/index.ts';
 import { BirthdayField } from '../birthday/BirthdayField.tsx';
@@ -121,6 +122,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           onPress={() => navigation.replace('SignIn')}
         />
       </Stack>
+      <SignUpConsent />
       {unconfirmed && (
         <ConfirmBirthdayDialog
           birthday={unconfirmed.birthday}

@@ -62,7 +62,7 @@ export function PaymentMethodsScreen(): ReactElement {
           <EmptyState
             icon={CreditCard}
             title="No saved cards"
-            message="Add one to pay in one tap. Wallets and PayNow need no setting up."
+            message="Add one to pay without typing its number. Other ways to pay need no setting up."
           />
         }
       >

@@ -9,9 +9,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
+import { LegalRows } from '../../components/LegalLinks.tsx';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { signOut, useMe } from '../../services/data/account.ts';
+import { useIsOffered } from '../../services/data/meta.ts';
 import { useOnline } from '../../services/server/connection.ts';
 import {
   Avatar,
@@ -31,6 +33,7 @@ import { NameForm } from './NameForm.tsx';
 export function ProfileScreen(): ReactElement {
   const { navigate } = useNavigation();
   const me = useMe();
+  const takesCards = useIsOffered('cards');
   const [isLeaving, setIsLeaving] = useState(false);
 
   return (
@@ -45,14 +48,17 @@ export function ProfileScreen(): ReactElement {
       </QueryState>
       <MenuGroup title="Deliveries">
         <LinkRow icon={MapPin} title="Addresses" onPress={() => navigate('Addresses')} />
-        <LinkRow
-          icon={CreditCard}
-          title="Payment methods"
-          onPress={() => navigate('PaymentMethods')}
-        />
+        {takesCards && (
+          <LinkRow
+            icon={CreditCard}
+            title="Payment methods"
+            onPress={() => navigate('PaymentMethods')}
+          />
+        )}
         <LinkRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
         <ChatRow title="Support chat" threadId={SUPPORT_THREAD} />
       </MenuGroup>
+      <LegalRows />
       <MenuGroup title="Account">
         <LinkRow icon={LogOut} title="Sign out" onPress={() => setIsLeaving(true)} />
         <LinkRow
@@ -93,6 +99,7 @@ function Identity({ user: { name, email, phone } }: { user: User }): ReactElemen
 function Details({ user: { name, phone, birthday } }: { user: User }): ReactElement {
   const { navigate } = useNavigation();
   const offline = !useOnline();
+  const hasSms = useIsOffered('sms');
   const [editing, setEditing] = useState<'name' | 'phone' | null>(null);
   const close = (): void => setEditing(null);
 
@@ -106,13 +113,15 @@ function Details({ user: { name, phone, birthday } }: { user: User }): ReactElem
           disabled={offline}
           onPress={() => setEditing('name')}
         />
-        <LinkRow
-          icon={Smartphone}
-          title="Mobile number"
-          value={phone ? formatPhone(phone) : 'Add'}
-          disabled={offline}
-          onPress={() => setEditing('phone')}
-        />
+        {hasSms && (
+          <LinkRow
+            icon={Smartphone}
+            title="Mobile number"
+            value={phone ? formatPhone(phone) : 'Add'}
+            disabled={offline}
+            onPress={() => setEditing('phone')}
+          />
+        )}
         <LinkRow
           icon={Cake}
           title="Birthday"

@@ -9,6 +9,11 @@ export function useMeta(): UseQueryResult<Meta> {
   return useApi(api.meta.get, {}, { staleTime: FRESH_MS });
 }
 
+/** True until the server has said otherwise, since it refuses clearly what is not set up. */
+export function useIsOffered(gateway: 'cards' | 'sms'): boolean {
+  return useMeta().data?.features[gateway] ?? true;
+}
+
 export function useIsDemo(): boolean {
   return useMeta().data?.mode === 'demo';
 }
