@@ -6,6 +6,14 @@ const LAYERS = {
   packages: 'core geo testing',
   [APP]: 'theme ui services components features app',
   [`${APP}/services`]: 'device session server data push crash subscriptions map payments start',
+  [SERVER]: 'platform places customers money ordering delivery loyalty views testing',
+  [`${SERVER}/platform`]: 'settings operator database outbound http',
+  [`${SERVER}/places`]: 'search map stop-lists',
+  [`${SERVER}/customers`]: 'accounts identities notifications addresses',
+  [`${SERVER}/money`]: 'gateways payments vouchers',
+  [`${SERVER}/ordering`]: 'quotes orders checkout',
+  [`${SERVER}/delivery`]: 'tracking dispatch chat',
+  [`${SERVER}/loyalty`]: 'rewards referrals birthdays',
 };
 
 /** Screens need the route types to navigate, and that file imports no screen. */
@@ -33,6 +41,16 @@ export default {
   forbidden: [
     { name: 'no-circles', from: {}, to: { circular: true } },
     ...oneWay,
+    {
+      name: 'platform-parts-below-their-assembly',
+      from: { path: `^${SERVER}/platform/[^/]+/` },
+      to: { path: `^${SERVER}/platform/(services|work|timer-runner)\\.ts$` },
+    },
+    {
+      name: 'views-stand-alone',
+      from: { path: `^${SERVER}/views/([^/]+)/` },
+      to: { path: `^${SERVER}/views/`, pathNot: `^${SERVER}/views/$1/` },
+    },
     ...workspaces,
   ].map((rule) => ({ severity: 'error', ...rule })),
   options: {
