@@ -3,6 +3,7 @@ import {
   sandboxApi,
   type Order,
   type PaymentMethod,
+  type Quote,
   type Session,
   type User,
 } from '@hantar/core';
@@ -54,6 +55,24 @@ export class TestCustomer {
   async bookPaid(changes?: Partial<QuoteRequest>): Promise<Order> {
     const order = await this.book(changes);
     return order.status === 'pending_payment' ? this.pay(order) : order;
+  }
+
+  /** Quotes an order as it stands, but for `changes`. */
+  quoteChange(order: Order, changes: Partial<QuoteRequest>): Promise<Quote> {
+    const { id: orderId, type, vehicle, scheduledAt, stops } = order;
+    return this.call(api.quotes.create, { body: { orderId, type, vehicle, scheduledAt, stops, ...changes } });
+  }
+
+  /** Asks for a change, which if it is dearer then waits for `pay`. */
+  async change(order: Order, changes: Partial<QuoteRequest>): Promise<Order> {
+    const { id: quoteId } = await this.quoteChange(order, changes);
+    return this.call(api.orders.change, { params: { id: order.id }, body: { quoteId } });
+  }
+
+  /** Changes an order, and pays by card whatever more it costs. */
+  async changePaid(order: Order, changes: Partial<QuoteRequest>): Promise<Order> {
+    const asked = await this.change(order, changes);
+    return asked.changes.at(-1)?.status === 'pending' ? this.pay(asked) : asked;
   }
 
   connect(serverUrl = this.#serverUrl): Promise<TestSocket> {

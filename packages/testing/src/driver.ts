@@ -14,6 +14,8 @@ import { drawProofPhoto } from '@hantar/stand-ins';
 export class TestDriver {
   readonly driverId = randomUUID();
   readonly call: Call;
+  /** The revision of the job that this driver has heard of, if any but the one they took. */
+  revision: number | undefined;
   readonly #vehicle: Vehicle;
 
   constructor(
@@ -43,8 +45,9 @@ export class TestDriver {
     await this.call(dispatchApi.uploadProof, { params, body: { ...body, image } });
   }
 
-  finish(id: string, seq: number): Promise<Job> {
-    return this.call(dispatchApi.finish, this.#at(id, seq));
+  finish(id: string, seq: number, handover?: { pin?: string; receivedBy?: string }): Promise<Job> {
+    const { params, body } = this.#at(id, seq);
+    return this.call(dispatchApi.finish, { params, body: { ...body, ...handover } });
   }
 
   async deliver(id: string, seq: number): Promise<Job> {
@@ -72,7 +75,7 @@ export class TestDriver {
   #at(
     id: string,
     seq: number,
-  ): { params: { id: string; seq: number }; body: { driverId: string } } {
-    return { params: { id, seq }, body: { driverId: this.driverId } };
+  ): { params: { id: string; seq: number }; body: { driverId: string; revision?: number } } {
+    return { params: { id, seq }, body: { driverId: this.driverId, revision: this.revision } };
   }
 }

@@ -68,6 +68,20 @@ describe('automatic drivers', () => {
     expect((await customer.order(cancelled.id)).status).toBe('cancelled');
   });
 
+  it('follow a change to a job that they hold', async () => {
+    const customer = await demo.signUp();
+    const order = await customer.bookPaid({ stops: [STOPS.orchard, STOPS.tampines] });
+    const autopilot = newAutopilot();
+    await play(autopilot, 4);
+    await customer.change(order, { stops: [order.stops[0], STOPS.toaPayoh] });
+    for (let second = 0; second < 180; second += 15) await play(autopilot, 15);
+
+    expect(await customer.order(order.id)).toMatchObject({
+      status: 'completed',
+      stops: [{}, { line: STOPS.toaPayoh.line }],
+    });
+  });
+
   it('run by themselves, and still obey the sandbox', async ({ onTestFinished }) => {
     const auto = await startTestDemo({ environment: { STAND_INS: 'auto' } });
     onTestFinished(() => auto.close());

@@ -9,6 +9,8 @@ export type Tally = Record<Kind, { acknowledged: number; lost: number }>;
 /** Every fact that the database still holds, worded as `Acknowledged` words it. */
 const FACTS: Record<Kind, string> = {
   orders: `select id::text as fact from orders union all
+    select id::text from order_changes union all
+    select id || ' applied' from order_changes where status = 'applied' union all
     select id || ' ' || (entry->>'move') from orders, jsonb_array_elements(timeline) entry`,
   payments: `select id::text as fact from payments union all
     select id || ' paid ' || amount_cents from payments where status in ('succeeded', 'refunded')`,
@@ -27,10 +29,13 @@ export class Acknowledged {
     points: new Set(),
   };
 
-  order({ id, status, timeline, payment, pointsEarned }: Order): void {
+  order({ id, status, timeline, changes, payments, pointsEarned }: Order): void {
     this.#facts.orders.add(id);
     for (const { move } of timeline) this.#facts.orders.add(`${id} ${move}`);
-    if (payment) this.payment(payment);
+    for (const change of changes) {
+      this.#facts.orders.add(change.status === 'applied' ? `${change.id} applied` : change.id);
+    }
+    for (const payment of payments) this.payment(payment);
     if (status === 'completed') this.#facts.points.add(`${id} ${pointsEarned}`);
   }
 

@@ -9,7 +9,12 @@ export interface Audit {
   refundedCents: number;
   /** Summed charge by charge, so that two errors cannot cancel out. */
   differenceCents: number;
+  /** Bookings and changes that were charged more than once. */
   ordersChargedTwice: number;
+  /** How many changes were applied with a payment or with a refund, and how many lapsed. */
+  changes: Record<'dearer' | 'cheaper' | 'lapsed', number>;
+  /** Orders whose receipts do not add up to the money that was kept. */
+  wrongReceipts: number;
   /** Orders whose money was neither refunded nor exactly the total of an order that stands. */
   ordersStranded: number;
   /** Customers whose balance is not the sum of their ledger. */
@@ -18,15 +23,25 @@ export interface Audit {
   timersMissed: number;
 }
 
-/** Our record of each charge, and the cents that its order should keep. */
+/** Our record of each charge, and the booking or change that it was for. */
 const OUR_BOOKS = `
-  select p.charge_id as "chargeId", p.order_id as "orderId", p.amount_cents as "chargedCents",
+  select p.charge_id as "chargeId", p.order_id, coalesce(p.change_id, p.order_id) as "billId",
+    p.amount_cents as "chargedCents",
     (select coalesce(sum(amount_cents), 0)::int from refunds
-      where payment_id = p.id and status = 'done') as "refundedCents",
-    case when o.payment_id = p.id and o.status in ('searching', 'completed')
-      then (o.price->>'totalCents')::int else 0 end as "dueCents"
-  from payments p left join orders o on o.id = p.order_id
-  where p.status in ('succeeded', 'refunded')`;
+      where payment_id = p.id and status = 'done') as "refundedCents"
+  from payments p where p.status in ('succeeded', 'refunded')`;
+
+/** The orders whose money kept differs from their `cents` in `expected`. */
+function keptOtherThan(expected: string): string {
+  return `select from (${expected}) expected full join (
+      select order_id, sum("chargedCents" - "refundedCents") as cents from (${OUR_BOOKS}) books group by 1
+    ) kept using (order_id) where coalesce(kept.cents, 0) <> coalesce(expected.cents, 0)`;
+}
+
+const STRANDED = keptOtherThan(`select id as order_id, (price->>'totalCents')::int as cents
+  from orders where status in ('searching', 'completed')`);
+
+const WRONG_RECEIPTS = keptOtherThan('select order_id, sum(amount_cents) as cents from issued_receipts group by 1');
 
 /** Each row is a fault. Only the scheduled orders, which are days away, have anything left to wait for. */
 const UNFINISHED = `
@@ -34,6 +49,7 @@ const UNFINISHED = `
     type = 'scheduled' and status = 'searching' and
     (select count(*) from timers where key = id::text and kind like 'search%') = 2)
   union all select from payments where closed_at is null
+  union all select from order_changes where status = 'pending'
   union all select from refunds where status = 'pending'
   union all select from timers where due_at is null or due_at < (select max(ended_at) from orders)`;
 
@@ -48,10 +64,9 @@ const ourBooksSchema = z.object({
   rows: z.array(
     z.object({
       chargeId: z.string(),
-      orderId: z.string(),
+      billId: z.string(),
       chargedCents: z.int(),
       refundedCents: z.int(),
-      dueCents: z.int(),
     }),
   ),
 });
@@ -89,12 +104,20 @@ export async function audit(db: Db, dataDir: string): Promise<Audit> {
     );
   });
 
+  const countChanges = (where: string): Promise<number> => countRows(db, `select from order_changes where ${where}`);
+
   return {
     chargedCents: sum(charges.map(({ amountCents }) => amountCents)),
     refundedCents: sum(payouts.map(({ amountCents }) => amountCents)),
     differenceCents: sum(differences),
-    ordersChargedTwice: ours.length - new Set(ours.map(({ orderId }) => orderId)).size,
-    ordersStranded: ours.filter((it) => it.chargedCents - it.refundedCents !== it.dueCents).length,
+    ordersChargedTwice: ours.length - new Set(ours.map(({ billId }) => billId)).size,
+    ordersStranded: await countRows(db, STRANDED),
+    changes: {
+      dearer: await countChanges("status = 'applied' and difference_cents > 0"),
+      cheaper: await countChanges('difference_cents < 0'),
+      lapsed: await countChanges("status = 'lapsed'"),
+    },
+    wrongReceipts: await countRows(db, WRONG_RECEIPTS),
     wrongBalances: await countRows(db, WRONG_BALANCES),
     timersMissed: await countRows(db, UNFINISHED),
   };

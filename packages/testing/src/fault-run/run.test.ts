@@ -9,9 +9,11 @@ test('nothing is lost, and the books agree to the cent, after faulty gateways an
     differenceCents: 0,
     ordersChargedTwice: 0,
     ordersStranded: 0,
+    wrongReceipts: 0,
     wrongBalances: 0,
     timersMissed: 0,
   });
+  expect(Math.min(...Object.values(audit.changes))).toBeGreaterThan(0);
   expect(audit.refundedCents).toBeGreaterThan(0);
   expect(audit.chargedCents).toBeGreaterThan(audit.refundedCents);
   for (const [kind, { acknowledged, lost }] of Object.entries(tally)) {

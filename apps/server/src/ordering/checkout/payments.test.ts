@@ -15,6 +15,7 @@ import { leave, startTestDemo, submitCard } from '@hantar/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { notifications } from '../../customers/notifications/tables.ts';
+import { refunds } from '../../money/payments/tables.ts';
 import { after } from '../../platform/clock.ts';
 import { createClient } from '../../platform/http/client.ts';
 import { SIGNATURE_HEADER, signNotice } from '../../money/gateways/signature.ts';
@@ -196,6 +197,27 @@ describe('stray money', () => {
     expect((await news()).join()).toContain('already paid');
   });
 
+  test('PayNow works while the processor is down, and a card that pays too is refunded', async () => {
+    const order = await customer.book();
+    const card = await start(order);
+    await setFaults({ refusedCall: 1 });
+    const code = await start(order, 'paynow');
+    expect((await customer.call(api.payments.check, { params: order })).attempt).toEqual(code);
+    await settle(code, 'succeeded');
+    expect(await statusOf(order)).toBe('searching');
+
+    await settle(card, 'succeeded');
+    await setFaults({});
+    await demo.advance(MINUTE);
+    expect(await moved()).toEqual([2 * order.totalCents, order.totalCents]);
+    const { items } = await customer.call(api.notifications.list, { query: {} });
+    expect(items[0].link).toBe(`/payments/${card.id}`);
+    expect(await customer.call(api.payments.get, { params: card })).toMatchObject({
+      orderReference: order.reference,
+      refunds: [{ reason: 'twice', status: 'done' }],
+    });
+  });
+
   test('a charge that wins the race with a cancellation is refunded', async () => {
     const order = await customer.book();
     await setFaults({ lostNotice: 1 });
@@ -226,6 +248,18 @@ describe('notices', () => {
     const rest = { status: 'succeeded', secret: '', method, card: null, decline: null };
     return { type: 'intent', intent: { ...money, ...rest, reference: id } };
   }
+
+  test('the bank is not believed about the processor’s refund', async () => {
+    const order = await bookWith(TEST_CARDS.refundsSlowly);
+    const [{ id }] = (await cancel(order)).refunds;
+    await demo.advance(0);
+    const stored = async () => (await demo.server.services.db.select().from(refunds).where(eq(refunds.id, id)))[0];
+    const payout = { id: (await stored()).payoutId, reference: id, status: 'succeeded', amountCents: order.totalCents };
+    await post('bank', { type: 'payout', payout });
+    expect((await stored()).status).toBe('pending');
+    await post('processor', { type: 'payout', payout });
+    expect((await stored()).status).toBe('done');
+  });
 
   describe.each([
     ['processor', 'card', 'bank'],
