@@ -6,7 +6,7 @@ const LAYERS = {
   packages: 'core geo testing',
   [APP]: 'theme ui services components features app',
   [`${APP}/services`]: 'device session server data push crash subscriptions map payments start',
-  [SERVER]: 'platform places customers money ordering delivery loyalty views testing',
+  [SERVER]: 'platform places customers money ordering delivery loyalty views commands testing',
   [`${SERVER}/platform`]: 'settings operator database outbound http',
   [`${SERVER}/places`]: 'search map stop-lists',
   [`${SERVER}/customers`]: 'accounts identities notifications addresses',

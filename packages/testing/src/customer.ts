@@ -60,7 +60,9 @@ export class TestCustomer {
   /** Quotes an order as it stands, but for `changes`. */
   quoteChange(order: Order, changes: Partial<QuoteRequest>): Promise<Quote> {
     const { id: orderId, type, vehicle, scheduledAt, stops } = order;
-    return this.call(api.quotes.create, { body: { orderId, type, vehicle, scheduledAt, stops, ...changes } });
+    return this.call(api.quotes.create, {
+      body: { orderId, type, vehicle, scheduledAt, stops, ...changes },
+    });
   }
 
   /** Asks for a change, which if it is dearer then waits for `pay`. */

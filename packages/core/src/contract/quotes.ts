@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { optionalField } from '../fields/text.ts';
 import { orderTypeSchema } from '../orders/schedule.ts';
-import { stopDetailsSchema, stopFields, stopListOf } from '../orders/stops.ts';
+import { pickupAndDropsOf, stopDetailsSchema, stopFields } from '../orders/stops.ts';
 import { parcelsSchema } from '../pricing/parcel.ts';
 import { priceSchema } from '../pricing/price.ts';
 import { vehicleSchema } from '../pricing/vehicles.ts';
@@ -57,7 +57,7 @@ export const quotesApi = {
       type: orderTypeSchema,
       vehicle: vehicleSchema,
       /** In a change, a stop that stays carries its `id`. */
-      stops: stopListOf(stopFields.extend({ id: optionalField(z.string()) })),
+      stops: pickupAndDropsOf(stopFields.extend({ id: optionalField(z.string()) })),
       /** A change that names none keeps the order's. */
       parcels: parcelsSchema,
       optimise: z.boolean().default(false),

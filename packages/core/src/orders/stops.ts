@@ -61,12 +61,28 @@ export function stopName(seq: number): string {
   return seq === 0 ? 'Pickup' : `Drop-off ${seq}`;
 }
 
-/** The indexes of the stops that are at the same point as the one before. */
-export function repeatedStops(stops: readonly LatLng[]): number[] {
+type Placed = LatLng & { id?: string };
+
+/**
+ * The indexes of the stops that are at the same point as the one before. Two of a paid order's
+ * `standing` stops may be, since optimising puts them side by side and each has a link of its own.
+ */
+export function repeatedStops(
+  stops: readonly Placed[],
+  standing: readonly Placed[] = [],
+): number[] {
+  const stands = (stop: Placed): boolean =>
+    standing.some((old) => old.id === stop.id && isSamePoint(old, stop));
   return stops.flatMap((stop, index) => {
     const previous = stops[index - 1];
-    return previous && isSamePoint(previous, stop) ? [index] : [];
+    return previous && isSamePoint(previous, stop) && ![previous, stop].every(stands)
+      ? [index]
+      : [];
   });
+}
+
+export function repeatedStopMessage(seq: number): string {
+  return `${stopName(seq)} is at the same place as the stop before it.`;
 }
 
 /** Whether the last drop-off is back at the pickup. Optimising then leaves it last. */
@@ -84,18 +100,21 @@ export function midwayReturnOf([pickup, ...drops]: readonly LatLng[]): number | 
   return index < 0 ? null : index + 1;
 }
 
-/** A pickup followed by 1 to 24 drop-offs, none at the same point as the one before. */
-export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> {
+/** A pickup followed by 1 to 24 drop-offs. */
+export function pickupAndDropsOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> {
   return z
     .array(stop)
     .min(2, 'A booking needs a pickup and at least one drop-off.')
-    .max(MAX_DROPS + 1, TOO_MANY_DROPS)
-    .superRefine((stops, context) => {
-      for (const index of repeatedStops(stops)) {
-        const message = `${stopName(index)} is at the same place as the stop before it.`;
-        context.addIssue({ code: 'custom', message, path: [index] });
-      }
-    });
+    .max(MAX_DROPS + 1, TOO_MANY_DROPS);
+}
+
+/** The same, with none at the same point as the one before. */
+export function stopListOf<T extends z.ZodType<LatLng>>(stop: T): z.ZodArray<T> {
+  return pickupAndDropsOf(stop).superRefine((stops, context) => {
+    for (const index of repeatedStops(stops)) {
+      context.addIssue({ code: 'custom', message: repeatedStopMessage(index), path: [index] });
+    }
+  });
 }
 
 /** The stop that the driver is at or heading for: stops are done in order. */

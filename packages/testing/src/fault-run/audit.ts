@@ -9,7 +9,7 @@ export interface Audit {
   refundedCents: number;
   /** Summed charge by charge, so that two errors cannot cancel out. */
   differenceCents: number;
-  /** Bookings and changes that were charged more than once. */
+  /** Bookings and changes that the processor charged more than once. Only a payer can add a PayNow transfer. */
   ordersChargedTwice: number;
   /** How many changes were applied with a payment or with a refund, and how many lapsed. */
   changes: Record<'dearer' | 'cheaper' | 'lapsed', number>;
@@ -25,7 +25,7 @@ export interface Audit {
 
 /** Our record of each charge, and the booking or change that it was for. */
 const OUR_BOOKS = `
-  select p.charge_id as "chargeId", p.order_id, coalesce(p.change_id, p.order_id) as "billId",
+  select p.charge_id as "chargeId", p.order_id, p.method, coalesce(p.change_id, p.order_id) as "billId",
     p.amount_cents as "chargedCents",
     (select coalesce(sum(amount_cents), 0)::int from refunds
       where payment_id = p.id and status = 'done') as "refundedCents"
@@ -41,7 +41,9 @@ function keptOtherThan(expected: string): string {
 const STRANDED = keptOtherThan(`select id as order_id, (price->>'totalCents')::int as cents
   from orders where status in ('searching', 'completed')`);
 
-const WRONG_RECEIPTS = keptOtherThan('select order_id, sum(amount_cents) as cents from issued_receipts group by 1');
+const WRONG_RECEIPTS = keptOtherThan(
+  'select order_id, sum(amount_cents) as cents from issued_receipts group by 1',
+);
 
 /** Each row is a fault. Only the scheduled orders, which are days away, have anything left to wait for. */
 const UNFINISHED = `
@@ -65,6 +67,7 @@ const ourBooksSchema = z.object({
     z.object({
       chargeId: z.string(),
       billId: z.string(),
+      method: z.string(),
       chargedCents: z.int(),
       refundedCents: z.int(),
     }),
@@ -104,13 +107,15 @@ export async function audit(db: Db, dataDir: string): Promise<Audit> {
     );
   });
 
-  const countChanges = (where: string): Promise<number> => countRows(db, `select from order_changes where ${where}`);
+  const chargedBills = ours.flatMap(({ method, billId }) => (method === 'paynow' ? [] : billId));
+  const countChanges = (where: string): Promise<number> =>
+    countRows(db, `select from order_changes where ${where}`);
 
   return {
     chargedCents: sum(charges.map(({ amountCents }) => amountCents)),
     refundedCents: sum(payouts.map(({ amountCents }) => amountCents)),
     differenceCents: sum(differences),
-    ordersChargedTwice: ours.length - new Set(ours.map(({ billId }) => billId)).size,
+    ordersChargedTwice: chargedBills.length - new Set(chargedBills).size,
     ordersStranded: await countRows(db, STRANDED),
     changes: {
       dearer: await countChanges("status = 'applied' and difference_cents > 0"),

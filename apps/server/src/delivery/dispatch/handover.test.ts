@@ -21,7 +21,11 @@ async function atTheDoor() {
   await driver.upload(id, 1);
   const { pin } = stops[1];
   const wrong = (by) => String((Number(pin) + by) % 10_000).padStart(4, '0');
-  const outcomeOf = (handover) => driver.finish(id, 1, handover).then(({ status }) => status, ({ code }) => code);
+  const outcomeOf = (handover) =>
+    driver.finish(id, 1, handover).then(
+      ({ status }) => status,
+      ({ code }) => code,
+    );
   return { id, driver, job, pin, wrong, outcomeOf };
 }
 
@@ -33,14 +37,17 @@ test('a drop-off with a PIN needs it, and the fleet never sees it', async () => 
 
   expect(await outcomeOf({})).toBe('pin_needed');
   // A call that is sent again for want of a reply is one try.
-  for (const by of [1, 1, 1, 2, 3, 4]) expect(await outcomeOf({ pin: wrong(by) })).toBe('wrong_pin');
+  for (const by of [1, 1, 1, 2, 3, 4])
+    expect(await outcomeOf({ pin: wrong(by) })).toBe('wrong_pin');
   expect(await outcomeOf({ pin, receivedBy: ' Her  helper ' })).toBe('completed');
   expect((await customer.order(id)).stops[1].receivedBy).toBe('Her helper');
 });
 
 test('five wrong PINs, even at once, leave only failing the drop-off', async () => {
   const { id, driver, pin, wrong, outcomeOf } = await atTheDoor();
-  const outcomes = await Promise.all([1, 2, 3, 4, 5, 6, 7].map((by) => outcomeOf({ pin: wrong(by) })));
+  const outcomes = await Promise.all(
+    [1, 2, 3, 4, 5, 6, 7].map((by) => outcomeOf({ pin: wrong(by) })),
+  );
   expect(outcomes.filter((code) => code === 'wrong_pin')).toHaveLength(4);
   expect(await outcomeOf({ pin })).toBe('pin_locked');
   expect((await driver.fail(id, 1)).status).toBe('failed');
@@ -61,12 +68,21 @@ test('the stops that a stopped order never reached are not delivered', async () 
   const { id } = await customer.bookPaid({ stops: [orchard, toaPayoh, serangoon] });
   await demo.drive(id, 'picked_up');
   await demo.call(sandboxApi.playMishap, { params: { id }, body: { mishap: 'write_off' } });
-  expect((await customer.order(id)).stops.map(({ status }) => status)).toEqual(['done', 'failed', 'failed']);
+  expect((await customer.order(id)).stops.map(({ status }) => status)).toEqual([
+    'done',
+    'failed',
+    'failed',
+  ]);
 });
 
 test('each delivered drop-off is news that replaces the last, and a failed one stays', async () => {
-  const { id } = await customer.bookPaid({ stops: [orchard, toaPayoh, serangoon, angMoKio, tampines] });
-  const latest = async (limit) => (await customer.call(api.notifications.list, { query: { limit } })).items.map(({ title }) => title);
+  const { id } = await customer.bookPaid({
+    stops: [orchard, toaPayoh, serangoon, angMoKio, tampines],
+  });
+  const latest = async (limit) =>
+    (await customer.call(api.notifications.list, { query: { limit } })).items.map(
+      ({ title }) => title,
+    );
   const driver = new TestDriver(demo);
   await driver.take(id);
   await driver.finish(id, 0);

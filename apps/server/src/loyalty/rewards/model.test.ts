@@ -138,7 +138,10 @@ class World {
     if (!member) return;
     const { order, keptCents } =
       amount % 2
-        ? { order: await deliver(this.demo, member.customer, 100 + amount), keptCents: 100 + amount }
+        ? {
+            order: await deliver(this.demo, member.customer, 100 + amount),
+            keptCents: 100 + amount,
+          }
         : await this.deliverChanged(member.customer, amount / 2);
     const multiplier = member.lifetime >= 5000 ? 1.5 : member.lifetime >= 1000 ? 1.25 : 1;
     const points = Math.floor((keptCents * multiplier) / 100);

@@ -57,7 +57,8 @@ function nextStep(work: Work, file: OrderFile, { method, isProcessorDown }: Choi
   const same = bill.attempts.find((attempt) => attempt.method === method && isAwaited(attempt));
   const otherSheets = bill.attempts.filter((other) => other !== same && other.method !== 'paynow');
   const live = otherSheets.find(isLiveIntent);
-  if (live && !isProcessorDown) return { cancelFirst: live.chargeId };
+  const mayStayLive = method === 'paynow' && (isProcessorDown || live?.givenUpAt);
+  if (live && !mayStayLive) return { cancelFirst: live.chargeId };
   giveUpOn(work, otherSheets);
   if (same) return { use: same, bill };
 

@@ -253,8 +253,14 @@ describe('notices', () => {
     const order = await bookWith(TEST_CARDS.refundsSlowly);
     const [{ id }] = (await cancel(order)).refunds;
     await demo.advance(0);
-    const stored = async () => (await demo.server.services.db.select().from(refunds).where(eq(refunds.id, id)))[0];
-    const payout = { id: (await stored()).payoutId, reference: id, status: 'succeeded', amountCents: order.totalCents };
+    const stored = async () =>
+      (await demo.server.services.db.select().from(refunds).where(eq(refunds.id, id)))[0];
+    const payout = {
+      id: (await stored()).payoutId,
+      reference: id,
+      status: 'succeeded',
+      amountCents: order.totalCents,
+    };
     await post('bank', { type: 'payout', payout });
     expect((await stored()).status).toBe('pending');
     await post('processor', { type: 'payout', payout });

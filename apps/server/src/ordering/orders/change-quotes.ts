@@ -61,7 +61,7 @@ export async function draftChange(
       voucherId: order.voucherId,
       voucherValueCents: order.price.voucherCents + order.price.voucherLostCents,
       slot: order.scheduledAt,
-      pinStopIds: file.stops.flatMap(({ id, pin }) => (pin ? id : [])),
+      stops: standing.stops,
     },
   );
   const price = changedPrice({ ...standing, price: order.price }, draft);

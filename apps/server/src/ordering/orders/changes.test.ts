@@ -21,15 +21,22 @@ beforeEach(async () => {
 
 const refusal = (code, field?) => expect.objectContaining({ code, ...(field && { field }) });
 const fromNow = (ms) => new Date(demo.clock.now().getTime() + ms).toISOString();
-const round = (changes = {}) => customer.bookPaid({ stops: [orchard, toaPayoh, serangoon, angMoKio], ...changes });
+const round = (changes = {}) =>
+  customer.bookPaid({ stops: [orchard, toaPayoh, serangoon, angMoKio], ...changes });
 const plus = (order, stop = tampines) => ({ stops: [...order.stops, stop] });
 const only = (order, ...seqs) => ({ stops: seqs.map((seq) => order.stops[seq]) });
-const edited = (order, seq, edits) => ({ stops: order.stops.with(seq, { ...order.stops[seq], ...edits }) });
-const accept = ({ id }, quote) => customer.call(api.orders.change, { params: { id }, body: { quoteId: quote.id } });
-const start = ({ id }, method = 'card') => customer.call(api.payments.create, { body: { orderId: id, method } });
-const settle = ({ id }) => demo.call(sandboxApi.settlePayment, { params: { id }, body: { outcome: 'succeeded' } });
+const edited = (order, seq, edits) => ({
+  stops: order.stops.with(seq, { ...order.stops[seq], ...edits }),
+});
+const accept = ({ id }, quote) =>
+  customer.call(api.orders.change, { params: { id }, body: { quoteId: quote.id } });
+const start = ({ id }, method = 'card') =>
+  customer.call(api.payments.create, { body: { orderId: id, method } });
+const settle = ({ id }) =>
+  demo.call(sandboxApi.settlePayment, { params: { id }, body: { outcome: 'succeeded' } });
 const fates = ({ changes }: Order) => changes.map(({ status }) => status);
-const receiptsOf = async ({ id }) => (await customer.call(api.payments.receipts, { params: { id } })).items;
+const receiptsOf = async ({ id }) =>
+  (await customer.call(api.payments.receipts, { params: { id } })).items;
 const news = async () => (await customer.call(api.notifications.list, { query: {} })).items;
 
 /** What the gateways have taken during this test, less what they have given back. */
@@ -96,7 +103,11 @@ describe('the price of a change', () => {
     const order = await customer.bookPaid();
     withSettings({ rateCard: { ...demo.server.services.config.rateCard, scheduledSlotCents: 49 } });
     const changed = await customer.change(order, { type: 'scheduled', scheduledAt: fromNow(HOUR) });
-    expect(changed).toMatchObject({ type: 'scheduled', totalCents: order.totalCents, price: { waivedCents: 49 } });
+    expect(changed).toMatchObject({
+      type: 'scheduled',
+      totalCents: order.totalCents,
+      price: { waivedCents: 49 },
+    });
   });
 
   test('the voucher stays whole with the order, from a total of 0 and back to it', async () => {
@@ -117,7 +128,10 @@ describe('the price of a change', () => {
     const preview = await customer.call(api.payments.refundPreview, { params: order });
     const cancelled = await customer.call(api.orders.cancel, { params: order });
 
-    expect([preview.amountCents, fates(cancelled)]).toEqual([longer.totalCents, ['applied', 'lapsed']]);
+    expect([preview.amountCents, fates(cancelled)]).toEqual([
+      longer.totalCents,
+      ['applied', 'lapsed'],
+    ]);
     expect(await netPaid()).toBe(0);
     expect(await submitCard(sheet)).toEqual({ status: 'cancelled' });
   });
@@ -136,7 +150,10 @@ describe('the price of a change', () => {
 describe('an unpaid change', () => {
   test.each([
     ['after 15 minutes', () => demo.advance(15 * MINUTE)],
-    ['when another replaces it', (order) => customer.change(order, plus(order, { ...tampines, note: 'B' }))],
+    [
+      'when another replaces it',
+      (order) => customer.change(order, plus(order, { ...tampines, note: 'B' })),
+    ],
     ['at pickup', (order) => demo.drive(order.id, 'picked_up')],
   ])('lapses %s, and money for it goes back', async (_, lapse) => {
     const order = await round();
@@ -149,7 +166,10 @@ describe('an unpaid change', () => {
     expect([fates(after)[0], after.stops.length, after.refunds]).toEqual(['lapsed', 4, []]);
     expect(await netPaid()).toBe(order.totalCents);
     expect(await news()).toContainEqual(
-      expect.objectContaining({ link: `/payments/${code.id}`, body: expect.stringContaining('lapsed') }),
+      expect.objectContaining({
+        link: `/payments/${code.id}`,
+        body: expect.stringContaining('lapsed'),
+      }),
     );
   });
 
@@ -192,10 +212,32 @@ describe('what may change', () => {
     await refuses({});
   });
 
+  test('two buyers at one place, whom optimising put side by side, may stay so, but not be joined', async () => {
+    const order = await round({
+      stops: [orchard, toaPayoh, tampines, { ...toaPayoh, contactName: 'Neighbour' }],
+      optimise: true,
+    });
+    expect(order.stops.map(({ line }) => line)).toEqual(
+      [orchard, toaPayoh, toaPayoh, tampines].map(({ line }) => line),
+    );
+    await expect(customer.change(order, edited(order, 3, toaPayoh))).rejects.toEqual(
+      refusal('invalid', 'stops.3'),
+    );
+    await expect(customer.book(only(order, 0, 1, 2))).rejects.toEqual(
+      refusal('invalid', 'stops.2'),
+    );
+
+    await demo.drive(order.id, 'picked_up');
+    const changed = await customer.change(order, edited(order, 3, { note: 'Side gate' }));
+    expect(changed).toMatchObject({ revision: 2, price: order.price });
+  });
+
   test('a slot that is near may stay, but not be chosen', async () => {
     const order = await round({ type: 'scheduled', scheduledAt: fromNow(31 * MINUTE) });
     await demo.advance(5 * MINUTE);
-    await expect(customer.change(order, { scheduledAt: fromNow(29 * MINUTE) })).rejects.toEqual(refusal('bad_schedule'));
+    await expect(customer.change(order, { scheduledAt: fromNow(29 * MINUTE) })).rejects.toEqual(
+      refusal('bad_schedule'),
+    );
     expect((await customer.change(order, only(order, 0, 1))).stops).toHaveLength(2);
   });
 
@@ -204,10 +246,16 @@ describe('what may change', () => {
     const stale = await customer.quoteChange(order, only(order, 0, 1));
     await expect(accept(other, stale)).rejects.toEqual(refusal('invalid'));
     await expect(accept(order, { id: order.quoteId })).rejects.toEqual(refusal('invalid'));
-    await expect(customer.call(api.orders.create, { body: { quoteId: stale.id } })).rejects.toEqual(refusal('invalid'));
+    await expect(customer.call(api.orders.create, { body: { quoteId: stale.id } })).rejects.toEqual(
+      refusal('invalid'),
+    );
     await expect((await demo.signUp()).change(order, {})).rejects.toEqual(refusal('not_found'));
-    await expect(customer.change(order, only(other, 0, 1))).rejects.toEqual(refusal('invalid', 'stops.1.id'));
-    await expect(customer.change(order, only(order, 0, 1, 2, 1))).rejects.toEqual(refusal('invalid', 'stops.3.id'));
+    await expect(customer.change(order, only(other, 0, 1))).rejects.toEqual(
+      refusal('invalid', 'stops.1.id'),
+    );
+    await expect(customer.change(order, only(order, 0, 1, 2, 1))).rejects.toEqual(
+      refusal('invalid', 'stops.3.id'),
+    );
 
     await customer.change(order, edited(order, 3, { note: 'From a second device' }));
     await expect(accept(order, stale)).rejects.toEqual(refusal('quote_expired'));
@@ -215,20 +263,30 @@ describe('what may change', () => {
 
   test('without the fleet’s part, there are no PINs, and no changes once there is a driver', async () => {
     withSettings({ fleet: { pins: false, changesUnderWay: false } });
-    expect((await demo.call(api.meta.get)).features).toMatchObject({ pins: false, changesUnderWay: false });
+    expect((await demo.call(api.meta.get)).features).toMatchObject({
+      pins: false,
+      changesUnderWay: false,
+    });
     const order = await round();
-    await expect(customer.book(edited(order, 1, { needsPin: true }))).rejects.toEqual(refusal('invalid', 'stops.1.needsPin'));
+    await expect(customer.book(edited(order, 1, { needsPin: true }))).rejects.toEqual(
+      refusal('invalid', 'stops.1.needsPin'),
+    );
     await customer.change(order, plus(order));
     await demo.drive(order.id, 'assigned');
     expect(fates(await customer.order(order.id))).toEqual(['lapsed']);
-    await expect(customer.change(order, only(order, 0, 1))).rejects.toEqual(refusal('not_changeable'));
+    await expect(customer.change(order, only(order, 0, 1))).rejects.toEqual(
+      refusal('not_changeable'),
+    );
   });
 });
 
 describe('the stops of a changed order', () => {
   test('keep their ids, links and PINs, and a removed one’s link says why', async () => {
-    const order = await round({ stops: [orchard, { ...toaPayoh, needsPin: true }, serangoon, angMoKio] });
-    const links = async () => (await customer.call(api.tracking.links, { params: order })).items.map(({ url }) => url);
+    const order = await round({
+      stops: [orchard, { ...toaPayoh, needsPin: true }, serangoon, angMoKio],
+    });
+    const links = async () =>
+      (await customer.call(api.tracking.links, { params: order })).items.map(({ url }) => url);
     const [first, removed, third] = await links();
     const changed = await customer.changePaid(order, only(order, 0, 3, 1));
 
@@ -266,8 +324,16 @@ describe('the stops of a changed order', () => {
     const order = await round();
     await customer.change(order, only(order, 0, 1));
     const driver = new TestDriver(demo);
-    const body = { driverId: 'd-1', name: 'Ravi', plate: 'FBA 1 T', vehicle: 'motorcycle', revision: 1 };
-    await expect(driver.call(dispatchApi.take, { params: order, body })).rejects.toEqual(refusal('job_gone'));
+    const body = {
+      driverId: 'd-1',
+      name: 'Ravi',
+      plate: 'FBA 1 T',
+      vehicle: 'motorcycle',
+      revision: 1,
+    };
+    await expect(driver.call(dispatchApi.take, { params: order, body })).rejects.toEqual(
+      refusal('job_gone'),
+    );
 
     await driver.take(order.id);
     await driver.finish(order.id, 0);
@@ -278,9 +344,15 @@ describe('the stops of a changed order', () => {
 test('each payment and refund has a receipt, which never changes', async () => {
   const billing = { companyName: 'Kueh & Co', reference: 'PO-77' };
   const { quoteId } = await customer.book();
-  const order = await customer.pay(await customer.call(api.orders.create, { body: { quoteId, billing } }));
+  const order = await customer.pay(
+    await customer.call(api.orders.create, { body: { quoteId, billing } }),
+  );
   const [first] = await receiptsOf(order);
-  expect(first).toMatchObject({ billing, customerName: 'Test Customer', trip: { price: order.price } });
+  expect(first).toMatchObject({
+    billing,
+    customerName: 'Test Customer',
+    trip: { price: order.price },
+  });
 
   await customer.call(api.me.update, { body: { name: 'Siti' } });
   await customer.call(api.orders.create, { body: { quoteId, billing: {} } });
@@ -291,7 +363,12 @@ test('each payment and refund has a receipt, which never changes', async () => {
   const backCents = van.totalCents - car.totalCents;
   expect(all).toMatchObject([
     first,
-    { kind: 'payment', amountCents: van.totalCents - order.totalCents, customerName: 'Siti', billing },
+    {
+      kind: 'payment',
+      amountCents: van.totalCents - order.totalCents,
+      customerName: 'Siti',
+      billing,
+    },
     { kind: 'refund', amountCents: -backCents, gst: { cents: -Math.round((backCents * 9) / 109) } },
   ]);
   expect(new Set(all.map(({ number }) => number)).size).toBe(3);
@@ -299,7 +376,8 @@ test('each payment and refund has a receipt, which never changes', async () => {
 
 test('an order keeps only the timers that can still matter', async () => {
   const { db } = demo.server.services;
-  const kindsOf = async ({ id }) => (await db.select().from(timers).where(eq(timers.key, id))).map(({ kind }) => kind).sort();
+  const kindsOf = async ({ id }) =>
+    (await db.select().from(timers).where(eq(timers.key, id))).map(({ kind }) => kind).sort();
   const order = await round();
   expect([await kindsOf(order), await kindsOf(order.payment)]).toEqual([['search_end'], []]);
   await customer.change(order, plus(order));

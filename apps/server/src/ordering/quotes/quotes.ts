@@ -6,11 +6,14 @@ import {
   priceTrip,
   QUOTE_LIFE,
   Refusal,
+  repeatedStopMessage,
+  repeatedStops,
   vehicleNoun,
   withArrivals,
   type api,
   type ParsedInputOf,
   type Quote,
+  type WantedStop,
 } from '@hantar/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { users } from '../../customers/accounts/tables.ts';
@@ -34,7 +37,7 @@ interface Held {
   voucherId: string | null;
   voucherValueCents: number;
   slot?: Date | null;
-  pinStopIds?: string[];
+  stops?: readonly WantedStop[];
 }
 
 /** Planning takes a while, and without the lock a quote could outlive its customer's account. */
@@ -74,7 +77,7 @@ function requirePinsOffered({ config }: Services, stops: QuoteRequest['stops'], 
     new Refusal('invalid', message, `stops.${seq}.needsPin`);
   if (stops[0]?.needsPin) throw refuse('Only a drop-off can have a PIN.', 0);
   const seq = stops.findIndex(
-    ({ id = '', needsPin }) => needsPin && !held.pinStopIds?.includes(id),
+    ({ id, needsPin }) => needsPin && !held.stops?.some((old) => old.id === id && old.needsPin),
   );
   if (seq > 0 && !config.fleet.pins) throw refuse('Our drivers cannot check a PIN.', seq);
 }
@@ -87,6 +90,8 @@ export async function draftQuote(
 ): Promise<QuoteDraft> {
   const { clock, config, geo } = services;
   const { type, vehicle, stops, parcels, optimise } = request;
+  const [repeated] = repeatedStops(stops, held.stops);
+  if (repeated) throw new Refusal('invalid', repeatedStopMessage(repeated), `stops.${repeated}`);
   const now = clock.now();
   const scheduledAt = request.scheduledAt ? new Date(request.scheduledAt) : null;
   requireBookableTime({ type, scheduledAt }, now, held.slot);
