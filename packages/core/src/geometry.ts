@@ -12,7 +12,8 @@ const RADIANS = Math.PI / 180;
 /** Straight-line distance. A flat projection is exact to a metre over an island on the equator. */
 export function metresBetween(a: LatLng, b: LatLng): number {
   const east = (b.lng - a.lng) * Math.cos(((a.lat + b.lat) / 2) * RADIANS);
-  return Math.hypot(east, b.lat - a.lat) * RADIANS * EARTH_RADIUS_METRES;
+  const north = b.lat - a.lat;
+  return Math.sqrt(east * east + north * north) * RADIANS * EARTH_RADIUS_METRES;
 }
 
 /** Compass heading from `a` to `b`, in degrees clockwise from north. */
@@ -26,5 +27,6 @@ export function pointBetween(a: LatLng, b: LatLng, share: number): LatLng {
 
 /** Whether two points agree to five decimals, about a metre. */
 export function isSamePoint(a: LatLng, b: LatLng): boolean {
+  if (Math.abs(a.lat - b.lat) > 1e-4) return false;
   return a.lat.toFixed(5) === b.lat.toFixed(5) && a.lng.toFixed(5) === b.lng.toFixed(5);
 }

@@ -30,22 +30,22 @@ export function whyOffLand(land: LatLng[][], point: LatLng): 'sea' | 'abroad' | 
   return isAshore ? null : 'sea';
 }
 
-function edgesOf(ring: LatLng[]): Segment[] {
-  return segmentsOf([...ring, ...ring.slice(0, 1)]);
-}
-
 /** A point is inside a ring when a ray going east from it crosses an odd number of edges. */
 function encloses(ring: LatLng[], { lat, lng }: LatLng): boolean {
-  const crossed = edgesOf(ring).filter(
-    ([a, b]) =>
-      a.lat > lat !== b.lat > lat &&
-      lng < a.lng + ((lat - a.lat) / (b.lat - a.lat)) * (b.lng - a.lng),
-  );
-  return crossed.length % 2 === 1;
+  let isInside = false;
+  let a = ring.at(-1);
+  for (const b of ring) {
+    const crosses =
+      a && a.lat > lat !== b.lat > lat &&
+      lng < a.lng + ((lat - a.lat) / (b.lat - a.lat)) * (b.lng - a.lng);
+    if (crosses) isInside = !isInside;
+    a = b;
+  }
+  return isInside;
 }
 
 function isNearCoast(island: LatLng[], point: LatLng): boolean {
-  return edgesOf(island).some(
+  return segmentsOf([...island, ...island.slice(0, 1)]).some(
     (edge) => metresBetween(point, nearestOnSegment(point, edge)) <= COAST_TOLERANCE_METRES,
   );
 }

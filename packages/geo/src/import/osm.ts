@@ -101,10 +101,10 @@ class OsmReader {
       if (!point || !this.region.contains(point)) {
         runs.push((run = []));
       } else if (this.barriers.has(node)) {
-        run.push({ ...point, node: this.nextDeadEnd++ });
-        runs.push((run = [{ ...point, node: this.nextDeadEnd++ }]));
+        run.push({ lat: point.lat, lng: point.lng, node: this.nextDeadEnd++ });
+        runs.push((run = [{ lat: point.lat, lng: point.lng, node: this.nextDeadEnd++ }]));
       } else {
-        run.push({ ...point, node });
+        run.push({ lat: point.lat, lng: point.lng, node });
       }
     }
     return runs.filter((points) => points.length > 1);

@@ -106,17 +106,26 @@ export class Tour {
 
   /** 2-opt, counting that a reversed run has a length of its own. */
   private reverseBestRun(): boolean {
-    let [bestGain, bestBefore, bestLast] = [MIN_GAIN, 0, 0];
-    for (let before = 0; before < this.size - 2; before++) {
-      let inside = this.hop(before, before + 1);
-      for (let last = before + 2; last < this.size; last++) {
-        inside += this.hop(last - 1, last) - this.hop(last, last - 1);
-        const ends =
-          this.hop(last, last + 1) - this.hop(before, last) - this.hop(before + 1, last + 1);
-        if (inside + ends <= bestGain) continue;
-        bestGain = inside + ends;
-        bestBefore = before;
-        bestLast = last;
+    const { size, stops, between } = this;
+    let bestGain = MIN_GAIN;
+    let bestBefore = 0;
+    let bestLast = 0;
+    for (let last = 2; last < size; last++) {
+      const end = stops[last] ?? 0;
+      const after = stops[last + 1] ?? 0;
+      let first = end;
+      let inside = between[end * size + after] ?? 0;
+      for (let before = last - 1; before >= 0; before--) {
+        const outside = stops[before] ?? 0;
+        inside += between[outside * size + first] ?? 0;
+        const gain = inside - (between[outside * size + end] ?? 0) - (between[first * size + after] ?? 0);
+        if (gain > bestGain) {
+          bestGain = gain;
+          bestBefore = before;
+          bestLast = last;
+        }
+        inside -= between[first * size + outside] ?? 0;
+        first = outside;
       }
     }
     if (bestLast > 0) this.reverse(bestBefore, bestLast);

@@ -10,7 +10,8 @@ import type { PackSource, Road } from './source.ts';
 export function buildPack(source: PackSource): Pack {
   const { kind, credits, land, addresses, places, sectors } = source;
   const network = buildNetwork(source.roads, source.turnRules);
-  const hash = createHash('sha256').update(JSON.stringify([PACK_VERSION, source]));
+  const hash = createHash('sha256').update(String(PACK_VERSION));
+  for (const item of Object.values(source).flat()) hash.update(JSON.stringify(item ?? null));
 
   return {
     info: { id: hash.digest('hex').slice(0, 16), kind, credits },

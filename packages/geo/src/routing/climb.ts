@@ -10,94 +10,133 @@ export interface Seed extends Cost {
   junction: number;
 }
 
-/** A junction that a climb reached, and the way back down to the seed it came from. */
-export interface Step<S> extends Seed {
-  seed: S;
-  /** The arc that leads here from `below`. */
-  arc: number;
-  below: Step<S> | null;
+/** The junctions that a climb settled, nearest first, in one array for each field. */
+export interface Climb<S> {
+  seeds: readonly S[];
+  junction: number[];
+  seconds: number[];
+  metres: number[];
+  /** The step that each was reached from, or -1 for a seed. */
+  below: number[];
+  /** The arc from the step below, or the seed's index. */
+  arc: number[];
 }
 
-/** The steps of one climb, by junction. */
-export type Climb<S> = Map<number, Step<S>>;
+/** The top of the fastest route: its step in the climb from each end. */
+export interface Summit extends Cost {
+  up: number;
+  down: number;
+}
 
 /** Dijkstra along the arcs of one of a hierarchy's two tables. */
 export class Climber {
   private readonly upward: ArcTable;
   private readonly opposite: ArcTable;
-  /** The best time to each junction. It is all infinity between climbs. */
-  private readonly best: Float64Array;
+  private readonly queue = new FlatQueue<number>();
+  /**
+   * Where each junction that the present climb has reached stands in the arrays below. These stay
+   * small enough for the processor's cache. Place 0 is for all the others.
+   */
+  private readonly placeOf: Int32Array;
+  private reached = 1;
+  private readonly junction: Int32Array;
+  private readonly seconds: Float64Array;
+  private readonly below: Int32Array;
+  private readonly row: Int32Array;
 
   constructor(upward: ArcTable, opposite: ArcTable) {
+    const { length } = upward.start;
     this.upward = upward;
     this.opposite = opposite;
-    this.best = new Float64Array(upward.start.length - 1).fill(Infinity);
+    this.placeOf = new Int32Array(length);
+    this.junction = new Int32Array(length);
+    this.seconds = new Float64Array(length).fill(Infinity, 0, 1);
+    this.below = new Int32Array(length);
+    this.row = new Int32Array(length);
   }
 
   climb<S extends Seed>(seeds: readonly S[]): Climb<S> {
-    const { upward, best } = this;
-    const settled: Climb<S> = new Map();
-    const queue = new FlatQueue<Step<S>>();
-    const reached: number[] = [];
+    const { upward, queue } = this;
+    const climb: Climb<S> = { seeds, junction: [], seconds: [], metres: [], below: [], arc: [] };
+    seeds.forEach((seed, index) => this.offer(seed.junction, seed.seconds, -1, index));
 
-    for (const seed of seeds) {
-      const { junction, seconds, metres } = seed;
-      if (!this.improve(junction, seconds)) continue;
-      queue.push({ junction, seconds, metres, seed, arc: -1, below: null }, seconds);
-    }
-    for (let step = queue.pop(); step; step = queue.pop()) {
-      if (best[step.junction] !== step.seconds) continue;
-      reached.push(step.junction);
-      if (this.isFasterFromAbove(step)) continue;
-      settled.set(step.junction, step);
-      const end = upward.start[step.junction + 1] ?? 0;
-      for (let row = upward.start[step.junction] ?? 0; row < end; row++) {
-        const junction = upward.higher[row] ?? 0;
-        const seconds = step.seconds + (upward.seconds[row] ?? 0);
-        if (!this.improve(junction, seconds)) continue;
-        const metres = step.metres + (upward.metres[row] ?? 0);
-        const arc = upward.arc[row] ?? 0;
-        queue.push({ junction, seconds, metres, seed: step.seed, arc, below: step }, seconds);
+    while (queue.length > 0) {
+      const seconds = queue.peekValue() ?? 0;
+      const place = queue.pop() ?? 0;
+      const junction = this.junction[place] ?? 0;
+      if (this.seconds[place] !== seconds || this.isFasterFromAbove(junction, seconds)) continue;
+
+      const below = this.below[place] ?? 0;
+      const via = this.row[place] ?? 0;
+      const step = climb.junction.push(junction) - 1;
+      climb.seconds.push(seconds);
+      climb.below.push(below);
+      climb.arc.push(below < 0 ? via : (upward.arc[via] ?? 0));
+      climb.metres.push(
+        below < 0 ? (seeds[via]?.metres ?? 0) : (climb.metres[below] ?? 0) + (upward.metres[via] ?? 0),
+      );
+      const end = upward.start[junction + 1] ?? 0;
+      for (let row = upward.start[junction] ?? 0; row < end; row++) {
+        this.offer(upward.higher[row] ?? 0, seconds + (upward.seconds[row] ?? 0), step, row);
       }
     }
-    for (const junction of reached) best[junction] = Infinity;
-    return settled;
+    while (this.reached > 1) this.placeOf[this.junction[--this.reached] ?? 0] = 0;
+    return climb;
   }
 
-  private improve(junction: number, seconds: number): boolean {
-    const isBetter = seconds < (this.best[junction] ?? 0);
-    if (isBetter) this.best[junction] = seconds;
-    return isBetter;
+  /** Where one of this climber's climbs meets each of the opposite climber's. */
+  summits(outward: Climb<unknown>, inwards: readonly Climb<unknown>[]): Summit[] {
+    const { placeOf } = this;
+    outward.junction.forEach((junction, step) => (placeOf[junction] = step + 1));
+    const summits = inwards.map(({ junction, seconds, metres }) => {
+      let fastest = Infinity;
+      let up = -1;
+      let down = -1;
+      for (let step = 0; step < junction.length && (seconds[step] ?? 0) < fastest; step++) {
+        const other = (placeOf[junction[step] ?? 0] ?? 0) - 1;
+        if (other < 0) continue;
+        const total = (outward.seconds[other] ?? 0) + (seconds[step] ?? 0);
+        if (total >= fastest) continue;
+        fastest = total;
+        up = other;
+        down = step;
+      }
+      return { seconds: fastest, metres: (outward.metres[up] ?? 0) + (metres[down] ?? 0), up, down };
+    });
+    for (const junction of outward.junction) placeOf[junction] = 0;
+    return summits;
   }
 
-  /** Such a step is on no fastest route, so the climb need not go on from it. */
-  private isFasterFromAbove({ junction, seconds }: Seed): boolean {
-    const { opposite, best } = this;
+  private offer(junction: number, seconds: number, below: number, row: number): void {
+    let place = this.placeOf[junction] ?? 0;
+    if (seconds >= (this.seconds[place] ?? 0)) return;
+    if (place === 0) {
+      place = this.placeOf[junction] = this.reached++;
+      this.junction[place] = junction;
+    }
+    this.seconds[place] = seconds;
+    this.below[place] = below;
+    this.row[place] = row;
+    this.queue.push(place, seconds);
+  }
+
+  /** Such a junction is on no fastest route, so the climb need not go on from it. */
+  private isFasterFromAbove(junction: number, seconds: number): boolean {
+    const { opposite, placeOf } = this;
     const end = opposite.start[junction + 1] ?? 0;
     for (let row = opposite.start[junction] ?? 0; row < end; row++) {
-      const above = best[opposite.higher[row] ?? 0] ?? Infinity;
+      const above = this.seconds[placeOf[opposite.higher[row] ?? 0] ?? 0] ?? Infinity;
       if (above + (opposite.seconds[row] ?? 0) < seconds) return true;
     }
     return false;
   }
 }
 
-/** The two steps at the top of the fastest route, from a climb at each of its ends. */
-export function summit<S>(outward: Climb<S>, inward: Climb<S>): [Step<S>, Step<S>] | null {
-  let fastest: [Step<S>, Step<S>] | null = null;
-  let seconds = Infinity;
-  for (const up of outward.values()) {
-    const down = inward.get(up.junction);
-    if (!down || up.seconds + down.seconds >= seconds) continue;
-    seconds = up.seconds + down.seconds;
-    fastest = [up, down];
-  }
-  return fastest;
-}
-
-/** The arcs from a step down to its seed. */
-export function arcsBelow<S>(step: Step<S>): number[] {
+/** The arcs from a step down to its seed, and that seed. */
+export function descend<S>(climb: Climb<S>, step: number): { arcs: number[]; seed: S } {
   const arcs: number[] = [];
-  for (let here = step; here.below; here = here.below) arcs.push(here.arc);
-  return arcs;
+  for (let here = step; here >= 0; here = climb.below[here] ?? -1) arcs.push(climb.arc[here] ?? 0);
+  const seed = climb.seeds[arcs.pop() ?? -1];
+  if (!seed) throw new Error('Two junctions of one network cannot reach each other.');
+  return { arcs, seed };
 }

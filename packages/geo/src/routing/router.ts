@@ -2,7 +2,7 @@ import { isSamePoint, metresBetween, type LatLng } from '@hantar/core';
 import type { Pack } from '../pack/pack.ts';
 import { pointAt } from '../pack/roads.ts';
 import { ACCESS_RULES, type AccessRules } from './access.ts';
-import { arcsBelow, Climber, summit, type Climb, type Cost, type Seed } from './climb.ts';
+import { Climber, descend, type Climb, type Cost, type Seed, type Summit } from './climb.ts';
 import { arcOf, unpack } from './hierarchy.ts';
 import { linkAt, secondsToDrive } from './network.ts';
 import { createSnapper, type Snap, type Snapper } from './snap.ts';
@@ -26,6 +26,11 @@ export interface Route extends Cost {
   /** The points between the two stops. Worked out on demand: a matrix needs few of its lines. */
   via(): LatLng[];
 }
+
+const DIRECTIONS = [
+  { backwards: false, behind: 'from', ahead: 'to' },
+  { backwards: true, behind: 'to', ahead: 'from' },
+] as const;
 
 /** Finds the fastest routes on a pack's roads. */
 export class Router {
@@ -52,23 +57,19 @@ export class Router {
 
   waypoint(point: LatLng): Waypoint {
     const snaps = this.snap(point);
-    const arcs = snaps.flatMap((snap) =>
-      (snap.link.oneWay ? [false] : [false, true]).map((backwards) => ({
-        snap,
-        backwards,
-        arc: arcOf({ link: snap.linkIndex, backwards }),
-      })),
-    );
-    const exits = arcs.map(({ snap, backwards, arc }) => {
-      const gate = this.gate(snap, backwards ? 'from' : 'to');
-      return { ...gate, junction: this.turns.endOf(arc, gate.junction) };
-    });
-    const entries = arcs.flatMap(({ snap, backwards, arc }) => {
-      const gate = this.gate(snap, backwards ? 'to' : 'from');
-      return this.turns
-        .startsOf(arc, gate.junction)
-        .map(({ junction, seconds }) => ({ ...gate, junction, seconds: gate.seconds + seconds }));
-    });
+    const exits: Gate[] = [];
+    const entries: Gate[] = [];
+    for (const snap of snaps) {
+      const { link, linkIndex } = snap;
+      for (const { backwards, behind, ahead } of DIRECTIONS) {
+        if (backwards && link.oneWay) continue;
+        const arc = arcOf({ link: linkIndex, backwards });
+        exits.push(this.gate(snap, ahead, this.turns.endOf(arc, link[ahead]), 0));
+        for (const turn of this.turns.startsOf(arc, link[behind])) {
+          entries.push(this.gate(snap, behind, turn.junction, turn.seconds));
+        }
+      }
+    }
     return {
       point,
       snaps,
@@ -78,33 +79,45 @@ export class Router {
   }
 
   route(from: Waypoint, to: Waypoint): Route {
-    if (isSamePoint(from.point, to.point)) return { seconds: 0, metres: 0, via: () => [] };
-    const routes = [this.throughJunctions(from, to), ...this.direct(from.point, to.point)];
+    const overTheTop = this.outward
+      .summits(from.outward, [to.inward])
+      .map((top): Route => ({ ...top, via: () => this.pointsOver(top, from, to) }));
+    return [...overTheTop, ...this.shortWays(from, to)].reduce(faster);
+  }
+
+  /** What `route` would give for each stop, at a fraction of the work. */
+  costs(from: Waypoint, stops: readonly Waypoint[]): Cost[] {
+    return this.outward
+      .summits(from.outward, stops.map((to) => to.inward))
+      .map((top, i) => this.shortWays(from, stops[i] ?? from).reduce<Cost>(faster, top));
+  }
+
+  /** The routes that pass no junction. */
+  private shortWays(from: Waypoint, to: Waypoint): Route[] {
+    if (isSamePoint(from.point, to.point)) return [{ seconds: 0, metres: 0, via: noPoints }];
+    const routes = this.direct(from.point, to.point);
     for (const start of from.snaps) {
       for (const end of to.snaps) {
         if (isOnward(start, end)) routes.push(this.alongLink(start, end));
       }
     }
-    return routes.reduce((a, b) => (b.seconds < a.seconds ? b : a));
+    return routes;
   }
 
-  private throughJunctions(from: Waypoint, to: Waypoint): Route {
-    const top = summit(from.outward, to.inward);
-    if (!top) throw new Error('Two junctions of one network cannot reach each other.');
-    const [up, down] = top;
-    const via = (): LatLng[] => {
-      const points = this.pointsToJunction(up.seed);
-      const arcs = [...arcsBelow(up).reverse(), ...arcsBelow(down)];
-      for (const { link, backwards } of unpack(this.pack.hierarchy, arcs)) {
-        const { firstPoint, lastPoint } = linkAt(this.pack.network, link);
-        const run = this.pointsOf(firstPoint, lastPoint);
-        points.pop();
-        points.push(...(backwards ? run.reverse() : run));
+  private pointsOver(top: Summit, from: Waypoint, to: Waypoint): LatLng[] {
+    const { hierarchy, network, roads } = this.pack;
+    const up = descend(from.outward, top.up);
+    const down = descend(to.inward, top.down);
+    const points = this.pointsToJunction(up.seed);
+    for (const { link, backwards } of unpack(hierarchy, [...up.arcs.reverse(), ...down.arcs])) {
+      const first = network.firstPoint[link] ?? 0;
+      const last = network.lastPoint[link] ?? 0;
+      for (let i = 1; i <= last - first; i++) {
+        points.push(pointAt(roads, backwards ? last - i : first + i));
       }
-      points.pop();
-      return points.concat(this.pointsToJunction(down.seed).reverse());
-    };
-    return { ...total(up, down), via };
+    }
+    points.pop();
+    return points.concat(this.pointsToJunction(down.seed).reverse());
   }
 
   private alongLink(start: Snap, end: Snap): Route {
@@ -120,13 +133,13 @@ export class Router {
 
   private direct(from: LatLng, to: LatLng): Route[] {
     const metres = metresBetween(from, to);
-    return metres > this.rules.directMetres ? [] : [{ ...this.offRoad(metres), via: () => [] }];
+    return metres > this.rules.directMetres ? [] : [{ ...this.offRoad(metres), via: noPoints }];
   }
 
-  private gate(snap: Snap, end: Gate['end']): Gate {
+  private gate(snap: Snap, end: Gate['end'], junction: number, turnSeconds: number): Gate {
     const onLink = portion(snap.link, end === 'from' ? snap.share : 1 - snap.share);
     const { seconds, metres } = total(this.offRoad(snap.gapMetres), onLink);
-    return { junction: snap.link[end], seconds, metres, snap, end };
+    return { junction, seconds: seconds + turnSeconds, metres, snap, end };
   }
 
   private offRoad(straightMetres: number): Cost {
@@ -154,6 +167,14 @@ export class Router {
 function isOnward(start: Snap, end: Snap): boolean {
   const isSameLink = start.linkIndex === end.linkIndex;
   return isSameLink && (!start.link.oneWay || start.share <= end.share);
+}
+
+function noPoints(): LatLng[] {
+  return [];
+}
+
+function faster<T extends Cost>(a: T, b: T): T {
+  return b.seconds < a.seconds ? b : a;
 }
 
 function total(a: Cost, b: Cost): Cost {

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createGeo, loadGeo } from '../load.ts';
 import { ROAD_CLASSES, type Road } from '../pack/source.ts';
 import { at, packOf, street } from '../testing/grid.ts';
-import { Climber, summit } from './climb.ts';
+import { Climber } from './climb.ts';
 import { linkAt } from './network.ts';
 
 const geoOf = (...roads: Road[]) => createGeo(packOf(roads));
@@ -106,8 +106,8 @@ describe('on random street grids', () => {
         const seed = (junction: number) => [{ junction, seconds: 0, metres: 0 }];
         const wrong = junctions.flatMap((a) =>
           junctions.filter((b) => {
-            const [up, down] = summit(outward.climb(seed(a)), inward.climb(seed(b)))!;
-            return Math.abs(up.seconds + down.seconds - best[a]![b]!) > 1e-6;
+            const [summit] = outward.summits(outward.climb(seed(a)), [inward.climb(seed(b))]);
+            return Math.abs(summit.seconds - best[a]![b]!) > 1e-6;
           }),
         );
         expect(wrong).toEqual([]);

@@ -67,14 +67,7 @@ function boundsOf(roads: PackedRoads, link: Link): [number, number, number, numb
 
 function project(stop: LatLng, roads: PackedRoads, network: Network, linkIndex: number): Snap {
   const link = linkAt(network, linkIndex);
-  const nearest: Snap = {
-    link,
-    linkIndex,
-    point: stop,
-    afterPoint: 0,
-    share: 0,
-    gapMetres: Infinity,
-  };
+  const nearest: Snap = { link, linkIndex, point: stop, afterPoint: 0, share: 0, gapMetres: Infinity };
   let metres = 0;
   for (let afterPoint = link.firstPoint; afterPoint < link.lastPoint; afterPoint++) {
     const a = pointAt(roads, afterPoint);
@@ -82,8 +75,10 @@ function project(stop: LatLng, roads: PackedRoads, network: Network, linkIndex: 
     const point = nearestOnSegment(stop, [a, b]);
     const gapMetres = metresBetween(stop, point);
     if (gapMetres < nearest.gapMetres) {
-      const share = link.metres && Math.min(1, (metres + metresBetween(a, point)) / link.metres);
-      Object.assign(nearest, { point, afterPoint, share, gapMetres });
+      nearest.point = point;
+      nearest.afterPoint = afterPoint;
+      nearest.share = link.metres && Math.min(1, (metres + metresBetween(a, point)) / link.metres);
+      nearest.gapMetres = gapMetres;
     }
     metres += metresBetween(a, b);
   }
