@@ -1,27 +1,33 @@
-// Starts today's demo on the data that release 0.1.0 left, with that release's own replies beside it.
+// Starts today's demo on the data that each release left, with that release's own replies beside it.
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { api, DAY, HOUR, sandboxApi } from '@hantar/core';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestDemo, TEST_PASSWORD, TestCustomer } from './index.ts';
-import { customers, orders, recipientLink } from '../releases/0.1.0/replies.json';
 
-const savedData = join(import.meta.dirname, '../releases/0.1.0');
-const demo = await startTestDemo({ savedData, frozenClock: true });
+const MIGRATIONS = join(import.meta.dirname, '../../../apps/server/migrations');
+
+describe.each([
+  ['0.1.0', '0000_initial.sql'],
+  ['0.2.0', '0001_accounts_chat_operations.sql'],
+])('on the data of %s', (release, migration) => {
+const savedData = join(import.meta.dirname, '../releases', release);
+const read = (name) => readFileSync(join(savedData, name), 'utf8');
+const { customers, orders, recipientLink } = JSON.parse(read('replies.json'));
+
+let demo, aisha, mei;
+beforeAll(async () => {
+  demo = await startTestDemo({ savedData, frozenClock: true });
+  [aisha, mei] = [customers.aisha, customers.mei].map(
+    ({ token, replies }) => new TestCustomer(demo.url, { token, user: replies['/me'] }),
+  );
+});
 afterAll(() => demo.close());
 
-const signedInAs = ({ token, replies }) =>
-  new TestCustomer(demo.url, { token, user: replies['/me'] });
-const aisha = signedInAs(customers.aisha);
-const mei = signedInAs(customers.mei);
-
-test('the released migration is unchanged', async () => {
-  const migration = join(import.meta.dirname, '../../../apps/server/migrations/0000_initial.sql');
-  const hash = createHash('sha256')
-    .update(await readFile(migration))
-    .digest('hex');
-  expect(await readFile(join(savedData, 'database.sql'), 'utf8')).toContain(`(1, '${hash}',`);
+test('the released migration is unchanged', () => {
+  const hash = createHash('sha256').update(readFileSync(join(MIGRATIONS, migration))).digest('hex');
+  expect(read('database.sql')).toContain(`, '${hash}',`);
 });
 
 test('old sessions get every field that the release gave them', async () => {
@@ -73,4 +79,5 @@ test('what the release began can be finished, and its timers fire', async () => 
   expect((await demo.call(sandboxApi.books)).refundedCents).toBe(
     refunded.reduce((sum, { totalCents }) => sum + totalCents, 0),
   );
+});
 });
