@@ -91,10 +91,17 @@ export function startDemo(options: DemoOptions): Promise<Demo> {
   });
 }
 
+const FULL_MAP_HINT =
+  'Its map is a small one. For every address and road, run `npm run geo:import` (or `hantar geo:import`).';
+
 /** Runs the demo on this process's settings until it is told to stop. */
 export function runDemo(webRoot?: string): Promise<void> {
   return runUntilStopped(
     () => startDemo({ environment: process.env, webRoot }),
-    'This is a demo: no real money. Ctrl-C stops it.',
+    ({ server }) =>
+      [
+        'This is a demo: no real money. Ctrl-C stops it.',
+        ...(server.services.geo.info.kind === 'starter' ? [FULL_MAP_HINT] : []),
+      ].join('\n'),
   );
 }

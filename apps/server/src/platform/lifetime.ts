@@ -34,7 +34,7 @@ export async function startInOrder<T>(
 }
 
 /** The life of a process: says where it runs or why it cannot, and closes on SIGINT or SIGTERM. */
-export async function runUntilStopped(start: () => Promise<Running>, note: string): Promise<void> {
+export async function runUntilStopped<T extends Running>(start: () => Promise<T>, noteOn: (running: T) => string): Promise<void> {
   try {
     const running = await start();
     let closing: Promise<void> | undefined;
@@ -44,7 +44,7 @@ export async function runUntilStopped(start: () => Promise<Running>, note: strin
         setTimeout(() => process.exit(1), CLOSING_LIMIT);
       });
     }
-    console.log(`\nHantar is running at ${running.url}\n${note}`);
+    console.log(`\nHantar is running at ${running.url}\n${noteOn(running)}`);
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     console.error(error.message);
