@@ -18,6 +18,8 @@ import { refusalFor } from './errors.ts';
 import { limitRequests } from './rate-limit.ts';
 import { setSecurityHeaders } from './security-headers.ts';
 
+/** In bytes. Up to here, compressing takes less time than handing the work to another thread. */
+const COMPRESSED_AT_ONCE = 32_768;
 const BODY_LIMIT = 128 * 1024;
 const SOCKET_EVENT_LIMIT = 16 * 1024;
 /** For a request to arrive whole. A proof photo on a poor connection is the slowest. */
@@ -102,7 +104,7 @@ export async function createHttpApp({ config, clock, log }: HttpParts): Promise<
     maxAge: 7200,
   });
   // Routes ask for it one by one, since files and map tiles are kept compressed.
-  await app.register(compress, { global: false, encodings: ['gzip'] });
+  await app.register(compress, { global: false, encodings: ['gzip'], syncThreshold: COMPRESSED_AT_ONCE });
   await limitRequests(app, config);
   await app.register(websocket, {
     options: { maxPayload: SOCKET_EVENT_LIMIT },
