@@ -41,6 +41,7 @@ export * from './loyalty/referral.ts';
 export * from './loyalty/scratch-cards.ts';
 export * from './loyalty/tiers.ts';
 export * from './loyalty/vouchers.ts';
+export * from './map-style.ts';
 export * from './money.ts';
 export * from './orders/news.ts';
 export * from './orders/phase.ts';

@@ -36,7 +36,8 @@ function encloses(ring: LatLng[], { lat, lng }: LatLng): boolean {
   let a = ring.at(-1);
   for (const b of ring) {
     const crosses =
-      a && a.lat > lat !== b.lat > lat &&
+      a &&
+      a.lat > lat !== b.lat > lat &&
       lng < a.lng + ((lat - a.lat) / (b.lat - a.lat)) * (b.lng - a.lng);
     if (crosses) isInside = !isInside;
     a = b;

@@ -78,7 +78,7 @@ describe('without a Google key', () => {
     show(<TripMap stops={[ORCHARD, ...drops]} />);
 
     expect(screen.getAllByTestId(/^stop-marker/)).toHaveLength(2);
-    expect(screen.getByLabelText(/^Drop-off 5;.*Drop-off 24;/)).toHaveTextContent('5 +23');
+    expect(screen.getByLabelText(/^Drop-off 5;.*Drop-off 24;/)).toHaveTextContent('24 stops');
   });
 
   test('dragging the map east moves the pin west, and zooming leaves it', () => {

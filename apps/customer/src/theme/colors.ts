@@ -1,3 +1,5 @@
+import { GROUND_COLORS, type GroundColors } from '@hantar/core';
+
 export type Tone = 'neutral' | 'red' | 'orange' | 'green' | 'amber' | 'blue';
 
 export interface ToneColors {
@@ -11,12 +13,7 @@ export interface ToneColors {
   border: string;
 }
 
-export interface MapColors {
-  land: string;
-  water: string;
-  expressway: string;
-  mainRoad: string;
-  street: string;
+export interface MapColors extends GroundColors {
   /** The route while a delivery is being booked. */
   plannedRoute: string;
   /** The part of a live route that is still ahead. */
@@ -121,11 +118,7 @@ export const lightColors: Colors = {
     border: '#93C5FD',
   },
   map: {
-    land: '#EDEFF1',
-    water: '#CFE2F0',
-    expressway: '#F8D9A8',
-    mainRoad: '#FFFFFF',
-    street: '#FBFCFC',
+    ...GROUND_COLORS.light,
     plannedRoute: '#D62828',
     route: '#1F2937',
     casing: '#FFFFFF',
@@ -203,11 +196,7 @@ export const darkColors: Colors = {
     border: '#1E40AF',
   },
   map: {
-    land: '#1D1F23',
-    water: '#0E1A26',
-    expressway: '#5C4B2E',
-    mainRoad: '#3A3D44',
-    street: '#2A2D32',
+    ...GROUND_COLORS.dark,
     plannedRoute: '#F87171',
     route: '#F4F4F5',
     casing: '#111111',

@@ -34,7 +34,10 @@ export async function startInOrder<T>(
 }
 
 /** The life of a process: says where it runs or why it cannot, and closes on SIGINT or SIGTERM. */
-export async function runUntilStopped<T extends Running>(start: () => Promise<T>, noteOn: (running: T) => string): Promise<void> {
+export async function runUntilStopped<T extends Running>(
+  start: () => Promise<T>,
+  noteOn: (running: T) => string,
+): Promise<void> {
   try {
     const running = await start();
     let closing: Promise<void> | undefined;

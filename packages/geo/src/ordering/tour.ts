@@ -118,7 +118,8 @@ export class Tour {
       for (let before = last - 1; before >= 0; before--) {
         const outside = stops[before] ?? 0;
         inside += between[outside * size + first] ?? 0;
-        const gain = inside - (between[outside * size + end] ?? 0) - (between[first * size + after] ?? 0);
+        const gain =
+          inside - (between[outside * size + end] ?? 0) - (between[first * size + after] ?? 0);
         if (gain > bestGain) {
           bestGain = gain;
           bestBefore = before;

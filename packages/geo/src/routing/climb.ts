@@ -73,7 +73,9 @@ export class Climber {
       climb.below.push(below);
       climb.arc.push(below < 0 ? via : (upward.arc[via] ?? 0));
       climb.metres.push(
-        below < 0 ? (seeds[via]?.metres ?? 0) : (climb.metres[below] ?? 0) + (upward.metres[via] ?? 0),
+        below < 0
+          ? (seeds[via]?.metres ?? 0)
+          : (climb.metres[below] ?? 0) + (upward.metres[via] ?? 0),
       );
       const end = upward.start[junction + 1] ?? 0;
       for (let row = upward.start[junction] ?? 0; row < end; row++) {
@@ -101,7 +103,12 @@ export class Climber {
         up = other;
         down = step;
       }
-      return { seconds: fastest, metres: (outward.metres[up] ?? 0) + (metres[down] ?? 0), up, down };
+      return {
+        seconds: fastest,
+        metres: (outward.metres[up] ?? 0) + (metres[down] ?? 0),
+        up,
+        down,
+      };
     });
     for (const junction of outward.junction) placeOf[junction] = 0;
     return summits;

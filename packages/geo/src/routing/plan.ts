@@ -17,7 +17,9 @@ export async function planTrip(
   if (optimise) {
     const costs = stops.map((from) => router.costs(from, stops));
     const metres = costs.map((row) => row.map((cost) => Math.round(cost.metres)));
-    const seconds = costs.map((row) => row.map((cost) => HANDOVER_SECONDS + Math.round(cost.seconds)));
+    const seconds = costs.map((row) =>
+      row.map((cost) => HANDOVER_SECONDS + Math.round(cost.seconds)),
+    );
     order = bestDropOrder(metres, { seconds, windows, keepLast });
     await yieldToEvents();
   }

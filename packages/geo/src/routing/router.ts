@@ -88,7 +88,10 @@ export class Router {
   /** What `route` would give for each stop, at a fraction of the work. */
   costs(from: Waypoint, stops: readonly Waypoint[]): Cost[] {
     return this.outward
-      .summits(from.outward, stops.map((to) => to.inward))
+      .summits(
+        from.outward,
+        stops.map((to) => to.inward),
+      )
       .map((top, i) => this.shortWays(from, stops[i] ?? from).reduce<Cost>(faster, top));
   }
 

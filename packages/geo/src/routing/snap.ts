@@ -67,7 +67,14 @@ function boundsOf(roads: PackedRoads, link: Link): [number, number, number, numb
 
 function project(stop: LatLng, roads: PackedRoads, network: Network, linkIndex: number): Snap {
   const link = linkAt(network, linkIndex);
-  const nearest: Snap = { link, linkIndex, point: stop, afterPoint: 0, share: 0, gapMetres: Infinity };
+  const nearest: Snap = {
+    link,
+    linkIndex,
+    point: stop,
+    afterPoint: 0,
+    share: 0,
+    gapMetres: Infinity,
+  };
   let metres = 0;
   for (let afterPoint = link.firstPoint; afterPoint < link.lastPoint; afterPoint++) {
     const a = pointAt(roads, afterPoint);

@@ -5,10 +5,15 @@ import { makeStyles, radius, useTheme, type Tone } from '../../theme/index.ts';
 import { Text } from '../../ui/index.ts';
 import { stopLook } from '../stop-look.ts';
 import { MARKER_LAYERS } from './layers.ts';
-import { groupStops, isFinished, type MapStop, type StopGroup } from './stop-groups.ts';
-
-const SIZE = 28;
-const WIDTH_PER_CHARACTER = 6.5;
+import {
+  groupStops,
+  isFinished,
+  MARKER_SIZE,
+  textOf,
+  widthOf,
+  type MapStop,
+  type StopGroup,
+} from './stop-groups.ts';
 
 export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElement[] {
   const zoom = useMapZoom();
@@ -20,19 +25,18 @@ export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElem
 function StopMarker({ group }: { group: StopGroup }): ReactElement {
   const styles = useStyles();
   const { fill, onFill } = useTheme().colors[toneOf(group)];
-  const text = textOf(group);
   return (
     <MapMarker
       at={group.stop}
-      width={Math.max(SIZE, 14 + text.length * WIDTH_PER_CHARACTER)}
-      height={SIZE}
+      width={widthOf(group)}
+      height={MARKER_SIZE}
       layer={isFinished(group.stop) ? MARKER_LAYERS.finishedStop : MARKER_LAYERS.stop}
       label={group.name}
       testID={`stop-marker-${group.seq}`}
     >
       <View style={[styles.pin, { backgroundColor: fill }]}>
         <Text variant="smallStrong" color={onFill} allowFontScaling={false} selectable={false}>
-          {text}
+          {textOf(group)}
         </Text>
       </View>
     </MapMarker>
@@ -41,12 +45,6 @@ function StopMarker({ group }: { group: StopGroup }): ReactElement {
 
 function toneOf({ seq, stop }: StopGroup): Tone {
   return stopLook(seq, stop.status).tone;
-}
-
-/** "3 +2" for a stop that covers two more. */
-function textOf({ seq, stop, others }: StopGroup): string {
-  const own = stopLook(seq, stop.status).text;
-  return others > 0 ? `${own} +${others}` : own;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

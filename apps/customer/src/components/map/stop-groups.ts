@@ -1,4 +1,5 @@
 import { stopName, toPixel, type LatLng, type Pixel, type Stop } from '@hantar/core';
+import { stopLook } from '../stop-look.ts';
 
 export interface MapStop extends LatLng {
   /** The address, for the marker's accessible name. */
@@ -14,8 +15,19 @@ export interface StopGroup {
   name: string;
 }
 
-/** Markers nearer than this hide each other's numbers. */
-const OVERLAP = { across: 22, acrossFromGroup: 38, down: 22 };
+export const MARKER_SIZE = 28;
+const WIDTH_PER_CHARACTER = 6.5;
+/** Markers that overlap by more than this hide each other's text. */
+const MAX_OVERLAP = 6;
+
+/** A stop's own mark, or a count that cannot be taken for one. */
+export function textOf({ seq, stop, others }: StopGroup): string {
+  return others > 0 ? `${others + 1} stops` : stopLook(seq, stop.status).text;
+}
+
+export function widthOf(group: StopGroup): number {
+  return Math.max(MARKER_SIZE, 14 + textOf(group).length * WIDTH_PER_CHARACTER);
+}
 
 export function isFinished({ status }: MapStop): boolean {
   return status === 'done' || status === 'failed';
@@ -44,8 +56,8 @@ export function groupStops(stops: readonly MapStop[], zoom: number): StopGroup[]
 }
 
 function overlap(a: StopGroup & Pixel, b: StopGroup & Pixel): boolean {
-  const across = a.others + b.others > 0 ? OVERLAP.acrossFromGroup : OVERLAP.across;
-  return Math.abs(a.x - b.x) < across && Math.abs(a.y - b.y) < OVERLAP.down;
+  const across = (widthOf(a) + widthOf(b)) / 2 - MAX_OVERLAP;
+  return Math.abs(a.x - b.x) < across && Math.abs(a.y - b.y) < MARKER_SIZE - MAX_OVERLAP;
 }
 
 /** A failed stop must not hide under a delivered one. */

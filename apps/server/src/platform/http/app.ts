@@ -104,7 +104,11 @@ export async function createHttpApp({ config, clock, log }: HttpParts): Promise<
     maxAge: 7200,
   });
   // Routes ask for it one by one, since files and map tiles are kept compressed.
-  await app.register(compress, { global: false, encodings: ['gzip'], syncThreshold: COMPRESSED_AT_ONCE });
+  await app.register(compress, {
+    global: false,
+    encodings: ['gzip'],
+    syncThreshold: COMPRESSED_AT_ONCE,
+  });
   await limitRequests(app, config);
   await app.register(websocket, {
     options: { maxPayload: SOCKET_EVENT_LIMIT },

@@ -1,10 +1,11 @@
 import {
+  GROUND_COLORS,
   TILE_PIXELS,
-  TILE_UNITS,
+  tileSvg,
   toPixel,
   type LatLng,
   type Pixel,
-  type RoadGrade,
+  type GroundColors,
   html,
   type Html,
 } from '@hantar/core';
@@ -17,14 +18,20 @@ const REACH = 0.88;
 /** Nearest first. The last holds any two points on the island. */
 export const ZOOMS = [14, 13, 12, 11, 10, 9] as const;
 
-const ROAD_WIDTHS: Record<RoadGrade, number> = {
-  lane: 0,
-  street: 5,
-  collector: 7,
-  main: 10,
-  ramp: 5,
-  expressway: 12,
+/** One image serves both colour schemes. */
+const BY_SCHEME: GroundColors = {
+  land: 'var(--land)',
+  water: 'var(--water)',
+  expressway: 'var(--expressway)',
+  mainRoad: 'var(--mainRoad)',
+  street: 'var(--street)',
 };
+
+function variables(colors: GroundColors): string {
+  return Object.entries(colors)
+    .map(([name, color]) => `--${name}:${color}`)
+    .join(';');
+}
 
 /** The nearest zoom that shows the driver, and where the driver is then, in percent of the map. */
 export function frame(place: LatLng, driver: LatLng): Pixel & { zoom: number } {
@@ -45,23 +52,10 @@ function tilesAcross(start: number): number[] {
 }
 
 async function drawTile(geo: Geo, z: number, x: number, y: number): Promise<Html> {
-  const { land, roads } = await geo.tile({ z, x, y });
-  const strokes = roads
-    .filter(({ grade }) => ROAD_WIDTHS[grade] > 0)
-    .map(
-      ({ grade, path }) =>
-        html`<path class="road ${grade}" stroke-width="${ROAD_WIDTHS[grade]}" d="${path}" />`,
-    );
-  // A unit of overlap hides the seams between tiles.
-  return html`<svg
-    x="${x * TILE_PIXELS}"
-    y="${y * TILE_PIXELS}"
-    width="${TILE_PIXELS + 1}"
-    height="${TILE_PIXELS + 1}"
-    viewBox="0 0 ${TILE_UNITS + 4} ${TILE_UNITS + 4}"
-  >
-    <path class="land" d="${land}" />
-    ${strokes}
+  // A pixel of overlap hides the seams between tiles.
+  const side = TILE_PIXELS + 1;
+  return html`<svg x="${x * TILE_PIXELS}" y="${y * TILE_PIXELS}" width="${side}" height="${side}">
+    ${tileSvg(await geo.tile({ z, x, y }), z, BY_SCHEME)}
   </svg>`;
 }
 
@@ -75,33 +69,8 @@ export async function drawMap(geo: Geo, place: LatLng, zoom: number): Promise<Ht
   );
   return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SIDE} ${SIDE}">
     <style>
-      :root {
-        background: #cfe2f0;
-        --land: #edeff1;
-        --road: #fff;
-        --fast: #f8d9a8;
-      }
-      @media (prefers-color-scheme: dark) {
-        :root {
-          background: #101c28;
-          --land: #1c1f24;
-          --road: #363b44;
-          --fast: #574a33;
-        }
-      }
-      .land {
-        fill: var(--land);
-      }
-      .road {
-        fill: none;
-        stroke: var(--road);
-        stroke-linecap: round;
-        stroke-linejoin: round;
-      }
-      .ramp,
-      .expressway {
-        stroke: var(--fast);
-      }
+      :root { ${variables(GROUND_COLORS.light)} }
+      @media (prefers-color-scheme: dark) { :root { ${variables(GROUND_COLORS.dark)} } }
     </style>
     <g transform="translate(${-left} ${-top})">${tiles}</g>
   </svg>`;

@@ -1,6 +1,5 @@
-import { TILE_PIXELS, TILE_UNITS, type MapTile } from '@hantar/core';
+import { roadStrokes, TILE_PIXELS, TILE_UNITS, type MapTile } from '@hantar/core';
 import type { MapColors } from '../../../theme/index.ts';
-import { roadStrokes } from '../tile-style.ts';
 
 /** One more than a tile, as in leaflet.css. */
 const CANVAS_PIXELS = TILE_PIXELS + 1;

@@ -1,12 +1,11 @@
-import { TILE_UNITS, type MapTile } from '@hantar/core';
+import { tileSvg, type MapTile } from '@hantar/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Svg, { SvgXml, Text } from 'react-native-svg';
 import { useTheme } from '../../../theme/index.ts';
 import type { Camera } from '../camera.ts';
 import type { SurfaceProps } from '../engine.ts';
 import { LABEL_FONTS, placeLabels } from '../labels.ts';
-import { roadStrokes } from '../tile-style.ts';
 import { useTilesInView } from '../tiles.ts';
 
 interface BaseMapProps extends Pick<SurfaceProps, 'viewport' | 'keepClear'> {
@@ -51,21 +50,5 @@ export const BaseMap = memo(function BaseMap({ pack, camera, viewport, keepClear
 
 function Tile({ tile, zoom, size }: { tile: MapTile; zoom: number; size: number }): ReactElement {
   const colors = useTheme().colors.map;
-  return (
-    <Svg width={size} height={size} viewBox={`0 0 ${TILE_UNITS} ${TILE_UNITS}`}>
-      <Rect width={TILE_UNITS} height={TILE_UNITS} fill={colors.water} />
-      <Path d={tile.land} fill={colors.land} />
-      {roadStrokes(tile, zoom, colors).map(({ path, color, width }, index) => (
-        <Path
-          key={index}
-          d={path}
-          fill="none"
-          stroke={color}
-          strokeWidth={width}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
-    </Svg>
-  );
+  return <SvgXml xml={tileSvg(tile, zoom, colors).text} width={size} height={size} />;
 }
