@@ -92,6 +92,10 @@ test('a message that waited until the order ended says that it was not sent', as
   await write(page, 'Too late');
   await customer.call(api.orders.cancel, { params: { id } });
   await context.setOffline(false);
+  await expect(page.getByText('Your message was not sent.')).toBeVisible();
+  await page.goto(`/orders/${id}`);
+  await expect(page.getByText('1 message to the driver could not be sent.')).toBeVisible();
+  await page.getByRole('button', { name: 'View' }).click();
   await expect(messages(page, 'You')).toContainText(['Not sent. This order has ended.']);
 
   await page.getByRole('button', { name: 'Ask support' }).click();

@@ -180,6 +180,10 @@ test('the last snapshot shows on a start with no server, and no map', async ({
   );
   await page.reload();
   await expect(page.getByTestId('offline-banner')).toBeVisible();
+  const banner = await page.getByTestId('offline-banner').boundingBox();
+  expect(banner.y, 'in the sheet, clear of the map').toBeGreaterThan(
+    (await headline(page).boundingBox()).y,
+  );
   await expect(headline(page)).toHaveText('Drop-off 1 in 1 min');
   await expect(page.getByTestId('driver-card')).toBeVisible();
   await expect(page.getByTestId('stop-progress-1')).toContainText('Toa Payoh Central');

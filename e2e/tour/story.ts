@@ -27,6 +27,7 @@ const LONG_STOPS = [STOPS.orchard, STOPS.toaPayoh, STOPS.serangoon, STOPS.angMoK
   (stop, seq) => ({
     ...stop,
     line: LONG_LINES[seq],
+    needsPin: seq === 1 || undefined,
     unit: '#B2-1234',
     contactName: 'Nur Khairunnisa binte Muhammad Shahrizal',
     note: 'Ring the bell twice, then leave it with the guard at the second gantry.',
@@ -81,6 +82,7 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
   return {
     delivered: delivered.id,
     underWay: underWay.id,
+    refundedPayment: cancelled.paymentId,
     quote: (await call(api.quotes.create, { body: trip(LONG_TRIP) })).id,
     scratchCard: (await call(api.scratchCards.list, { query: {} })).items[0].id,
     referralCode,

@@ -33,7 +33,13 @@ export function visitorsTour({ referralCode, resetToken }: Story): Visit[] {
   ];
 }
 
-export function customersTour({ delivered, underWay, quote, scratchCard }: Story): Visit[] {
+export function customersTour({
+  delivered,
+  underWay,
+  refundedPayment,
+  quote,
+  scratchCard,
+}: Story): Visit[] {
   return [
     { name: 'Home birthday', shows: /^Happy birthday/ },
     { name: 'Home referral', press: ['Later'], shows: /sent a first parcel/ },
@@ -41,6 +47,8 @@ export function customersTour({ delivered, underWay, quote, scratchCard }: Story
     { name: 'Notifications', path: '/notifications', shows: 'Driver on the way' },
 
     { name: 'Orders', path: '/orders', press: [/^Past/], shows: 'Cancelled' },
+    { name: 'Statement', path: '/statement', shows: /R-\d+/ },
+    { name: 'PaymentDetail', path: `/payments/${refundedPayment}`, shows: 'Received' },
     { name: 'Receipt', path: `/orders/${delivered}/receipt`, shows: /^R-\d+/ },
     { name: 'OrderDetail', path: `/orders/${delivered}`, shows: 'Timeline' },
 

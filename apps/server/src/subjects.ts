@@ -2,6 +2,7 @@ import { accountsSubject } from './customers/accounts/index.ts';
 import { addressesSubject } from './customers/addresses/index.ts';
 import { appLinksSubject } from './views/app-links/index.ts';
 import { birthdaysSubject } from './loyalty/birthdays/index.ts';
+import { bookkeepingSubject } from './views/bookkeeping/index.ts';
 import { chatSubject } from './delivery/chat/index.ts';
 import { identitiesSubject } from './customers/identities/index.ts';
 import { legalSubject } from './views/legal/index.ts';
@@ -40,6 +41,7 @@ export const SUBJECTS: readonly Subject[] = [
   dispatchSubject,
   trackingSubject,
   recipientSubject,
+  bookkeepingSubject,
   identitiesSubject,
   rewardsSubject,
   referralsSubject,

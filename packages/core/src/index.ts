@@ -4,6 +4,7 @@ export * from './contract/accounts.ts';
 export * from './contract/addresses.ts';
 export * from './contract/api.ts';
 export * from './contract/birthday.ts';
+export * from './contract/bookkeeping.ts';
 export * from './contract/chat.ts';
 export * from './contract/dispatch.ts';
 export * from './contract/endpoint.ts';

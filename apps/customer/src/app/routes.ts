@@ -33,6 +33,7 @@ export type Routes = {
 
   // Payment
   Payment: { quoteId?: string; orderId?: string };
+  PaymentDetail: { paymentId: string };
   PaymentMethods: undefined;
 
   // Tracking
@@ -45,7 +46,9 @@ export type Routes = {
 
   // Orders
   OrderDetail: { orderId: string };
-  Receipt: { orderId: string };
+  /** All of an order's receipts, or the one with this number. */
+  Receipt: { orderId: string; number?: string };
+  Statement: undefined;
 
   // Notifications
   Notifications: undefined;

@@ -14,6 +14,8 @@ import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
 import { ChatScreen } from '../features/chat/ChatScreen.tsx';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
+import { StatementScreen } from '../features/orders/StatementScreen.tsx';
+import { PaymentDetailScreen } from '../features/payment/PaymentDetailScreen.tsx';
 import { ReceiptScreen } from '../features/payment/receipt/ReceiptScreen.tsx';
 import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
 import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
@@ -83,6 +85,7 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
 
   // Payment
   Payment: signedIn('pay', 'Payment', PaymentScreen),
+  PaymentDetail: signedIn('payments/:paymentId', 'Your payment', PaymentDetailScreen),
   PaymentMethods: signedIn('profile/cards', 'Payment methods', PaymentMethodsScreen),
 
   // Tracking
@@ -95,6 +98,7 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   // Orders
   OrderDetail: signedIn('orders/:orderId', 'Order', OrderDetailScreen),
   Receipt: signedIn('orders/:orderId/receipt', 'Receipt', ReceiptScreen),
+  Statement: signedIn('statement', 'Monthly total', StatementScreen),
 
   // Notifications
   Notifications: signedIn('notifications', 'Notifications', NotificationsScreen),

@@ -28,6 +28,8 @@ export function orderTitle({ vehicle, stops }: Order | Quote): string {
 }
 
 export function OrderCard({ order, onPress, children }: OrderCardProps): ReactElement {
+  // What a change gave back is already off the price.
+  const refunds = order.refunds.filter((it) => it.reason !== 'change' || it.status !== 'done');
   return (
     <Card onPress={onPress} testID={`order-${order.id}`}>
       <Row stacks justify="space-between">
@@ -38,7 +40,7 @@ export function OrderCard({ order, onPress, children }: OrderCardProps): ReactEl
         <Icon icon={MapPin} size={iconSize.inline} tone="red" />
         <TripLine stops={order.stops} />
       </Row>
-      {refundStates(order.refunds).map((refund) => (
+      {refundStates(refunds).map((refund) => (
         <Text
           key={refund.status}
           variant="label"

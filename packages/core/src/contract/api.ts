@@ -1,6 +1,7 @@
 import { authApi } from './accounts.ts';
 import { addressesApi } from './addresses.ts';
 import { birthdayApi } from './birthday.ts';
+import { bookkeepingApi } from './bookkeeping.ts';
 import { chatApi } from './chat.ts';
 import { estimatesApi } from './estimates.ts';
 import { mapApi } from './map.ts';
@@ -22,6 +23,7 @@ export const api = {
   addresses: addressesApi,
   auth: authApi,
   birthday: birthdayApi,
+  bookkeeping: bookkeepingApi,
   cards: cardsApi,
   celebrations: celebrationsApi,
   chat: chatApi,

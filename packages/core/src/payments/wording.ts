@@ -1,4 +1,4 @@
-import type { Card, Payment, PaymentMethod, Refund } from '../contract/payments.ts';
+import type { Card, IssuedReceipt, Payment, PaymentMethod, Refund } from '../contract/payments.ts';
 import { formatMoney } from '../money.ts';
 
 export const METHOD_NAMES: Record<PaymentMethod, string> = {
@@ -20,7 +20,7 @@ export function cardName({ brand, last4 }: Card): string {
 }
 
 /** How an order was paid. One with no payment was covered by its voucher. */
-export function paymentName(payment: Payment | null): string {
+export function paymentName(payment: Pick<Payment, 'method' | 'card'> | null): string {
   if (!payment) return 'Voucher';
   const { method, card } = payment;
   return method === 'card' && card ? cardName(card) : METHOD_NAMES[method];
@@ -34,6 +34,13 @@ export const WHY_UNWANTED: Partial<Record<Refund['reason'], string>> = {
   wrong_amount: 'was not the amount due, so it did not pay for the order',
   change_lapsed: 'arrived after your change had lapsed, so the change was not made',
 };
+
+/** What a receipt is for, as its heading and a month's list both put it. */
+export function receiptSubject({ kind, reason }: Pick<IssuedReceipt, 'kind' | 'reason'>): string {
+  if (kind === 'refund') return reason === 'change' ? 'Refund for a change' : 'Refund';
+  if (reason === 'booking') return 'Parcel delivery';
+  return reason === 'change' ? 'Change to a delivery' : 'Payment not used';
+}
 
 export type RefundState = Pick<Refund, 'status' | 'amountCents'>;
 

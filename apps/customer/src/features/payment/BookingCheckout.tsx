@@ -1,11 +1,12 @@
-import { api, type Order, type Quote } from '@hantar/core';
-import type { ReactElement } from 'react';
+import { api, type Billing, type Order, type Quote } from '@hantar/core';
+import { useState, type ReactElement } from 'react';
 import { orderTitle } from '../../components/OrderCard.tsx';
 import { TripLine } from '../../components/TripLine.tsx';
 import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
-import { storeOrder } from '../../services/data/orders.ts';
+import { storeOrder, useRecentOrders } from '../../services/data/orders.ts';
 import { call } from '../../services/server/api.ts';
 import { Card, IconBadge, Row, Stack, Text } from '../../ui/index.ts';
+import { BillingRow } from './BillingRow.tsx';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { Checkout } from './Checkout.tsx';
 import { EarlierOrderNotice } from './EarlierOrderNotice.tsx';
@@ -26,11 +27,25 @@ export function BookingCheckout(props: BookingCheckoutProps): ReactElement {
   const { order, trip, leftMs, isBookingStep, onOrdered, onRequote } = props;
   const quoteId = order?.quoteId ?? trip.id;
 
+  const [typed, setTyped] = useState<Billing>();
+  const companyName = useRecentOrders().data?.items[0]?.billing.companyName;
+  const billing = order?.billing ?? typed ?? { companyName };
+
+  async function book(chosen: Billing): Promise<Order> {
+    const booked = await call(api.orders.create, { body: { quoteId, billing: chosen } });
+    storeOrder(booked);
+    onOrdered(booked);
+    return booked;
+  }
+
   async function place(): Promise<string | null> {
-    const placed = order ?? (await call(api.orders.create, { body: { quoteId } }));
-    storeOrder(placed);
-    onOrdered(placed);
-    return placed.status === 'pending_payment' ? placed.id : null;
+    const { id, status } = order ?? (await book(billing));
+    return status === 'pending_payment' ? id : null;
+  }
+
+  async function saveBilling(chosen: Billing): Promise<void> {
+    if (order) await book(chosen);
+    else setTyped(chosen);
   }
 
   return (
@@ -56,6 +71,7 @@ export function BookingCheckout(props: BookingCheckoutProps): ReactElement {
         </>
       }
     >
+      <BillingRow billing={billing} onSave={saveBilling} />
       {order && <CancelOrderButton order={order} />}
     </Checkout>
   );

@@ -1,6 +1,6 @@
 import { api, formatMoney, paymentName, type Order } from '@hantar/core';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { messageOf } from '../../services/server/failures.ts';
 import { storeOrder } from '../../services/data/orders.ts';
 import { useApi, useApiMutation } from '../../services/data/queries.ts';
@@ -42,13 +42,15 @@ export function CancelOrderDialog({ order, onClose }: CancelOrderDialogProps): R
     >
       <Card variant="inset" gap="sm">
         {!data && <Text variant="caption">Working out your refund…</Text>}
-        {data?.payment && (
-          <>
-            <SummaryLine label="Refund" value={formatMoney(data.amountCents)} tone="green" />
-            <SummaryLine label="Goes back to" value={paymentName(data.payment)} />
-          </>
+        {data?.shares.map(({ payment, amountCents }) => (
+          <Fragment key={payment.id}>
+            <SummaryLine label="Refund" value={formatMoney(amountCents)} tone="green" />
+            <SummaryLine label="Goes back to" value={paymentName(payment)} />
+          </Fragment>
+        ))}
+        {data?.shares.length === 0 && (
+          <Text variant="caption">No money has reached us. Any that does is refunded.</Text>
         )}
-        {data?.payment === null && <Text variant="caption">You have not been charged.</Text>}
         {data?.returnsVoucher && <Text variant="caption">Your voucher comes back to you.</Text>}
       </Card>
     </Dialog>

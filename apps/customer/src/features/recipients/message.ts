@@ -8,6 +8,7 @@ interface Delivery {
   url: string;
   dueAt: number | null;
   isDelivered: boolean;
+  hasPin: boolean;
 }
 
 /** Never "tomorrow", which goes wrong when a message is read the next morning. */
@@ -17,9 +18,10 @@ function dayOf(instant: number, now: number): string {
 }
 
 /** "From Siti: Saturday, about 11:20 am. Follow your delivery: https://…" */
-export function messageFor({ senderName, url, dueAt, isDelivered }: Delivery, now: number): string {
+export function messageFor(delivery: Delivery, now: number): string {
+  const { senderName, url, dueAt, isDelivered, hasPin } = delivery;
   const from = `From ${senderName}:`;
   if (isDelivered) return `${from} your parcel has been delivered. See it here: ${url}`;
   const when = dueAt ? `${dayOf(dueAt, now)}, about ${formatTime(dueAt)}` : 'a parcel is coming';
-  return `${from} ${when}. Follow your delivery: ${url}`;
+  return `${from} ${when}. Follow your delivery${hasPin ? ', and get your PIN' : ''}: ${url}`;
 }

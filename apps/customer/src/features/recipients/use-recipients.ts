@@ -24,8 +24,14 @@ export function useRecipients(order: Order, { senderName, items }: RecipientLink
     const isDelivered = stop.status === 'done';
     if (!link || (!isDelivered && stopOutcome(stop, order.status))) return [];
 
-    const due = silentSince ? null : dueAt(stop);
-    const message = messageFor({ senderName, url: link.url, dueAt: due, isDelivered }, serverNow());
+    const delivery = {
+      senderName,
+      url: link.url,
+      dueAt: silentSince ? null : dueAt(stop),
+      isDelivered,
+      hasPin: stop.pin !== null,
+    };
+    const message = messageFor(delivery, serverNow());
     return [stop, ...(stop.mergedContacts ?? [])].map(({ contactName, contactPhone }, index) => ({
       key: `${stop.id} ${index}`,
       stop,

@@ -1,12 +1,21 @@
-import { VEHICLE_NAMES, type Driver } from '@hantar/core';
+import { formatPhone, VEHICLE_NAMES, type Driver } from '@hantar/core';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsDemo } from '../../services/data/meta.ts';
+import { openDialler } from '../../services/device/contact.ts';
 import { makeStyles, radius, space } from '../../theme/index.ts';
-import { Avatar, Card, ListRow, Text } from '../../ui/index.ts';
+import { Avatar, Card, ListRow, RoundButton, Row, showToast, Text } from '../../ui/index.ts';
+
+function dial(phone: string): void {
+  openDialler(phone).catch(() =>
+    showToast({ message: `Call the driver on ${formatPhone(phone)}.` }),
+  );
+}
 
 export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const styles = useStyles();
+  const { phone } = driver;
   const pace = useIsDemo() ? ' · sped up' : '';
   return (
     <Card padding="md" testID="driver-card">
@@ -15,9 +24,14 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
         caption={VEHICLE_NAMES[driver.vehicle] + pace}
         leading={<Avatar name={driver.name} />}
         trailing={
-          <View style={styles.plate}>
-            <Text variant="control">{driver.plate}</Text>
-          </View>
+          <Row gap="sm">
+            <View style={styles.plate}>
+              <Text variant="control">{driver.plate}</Text>
+            </View>
+            {phone ? (
+              <RoundButton icon={Phone} label="Call the driver" onPress={() => dial(phone)} />
+            ) : null}
+          </Row>
         }
       />
     </Card>

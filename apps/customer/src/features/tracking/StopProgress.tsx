@@ -10,11 +10,12 @@ import {
   type OrderStatus,
   type Stop,
 } from '@hantar/core';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
-import { sizes } from '../../theme/index.ts';
-import { Row, Stack, Text } from '../../ui/index.ts';
+import { sizes, space } from '../../theme/index.ts';
+import { Pill, Row, Stack, Text } from '../../ui/index.ts';
 import { ProofPhoto } from './ProofPhoto.tsx';
 import { useLiveDriver, type LiveDriver } from './use-live-driver.ts';
 import { whenOf } from './when.ts';
@@ -44,10 +45,11 @@ function joined(parts: (string | null | undefined | false)[], separator: string)
 }
 
 function outcomeOf(stop: Stop, orderStatus: OrderStatus): string | null {
-  const { finishedAt, failureReason } = stop;
+  const { finishedAt, failureReason, receivedBy } = stop;
   const outcome = stopOutcome(stop, orderStatus);
   if (!outcome || !finishedAt) return outcome;
-  return joined([`${outcome} ${whenOf(finishedAt)}`, failureReason], ': ');
+  const when = `${outcome} ${whenOf(finishedAt)}`;
+  return receivedBy ? `${when}, received by ${receivedBy}` : joined([when, failureReason], ': ');
 }
 
 /** Who is there and when they asked for. In full, also their numbers and what the driver was told. */
@@ -83,6 +85,9 @@ function StopRow({ stop, orderStatus, inFull }: StopRowProps): ReactElement {
               {line}
             </Text>
           ))}
+          {stop.pin && !outcome && (
+            <Pill icon={KeyRound} label={`PIN ${stop.pin}`} style={styles.pin} />
+          )}
           {outcome && (
             <Text variant="smallStrong" tone={stop.status === 'done' ? 'green' : 'amber'}>
               {outcome}
@@ -127,5 +132,6 @@ export function StopProgress({ order, inFull = false }: StopProgressProps): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.target },
+  pin: { alignSelf: 'flex-start', marginTop: space.xs },
   time: { flexShrink: 0 },
 });

@@ -10,7 +10,7 @@ import { onEvent } from '../server/socket.ts';
 const TOPIC_PATHS: Record<Topic, string[]> = {
   me: ['/me', '/addresses'],
   orders: ['/orders'],
-  payments: ['/payments'],
+  payments: ['/payments', '/statements'],
   rewards: ['/me', '/rewards', '/points', '/vouchers'],
   notifications: ['/notifications'],
   chat: ['/threads'],

@@ -18,7 +18,7 @@ const KEPT_OFFLINE: Endpoint[] = [
   api.orders.get,
   api.orders.list,
   api.orders.route,
-  api.payments.receipt,
+  api.payments.receipts,
   api.referrals.status,
   api.rewards.list,
   api.tracking.snapshot,

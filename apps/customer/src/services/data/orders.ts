@@ -16,6 +16,7 @@ import {
 import { useApi, usePagedApi, type PagedResult } from './queries.ts';
 
 const RECENT_ORDERS = 10;
+const LISTS = [api.orders.list, api.bookkeeping.search];
 
 /**
  * The one copy of each order that screens show: the newest that any reply or event has carried.
@@ -31,9 +32,12 @@ function hear(orders: readonly Order[]): void {
     .map((order) => replaceEqualDeep(book[order.id], order))
     .filter((order) => order !== book[order.id]);
   if (news.length > 0) useOrderBook.setState(Object.fromEntries(news.map((it) => [it.id, it])));
+  if (news.some(({ id, revision }) => revision > (book[id]?.revision ?? revision))) {
+    refresh(api.orders.route, api.tracking.snapshot, api.tracking.links);
+  }
 }
 
-queryClient.setQueryDefaults(endpointKey(api.orders.route), { staleTime: 'static' });
+queryClient.setQueryDefaults(endpointKey(api.orders.route), { staleTime: Infinity });
 
 onUserChange(() => useOrderBook.setState({}, true));
 
@@ -41,15 +45,15 @@ queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || event.action.type !== 'success') return;
   const { queryKey, state } = event.query;
   if (isKeyOf(api.orders.get, queryKey)) hear([state.data as Order]);
-  if (isKeyOf(api.orders.list, queryKey)) hear(itemsIn(state.data as CachedList<Order>));
+  if (LISTS.some((list) => isKeyOf(list, queryKey))) hear(itemsIn(state.data as CachedList<Order>));
 });
 
 /** Takes in an order that the socket or a change brought, and keeps it for offline use. */
 export function storeOrder(order: Order): void {
   hear([order]);
   setCached(api.orders.get, { params: { id: order.id } }, newestCopyOf(order));
-  // Only the server knows which lists the order now belongs to, and what cancelling would return.
-  refresh(api.orders.list, api.payments.refundPreview);
+  // Only the server knows which lists the order now belongs to, and what money has moved.
+  refresh(api.orders.list, api.payments.refundPreview, api.payments.receipts);
 }
 
 function newestCopyOf(order: Order, book = useOrderBook.getState()): Order {
@@ -79,6 +83,11 @@ export type OrderList = Omit<PagedResult<Order>, 'data'> & { data: Order[] | und
 /** A list of orders, newest first and kept live. */
 export function useOrderList(query: InputOf<typeof api.orders.list>['query']): OrderList {
   const list = usePagedApi(api.orders.list, { query });
+  return { ...list, data: useNewestCopies(list.data) };
+}
+
+export function useOrderSearch(q: string): OrderList {
+  const list = usePagedApi(api.bookkeeping.search, { query: { q } });
   return { ...list, data: useNewestCopies(list.data) };
 }
 

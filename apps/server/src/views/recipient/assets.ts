@@ -17,6 +17,9 @@ footer { font-size: 12px; }
 .when { font-size: 18px; font-weight: 600; color: var(--text); }
 dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; align-items: baseline; padding: 16px;
   border: 1px solid var(--soft); border-radius: 12px; }
+#pin { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 16px;
+  border: 2px solid var(--text); border-radius: 12px; }
+#pin strong { flex: none; font-size: 30px; letter-spacing: 4px; font-variant-numeric: tabular-nums; }
 dt { color: var(--quiet); white-space: nowrap; }
 dd { font-weight: 600; }
 .stale { color: var(--stale); font-weight: 600; }

@@ -75,6 +75,10 @@ export function recipientPage(view: RecipientView, token: string, credits: strin
     <ol id="steps" data-live aria-hidden="true" ${hiddenUnless(steps > 0)}>
       ${stepItems}
     </ol>
+    <div id="pin" data-live ${hiddenUnless(view.pin !== null)}>
+      <p>Give the driver this PIN when you get your parcel</p>
+      <strong>${view.pin}</strong>
+    </div>
     <dl id="facts" data-live>
       <dt>From</dt>
       <dd>${view.senderName}</dd>

@@ -122,6 +122,19 @@ describe('a recipient link', () => {
     expect(page).not.toContain('Rahmah');
   });
 
+  it('shows its own PIN and no other, until the parcel is handed over', async () => {
+    const customer = await demo.signUp();
+    const order = await customer.bookPaid({
+      stops: [orchard, { ...toaPayoh, needsPin: true }, serangoon],
+    });
+    const { items } = await customer.call(api.tracking.links, { params: order });
+    const pins = () =>
+      Promise.all(items.map(async ({ url }) => /<strong>(\d+)/.exec(await read(url))?.[1]));
+    expect(await pins()).toEqual([order.stops[1].pin, undefined]);
+    await demo.drive(order.id, 'completed');
+    expect(await pins()).toEqual([undefined, undefined]);
+  });
+
   it('remembers once whom it was shared with, and only for its own sender and contacts', async () => {
     const { customer, id } = await sharedOrder();
     const { id: stopId, contactPhone } = (await customer.order(id)).stops[2];

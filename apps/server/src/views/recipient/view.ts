@@ -29,6 +29,7 @@ export interface RecipientView {
   secondsAway: number | null;
   silentSince: number | null;
   driver: LatLng | null;
+  pin: string | null;
   hasProof: boolean;
 }
 
@@ -48,7 +49,7 @@ export function mayShowProof(stop: Pick<Stop, 'proofPhotoUrl' | 'mergedContacts'
 
 function stageOf({ order, stop }: Delivery): Stage {
   if (stop.status === 'done' || stop.status === 'failed') return stop.status;
-  if (order.endedAt) return order.timeline.at(-1)?.move === 'lose_driver' ? 'failed' : 'called_off';
+  if (order.endedAt) return 'called_off';
   if (stop.status === 'arrived') return 'arrived';
   const next = nextStop(order.stops);
   if (next?.seq === 0) return 'booked';
@@ -80,6 +81,7 @@ export function recipientView(delivery: Delivery, now: Date): RecipientView {
     secondsAway: live?.seconds ?? null,
     silentSince: isAwaited ? silentSince(order, fix, now) : null,
     driver: fix && mayShowDriver(delivery, fix) ? { lat: fix.lat, lng: fix.lng } : null,
+    pin: isAwaited ? stop.pin : null,
     hasProof: mayShowProof(stop),
   };
 }

@@ -2,10 +2,10 @@ import { Fragment, type ReactElement } from 'react';
 import { BrandMark, Card, Divider, ListRow, Stack, SummaryLine, Text } from '../../../ui/index.ts';
 import type { ReceiptWording } from './wording.ts';
 
-export function ReceiptPaper({ operatorName, sections }: ReceiptWording): ReactElement {
+export function ReceiptPaper({ operatorName, subject, sections }: ReceiptWording): ReactElement {
   return (
     <Card gap="lg">
-      <ListRow leading={<BrandMark size={40} />} title={operatorName} caption="Parcel delivery" />
+      <ListRow leading={<BrandMark size={40} />} title={operatorName} caption={subject} />
       {sections.map(({ title, lines, isWordy }) => (
         <Fragment key={title}>
           <Divider />

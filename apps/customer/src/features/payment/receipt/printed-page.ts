@@ -15,12 +15,20 @@ function sectionOf({ title, lines }: ReceiptSection): Html {
     </table>`;
 }
 
+function receiptOf({ title, operatorName, subject, sections }: ReceiptWording): Html {
+  return html`<article>
+    <h1>${operatorName}</h1>
+    <p>${title}: ${subject}</p>
+    ${sections.map(sectionOf)}
+  </article>`;
+}
+
 /** The title names the PDF that a browser saves. */
-export function printedPage({ title, operatorName, sections }: ReceiptWording): Html {
+export function printedPage(receipts: ReceiptWording[]): Html {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
-      <title>${title}</title>
+      <title>${receipts.map(({ title }) => title).join(', ')}</title>
       <style>
         body {
           max-width: 36em;
@@ -28,6 +36,9 @@ export function printedPage({ title, operatorName, sections }: ReceiptWording): 
           font:
             11pt system-ui,
             sans-serif;
+        }
+        article + article {
+          break-before: page;
         }
         h1 {
           margin: 0;
@@ -61,8 +72,6 @@ export function printedPage({ title, operatorName, sections }: ReceiptWording): 
           color: inherit;
         }
       </style>
-      <h1>${operatorName}</h1>
-      <p>${title}</p>
-      ${sections.map(sectionOf)}
+      ${receipts.map(receiptOf)}
     </html>`;
 }

@@ -7,16 +7,21 @@ import {
   ORDER_TYPE_NAMES,
   paymentName,
   priceLines,
-  REFUND_STATUS_NAMES,
+  receiptSubject,
   stopName,
   VEHICLE_NAMES,
-  type Order,
-  type Receipt,
+  type IssuedReceipt,
 } from '@hantar/core';
+
+interface Line {
+  label: string;
+  value: string;
+  total?: boolean;
+}
 
 export interface ReceiptSection {
   title: string;
-  lines: { label: string; value: string; total?: boolean }[];
+  lines: Line[];
   /** Its values are long, such as addresses. */
   isWordy?: boolean;
 }
@@ -24,58 +29,74 @@ export interface ReceiptSection {
 export interface ReceiptWording {
   title: string;
   operatorName: string;
+  subject: string;
   sections: ReceiptSection[];
 }
 
+function linesOf(values: Record<string, string | null | undefined>): Line[] {
+  return Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
+}
+
+function chargesOf({ trip, reason }: IssuedReceipt): Line[] {
+  if (!trip) return [];
+  return [
+    ...priceLines(trip.price, trip.type)
+      .filter(({ applies }) => applies)
+      .map(({ label, amount }) => ({ label, value: amount })),
+    ...linesOf({ 'New price': reason === 'change' ? formatMoney(trip.price.totalCents) : null }),
+  ];
+}
+
+function totalName({ kind, reason }: IssuedReceipt): string {
+  if (kind === 'refund') return 'Refund';
+  return reason === 'change' ? 'Difference' : 'Total';
+}
+
 /** What a receipt says, for the screen and the printed page alike. */
-export function receiptWording(
-  order: Order,
-  receipt: Receipt,
-  customerName: string | undefined,
-): ReceiptWording {
-  const { number, issuedAt, operatorName, gst } = receipt;
-  const charges = priceLines(order.price, order.type).filter(({ applies }) => applies);
+export function receiptWording(receipt: IssuedReceipt): ReceiptWording {
+  const { number, kind, issuedAt, operatorName, gst, billing, trip } = receipt;
   const sections = [
     {
       title: 'Details',
-      lines: [
-        { label: 'Receipt number', value: number },
-        { label: 'Date', value: `${formatDate(issuedAt)}, ${formatTime(issuedAt)}` },
-        ...(customerName ? [{ label: 'Customer', value: customerName }] : []),
-        { label: 'Order', value: formatCode(order.reference) },
-        {
-          label: 'Service',
-          value: `${VEHICLE_NAMES[order.vehicle]} · ${ORDER_TYPE_NAMES[order.type]}`,
-        },
-        ...(gst ? [{ label: 'GST registration', value: gst.registration }] : []),
-      ],
+      lines: linesOf({
+        'Receipt number': number,
+        Date: `${formatDate(issuedAt)}, ${formatTime(issuedAt)}`,
+        Order: formatCode(receipt.orderReference),
+        Service: trip && `${VEHICLE_NAMES[trip.vehicle]} · ${ORDER_TYPE_NAMES[trip.type]}`,
+        'GST registration': gst?.registration,
+      }),
     },
     {
-      title: 'Price',
+      title: 'Amount',
       lines: [
-        ...charges.map(({ label, amount }) => ({ label, value: amount })),
-        { label: 'Total', value: formatTotal(order.totalCents), total: true },
+        ...chargesOf(receipt),
+        { label: totalName(receipt), value: formatTotal(receipt.amountCents), total: true },
         ...(gst ? [{ label: `Includes ${gst.percent}% GST`, value: formatMoney(gst.cents) }] : []),
+        {
+          label: kind === 'refund' ? 'Goes back to' : 'Paid with',
+          value: paymentName(receipt.paidWith),
+        },
       ],
     },
     {
-      title: 'Payment',
-      lines: [
-        { label: 'Paid with', value: paymentName(order.payment) },
-        ...order.refunds.map(({ status, createdAt, amountCents }) => ({
-          label: `${REFUND_STATUS_NAMES[status]}, ${formatDate(createdAt)}`,
-          value: formatMoney(-amountCents),
-        })),
-      ],
+      title: 'Issued to',
+      isWordy: true,
+      lines: linesOf({
+        Company: billing.companyName,
+        Customer: receipt.customerName,
+        'Your reference': billing.reference,
+      }),
     },
     {
       title: 'Route',
       isWordy: true,
-      lines: order.stops.map(({ seq, line, unit }) => ({
-        label: stopName(seq),
-        value: unit ? `${line}, ${unit}` : line,
-      })),
+      lines: trip?.route.map((value, seq) => ({ label: stopName(seq), value })) ?? [],
     },
   ];
-  return { title: `Receipt ${number}`, operatorName, sections };
+  return {
+    title: `Receipt ${number}`,
+    operatorName,
+    subject: receiptSubject(receipt),
+    sections: sections.filter(({ lines }) => lines.length > 0),
+  };
 }
