@@ -51,6 +51,7 @@ ALTER TABLE "orders" ADD COLUMN "parcels" jsonb DEFAULT '[]'::jsonb NOT NULL;-->
 ALTER TABLE "orders" ADD COLUMN "billing" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "revision" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "driver_phone" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "is_paused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "stops" ADD COLUMN "pin" text;--> statement-breakpoint
 ALTER TABLE "stops" ADD COLUMN "wrong_pins" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "stops" ADD COLUMN "received_by" text;--> statement-breakpoint
@@ -70,6 +71,9 @@ ALTER TABLE "link_shares" ADD CONSTRAINT "link_shares_stop_id_stops_id_fk" FOREI
 CREATE INDEX "issued_receipts_order_id_index" ON "issued_receipts" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "issued_receipts_user_id_issued_at_index" ON "issued_receipts" USING btree ("user_id","issued_at");--> statement-breakpoint
 CREATE INDEX "order_changes_order_id_index" ON "order_changes" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "messages_sent_at_index" ON "messages" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_series_index" ON "notifications" USING btree ("series") WHERE "notifications"."series" is not null;--> statement-breakpoint
+CREATE INDEX "orders_reference_index" ON "orders" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "scratch_cards_user_id_index" ON "scratch_cards" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vouchers_unreminded_index" ON "vouchers" USING btree ("expires_at") WHERE "vouchers"."order_id" is null and not "vouchers"."was_reminded";

@@ -141,6 +141,26 @@ export const ordersApi = {
   },
 } as const satisfies Endpoints;
 
+const pausedOutcomeSchema = z.enum(['resume', 'delivered', 'cancel']);
+export type PausedOutcome = z.infer<typeof pausedOutcomeSchema>;
+
 export const supportOrdersApi = {
   get: { ...ordersApi.get, path: '/partner/support/orders/:id', access: 'support' },
+  paused: {
+    method: 'GET',
+    path: '/partner/support/paused-orders',
+    access: 'support',
+    summary: 'The orders that were open in a restored backup and are still in doubt, newest first',
+    query: pageQuery,
+    reply: pageOf(orderSchema),
+  },
+  settlePaused: {
+    method: 'POST',
+    path: '/partner/support/paused-orders/:id',
+    access: 'support',
+    summary: 'Let a paused order go on, record that it was delivered, or cancel and refund it',
+    params: idParams,
+    body: z.object({ outcome: pausedOutcomeSchema }),
+    reply: orderSchema,
+  },
 } as const satisfies Endpoints;

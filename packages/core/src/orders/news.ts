@@ -10,7 +10,14 @@ import { tabOf } from './tabs.ts';
 
 /** A change of status, or something that the customer should hear of between two of them. */
 export type Happening =
-  OrderMove | 'start_search' | 'reach_pickup' | 'finish_drop' | 'change' | 'lapse_change';
+  | OrderMove
+  | 'start_search'
+  | 'reach_pickup'
+  | 'finish_drop'
+  | 'change'
+  | 'lapse_change'
+  | 'pause'
+  | 'resume';
 
 /** An order as the happening leaves it. */
 export interface NewsFacts {
@@ -84,6 +91,14 @@ const WORDING: Record<Happening, (order: NewsFacts, now: Instant) => Wording> = 
   lapse_change: () => ({
     title: 'Change not made',
     rest: 'goes on as it was, because your change was not paid for while it could be made.',
+  }),
+  pause: () => ({
+    title: 'We are checking your order',
+    rest: 'may be out of date after a fault on our side. It is paused, and support will put it right.',
+  }),
+  resume: () => ({
+    title: 'Your order is going ahead',
+    rest: 'has been checked, and is no longer paused.',
   }),
   cancel: (order) => ({ title: 'Order cancelled', rest: `is cancelled.${refundNote(order)}` }),
   find_no_driver: (order) => ({

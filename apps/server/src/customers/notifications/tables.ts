@@ -21,6 +21,7 @@ export const notifications = pgTable(
   },
   (table) => [
     index().on(table.userId, table.position),
+    index().on(table.createdAt),
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`not ${table.read}`),

@@ -33,6 +33,7 @@ export const messages = pgTable(
     ),
     index().on(table.userId, table.threadId, table.position),
     index().on(table.userId, table.sentAt),
+    index().on(table.sentAt),
     index('messages_unread_index')
       .on(table.userId, table.threadId)
       .where(sql`not ${table.read}`),

@@ -8,7 +8,7 @@ import {
   type PageQuery,
   type Vehicle,
 } from '@hantar/core';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, not } from 'drizzle-orm';
 import { getOrder, getStops, IS_HELD } from '../../ordering/orders/store.ts';
 import { orders, type OrderRow, type StopRow } from '../../ordering/orders/tables.ts';
 import { after } from '../../platform/clock.ts';
@@ -83,6 +83,7 @@ export async function listOffers({ db, clock }: Services, vehicle?: Vehicle): Pr
     .where(
       and(
         eq(orders.status, 'searching'),
+        not(orders.isPaused),
         lte(orders.matchingStartsAt, now),
         gt(orders.matchingStartsAt, after(now, -SEARCH_LIMIT)),
         vehicle && eq(orders.vehicle, vehicle),

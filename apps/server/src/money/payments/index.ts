@@ -1,5 +1,5 @@
 import { api, supportPaymentsApi } from '@hantar/core';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { newestFirst } from '../../platform/database/paging.ts';
 import type { Subject } from '../../platform/services.ts';
 import { forgetCardsTimer, mountCards } from './cards.ts';
@@ -51,6 +51,14 @@ export const paymentsSubject: Subject = {
   timers: [forgetCardsTimer],
 
   reactions: {
+    // Receipts come more slowly than milliseconds, so this is past every number that was lost,
+    // even if the same backup has been restored before.
+    async 'database.restored'({ db, now }) {
+      await db.execute(
+        sql`select setval('receipts_position_seq', greatest(nextval('receipts_position_seq'), ${now.getTime()}))`,
+      );
+    },
+
     async 'account.deleting'(work, { user: { id: userId } }) {
       const nobody = { customerName: '', billing: {}, paidWith: null, trip: null };
       work.writes.update(issuedReceipts, { userId }, nobody);

@@ -8,7 +8,7 @@ import { readFile } from '../orders/file.ts';
 import { getOrder, type OrderKey } from '../orders/store.ts';
 import { checkAttempts, startAttempt } from './attempts.ts';
 import { reconcileTimer, statementTimer } from './reconcile.ts';
-import { refundTimer } from './refunds.ts';
+import { refundTimers } from './refunds.ts';
 import { mountSupportCalls } from './support.ts';
 import { mountWebhooks } from './webhooks.ts';
 
@@ -70,5 +70,5 @@ export const checkoutSubject: Subject = {
     mountSupportCalls(router, services);
     mountWebhooks(router.app, services);
   },
-  timers: [reconcileTimer, statementTimer, refundTimer],
+  timers: [reconcileTimer, statementTimer, ...refundTimers],
 };

@@ -2,7 +2,6 @@
 import { DAY, HOUR, MINUTE, type GatewayName, type Payout } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { GatewayFailure } from '../../money/gateways/gateway.ts';
-import { gatewaysOf } from '../../money/gateways/index.ts';
 import { gatewayNameOf, sumOf } from '../../money/payments/store.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from '../../money/payments/tables.ts';
 import { after } from '../../platform/clock.ts';
@@ -12,11 +11,12 @@ import type { Work } from '../../platform/work.ts';
 import { refundsOf } from '../orders/bills.ts';
 import { editFile } from '../orders/edit.ts';
 import type { PaymentFile } from '../orders/file.ts';
-import { reportRefund } from '../orders/money.ts';
-import { TIMER_KINDS } from '../orders/waits.ts';
+import { reportRefund, scheduleRefund } from '../orders/money.ts';
+import { REFUND_KINDS } from '../orders/waits.ts';
+import { payoutFor } from './payouts.ts';
 
 const MAX_FAILURES = 3;
-/** How long a gateway may stay silent before support is told. Idempotency keys last about a day. */
+/** How long a gateway may stay silent before support is told. */
 const PATIENCE = 12 * HOUR;
 
 interface LockedRefund {
@@ -58,7 +58,7 @@ function recordFailure(work: Work, locked: LockedRefund): void {
   refund.payoutId = null;
   const triesAgain = refund.failures < MAX_FAILURES;
   setRefundStatus(work, locked, triesAgain ? 'pending' : 'failed');
-  if (triesAgain) work.schedule(refundTimer, refund.id, after(work.now, refund.failures * MINUTE));
+  if (triesAgain) scheduleRefund(work, locked, refund.failures * MINUTE);
 }
 
 function recordPayout(work: Work, locked: LockedRefund, payout: Payout): void {
@@ -72,7 +72,7 @@ function recordPayout(work: Work, locked: LockedRefund, payout: Payout): void {
   // A payout that has been sent can still bounce, so it gets one more look.
   const age = work.now.getTime() - refund.createdAt.getTime();
   const wait = isSent ? DAY : Math.min(Math.max(age, MINUTE), HOUR);
-  work.schedule(refundTimer, refund.id, after(work.now, wait));
+  scheduleRefund(work, locked, wait);
 }
 
 /** A notice of any payout but the one under way is old news, or early news that the timer brings. */
@@ -88,38 +88,37 @@ export function settlePayout(
   });
 }
 
-function askGateway(services: Services, refund: RefundRow, payment: PaymentRow): Promise<Payout> {
-  const gateway = gatewaysOf(services)[gatewayNameOf(payment)];
-  const { id, failures, payoutId, amountCents } = refund;
-  const { chargeId } = payment;
-  if (payoutId) return gateway.getPayout(payoutId);
-  if (!chargeId) throw new Error('A payment with no charge cannot be refunded.');
-  return gateway.createPayout({ key: `${id}:${failures}`, reference: id, chargeId, amountCents });
+async function advanceRefund(services: Services, id: string): Promise<void> {
+  const [found] = await services.db
+    .select({ refund: refunds, payment: payments })
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .where(eq(refunds.id, id));
+  if (!found) return;
+  const { refund, payment } = found;
+  if (refund.status !== 'pending' && !refund.payoutId) return;
+
+  const answer = await payoutFor(services, refund, payment).catch((error: unknown) => {
+    if (error instanceof GatewayFailure) return error;
+    throw error;
+  });
+  await editRefund(services, id, (work, locked) => {
+    if (locked.refund.failures !== refund.failures) return;
+    if (!(answer instanceof GatewayFailure)) {
+      // Two refunds of one amount can find the same stray payout. The second looks again.
+      const isTaken = locked.file.refunds.some(
+        (other) => other.id !== id && other.payoutId === answer.id,
+      );
+      return isTaken ? scheduleRefund(work, locked, MINUTE) : recordPayout(work, locked, answer);
+    }
+    if (answer.isRejection && !refund.payoutId) return recordFailure(work, locked);
+    // The outcome is unknown, so it is tried again: by the timer, and at last by support.
+    if (refund.payoutId || work.now < after(refund.createdAt, PATIENCE)) throw answer;
+    setRefundStatus(work, locked, 'failed');
+  });
 }
 
-export const refundTimer: Timer = {
-  kind: TIMER_KINDS.refund,
-  async run(services, id) {
-    const [found] = await services.db
-      .select({ refund: refunds, payment: payments })
-      .from(refunds)
-      .innerJoin(payments, eq(payments.id, refunds.paymentId))
-      .where(eq(refunds.id, id));
-    if (!found) return;
-    const { refund, payment } = found;
-    if (refund.status !== 'pending' && !refund.payoutId) return;
-
-    const answer = await askGateway(services, refund, payment).catch((error: unknown) => {
-      if (error instanceof GatewayFailure) return error;
-      throw error;
-    });
-    await editRefund(services, id, (work, locked) => {
-      if (locked.refund.failures !== refund.failures) return;
-      if (!(answer instanceof GatewayFailure)) return recordPayout(work, locked, answer);
-      if (answer.isRejection && !refund.payoutId) return recordFailure(work, locked);
-      // The outcome is unknown, so the same key is tried again: by the timer, and at last by support.
-      if (refund.payoutId || work.now < after(refund.createdAt, PATIENCE)) throw answer;
-      setRefundStatus(work, locked, 'failed');
-    });
-  },
-};
+export const refundTimers = Object.values(REFUND_KINDS).map((kind): Timer => ({
+  kind,
+  run: advanceRefund,
+}));

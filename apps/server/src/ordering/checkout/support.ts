@@ -8,8 +8,8 @@ import type { Work } from '../../platform/work.ts';
 import { keptPaymentsOf, sharesOf } from '../orders/bills.ts';
 import { editOrder } from '../orders/edit.ts';
 import type { OrderFile } from '../orders/file.ts';
-import { refundOrder } from '../orders/money.ts';
-import { editRefund, refundTimer, setRefundStatus } from './refunds.ts';
+import { refundOrder, scheduleRefund } from '../orders/money.ts';
+import { editRefund, setRefundStatus } from './refunds.ts';
 
 function refundOnRequest(
   work: Work,
@@ -49,7 +49,7 @@ export function mountSupportCalls(router: Router, services: Services): void {
   router.handle(supportPaymentsApi.resolveRefund, async ({ params: { id }, body: { action } }) => {
     const refund = await editRefund(services, id, (work, locked) => {
       if (locked.refund.status !== 'failed') return undefined;
-      if (action === 'retry') work.schedule(refundTimer, id);
+      if (action === 'retry') scheduleRefund(work, locked);
       setRefundStatus(work, locked, action === 'retry' ? 'pending' : 'done');
       return locked.refund;
     });

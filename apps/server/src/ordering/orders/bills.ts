@@ -35,7 +35,8 @@ export function billOf(file: OrderFile, changeId: string | null, now: Date): Bil
     change,
     amountCents: change?.differenceCents ?? order.price.totalCents,
     payBy,
-    isOpen: isAwaited && now < payBy,
+    // Money that is found for a paused order may have come in time.
+    isOpen: isAwaited && (now < payBy || order.isPaused),
     paidBy: payments.find(({ id }) => id === (change ?? order).paymentId),
     attempts: payments.filter((payment) => payment.changeId === changeId),
   };

@@ -3,6 +3,7 @@
  * memory, and the difference is written in one statement, with its timers and notifications.
  */
 import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '@hantar/core';
 import { eq, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { payments, refunds } from '../../money/payments/tables.ts';
@@ -121,15 +122,25 @@ export function editFile<T>(
   });
 }
 
-/** Gives the file as it was saved, and what `decide` gave. It refuses if there is no such order. */
+/**
+ * Gives the file as it was saved, and what `decide` gave. It refuses if there is no such order, and
+ * refuses the customer if the order is paused.
+ */
 export async function editOrder<T>(
   services: Services,
   { id, userId }: OrderKey,
   decide: Decision<OrderFile, T>,
 ): Promise<{ file: OrderFile; result: T }> {
-  const edited = await editFile(services, { id, userId }, async (work, file) =>
-    hasOrder(file) ? { file, result: await decide(work, file) } : undefined,
-  );
+  const edited = await editFile(services, { id, userId }, async (work, file) => {
+    if (!hasOrder(file)) return undefined;
+    if (userId && file.order.isPaused) {
+      throw new Refusal(
+        'wrong_status',
+        'This order is paused while we check it after a fault on our side. Support can help.',
+      );
+    }
+    return { file, result: await decide(work, file) };
+  });
   if (!edited) throw noSuchOrder();
   return edited;
 }

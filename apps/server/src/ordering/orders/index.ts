@@ -23,7 +23,9 @@ function orderTimer(kind: string, step: Decision<OrderFile, void>): Timer {
   return {
     kind,
     run: (services, id) =>
-      editFile(services, { id }, (work, file) => (hasOrder(file) ? step(work, file) : undefined)),
+      editFile(services, { id }, (work, file) =>
+        hasOrder(file) && !file.order.isPaused ? step(work, file) : undefined,
+      ),
   };
 }
 

@@ -72,13 +72,21 @@ export function report(
   queueNews(work, customer.id, orderNews(facts, happening, work.now));
 }
 
-/** The only way that a status changes, with all that follows from it. */
 export function moveOrder(work: Work, file: OrderFile, move: OrderMove): void {
-  const { order, customer } = file;
+  const { order } = file;
   if (!canMove(order.status, move)) {
     const status = STATUS_NAMES[order.status].toLowerCase();
     throw new Refusal('wrong_status', `That cannot be done: the order’s status is “${status}”.`);
   }
+  recordMove(work, file, move);
+}
+
+/**
+ * The only way that a status changes, with all that follows from it. It is called directly only
+ * where a restore has lost the moves that led up to this one.
+ */
+export function recordMove(work: Work, file: OrderFile, move: OrderMove): void {
+  const { order, customer } = file;
   const wasPaid = order.status !== 'pending_payment';
   order.status = ORDER_MOVES[move].to;
   order.timeline = [...order.timeline, { move, at: work.now.toISOString() }];
@@ -86,7 +94,7 @@ export function moveOrder(work: Work, file: OrderFile, move: OrderMove): void {
 
   if (order.status === 'searching') beginSearch(work, file);
   if (!isUnderWay(order.status)) order.driverPhone = null;
-  if (hasEnded(order.status)) order.endedAt = work.now;
+  if (hasEnded(order.status)) Object.assign(order, { endedAt: work.now, isPaused: false });
   if (!wasPaid) giveUpOn(work, file.payments);
   const reason = REFUNDED_MOVES[move];
   report(work, file, move, wasPaid && reason ? refundOrder(work, file, { reason }) : []);
@@ -128,6 +136,7 @@ export function openOrder(
     createdAt: work.now,
     matchingStartsAt: null,
     endedAt: null,
+    isPaused: false,
   };
   const file = { order, customer, driver: null, stops: [], changes: [], payments: [], refunds: [] };
   layRoute(file, quote);
@@ -185,7 +194,7 @@ export function deleteIfUnpaid(work: Work, file: PaymentFile): void {
 
 // Finding a driver. What the driver then does is in `delivery/dispatch`.
 
-function beginSearch({ now }: Work, file: OrderFile): void {
+export function beginSearch({ now }: Work, file: OrderFile): void {
   file.order.matchingStartsAt = new Date(matchingStart(file.order.scheduledAt, now));
   file.order.driverId = null;
   file.driver = null;

@@ -2,13 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { refundNews } from '@hantar/core';
 import { queueNews } from '../../customers/notifications/notify.ts';
-import { isLiveIntent, sumOf } from '../../money/payments/store.ts';
+import { gatewayNameOf, isLiveIntent, sumOf } from '../../money/payments/store.ts';
 import type { PaymentRow, RefundRow } from '../../money/payments/tables.ts';
+import { after } from '../../platform/clock.ts';
 import type { Work } from '../../platform/work.ts';
 import { keptPaymentsOf, sharesOf } from './bills.ts';
 import type { OrderFile, PaymentFile } from './file.ts';
 import { issueReceipt } from './receipts.ts';
-import { TIMER_KINDS } from './waits.ts';
+import { REFUND_KINDS } from './waits.ts';
 
 type Purpose = Pick<
   PaymentRow,
@@ -63,6 +64,15 @@ export function reportRefund(
   if (news && !file.customer.deletedAt) queueNews(work, file.customer.id, news);
 }
 
+/** Has a refund sent, or its payout looked at, after `wait`. */
+export function scheduleRefund(
+  work: Work,
+  { payment, refund }: { payment: PaymentRow; refund: RefundRow },
+  wait = 0,
+): void {
+  work.schedule({ kind: REFUND_KINDS[gatewayNameOf(payment)] }, refund.id, after(work.now, wait));
+}
+
 export function refundPayment(
   work: Work,
   file: PaymentFile,
@@ -81,7 +91,7 @@ export function refundPayment(
     createdAt: work.now,
   };
   file.refunds.push(refund);
-  work.schedule({ kind: TIMER_KINDS.refund }, refund.id);
+  scheduleRefund(work, { payment, refund });
   issueReceipt(work, file, { reason, payment, refund });
   reportRefund(work, file, payment, refund);
   return refund;

@@ -10,7 +10,7 @@ import {
   type WantedStop,
 } from '@hantar/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../customers/accounts/tables.ts';
 import { payments } from '../../money/payments/tables.ts';
 import { instant, position, primaryId } from '../../platform/database/columns.ts';
@@ -52,9 +52,12 @@ export const orders = pgTable(
     createdAt: instant().notNull(),
     matchingStartsAt: instant(),
     endedAt: instant(),
+    /** It was open in a backup that has been restored, and what became of it is not yet known. */
+    isPaused: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.userId, table.position),
+    index().on(table.reference),
     index('orders_unfinished_index')
       .on(table.userId, table.position)
       .where(sql`${table.endedAt} is null`),

@@ -1,5 +1,5 @@
 /** The timers that a file needs follow from its state, so none is left that can no longer matter. */
-import { SEARCH_LIMIT, SECOND } from '@hantar/core';
+import { SEARCH_LIMIT, SECOND, type GatewayName } from '@hantar/core';
 import { after } from '../../platform/clock.ts';
 import { deadlineOf, pendingChangeOf } from './bills.ts';
 import type { PaymentFile } from './file.ts';
@@ -14,8 +14,13 @@ export const TIMER_KINDS = {
   searchStart: 'search_start',
   searchEnd: 'search_end',
   reconcile: 'payment.reconcile',
-  refund: 'payment.refund',
 } as const;
+
+/** Each gateway has a kind of its own, so that its refunds never wait for the other's. */
+export const REFUND_KINDS: Record<GatewayName, string> = {
+  processor: 'payment.refund',
+  bank: 'payment.bank_refund',
+};
 
 export interface Wait {
   kind: string;
@@ -27,8 +32,9 @@ export interface Wait {
 export function searchOf({
   status,
   matchingStartsAt,
+  isPaused,
 }: OrderRow): { from: Date; until: Date } | null {
-  if (status !== 'searching' || !matchingStartsAt) return null;
+  if (status !== 'searching' || !matchingStartsAt || isPaused) return null;
   return { from: matchingStartsAt, until: after(matchingStartsAt, SEARCH_LIMIT) };
 }
 
@@ -43,7 +49,7 @@ export function* waitsOf(file: PaymentFile, now: Date): Generator<Wait> {
   }
 
   const { order } = file;
-  if (!order) return;
+  if (!order || order.isPaused) return;
   const wait = (kind: string, dueAt: Date): Wait => ({ kind, key: order.id, dueAt });
   const [change, search] = [pendingChangeOf(file), searchOf(order)];
   if (order.status === 'pending_payment') yield wait(TIMER_KINDS.deadline, deadlineOf(order));
