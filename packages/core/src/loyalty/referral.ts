@@ -1,18 +1,16 @@
-import { CODE_ALPHABET, CODE_LENGTH, formatCode } from '../codes.ts';
+import { formatCode, parseCode } from '../codes.ts';
 import { worthOf } from './catalogue.ts';
 
 /** What each side gets. */
 export const REFERRAL_POINTS = 300;
 export const REFERRAL_WORTH = worthOf(REFERRAL_POINTS);
 
-const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const CODE_IN_LINK = /invite\/([a-z\d-]+)/i;
 
 /** The code in what someone typed or pasted: the code in any case and spacing, or its link. */
 export function parseReferralCode(text: string): string | null {
   const tidy = text.normalize('NFKC');
-  const code = (CODE_IN_LINK.exec(tidy)?.[1] ?? tidy).replace(/[\s\p{Pd}\p{Cf}]/gu, '');
-  return CODE.test(code.toUpperCase()) ? code.toUpperCase() : null;
+  return parseCode(CODE_IN_LINK.exec(tidy)?.[1] ?? tidy);
 }
 
 export function inviteLink(publicUrl: string, code: string): string {

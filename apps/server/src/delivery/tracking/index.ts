@@ -7,6 +7,12 @@ import { sendProof } from './proofs.ts';
 
 const REPORT_BODY_LIMIT = 512 * 1024;
 
+const PROOF_PATH = '/orders/:id/stops/:seq/proof';
+const PROOF_ROUTES = [
+  { access: 'customer', path: PROOF_PATH, tag: 'orders' },
+  { access: 'support', path: `/partner/support${PROOF_PATH}`, tag: 'partner' },
+] as const;
+
 export const trackingSubject: Subject = {
   mount(router, services) {
     const { db } = services;
@@ -23,22 +29,24 @@ export const trackingSubject: Subject = {
       return { location: await positions.lastOf(order), approach: pickup?.leg ?? null };
     });
 
+    for (const { access, path, tag } of PROOF_ROUTES) {
     router.app.get<{ Params: z.output<typeof stopParams> }>(
-      '/orders/:id/stops/:seq/proof',
+path,
       {
         schema: {
           summary: 'A finished stop’s photo',
-          tags: ['orders'],
-          security: [{ customer: [] }],
+          tags: [tag],
+          security: [{ [access]: [] }],
           params: stopParams,
         },
-        preParsing: (request) => router.admit(request, 'customer'),
+        preParsing: (request) => router.admit(request, access),
       },
       async ({ params: { id, seq }, caller }, reply) => {
-        await getOrder(db, { id, userId: caller?.userId ?? '' });
+        await getOrder(db, access === 'support' ? { id } : { id, userId: caller?.userId ?? '' });
         await sendProof(db, reply, (await getStops(db, id))[seq]);
       },
     );
+}
   },
 
   reactions: {
