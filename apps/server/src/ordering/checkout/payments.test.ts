@@ -8,9 +8,9 @@ import {
   sandboxApi,
   SECOND,
   supportPaymentsApi,
-  TEST_CARDS,
   webhookPath,
 } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import { leave, startTestDemo, submitCard } from '@hantar/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';

@@ -14,8 +14,8 @@ import {
   supportChatApi,
   supportPaymentsApi,
   supportRewardsApi,
-  TEST_CARDS,
 } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import {
   asSupport,
   deliver,
