@@ -4,6 +4,7 @@ const SERVER = 'apps/server/src';
 /** The folders inside each parent, lowest first. A folder imports only those before it. */
 const LAYERS = {
   packages: 'core geo testing',
+  'apps/stand-ins/src': 'gateway bank processor fleet chat outbox',
   [APP]: 'theme ui services components features app',
   [`${APP}/services`]: 'device session server data push crash subscriptions map payments start',
   [SERVER]: 'platform places customers money ordering delivery loyalty views commands testing',
