@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { api, formatMoney, formatTotal, sandboxApi, TEST_CARDS } from '@hantar/core';
+import { api, formatMoney, formatTotal, sandboxApi } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import { STOPS, submitCard, TestDriver } from '@hantar/testing';
 import { expect, expectTracking, payByTestCard, test } from './support/index.ts';
 

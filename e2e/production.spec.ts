@@ -42,7 +42,10 @@ async function openPayment(page, customer) {
 
 const button = (page, name) => page.getByRole('button', { name });
 
-test('a card is taken and saved on the processor’s page, with none of the test sheet loaded', async ({ page, baseURL }) => {
+test('a card is taken and saved on the processor’s page, with none of the test sheet loaded', async ({
+  page,
+  baseURL,
+}) => {
   const tracesLoaded = watchScripts(page);
   const sentToUs = [];
   page.on('request', (request) => {
@@ -70,7 +73,10 @@ test('a card is taken and saved on the processor’s page, with none of the test
     { id, status: 'searching', payment: { method: 'card', amountCents: totalCents } },
   ]);
 
-  for (const [choice, method] of [['Visa ending 4242', 'card'], ['Google Pay', 'google_pay']]) {
+  for (const [choice, method] of [
+    ['Visa ending 4242', 'card'],
+    ['Google Pay', 'google_pay'],
+  ]) {
     await openPayment(page, customer);
     await page.getByRole('radio', { name: choice }).click();
     await page.getByTestId('pay').click();
@@ -94,9 +100,16 @@ demoTest('the demo loads its test sheet when Pay is pressed', async ({ customer 
 test.describe('with only PayNow and mail', () => {
   test.use({ settings: { PROCESSOR_URL: '', SMS_WEBHOOK_URL: '' } });
 
-  test('nothing else is offered, and the legal pages open from sign-up and Profile', async ({ page, context, baseURL }) => {
+  test('nothing else is offered, and the legal pages open from sign-up and Profile', async ({
+    page,
+    context,
+    baseURL,
+  }) => {
     async function expectOpens(name, { title }) {
-      const [opened] = await Promise.all([context.waitForEvent('page'), button(page, name).click()]);
+      const [opened] = await Promise.all([
+        context.waitForEvent('page'),
+        button(page, name).click(),
+      ]);
       await expect(opened.getByRole('heading', { level: 1 })).toHaveText(title);
       await opened.close();
     }

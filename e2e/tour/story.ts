@@ -1,4 +1,5 @@
-import { api, DAY, TEST_CARDS } from '@hantar/core';
+import { api, DAY } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import {
   deliver,
   refund,

@@ -20,6 +20,7 @@ import { recipientSubject } from './views/recipient/routes.ts';
 import { quotesSubject } from './ordering/quotes/index.ts';
 import { referralsSubject } from './loyalty/referrals/index.ts';
 import { rewardsSubject } from './loyalty/rewards/index.ts';
+import { supportSubject } from './views/support/index.ts';
 import { trackingSubject } from './delivery/tracking/index.ts';
 import { stopListsSubject } from './places/stop-lists/index.ts';
 
@@ -41,6 +42,7 @@ export const SUBJECTS: readonly Subject[] = [
   dispatchSubject,
   trackingSubject,
   recipientSubject,
+  supportSubject,
   bookkeepingSubject,
   identitiesSubject,
   rewardsSubject,

@@ -6,7 +6,10 @@ const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 
 /** A code in any case and spacing, or null if the text cannot be one. */
 export function parseCode(text: string): string | null {
-  const code = text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}#]/gu, '').toUpperCase();
+  const code = text
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}#]/gu, '')
+    .toUpperCase();
   return CODE.test(code) ? code : null;
 }
 

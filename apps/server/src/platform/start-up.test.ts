@@ -73,7 +73,10 @@ describe('settings', () => {
   test('each is in the manual, and heads no two rows', async () => {
     const manual = await readFile('docs/running/settings.md', 'utf8');
     expect(SETTING_NAMES.filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
-    const heads = manual.match(/^\|[^|]+/gm).join().match(/`[A-Z\d_]+`/g);
+    const heads = manual
+      .match(/^\|[^|]+/gm)
+      .join()
+      .match(/`[A-Z\d_]+`/g);
     expect(heads).toEqual([...new Set(heads)]);
   });
 });

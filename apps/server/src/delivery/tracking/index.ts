@@ -30,23 +30,23 @@ export const trackingSubject: Subject = {
     });
 
     for (const { access, path, tag } of PROOF_ROUTES) {
-    router.app.get<{ Params: z.output<typeof stopParams> }>(
-path,
-      {
-        schema: {
-          summary: 'A finished stop’s photo',
-          tags: [tag],
-          security: [{ [access]: [] }],
-          params: stopParams,
+      router.app.get<{ Params: z.output<typeof stopParams> }>(
+        path,
+        {
+          schema: {
+            summary: 'A finished stop’s photo',
+            tags: [tag],
+            security: [{ [access]: [] }],
+            params: stopParams,
+          },
+          preParsing: (request) => router.admit(request, access),
         },
-        preParsing: (request) => router.admit(request, access),
-      },
-      async ({ params: { id, seq }, caller }, reply) => {
-        await getOrder(db, access === 'support' ? { id } : { id, userId: caller?.userId ?? '' });
-        await sendProof(db, reply, (await getStops(db, id))[seq]);
-      },
-    );
-}
+        async ({ params: { id, seq }, caller }, reply) => {
+          await getOrder(db, access === 'support' ? { id } : { id, userId: caller?.userId ?? '' });
+          await sendProof(db, reply, (await getStops(db, id))[seq]);
+        },
+      );
+    }
   },
 
   reactions: {

@@ -1,6 +1,6 @@
 /** Walks the served OpenAPI document, so a new route is tried as soon as it exists. */
 import { randomUUID } from 'node:crypto';
-import { api, } from '@hantar/core';
+import { api } from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 import { buildWorld, startTestDemo, submitCard, trip } from '@hantar/testing';
 import { afterAll, expect, test } from 'vitest';

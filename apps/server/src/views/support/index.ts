@@ -10,7 +10,10 @@ import { newestFirst } from '../../platform/database/paging.ts';
 import type { Subject } from '../../platform/services.ts';
 
 async function findCustomers(db: Db, where: SQL | undefined): Promise<User[]> {
-  const rows = await db.select().from(users).where(and(where, isNull(users.deletedAt)));
+  const rows = await db
+    .select()
+    .from(users)
+    .where(and(where, isNull(users.deletedAt)));
   return rows.map(presentUser);
 }
 

@@ -11,7 +11,8 @@ afterAll(demo.close);
 const { db, config } = demo.server.services;
 const support = createClient(demo.url, config.partnerKeys.support);
 const idsOf = ({ items }) => items.map(({ id }) => id);
-const findOrders = (reference) => support(supportLookUpApi.findOrders, { query: { reference } }).then(idsOf);
+const findOrders = (reference) =>
+  support(supportLookUpApi.findOrders, { query: { reference } }).then(idsOf);
 const findCustomers = (query) => support(supportLookUpApi.findCustomers, { query }).then(idsOf);
 
 const aisha = await demo.signUp({ email: 'aisha+shop@example.com' });
@@ -52,8 +53,13 @@ test('customers cannot be listed without naming one', async () => {
 
 test('support reads a customer as they see themselves, and their orders newest first', async () => {
   const params = { id: aisha.user.id };
-  expect(await support(supportLookUpApi.customer, { params })).toEqual(await aisha.call(api.me.get));
-  expect(idsOf(await support(supportLookUpApi.customerOrders, { params }))).toEqual([unpaid.id, delivered.id]);
+  expect(await support(supportLookUpApi.customer, { params })).toEqual(
+    await aisha.call(api.me.get),
+  );
+  expect(idsOf(await support(supportLookUpApi.customerOrders, { params }))).toEqual([
+    unpaid.id,
+    delivered.id,
+  ]);
 });
 
 test('a deleted account is neither found nor read', async () => {
@@ -61,12 +67,15 @@ test('a deleted account is neither found nor read', async () => {
   await call(api.me.remove);
   expect(await findCustomers({ email: user.email })).toEqual([]);
   for (const endpoint of [supportLookUpApi.customer, supportLookUpApi.customerOrders]) {
-    await expect(support(endpoint, { params: { id: user.id } })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(support(endpoint, { params: { id: user.id } })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   }
 });
 
 test('support sees the same proof photo as the sender', async () => {
-  const get = (path, token) => fetch(demo.url + path, { headers: { authorization: `Bearer ${token}` } });
+  const get = (path, token) =>
+    fetch(demo.url + path, { headers: { authorization: `Bearer ${token}` } });
   const asSupport = (path) => get(`/partner/support${path}`, config.partnerKeys.support);
   const { proofPhotoUrl } = (await aisha.order(delivered.id)).stops[1];
 
