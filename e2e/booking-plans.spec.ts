@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { giveContact, searchFor, startSampleTrip } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
 import { expectTracking } from './support/payment.ts';
+import { countSteps } from './support/steps.ts';
 
 const button = (scope: Page | Locator, name: string | RegExp) =>
   scope.getByRole('button', { name });
@@ -13,11 +14,7 @@ const field = (scope: Page | Locator, name: string) =>
 test('a first booking takes 18 taps and fields with sign-up, and a repeat takes 3', async ({
   page,
 }) => {
-  let steps = 0;
-  async function step(control: Locator, text?: string) {
-    steps += 1;
-    await (text ? control.fill(text) : control.click());
-  }
+  const { step, taken } = countSteps();
   const sheet = page.getByRole('dialog');
   const stop = (name: string) => page.getByRole('group', { name });
 
@@ -42,9 +39,9 @@ test('a first booking takes 18 taps and fields with sign-up, and a repeat takes 
   await step(button(sheet, 'Succeeds'));
   await step(button(sheet, /^Pay /));
   const first = await expectTracking(page);
-  expect(steps).toBeLessThanOrEqual(18);
+  const firstSteps = taken();
+  expect(firstSteps).toBeLessThanOrEqual(18);
 
-  steps = 0;
   await page.goto('/profile/cards');
   await button(page, 'Add a card').click();
   await button(sheet, 'Succeeds').click();
@@ -56,7 +53,7 @@ test('a first booking takes 18 taps and fields with sign-up, and a repeat takes 
   await expect(radio(page, /Visa ending/)).toBeChecked();
   await step(page.getByTestId('pay'));
   expect(await expectTracking(page)).not.toBe(first);
-  expect(steps).toBeLessThanOrEqual(4);
+  expect(taken() - firstSteps).toBeLessThanOrEqual(4);
 });
 
 test('stops that are added in two tabs are all kept, with their windows', async ({

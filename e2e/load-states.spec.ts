@@ -61,6 +61,7 @@ test('each screen shows that it is loading, has failed or is offline, and one ta
     `/orders/${story.delivered}/receipt`,
     `/pay?quoteId=${story.quote}`,
     `/track/${story.underWay}`,
+    `/change/${story.underWay}`,
     `/chat/${story.underWay}`,
     '/rewards',
     '/rewards/invite',

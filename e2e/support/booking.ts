@@ -7,10 +7,10 @@ export async function searchFor(page: Page, place: string): Promise<void> {
 }
 
 /** Completes the open stop's form. */
-export async function giveContact(page: Page, name: string): Promise<void> {
+export async function giveContact(page: Page, name: string, way = 'Done'): Promise<void> {
   await page.getByLabel('Contact name').fill(name);
   await page.getByLabel('Contact phone').fill('8123 4501');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: way }).click();
 }
 
 /** On an empty Stops screen, enters a pickup and its drop-offs by search. */

@@ -1,3 +1,5 @@
+import { api, TEST_CARDS } from '@hantar/core';
+import { submitCard, type TestCustomer } from '@hantar/testing';
 import { expect, type Page } from '@playwright/test';
 
 /** Fills the open card sheet with one of the demo's test cards. */
@@ -10,6 +12,13 @@ export async function payByTestCard(page: Page, name?: string): Promise<void> {
   await page.getByTestId('pay').click();
   await chooseTestCard(page, name);
   await page.getByRole('dialog').getByRole('button', { name: /^Pay / }).click();
+}
+
+/** Pays an order without the app, and leaves the customer with a saved card. */
+export async function payAndSaveCard({ call }: TestCustomer, orderId: string): Promise<void> {
+  const { sheet } = await call(api.payments.create, { body: { orderId, method: 'card' } });
+  await submitCard(sheet, TEST_CARDS.succeeds, true);
+  await call(api.payments.check, { params: { id: orderId } });
 }
 
 /** Waits for Tracking to open, and gives its order's id. */

@@ -64,6 +64,14 @@ export function customersTour({
 
     { name: 'Tracking', path: `/track/${underWay}`, shows: /^Demo driver/ },
     { name: 'Tracking cancel', press: ['Cancel order'], shows: 'Goes back to' },
+    { name: 'ChangeOrder', path: `/change/${underWay}`, shows: /the same price/ },
+    { name: 'ChangeOrder stop', press: [/^Pickup/], shows: 'Change more' },
+    {
+      name: 'ChangeOrder review',
+      fill: { 'Contact name': 'Muhammad Shahrizal bin Abdul Rahman' },
+      press: ['Review'],
+      shows: 'This change is free.',
+    },
     { name: 'Recipients', path: `/track/${underWay}/recipients`, shows: /^From .*about/ },
     { name: 'Chat', path: `/chat/${underWay}`, shows: /stand-in driver/ },
     { name: 'Chat report', press: ['Report to support'], shows: /^Reporting order/ },

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { continueAfterSignIn } from '../services/session/after-sign-in.ts';
-import type { Routes, TabRoutes } from './routes.ts';
+import type { ChangeSteps, Routes, TabRoutes } from './routes.ts';
 import { screenNames, screens } from './screens.ts';
 
 const LINK_HOST = process.env.EXPO_PUBLIC_LINK_HOST;
@@ -19,9 +19,17 @@ const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Profile: 'profile',
 };
 
+const CHANGE_PATHS: Record<keyof ChangeSteps, string> = {
+  Stops: '',
+  StopDetails: 'stops/:stopId',
+  Vehicle: 'vehicle',
+  Review: 'review',
+};
+
 const PATHS = {
   ...Object.fromEntries(screenNames.map((name) => [name, screens[name].path])),
   Tabs: { screens: TAB_PATHS },
+  ChangeOrder: { path: screens.ChangeOrder.path, screens: CHANGE_PATHS },
 };
 
 /** The first screen lies under every linked one, so that Back has somewhere to go. */

@@ -8,6 +8,14 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+/** Changing a paid order has a stack of its own, whose steps are named as the booking's are. */
+export type ChangeSteps = {
+  Stops: undefined;
+  StopDetails: { stopId: string };
+  Vehicle: undefined;
+  Review: { changeId?: string } | undefined;
+};
+
 /** Every screen of the stack, with its params. Params travel in links, so they are strings. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -30,6 +38,9 @@ export type Routes = {
   PasteList: undefined;
   Vehicle: undefined;
   Quote: undefined;
+
+  // Change
+  ChangeOrder: { orderId: string } & NavigatorScreenParams<ChangeSteps>;
 
   // Payment
   Payment: { quoteId?: string; orderId?: string };
@@ -72,6 +83,11 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type ChangeStepProps<Name extends keyof ChangeSteps> = NativeStackScreenProps<
+  ChangeSteps,
+  Name
+>;
 
 // Types `useNavigation()` everywhere.
 declare global {

@@ -11,6 +11,7 @@ import { StopDetailsScreen } from '../features/booking/StopDetailsScreen.tsx';
 import { StopsScreen } from '../features/booking/StopsScreen.tsx';
 import { VehicleScreen } from '../features/booking/VehicleScreen.tsx';
 import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
+import { ChangeOrderScreen } from '../features/change/ChangeOrderScreen.tsx';
 import { ChatScreen } from '../features/chat/ChatScreen.tsx';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
@@ -82,6 +83,9 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   PasteList: signedIn('book/paste', 'Paste a list', PasteListScreen),
   Vehicle: signedIn('book/vehicle', 'Vehicle and time', VehicleScreen),
   Quote: signedIn('book/quote', 'Your quote', QuoteScreen),
+
+  // Change
+  ChangeOrder: signedIn('change/:orderId', 'Change order', ChangeOrderScreen),
 
   // Payment
   Payment: signedIn('pay', 'Payment', PaymentScreen),

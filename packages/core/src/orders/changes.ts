@@ -27,7 +27,7 @@ interface Plan<Stop> {
   stops: readonly Stop[];
 }
 
-type WantedPlan = Plan<WantedStop>;
+export type WantedPlan = Plan<WantedStop>;
 
 /** An order as it stands. `Order` is one. */
 export interface StandingPlan extends Plan<StopDetails & { id: string; status: string }> {

@@ -1,4 +1,4 @@
-import { expectedPickup, formatMoney, isRefusal, planArrivals } from '@hantar/core';
+import { formatMoney, isRefusal } from '@hantar/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import Truck from 'lucide-react-native/icons/truck';
@@ -14,6 +14,7 @@ import { BookingPage } from './BookingPage.tsx';
 import { quoteRequestOf, stopsProblem, type QuoteRequest } from './draft/checks.ts';
 import type { Draft } from './draft/draft.ts';
 import { useDraftStore, useDraftWhileFocused } from './draft/store.ts';
+import { arrivalsOf } from './quote/arrivals.ts';
 import { PointsPreview } from './quote/PointsPreview.tsx';
 import { PriceChangeDialog } from './quote/PriceChangeDialog.tsx';
 import { QuoteCard } from './quote/QuoteCard.tsx';
@@ -100,14 +101,7 @@ function QuotePage({ draft, request, navigation }: QuotePageProps): ReactElement
     );
   }
 
-  // The times of a delivery that goes now move on with the clock, while its price is held.
-  const arrivals = data
-    ? planArrivals(
-        expectedPickup(data.quote.scheduledAt, serverNow()),
-        data.quote.stops,
-        data.quote.legs,
-      )
-    : [];
+  const arrivals = data ? arrivalsOf(data.quote) : [];
   const agreed = data?.agreedCents === data?.quote.totalCents ? data?.quote : undefined;
   return (
     <BookingPage

@@ -9,6 +9,7 @@ interface StepFooterProps {
   obstacle?: string | null;
   /** Disables the button, for a reason that the page already shows. */
   disabled?: boolean;
+  busy?: boolean;
   note?: string;
   /** Goes above the button. */
   children?: ReactNode;
@@ -19,6 +20,7 @@ export function StepFooter({
   onPress,
   obstacle,
   disabled,
+  busy,
   note,
   children,
 }: StepFooterProps): ReactElement {
@@ -33,7 +35,7 @@ export function StepFooter({
   return (
     <Footer note={reason ? undefined : note}>
       {children}
-      <Button label={label} onPress={goOn} disabled={disabled || Boolean(reason)} />
+      <Button label={label} onPress={goOn} busy={busy} disabled={disabled || Boolean(reason)} />
       {reason ? (
         <Text variant="small" align="center">
           {reason}

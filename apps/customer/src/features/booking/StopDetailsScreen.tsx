@@ -15,7 +15,10 @@ export function StopDetailsScreen({ navigation, route }: ScreenProps<'StopDetail
   const isOverVehicle = navigation.getState().routes.some(({ name }) => name === 'Vehicle');
   const leave = (): void => navigation.popTo(isOverVehicle ? 'Vehicle' : 'Stops');
 
-  if (stop) return <StopForm stop={stop} seq={seq} onDone={leave} />;
+  if (stop) {
+    const done = { label: 'Done', onPress: leave };
+    return <StopForm stop={stop} seq={seq} done={done} onBack={leave} onRemove={leave} />;
+  }
   return (
     <Page title="Stop" onBack={leave}>
       <EmptyState

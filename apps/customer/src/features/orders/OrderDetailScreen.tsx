@@ -22,6 +22,7 @@ import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { radius } from '../../theme/index.ts';
 import { BlockHeading, Card, ListRow, Row, Stack, Text } from '../../ui/index.ts';
+import { ChangeNotice, ChangeOrderRow } from '../change/entries.tsx';
 import { OrderChats } from '../chat/OrderChats.tsx';
 import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
@@ -64,9 +65,11 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         </Stack>
         <OrderStatusPill order={order} />
       </Row>
+      <ChangeNotice order={order} />
       <UnsentNotice threadId={order.id} />
       <RefundNotice order={order} />
       <TripMap stops={order.stops} legs={legs} style={styles.map} />
+      <ChangeOrderRow order={order} />
       <StopProgress inFull order={order} />
       {order.parcels.length > 0 && (
         <Card variant="inset" padding="md">

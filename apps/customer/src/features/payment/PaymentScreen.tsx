@@ -5,26 +5,15 @@ import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
-import { refresh } from '../../services/data/cache.ts';
 import { useOrder, useRecentOrders } from '../../services/data/orders.ts';
 import { useNow } from '../../services/server/clock.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { EmptyState } from '../../ui/index.ts';
 import { BookingCheckout } from './BookingCheckout.tsx';
-import { CheckingPayment } from './CheckingPayment.tsx';
 import { Confirmation } from './Confirmation.tsx';
-import { POLL_MS } from './use-checkout.ts';
+import { Overdue } from './Overdue.tsx';
 
 const TITLE = 'Payment';
-
-/** The clock cannot say that an order went unpaid. The server does, by deleting it. */
-function Overdue(): ReactElement {
-  useEffect(() => {
-    const timer = setInterval(() => refresh(api.orders.get), POLL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return <CheckingPayment />;
-}
 
 /** Pays for a quote, which makes it an order, or for an order that was left unpaid. */
 export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactElement {

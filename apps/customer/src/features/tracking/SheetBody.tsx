@@ -2,6 +2,7 @@ import { countOf, formatCode, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LinkRow, MenuGroup } from '../../ui/index.ts';
+import { ChangeNotice, ChangeOrderRow } from '../change/entries.tsx';
 import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
@@ -21,12 +22,14 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       {phase.kind === 'searching' && order.matchingStartsAt && (
         <SearchCountdown startedAt={order.matchingStartsAt} />
       )}
+      <ChangeNotice order={order} />
       <UnsentNotice threadId={order.id} />
       {order.status === 'completed' && <EarnedRewards order={order} />}
       <RefundNotice order={order} />
       <NextAction order={order} phase={phase} />
       {phase.kind === 'delivered' && <InviteCard />}
       {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}
+      <ChangeOrderRow order={order} />
       <StopProgress order={order} />
       <CancelOrderButton order={order} />
       <DemoControls order={order} phase={phase} />

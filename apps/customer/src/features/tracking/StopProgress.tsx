@@ -16,6 +16,7 @@ import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
 import { sizes, space } from '../../theme/index.ts';
 import { Pill, Row, Stack, Text } from '../../ui/index.ts';
+import { ChangeStopButton } from '../change/entries.tsx';
 import { ProofPhoto } from './ProofPhoto.tsx';
 import { useLiveDriver, type LiveDriver } from './use-live-driver.ts';
 import { whenOf } from './when.ts';
@@ -68,12 +69,12 @@ function detailsOf(stop: Stop, inFull: boolean): string[] {
 
 interface StopRowProps {
   stop: Stop;
-  orderStatus: OrderStatus;
+  order: Order;
   inFull: boolean;
 }
 
-function StopRow({ stop, orderStatus, inFull }: StopRowProps): ReactElement {
-  const outcome = outcomeOf(stop, orderStatus);
+function StopRow({ stop, order, inFull }: StopRowProps): ReactElement {
+  const outcome = outcomeOf(stop, order.status);
   return (
     <Row role="listitem" testID={`stop-progress-${stop.seq}`} align="flex-start" style={styles.row}>
       <StopBadge seq={stop.seq} status={stop.status} />
@@ -101,6 +102,7 @@ function StopRow({ stop, orderStatus, inFull }: StopRowProps): ReactElement {
           </Text>
         )}
       </Row>
+      <ChangeStopButton order={order} stop={stop} />
       {stop.proofPhotoUrl && (
         <ProofPhoto
           path={stop.proofPhotoUrl}
@@ -123,7 +125,7 @@ export function StopProgress({ order, inFull = false }: StopProgressProps): Reac
     <LiveProvider order={order}>
       <Stack role="list" aria-label="Stops" gap={inFull ? 'md' : 'sm'}>
         {order.stops.map((stop) => (
-          <StopRow key={stop.id} stop={stop} orderStatus={order.status} inFull={inFull} />
+          <StopRow key={stop.id} stop={stop} order={order} inFull={inFull} />
         ))}
       </Stack>
     </LiveProvider>

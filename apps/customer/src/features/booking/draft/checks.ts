@@ -1,12 +1,4 @@
-import {
-  repeatedStops,
-  slotProblem,
-  stopFields,
-  stopName,
-  windowOn,
-  type api,
-  type InputOf,
-} from '@hantar/core';
+import { slotProblem, stopFields, stopName, windowOn, type api, type InputOf } from '@hantar/core';
 import { oncePer } from '../once-per.ts';
 import { parcelOf, parcelsProblem } from '../parcel/parcel.ts';
 import {
@@ -18,6 +10,7 @@ import {
   type DraftStop,
   type Timing,
 } from './draft.ts';
+import { repeatsAmong } from './repeats.ts';
 
 export type QuoteRequest = InputOf<typeof api.quotes.create>['body'];
 
@@ -34,7 +27,7 @@ export const stopProblem = oncePer((stop: DraftStop): string | null => {
 export function routeProblem(draft: Draft): string | null {
   if (!draft.pickup) return 'Choose a pickup.';
   if (draft.drops.length === 0) return 'Add a drop-off.';
-  return repeatedStops(stopsOf(draft)).length > 0
+  return repeatsAmong(stopsOf(draft)).length > 0
     ? 'Two stops in a row are at the same place.'
     : null;
 }

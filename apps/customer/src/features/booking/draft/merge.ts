@@ -1,5 +1,6 @@
-import { formatTimeWindow, isSamePoint, type TimeWindow } from '@hantar/core';
+import { formatTimeWindow, type TimeWindow } from '@hantar/core';
 import type { Draft, DraftStop } from './draft.ts';
+import { repeatsAmong } from './repeats.ts';
 
 type Recipients = Pick<
   DraftStop,
@@ -48,11 +49,9 @@ export function merged<Stop extends Recipients>(first: Stop, second: Stop): Stop
 
 /** The first two consecutive drop-offs that are at one place, in the order entered. */
 export function repeatedDrops({ drops }: Draft): [DraftStop, DraftStop] | null {
-  for (const [index, drop] of drops.entries()) {
-    const next = drops[index + 1];
-    if (next && isSamePoint(drop, next)) return [drop, next];
-  }
-  return null;
+  const [index = 0] = repeatsAmong(drops);
+  const [first, second] = [drops[index - 1], drops[index]];
+  return first && second ? [first, second] : null;
 }
 
 /** Replaces two items of a list with their merger, in the place of the first. */

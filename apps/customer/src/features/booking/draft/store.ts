@@ -1,12 +1,16 @@
+import type { ChangeScope, Order } from '@hantar/core';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
 import { useSession } from '../../../services/session/session.ts';
 import { createStoredStore } from '../../../services/session/stored-store.ts';
 import { showToast } from '../../../ui/index.ts';
 import { addDrops, draftSchema, EMPTY_DRAFT, type Draft, type DraftStop } from './draft.ts';
 
-export type DraftStore = StoreApi<Draft>;
+export interface DraftStore {
+  getState: () => Draft;
+  setState: (change: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
+  subscribe: (listener: () => void) => () => void;
+}
 
 /** The draft of a new booking. The booking's screens reach theirs through `useDraftStore`. */
 export const useDraft = createStoredStore({
@@ -21,6 +25,19 @@ export const DraftContext = createContext<DraftStore>(useDraft);
 
 export function useDraftStore(): DraftStore {
   return useContext(DraftContext);
+}
+
+/** The paid order that a draft would change, and how much of it may still change. */
+export interface Amending {
+  order: Order;
+  scope: ChangeScope;
+}
+
+export const AmendingContext = createContext<Amending | null>(null);
+
+/** A new booking has no order, and nothing about it is fixed. */
+export function useAmending(): { order?: Order; scope: ChangeScope } {
+  return useContext(AmendingContext) ?? { scope: 'everything' };
 }
 
 const ignoreChanges = (): (() => void) => () => {};

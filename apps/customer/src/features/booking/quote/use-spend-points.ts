@@ -1,6 +1,5 @@
 import { api, isRefusal, type Reward, type Voucher } from '@hantar/core';
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useApiMutation } from '../../../services/data/queries.ts';
 import { newId } from '../../../services/device/ids.ts';
 import { useSpending } from '../../rewards/use-spending.ts';
@@ -20,7 +19,7 @@ interface PointSpending {
  */
 export function useSpendPoints(priceCents: number, vouchers: readonly Voucher[]): PointSpending {
   const store = useDraftStore();
-  const redemption = useStore(store, (draft) => draft.redemption);
+  const redemption = useSyncExternalStore(store.subscribe, () => store.getState().redemption);
   const redeemable = useSpending()?.redeemable ?? [];
   const { mutate, isPending, error } = useApiMutation(api.rewards.redeem, {
     refreshes: [api.me.get, api.rewards.standing, api.vouchers.list],

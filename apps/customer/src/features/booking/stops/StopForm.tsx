@@ -13,11 +13,22 @@ import { useFieldArray, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Page } from '../../../components/Page.tsx';
 import { StopBadge } from '../../../components/StopBadge.tsx';
-import { Button, Footer, FormField, BlockHeading, Stack } from '../../../ui/index.ts';
+import {
+  BlockHeading,
+  Button,
+  Card,
+  Footer,
+  FormField,
+  ListRow,
+  Row,
+  Stack,
+  type Action,
+} from '../../../ui/index.ts';
 import { changeStop, draftStopSchema, relocated, type DraftStop } from '../draft/draft.ts';
 import { useDraftStore } from '../draft/store.ts';
 import type { PickedPlace } from '../../places/PlacePicker.tsx';
 import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
+import { PinSwitch } from './PinSwitch.tsx';
 import { removeDropWithUndo } from './drop-actions.ts';
 import { PlaceChoice } from '../../places/PlaceChoice.tsx';
 
@@ -58,11 +69,18 @@ function readWindow(text: string): Pick<DraftStop, 'window' | 'unreadWindow'> {
 interface StopFormProps {
   stop: DraftStop;
   seq: number;
-  onDone: () => void;
+  /** Only the contact, unit and note can be edited. */
+  contactOnly?: boolean;
+  /** The ways on, once the form is in order. */
+  done: Action;
+  alternative?: Action;
+  onBack?: () => void;
+  onRemove: () => void;
 }
 
 /** Every keystroke goes into the draft, so leaving by any way loses nothing. */
-export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
+export function StopForm(props: StopFormProps): ReactElement {
+  const { stop, seq, contactOnly, done, alternative, onBack, onRemove } = props;
   const { control, handleSubmit, reset, subscribe } = useForm({
     resolver: zodResolver(formFields),
     defaultValues: typedOf(stop),
@@ -86,10 +104,13 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
     [save, subscribe],
   );
 
-  const done = handleSubmit((checked) => {
-    save(checked);
-    onDone();
-  });
+  const submitThen =
+    ({ onPress }: Action) =>
+    (): void =>
+      void handleSubmit((checked) => {
+        save(checked);
+        onPress();
+      })();
 
   function relocate(place: PickedPlace): void {
     const moved = relocated(stop, place);
@@ -98,29 +119,49 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
   }
 
   function remove(): void {
-    onDone();
+    onRemove();
     removeDropWithUndo(store, stop, seq);
   }
 
   return (
     <Page
       title={stopName(seq)}
-      onBack={onDone}
+      onBack={onBack}
       gap="lg"
       offlineNote="What you type here is kept."
       footer={
         <Footer>
-          <Button label="Done" onPress={() => void done()} />
+          <Row stacks>
+            {alternative && (
+              <Button
+                grow
+                variant="outline"
+                label={alternative.label}
+                onPress={submitThen(alternative)}
+              />
+            )}
+            <Button grow label={done.label} onPress={submitThen(done)} />
+          </Row>
         </Footer>
       }
     >
-      <PlaceChoice
-        title={stopName(seq)}
-        place={stop}
-        leading={<StopBadge seq={seq} />}
-        onChange={relocate}
-      />
-      <ContactFields control={control} prefix="" onSubmit={() => void done()} />
+      {contactOnly ? (
+        <Card variant="inset" padding="md">
+          <ListRow
+            leading={<StopBadge seq={seq} />}
+            title={stop.line}
+            caption="This address can no longer change"
+          />
+        </Card>
+      ) : (
+        <PlaceChoice
+          title={stopName(seq)}
+          place={stop}
+          leading={<StopBadge seq={seq} />}
+          onChange={relocate}
+        />
+      )}
+      <ContactFields control={control} prefix="" onSubmit={submitThen(done)} />
       {others.fields.map((field, index) => (
         <Stack key={field.id} gap="sm">
           <BlockHeading
@@ -130,12 +171,12 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
           <ContactFields
             control={control}
             prefix={`mergedContacts.${index}.`}
-            onSubmit={() => void done()}
+            onSubmit={submitThen(done)}
           />
         </Stack>
       ))}
       <FormField control={control} name="note" {...CONTACT_INPUTS.note} />
-      {seq > 0 && (
+      {seq > 0 && !contactOnly && (
         <>
           <FormField
             control={control}
@@ -145,9 +186,10 @@ export function StopForm({ stop, seq, onDone }: StopFormProps): ReactElement {
           />
           <FormField control={control} name="item" {...CONTACT_INPUTS.item} />
           <FormField control={control} name="reference" {...CONTACT_INPUTS.reference} />
+          <PinSwitch needsPin={stop.needsPin} onChange={(needsPin) => save({ needsPin })} />
+          <Button variant="link" label="Remove this stop" onPress={remove} />
         </>
       )}
-      {seq > 0 && <Button variant="link" label="Remove this stop" onPress={remove} />}
     </Page>
   );
 }

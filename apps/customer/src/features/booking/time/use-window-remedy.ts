@@ -10,6 +10,7 @@ import {
 import { serverNow } from '../../../services/server/clock.ts';
 import { canOptimise } from '../draft/checks.ts';
 import type { Draft } from '../draft/draft.ts';
+import { useAmending } from '../draft/store.ts';
 import { wishOf } from '../use-draft-route.ts';
 import { useRouteEstimate, type RouteWish } from '../use-route-estimate.ts';
 
@@ -43,6 +44,7 @@ export function useWindowRemedy(draft: Draft): Plan | undefined {
   const tomorrow = { ...reordered, slot: atTimeOfDay(now + DAY, '10:00') };
   const nextDay = usePlans(tomorrow, isToday && Boolean(bestOf(sameDay)?.lateStops));
 
-  const best = bestOf([...sameDay, ...nextDay]);
+  const mayMove = useAmending().scope === 'everything';
+  const best = bestOf([...sameDay, ...nextDay].filter(({ slot }) => mayMove || slot === wish.slot));
   return best?.optimise === wish.optimise && best.slot === wish.slot ? undefined : best;
 }

@@ -1,0 +1,82 @@
+import { VEHICLE_NAMES } from '@hantar/core';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import type { ChangeStepProps } from '../../app/routes.ts';
+import { joinParts } from '../../components/captions.ts';
+import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
+import { Banner, Button, Card, LinkRow, MenuGroup } from '../../ui/index.ts';
+import { BookingPage } from '../booking/BookingPage.tsx';
+import { isOptimised, stopsProblem } from '../booking/draft/checks.ts';
+import { stopsOf } from '../booking/draft/draft.ts';
+import { useDraftWhileFocused, type Amending } from '../booking/draft/store.ts';
+import { StepFooter } from '../booking/StepFooter.tsx';
+import { StopRow } from '../booking/stops/StopRow.tsx';
+import { StopsPage } from '../booking/stops/StopsPage.tsx';
+import { isSamePlan } from './differences.ts';
+import { loadOf, timeOf } from './facets.ts';
+import { draftOf } from './plan.ts';
+
+interface StopsStepProps extends ChangeStepProps<'Stops'>, Amending {
+  onDiscard: () => void;
+}
+
+export function StopsStep({ navigation, order, scope, onDiscard }: StopsStepProps): ReactElement {
+  const draft = useDraftWhileFocused();
+  const isEdited = !isSamePlan(draftOf(order), draft) || (isOptimised(draft) && !order.optimised);
+  const vehicle = draft.vehicle ?? order.vehicle;
+  const next = {
+    label: 'Review the change',
+    disabled: !isEdited,
+    onPress: () => navigation.navigate('Review'),
+  };
+  const discard = isEdited && <Button variant="link" label="Discard changes" onPress={onDiscard} />;
+
+  if (scope === 'contacts') {
+    return (
+      <BookingPage
+        title="Change order"
+        footer={<StepFooter {...next} obstacle={stopsProblem(draft)} />}
+      >
+        <Banner
+          kind="info"
+          message="It is on its way. You can still change the contact, unit and note of a stop that the driver has not reached."
+        />
+        <Card padding="none" gap="none">
+          {stopsOf(draft).map(
+            (stop, seq) =>
+              order.stops[seq]?.status === 'pending' && (
+                <StopRow
+                  key={stop.id}
+                  seq={seq}
+                  stop={stop}
+                  onPress={() => navigation.navigate('StopDetails', { stopId: stop.id })}
+                />
+              ),
+          )}
+        </Card>
+        {discard}
+      </BookingPage>
+    );
+  }
+
+  const trip =
+    scope === 'everything'
+      ? {
+          icon: VEHICLE_ICONS[vehicle],
+          title: 'Vehicle and time',
+          caption: joinParts(VEHICLE_NAMES[vehicle], timeOf(draft), loadOf(draft)),
+        }
+      : { icon: Package, title: 'What is being sent', caption: loadOf(draft) };
+  return (
+    <StopsPage
+      title="Change order"
+      next={next}
+      notice={
+        <MenuGroup>
+          <LinkRow {...trip} onPress={() => navigation.navigate('Vehicle')} />
+        </MenuGroup>
+      }
+      reset={discard}
+    />
+  );
+}
