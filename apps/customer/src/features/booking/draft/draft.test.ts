@@ -1,3 +1,4 @@
+import { placeOf } from '../../places/saved-address.ts';
 import { quoteRequestOf, stopsProblem } from './checks.ts';
 import {
   addDrops,
@@ -5,6 +6,7 @@ import {
   draftSchema,
   EMPTY_DRAFT,
   moveDrop,
+  relocated,
   returnTo,
   type Draft,
   type DraftStop,
@@ -37,6 +39,22 @@ test('a return stays last as drop-offs are added and moved, and follows the pick
   const added = addDrops(draftOf(stop(1), { ...returnTo(stop(0)), id: 'back' }), [stop(2)]);
   const draft = changeStop(moveDrop(added, ['1', '2'], 0, 1), '0', { lat: 1.4 });
   expect(draft.drops).toMatchObject([{ id: '2' }, { id: '1' }, { id: 'back', lat: 1.4 }]);
+});
+
+test('a favourite leaves nothing of the last contact, even in the same building', () => {
+  const before = stop(1, { unit: '#05-67' });
+  const blanks = { postalCode: null, unit: null, contactPhone: null };
+  const favourite = {
+    ...before,
+    ...blanks,
+    userId: '',
+    label: 'Shop',
+    contactName: 'Mei',
+    isFavourite: true,
+  };
+  expect(relocated(before, placeOf(favourite))).toEqual(
+    stop(1, { contactName: 'Mei', contactPhone: '' }),
+  );
 });
 
 test('a window falls on the day of the pickup', () => {

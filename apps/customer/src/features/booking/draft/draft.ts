@@ -148,10 +148,10 @@ export function returnTo(pickup: DraftStop): Omit<DraftStop, 'id'> {
   };
 }
 
-/** Gives a stop another address. Its contact stays, unless the new place brings one. */
+/** Gives a stop another address. A place that brings a contact replaces the unit and contact. */
 export function relocated(stop: DraftStop, place: PickedPlace): DraftStop {
   const { line, lat, lng, postalCode, approximate } = place;
-  const isSameAddress = line === stop.line;
+  const isSameDoor = line === stop.line && place.contactName === undefined;
   return {
     ...stop,
     line,
@@ -159,7 +159,7 @@ export function relocated(stop: DraftStop, place: PickedPlace): DraftStop {
     lng,
     postalCode,
     approximate,
-    unit: place.unit ?? (isSameAddress ? stop.unit : undefined),
+    unit: place.unit ?? (isSameDoor ? stop.unit : undefined),
     contactName: place.contactName ?? stop.contactName,
     contactPhone: place.contactPhone ?? stop.contactPhone,
   };

@@ -61,7 +61,7 @@ export function WordingStep({ start, onChoose, onBack }: WordingStepProps): Reac
 
   return (
     <Page
-      title="Address for the driver"
+      title="Full address"
       onBack={onBack}
       offlineNote="Checking an address needs a connection."
       gap="lg"
