@@ -58,8 +58,8 @@ export const quotesApi = {
       vehicle: vehicleSchema,
       /** In a change, a stop that stays carries its `id`. */
       stops: pickupAndDropsOf(stopFields.extend({ id: optionalField(z.string()) })),
-      /** A change that names none keeps the order's. */
-      parcels: parcelsSchema,
+      /** A change that leaves this out keeps the order's. */
+      parcels: parcelsSchema.unwrap().optional(),
       optimise: z.boolean().default(false),
       scheduledAt: instantSchema.nullish(),
       voucherId: idSchema.nullish(),

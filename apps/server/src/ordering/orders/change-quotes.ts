@@ -42,11 +42,7 @@ export async function draftChange(
   }
 
   const stops = identify(standing, request.stops);
-  const wanted = {
-    ...request,
-    stops,
-    parcels: request.parcels.length > 0 ? request.parcels : order.parcels,
-  };
+  const wanted = { ...request, stops, parcels: request.parcels ?? order.parcels };
   const problem = changeProblem(standing, wanted, fleet);
   if (problem) throw new Refusal('not_changeable', problem.message, problem.field);
 

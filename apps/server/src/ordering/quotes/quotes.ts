@@ -89,7 +89,7 @@ export async function draftQuote(
   held: Held,
 ): Promise<QuoteDraft> {
   const { clock, config, geo } = services;
-  const { type, vehicle, stops, parcels, optimise } = request;
+  const { type, vehicle, stops, parcels = [], optimise } = request;
   const [repeated] = repeatedStops(stops, held.stops);
   if (repeated) throw new Refusal('invalid', repeatedStopMessage(repeated), `stops.${repeated}`);
   const now = clock.now();
