@@ -1,5 +1,5 @@
 CREATE TABLE "issued_receipts" (
-	"position" bigint PRIMARY KEY DEFAULT nextval('receipts_position_seq') NOT NULL,
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "issued_receipts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
 	"order_reference" text NOT NULL,

@@ -12,33 +12,25 @@ WHERE "orders"."id" = "scratch_cards"."order_id" AND (
   )
 );
 --> statement-breakpoint
--- A receipt now keeps all that it says. 0.2.0 may go on issuing its own kind during an upgrade, so a
--- trigger completes each one, and the update below sets it off for those already issued.
-CREATE FUNCTION "complete_receipt"() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  INSERT INTO "issued_receipts" (
-    "position", "user_id", "order_id", "order_reference", "reason", "amount_cents", "gst",
-    "operator_name", "customer_name", "billing", "paid_with", "trip", "issued_at"
-  )
-  SELECT NEW."position", o."user_id", o."id", o."reference", 'booking', (o."price"->>'totalCents')::int,
-    NEW."gst", NEW."operator_name", u."name", '{}',
-    (SELECT jsonb_build_object('id', "id", 'method', "method", 'card', "card")
-      FROM "payments" WHERE "id" = o."payment_id"),
-    jsonb_build_object('type', o."type", 'vehicle', o."vehicle", 'price', o."price", 'route', ARRAY(
-      SELECT concat_ws(', ', "details"->>'line', "details"->>'unit')
-      FROM "stops" WHERE "order_id" = o."id" ORDER BY "seq"
-    )),
-    NEW."issued_at"
-  FROM "orders" o JOIN "users" u ON u."id" = o."user_id"
-  WHERE o."id" = NEW."order_id"
-  ON CONFLICT DO NOTHING;
-  RETURN NULL;
-END $$;
+-- A receipt now keeps all that it says. Its number stays, and later ones follow on.
+INSERT INTO "issued_receipts" (
+  "position", "user_id", "order_id", "order_reference", "reason", "amount_cents", "gst",
+  "operator_name", "customer_name", "billing", "paid_with", "trip", "issued_at"
+) OVERRIDING SYSTEM VALUE
+SELECT r."position", o."user_id", o."id", o."reference", 'booking', (o."price"->>'totalCents')::int,
+  r."gst", r."operator_name", u."name", '{}',
+  (SELECT jsonb_build_object('id', "id", 'method', "method", 'card', "card")
+    FROM "payments" WHERE "id" = o."payment_id"),
+  jsonb_build_object('type', o."type", 'vehicle', o."vehicle", 'price', o."price", 'route', ARRAY(
+    SELECT concat_ws(', ', "details"->>'line', "details"->>'unit')
+    FROM "stops" WHERE "order_id" = o."id" ORDER BY "seq"
+  )),
+  r."issued_at"
+FROM "receipts" r JOIN "orders" o ON o."id" = r."order_id" JOIN "users" u ON u."id" = o."user_id";
 --> statement-breakpoint
-CREATE TRIGGER "complete_receipt" AFTER INSERT OR UPDATE ON "receipts"
-FOR EACH ROW EXECUTE FUNCTION "complete_receipt"();
+SELECT setval('issued_receipts_position_seq', "last_value", "is_called") FROM "receipts_position_seq";
 --> statement-breakpoint
-UPDATE "receipts" SET "issued_at" = "issued_at";
+DROP TABLE "receipts";
 --> statement-breakpoint
 -- A refund was a line on its payment's receipt, and now has a receipt of its own.
 INSERT INTO "issued_receipts" (
@@ -51,3 +43,16 @@ SELECT paid."user_id", paid."order_id", paid."order_reference", r."id", r."reaso
   paid."operator_name", paid."customer_name", '{}', paid."paid_with", r."created_at"
 FROM "refunds" r JOIN "issued_receipts" paid ON (paid."paid_with"->>'id')::uuid = r."payment_id"
 ORDER BY r."position";
+--> statement-breakpoint
+-- A repeated notice changes nothing, so none is remembered.
+DROP TABLE "gateway_notices";
+--> statement-breakpoint
+DELETE FROM "timers" WHERE "kind" = 'payment.sweep_notices';
+--> statement-breakpoint
+-- The stops that an order stopped by support never reached now have an outcome.
+WITH stopped AS (
+  UPDATE "orders" SET "version" = "version" + 1
+  WHERE "timeline"->-1->>'move' = 'lose_driver' RETURNING "id"
+)
+UPDATE "stops" SET "status" = 'failed', "failure_reason" = 'The delivery was stopped'
+WHERE "order_id" IN (SELECT "id" FROM stopped) AND "finished_at" IS NULL;

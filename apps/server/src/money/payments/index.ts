@@ -55,7 +55,7 @@ export const paymentsSubject: Subject = {
     // even if the same backup has been restored before.
     async 'database.restored'({ db, now }) {
       await db.execute(
-        sql`select setval('receipts_position_seq', greatest(nextval('receipts_position_seq'), ${now.getTime()}))`,
+        sql`select setval('issued_receipts_position_seq', greatest(nextval('issued_receipts_position_seq'), ${now.getTime()}))`,
       );
     },
 

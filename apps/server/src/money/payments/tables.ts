@@ -1,7 +1,6 @@
 import type {
   Card,
   Decline,
-  GatewayName,
   IssuedReceipt,
   Payment,
   Receipt,
@@ -9,12 +8,10 @@ import type {
 } from '@hantar/core';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   index,
   integer,
   jsonb,
   pgTable,
-  primaryKey,
   text,
   unique,
   uuid,
@@ -88,9 +85,7 @@ export const issuedReceipts = pgTable(
   'issued_receipts',
   {
     /** The receipt's number. */
-    position: bigint({ mode: 'number' })
-      .primaryKey()
-      .default(sql`nextval('receipts_position_seq')`),
+    position: position().primaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -111,24 +106,3 @@ export const issuedReceipts = pgTable(
   (table) => [index().on(table.orderId), index().on(table.userId, table.issuedAt)],
 );
 export type ReceiptRow = typeof issuedReceipts.$inferSelect;
-
-// Only 0.2.0 writes to the tables below, and it may be running while the database is migrated.
-
-/** Its sequence numbers every receipt, and a trigger copies its rows to `issued_receipts`. */
-export const receipts = pgTable('receipts', {
-  orderId: uuid().primaryKey(),
-  position: position(),
-  operatorName: text().notNull(),
-  gst: jsonb().$type<Receipt['gst']>(),
-  issuedAt: instant().notNull(),
-});
-
-export const gatewayNotices = pgTable(
-  'gateway_notices',
-  {
-    gateway: text().$type<GatewayName>().notNull(),
-    id: text().notNull(),
-    receivedAt: instant().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.gateway, table.id] }), index().on(table.receivedAt)],
-);
