@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   api,
-  DAY, isRefusal,
+  DAY,
+  isRefusal,
   SUPPORT_THREAD,
   type Attempt,
   type Order,
@@ -65,7 +66,9 @@ function isChangeAwaited({ changes }: Order): boolean {
 /** Another vehicle, or a drop-off more or fewer. Each may be dearer or cheaper. */
 function secondThoughts({ vehicle, stops }: Order, isOfVehicle: boolean): Partial<QuoteRequest> {
   if (isOfVehicle) return { vehicle: vehicle === 'van' ? 'motorcycle' : 'van' };
-  return { stops: stops.length > 2 ? stops.toSpliced(1, 1) : [stops[0]!, STOPS.toaPayoh, stops[1]!] };
+  return {
+    stops: stops.length > 2 ? stops.toSpliced(1, 1) : [stops[0]!, STOPS.toaPayoh, stops[1]!],
+  };
 }
 
 /** One impatient customer's order. `random` decides every choice that is not a race. */

@@ -1,21 +1,6 @@
-import type {
-  Card,
-  Decline,
-  IssuedReceipt,
-  Payment,
-  Receipt,
-  Refund,
-} from '@hantar/core';
+import type { Card, Decline, IssuedReceipt, Payment, Receipt, Refund } from '@hantar/core';
 import { sql } from 'drizzle-orm';
-import {
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../customers/accounts/tables.ts';
 import { instant, position, primaryId } from '../../platform/database/columns.ts';
 

@@ -4,7 +4,11 @@ import { receiptsOf } from '../../money/payments/store.ts';
 import { openTestDatabase } from '../../testing/index.ts';
 import { readFile as readOrderFile } from './file.ts';
 
-const saved = (name) => readFile(new URL(`../../../../../packages/testing/releases/0.1.0/${name}`, import.meta.url), 'utf8');
+const saved = (name) =>
+  readFile(
+    new URL(`../../../../../packages/testing/releases/0.1.0/${name}`, import.meta.url),
+    'utf8',
+  );
 const { orders } = JSON.parse(await saved('replies.json'));
 
 /** The saved data has no order that support stopped, and no receipt with tax. */
@@ -21,11 +25,15 @@ test('an earlier release’s receipt keeps its number, and its refund gets one a
   const [paid, refunded] = await receiptsOf(db, orders.cancelled);
   expect(paid).toMatchObject({ position: 3, reason: 'booking', gst: { cents: 67 } });
   expect(refunded.position).toBeGreaterThan(6);
-  expect(refunded).toMatchObject({ amountCents: -paid.amountCents, gst: { cents: -Math.round((paid.amountCents * 9) / 109) } });
+  expect(refunded).toMatchObject({
+    amountCents: -paid.amountCents,
+    gst: { cents: -Math.round((paid.amountCents * 9) / 109) },
+  });
 });
 
 test('an order that was stopped under an earlier release has an outcome for every stop', async () => {
-  const statusesOf = async (id) => (await readOrderFile(db, { id })).stops.map(({ status }) => status);
+  const statusesOf = async (id) =>
+    (await readOrderFile(db, { id })).stops.map(({ status }) => status);
   expect(await statusesOf(orders.underWay)).toEqual(['done', 'failed']);
   expect(await statusesOf(orders.searching)).toEqual(['pending', 'pending']);
 });

@@ -233,10 +233,18 @@ describe('what may change', () => {
   });
 
   test('what is being sent stays, and must fit, until the change says otherwise', async () => {
-    const order = await round({ vehicle: 'van', parcels: [{ name: 'Desk', count: 1, weightKg: 60 }] });
+    const order = await round({
+      vehicle: 'van',
+      parcels: [{ name: 'Desk', count: 1, weightKg: 60 }],
+    });
     const vehicle = 'motorcycle';
-    await expect(customer.change(order, { vehicle })).rejects.toEqual(refusal('invalid', 'vehicle'));
-    expect(await customer.change(order, { vehicle, parcels: [] })).toMatchObject({ vehicle, parcels: [] });
+    await expect(customer.change(order, { vehicle })).rejects.toEqual(
+      refusal('invalid', 'vehicle'),
+    );
+    expect(await customer.change(order, { vehicle, parcels: [] })).toMatchObject({
+      vehicle,
+      parcels: [],
+    });
   });
 
   test('a slot that is near may stay, but not be chosen', async () => {
