@@ -1,5 +1,6 @@
 import {
   isSamePoint,
+  latLngSchema,
   MAX_DROPS,
   orderTypeSchema,
   slotProblem,
@@ -26,6 +27,8 @@ export const draftStopSchema = stopDetailsSchema.extend({
   unreadWindow: z.string().optional(),
   /** It was added as the return to the pickup, so it follows the pickup and stays last. */
   isReturn: z.boolean().optional(),
+  /** Where a paid order has this stop. */
+  bookedAt: latLngSchema.optional(),
 });
 export type DraftStop = z.infer<typeof draftStopSchema>;
 
