@@ -6,178 +6,170 @@ import {
   parsePhone,
   parseUnit,
   stopFields,
+  type Place,
   type StopList,
   type StopListProblem,
   type StopListRow,
 } from '@hantar/core';
-import { liftPostalCode, liftUnit, type Geo, type Located } from '@hantar/geo';
-import type { Draft, Reading } from './draft.ts';
-import { readList } from './read.ts';
-
-const MAX_QUESTIONS = 4 * MAX_STOP_LIST_ROWS;
+import { readAddress, type Geo } from '@hantar/geo';
+import type { Entry, Reading } from './words/entry.ts';
 
 type Atlas = Pick<Geo, 'locate' | 'whyUnserved'>;
 
-/** Some of a row's fields, and what is wrong with them. */
-type Checked<Key extends keyof StopListRow> = Pick<StopListRow, Key> & {
+/** A field's value, and what is wrong with it. */
+interface Checked<Value = string | null> {
+  value: Value;
   problem?: Omit<StopListProblem, 'field'>;
-};
+}
 
-const UNLOCATED: Record<Exclude<Located['outcome'], 'found'>, string> = {
-  address_not_found: 'This address was not found. Search for it, or add its postal code.',
-  ambiguous: 'This could be more than one place. Choose the right one.',
-  unknown_postal_code: 'This postal code was not found. Check it, or choose the address.',
-  postal_code_mismatch: 'The address and the postal code are different places. Choose one.',
-};
-
-/** Reads a pasted list and checks each stop. It yields between stops, as each is a search. */
-export async function reviewList(text: string, atlas: Atlas): Promise<StopList> {
-  const { drafts, headings } = await readWithMap(text, atlas);
-  const rows: StopListRow[] = [];
-  for (const draft of drafts) {
-    rows.push(reviewStop(draft, atlas));
+/** Checks each stop of a list. It yields between stops, as each is a search. */
+export async function reviewList({ entries, ...around }: Reading, atlas: Atlas): Promise<StopList> {
+  const list: StopList = { ...around, rows: [], setAside: [] };
+  for (const entry of entries) {
+    if (entry.closedAs) {
+      const heading = `${[entry.reference, entry.name].join(' ').trim() || entry.address}: ${entry.closedAs}`;
+      list.headings.push(heading);
+      if (list.setAside.length < MAX_STOP_LIST_ROWS)
+        list.setAside.push({ heading, row: reviewStop(entry, atlas) });
+    } else {
+      list.rows.push(reviewStop(entry, atlas));
+    }
     await setImmediate();
   }
-  return { rows, headings };
+  return list;
 }
 
-/**
- * The reader asks the map about doubtful words. Each pass collects its questions, which are then
- * answered one at a time, so a list that is too long is refused before any search, and a long
- * one does not stall the server.
- */
-async function readWithMap(text: string, atlas: Atlas): Promise<Reading> {
-  const answers = new Map<string, boolean>();
-  for (;;) {
-    const questions = new Set<string>();
-    const reading = readList(text, (words) => {
-      if (!answers.has(words) && answers.size + questions.size < MAX_QUESTIONS)
-        questions.add(words);
-      return answers.get(words) ?? false;
-    });
-    if (questions.size === 0) return reading;
-    for (const words of questions) {
-      const located = atlas.locate(words);
-      answers.set(words, located.outcome === 'found' && !located.place.approximate);
-      await setImmediate();
-    }
-  }
-}
-
-function reviewStop(draft: Draft, atlas: Atlas): StopListRow {
-  const inAddress = liftUnit(draft.address);
-  const senderPhone = parsePhone(draft.sender ?? '');
-  const senderName = /\p{L}/u.test(draft.sender ?? '') ? draft.sender : undefined;
-  const contactName = checkName(draft.name, senderName);
-  const contactPhone = checkPhones(draft.phones, senderPhone);
-  const note = checkNote(draft.note);
-  const unit = checkUnits([...draft.units, inAddress.value ?? []].flat());
-  const place = checkAddress(inAddress.rest, draft.postalCodes, atlas);
-  const checks = [
-    ['contactName', contactName],
-    ['contactPhone', contactPhone],
-    ['unit', unit],
-    ['note', note],
-    ['place', place],
-  ] as const;
+function reviewStop(entry: Entry, atlas: Atlas): StopListRow {
+  const place = checkAddress(entry, atlas);
+  const checks = {
+    contactName: checkName(entry),
+    contactPhone: checkPhones(entry),
+    unit: checkUnits([
+      ...entry.units,
+      (place.value.place ?? readAddress(entry.address)).unit ?? '',
+    ]),
+    note: checkLength('note', entry.notes),
+    reference: checkLength('reference', [entry.reference]),
+    item: checkLength('item', entry.items),
+    place,
+  };
+  const fields = Object.keys(checks) as (keyof typeof checks)[];
+  const problems = fields.flatMap((field) => {
+    const { problem } = checks[field];
+    return problem ? { ...problem, field } : [];
+  });
   return {
-    source: draft.source,
-    contactName: contactName.contactName,
-    contactPhone: contactPhone.contactPhone,
-    unit: unit.unit,
-    note: note.note,
-    address: place.address,
-    place: place.place,
-    candidates: place.candidates,
-    problems: checks.flatMap(([field, { problem }]) => (problem ? [{ ...problem, field }] : [])),
+    source: entry.source,
+    contactName: checks.contactName.value,
+    contactPhone: checks.contactPhone.value,
+    unit: checks.unit.value,
+    note: checks.note.value,
+    reference: checks.reference.value,
+    item: checks.item.value,
+    window: entry.window?.from || entry.window?.to ? entry.window : null,
+    unused: entry.unused,
+    ...place.value,
+    problems: [...problems, ...new Set(entry.doubts)],
   };
 }
 
-function checkName(name: string, sender: string | undefined): Checked<'contactName'> {
-  const { data, error } = contactFields.shape.contactName.safeParse(name);
-  if (data) return { contactName: data };
-  const message = error?.issues[0]?.message ?? 'Enter a contact name.';
-  const suggestions = sender ? [sender] : undefined;
-  return { contactName: null, problem: { code: 'no_name', message, suggestions } };
+function suggested(values: string[]): string[] | undefined {
+  return values.length > 0 ? [...new Set(values)] : undefined;
 }
 
-function checkPhones(typed: string[], sender: string | null): Checked<'contactPhone'> {
-  const [phone, ...others] = new Set(typed.flatMap((text) => parsePhone(text) ?? []));
-  if (phone && others.length === 0) return { contactPhone: phone };
-  const likely = phone ? [phone, ...others] : sender && [sender];
-  const suggestions = likely ? likely.map(formatPhone) : undefined;
-  const refused = (code: StopListProblem['code'], message: string): Checked<'contactPhone'> => ({
-    contactPhone: null,
+function checkName({ name, likelyNames }: Entry): Checked {
+  const { data, error } = contactFields.shape.contactName.safeParse(name);
+  if (data) return { value: data };
+  const message = error?.issues[0]?.message ?? 'Enter a contact name.';
+  const suggestions = suggested(likelyNames.filter((text) => /\p{L}/u.test(text)));
+  return { value: null, problem: { code: 'no_name', message, suggestions } };
+}
+
+function checkPhones({ phones, likelyPhones }: Entry): Checked {
+  const validIn = (typed: string[]): string[] => typed.flatMap((text) => parsePhone(text) ?? []);
+  const valid = validIn(phones);
+  const [phone] = valid;
+  if (phone && valid.length === phones.length && new Set(valid).size === 1) return { value: phone };
+
+  const suggestions = suggested((phone ? valid : validIn(likelyPhones)).map(formatPhone));
+  const refused = (code: StopListProblem['code'], message: string): Checked => ({
+    value: null,
     problem: { code, message, suggestions },
   });
-  if (phone) {
-    return refused('several_phones', `Enter the one number to call: ${suggestions?.join(' or ')}.`);
-  }
-  if (typed.length === 0) return refused('no_phone', 'Enter a phone number.');
-  return refused('bad_phone', `"${typed.join(' ')}" is not a Singapore phone number.`);
+  if (phone)
+    return refused('several_phones', `Enter the one number to call: ${phones.join(' or ')}.`);
+  if (phones.length === 0) return refused('no_phone', 'Enter the recipient’s phone number.');
+  return refused('bad_phone', `“${phones.join(' ')}” is not a Singapore phone number.`);
 }
 
-/** A note that is too long keeps its text, for the customer to shorten. */
-function checkNote(typed: string): Checked<'note'> {
-  const note = typed.replace(/\s+/g, ' ').trim();
-  const [issue] = stopFields.shape.note.safeParse(note).error?.issues ?? [];
-  return { note: note || null, problem: issue && { code: 'long_note', message: issue.message } };
+/** Text that is too long is kept, for the customer to shorten. */
+function checkLength(field: 'note' | 'reference' | 'item' | 'unit', parts: string[]): Checked {
+  const text = parts.filter(Boolean).join(', ').replace(/\s+/g, ' ').trim();
+  const [issue] = stopFields.shape[field].safeParse(text).error?.issues ?? [];
+  const code = field === 'note' ? 'long_note' : 'too_long';
+  return { value: text || null, problem: issue && { code, message: issue.message } };
 }
 
-function checkUnits(typed: string[]): Checked<'unit'> {
-  const units = [...new Set(typed.map(parseUnit))];
-  const [unit = null] = units;
-  if (units.length <= 1 && !units.includes(null)) return { unit };
-  const message = `"${typed.join(', ')}" is not one floor and unit, such as #12-345.`;
-  return { unit: null, problem: { code: 'bad_unit', message } };
+/** What a spreadsheet makes of "05-12". */
+const DATE =
+  /^(\d{1,2}[- ])?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*([- ]\d{2,4})?$|^\d{1,2}\/\d{1,2}\/\d{4}$/i;
+
+function checkUnits(typed: string[]): Checked {
+  const parts = [
+    ...new Set(typed.flatMap((text) => text.split(', ')).map((text) => parseUnit(text) ?? text)),
+  ];
+  const { value, problem } = checkLength('unit', parts);
+  const date = parts.find((part) => /\d/.test(part) && DATE.test(part));
+  const doors = parts.filter((part) => parseUnit(part));
+  if (!date && doors.length < 2) return { value, problem };
+  const message = date
+    ? `A spreadsheet seems to have turned this unit into the date “${date}”.`
+    : `This row has more than one unit: ${doors.join(' and ')}.`;
+  return { value, problem: { code: 'bad_unit', message, suggestions: suggested(doors) } };
 }
 
 function checkAddress(
-  street: string,
-  typedCodes: string[],
+  entry: Entry,
   atlas: Atlas,
-): Checked<'address' | 'place' | 'candidates'> {
-  const inStreet = liftPostalCode(street);
-  const lifted = typedCodes.map((text) => liftPostalCode(text).value);
-  const codes = [
-    ...new Set([...lifted, inStreet.value].flatMap((code) => code?.padStart(6, '0') ?? [])),
-  ];
-  const words = inStreet.rest.replace(/\s+/g, ' ').replace(/^[ ,]+|[ ,]+$/g, '');
-  const address = [words, ...codes].join(' ').trim() || null;
+): Checked<Pick<StopListRow, 'address' | 'place' | 'candidates'>> {
+  const written = readAddress(entry.address);
+  const apart = entry.postalCodes.map((text) => readAddress(text).postalCodes[0]);
+  const codes = [...new Set([...written.postalCodes, ...apart.flatMap((code) => code ?? [])])];
+  const address =
+    [written.text, ...codes.slice(written.postalCodes.length)].filter(Boolean).join(', ') || null;
   const refused = (
     code: StopListProblem['code'],
     message: string,
-    candidates: StopListRow['candidates'] = [],
+    places: Place[] = [],
   ): ReturnType<typeof checkAddress> => ({
-    address,
-    place: null,
-    candidates: candidates.filter((place) => !atlas.whyUnserved(place)),
+    value: {
+      address,
+      place: null,
+      candidates: places.filter((place) => !atlas.whyUnserved(place)),
+    },
     problem: { code, message },
   });
-  const placesAt = (text: string): StopListRow['candidates'] => {
+  const placesAt = (text: string): Place[] => {
     const located = atlas.locate(text);
     return located.outcome === 'found' ? [located.place] : located.candidates;
   };
 
-  const badCode = typedCodes.find((_, at) => !lifted[at]);
+  const [tooLong] = stopFields.shape.line.safeParse(address).error?.issues ?? [];
+  if (address && tooLong) return refused('address_not_found', tooLong.message);
+  const badCode = entry.postalCodes.find((_, at) => !apart[at]);
   if (badCode) {
-    const message = `"${badCode}" is not a postal code, which has six digits.`;
-    return refused('unknown_postal_code', message, placesAt(words));
+    const message = `“${badCode}” is not a postal code, which has six digits.`;
+    return refused('unknown_postal_code', message, placesAt(written.text));
   }
   if (!address) return refused('no_address', 'Enter an address or a postal code.');
-  if (!stopFields.shape.line.safeParse(address).success) {
-    return refused('address_not_found', UNLOCATED.address_not_found);
-  }
   if (codes.length > 1) {
     const message = 'This row has more than one postal code. Choose one.';
-    return refused('several_addresses', message, codes.flatMap(placesAt));
+    return refused('several_addresses', message, placesAt(address));
   }
   const located = atlas.locate(address);
-  if (located.outcome !== 'found') {
-    return refused(located.outcome, UNLOCATED[located.outcome], located.candidates);
-  }
-  if (atlas.whyUnserved(located.place)) {
+  if (located.outcome !== 'found')
+    return refused(located.outcome, located.question, located.candidates);
+  if (atlas.whyUnserved(located.place))
     return refused('unserved', 'No driver can reach this address by road.');
-  }
-  return { address, place: located.place, candidates: [] };
+  return { value: { address, place: located.place, candidates: [] } };
 }

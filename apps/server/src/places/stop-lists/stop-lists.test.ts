@@ -2,6 +2,7 @@ import { api, isSamePoint, STOP_LIST_TOO_LARGE, STOP_LIST_TOO_LONG } from '@hant
 import { startTestDemo, type TestCustomer, type TestDemo } from '@hantar/testing';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { workbookOf } from './testing/workbook.ts';
 
 let demo: TestDemo;
 let customer: TestCustomer;
@@ -139,7 +140,6 @@ describe('a doubtful row', () => {
     ['Ann, +60 12 345 6789, 68 Orchard Road', 'bad_phone'],
     ['Ann, 9111 0001 / 9111 0002, 68 Orchard Road', 'several_phones'],
     ['9111 0001, 68 Orchard Road', 'no_name'],
-    ['Name: Ann, HP: 9111 0001, Unit: upstairs, Address: 238839', 'bad_unit'],
     ['Ann, 9111 0001', 'no_address'],
     ['Ann, 9111 0001, same as last week', 'address_not_found'],
     ['Ann, 9111 0001, Changi Airport Terminal', 'ambiguous'],
@@ -191,6 +191,225 @@ describe('a doubtful row', () => {
   });
 });
 
+describe('a list without gaps', () => {
+  const [first, second, third] = [
+    '68 Orchard Road 238839',
+    '78 Airport Blvd 819666',
+    '1 HarbourFront Walk 098585',
+  ];
+  const pairsOf = (rows) =>
+    rows.map((row) => [row.contactName, row.place?.postalCode, ...codesOf(row)]);
+
+  it('keeps a slip in its own row', async () => {
+    const rows = await rowsOf('Ann 91110001', first, 'Zeph', second, 'Cy 91110003', third);
+    expect(pairsOf(rows)).toEqual([
+      ['Ann', '238839'],
+      ['Zeph', '819666', 'no_phone'],
+      ['Cy', '098585'],
+    ]);
+  });
+
+  it('makes no whole row of two faulty ones', async () => {
+    const rows = await rowsOf(
+      'Ann, 91110001, 238839',
+      `Zeph, ${second}`,
+      'Cy, 91110003',
+      'Ben, 91110004, 098585',
+    );
+    expect(rows.map(codesOf)).toEqual([[], ['no_phone'], ['no_address'], []]);
+  });
+
+  it('asks when it can be divided in two ways, and takes the answer', async () => {
+    const text = [first, 'Ann 91110001', second, 'Ben 91110002', third].join('\n');
+    const asked = await paste(text);
+    expect(asked.openings).toEqual(['name', 'address']);
+    expect(asked.rows.filter(({ problems }) => problems.length === 0)).toEqual([]);
+
+    const { rows } = await customer.call(api.stopLists.read, {
+      body: { text, opensWith: 'address' },
+    });
+    expect(pairsOf(rows)).toEqual([
+      ['Ann', '238839'],
+      ['Ben', '819666'],
+      [null, '098585', 'no_name', 'no_phone'],
+    ]);
+  });
+});
+
+describe('the words around a stop', () => {
+  it('give its reference, item and window, and none is taken for a name, unit or postal code', async () => {
+    const { rows, headings } = await paste(
+      'Saturday orders',
+      'INV 240115',
+      '2 pandan cakes',
+      'Zeph 91110001',
+      '68 Orchard Road 238839',
+      '10-12',
+    );
+    expect(headings).toEqual(['Saturday orders']);
+    expect(rows).toMatchObject([
+      {
+        contactName: 'Zeph',
+        unit: null,
+        reference: 'INV 240115',
+        item: '2 pandan cakes',
+        window: { from: '10:00', to: '12:00' },
+        problems: [],
+      },
+    ]);
+  });
+
+  it('may be sentences, whose small talk is shown as not used', async () => {
+    const [row] = await rowsOf(
+      'Good morning! Send to my mum at 68 Orchard Road #03-04. Her name is Mdm Goh and her number is 91110001',
+    );
+    expect(fieldsOf(row)).toEqual(['Mdm Goh', '+6591110001', '238839', '#03-04', 'my mum']);
+    expect(row.unused).toContain('Good morning');
+  });
+
+  it('are asked about when they could be a unit or hours', async () => {
+    const [row] = await rowsOf('Ann, 91110001, 68 Orchard Road, 10-12');
+    expect(row).toMatchObject({
+      window: null,
+      problems: [
+        { code: 'bad_unit', suggestions: ['#10-12'] },
+        { code: 'bad_window', suggestions: ['10-12'] },
+      ],
+    });
+  });
+
+  it('give no window when the time is a part of an instruction', async () => {
+    const [row] = await rowsOf('Ann, 91110001, 238839, not home before 3pm');
+    expect(row).toMatchObject({ window: null, note: 'not home before 3pm' });
+  });
+
+  it('leave out a chat’s clock, in Chinese too', async () => {
+    const [row] = await rowsOf('[2027/6/3 上午8:01:09] Ann: Ann Lee 91110001 68 Orchard Road');
+    expect(fieldsOf(row)).toEqual(['Ann Lee', '+6591110001', '238839', null, null]);
+  });
+});
+
+describe('a table', () => {
+  const SHOP = [
+    'Name,Financial Status,Fulfillment Status,Lineitem quantity,Lineitem name,Billing Name,Billing Address1,Billing Zip,Billing Phone,Shipping Name,Shipping Street,Shipping Address1,Shipping Address2,Shipping Zip,Shipping Phone,Location',
+    '#1001,paid,,1,Tarts,Ann Lee,68 Orchard Road,238839,91110001,Ann Lee,"68 Orchard Road, 10-12",68 Orchard Road,10-12,238839,,Back Kitchen',
+    '#1001,,,2,Lapis,,,,,,,,,,,',
+    '#1002,paid,,1,Tarts,Ben Ong,68 Orchard Road #09-09,238839,91110002,Devi,78 Airport Blvd,78 Airport Blvd,,819666,,',
+    '#1003,refunded,,1,Tarts,,,,,Cy,,,,098585,91110003,',
+    '#1003,,,1,Lapis,,,,,,,,,,,',
+    '#1004,paid,fulfilled,1,Tarts,,,,,Di,,,,098585,91110004,',
+  ];
+
+  it('gives one stop for an order of several items', async () => {
+    const [row] = await rowsOf(...SHOP);
+    expect(fieldsOf(row)).toEqual(['Ann Lee', '+6591110001', '238839', '#10-12', null]);
+    expect(row).toMatchObject({
+      reference: '#1001',
+      item: 'Tarts, 2 x Lapis',
+      place: { line: '68 Orchard Road' },
+    });
+  });
+
+  it('gives a gift nothing of its buyer’s, and only suggests their phone', async () => {
+    const [, gift] = await rowsOf(...SHOP);
+    expect(fieldsOf(gift)).toEqual(['Devi', null, '819666', null, null, 'no_phone']);
+    expect(gift.problems[0].suggestions).toEqual(['9111 0002']);
+  });
+
+  it('sets closed orders aside, in view', async () => {
+    const { rows, headings, setAside } = await paste(...SHOP);
+    expect(rows).toHaveLength(2);
+    expect(headings.slice(1)).toEqual(['#1003 Cy: refunded', '#1004 Di: fulfilled']);
+    expect(setAside.map(({ row }) => row.item)).toEqual(['Tarts, Lapis', 'Tarts']);
+  });
+
+  it('keeps the columns that describe a door or a time', async () => {
+    const [row] = await rowsOf(
+      'Name,Phone,Postal,Company,Tower,Level,Deliver by',
+      'Ann,91110001,238839,Acme,2,9,3pm',
+    );
+    expect(row).toMatchObject({
+      unit: 'Level 9',
+      note: 'Acme, Tower 2',
+      window: { to: '15:00' },
+      problems: [],
+    });
+  });
+
+  it('questions a unit and a window that a spreadsheet turned into dates', async () => {
+    const [row] = await rowsOf('Name,Phone,Postal,Unit,Time', 'Ann,91110001,238839,12-May,10-Dec');
+    expect(codesOf(row)).toEqual(['bad_unit', 'bad_window']);
+  });
+
+  it('takes the customer’s choice for a column, in any list with those headings', async () => {
+    const { tables } = await paste('Name,Phone,Postal,Kod', 'Ann,91110001,238839,k7');
+    expect(tables[0].columns.map(({ role }) => role)).toEqual([
+      'name',
+      'phone',
+      'postalCode',
+      'unused',
+    ]);
+    const body = {
+      text: 'name;phone;postal;kod\nBen;91110002;819666;k8',
+      columns: { [tables[0].key]: { 3: 'reference' } },
+    };
+    expect((await customer.call(api.stopLists.read, { body })).rows[0].reference).toBe('k8');
+  });
+
+  it('is the same when padded with thousands of empty columns', async () => {
+    const { rows, tables } = await paste(
+      ...['Name,Phone,Postal', 'Ann,91110001,238839'].map((row) => row + ','.repeat(16_000)),
+    );
+    expect(rows.map(fieldsOf)).toEqual([['Ann', '+6591110001', '238839', null, null]]);
+    expect(tables[0].columns).toHaveLength(3);
+  });
+});
+
+describe('a file', () => {
+  const upload = (bytes, sheet?) =>
+    customer.call(api.stopLists.read, {
+      body: { file: Buffer.from(bytes).toString('base64'), name: 'orders', sheet },
+    });
+  const HEADINGS = ['Name', 'Phone', 'Postal code'];
+  const workbook = workbookOf({
+    Prices: [['Tarts', 28]],
+    Saturday: [['Hampers'], [], HEADINGS, ['陈美玲', 91110001, 98585]],
+    Sunday: [HEADINGS, ['Ben', 91110002, 819666]],
+  });
+
+  it('of text is read as if pasted', async () => {
+    const text = 'Name,Phone,Postal\r\n陈美玲,91110001,238839';
+    expect(await upload(`\ufeff${text}`)).toEqual(await paste(text));
+  });
+
+  it('that is a workbook gives its first sheet with stops, or the one asked for', async () => {
+    const list = await upload(workbook);
+    expect(list.rows.map(fieldsOf)).toEqual([['陈美玲', '+6591110001', '098585', null, null]]);
+    expect(list.workbook).toEqual({ sheets: ['Prices', 'Saturday', 'Sunday'], sheet: 'Saturday' });
+    expect((await upload(workbook, 'Sunday')).rows[0].contactName).toBe('Ben');
+  });
+
+  it.each([
+    ['is empty', () => ''],
+    ['is over 1 MB', () => 'a'.repeat(1_000_001)],
+    ['is not UTF-8', () => Buffer.from('Zoë,91110001,238839', 'latin1')],
+    ['is a PDF file', () => Buffer.from('%PDF-1.7\n%\xe2\xe3', 'latin1')],
+    ['has a password', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],
+    ['is damaged', () => workbook.subarray(0, 300)],
+    ['unpacks to over 10 MB', () => workbookOf({ Big: [['a'.repeat(11_000_000)]] })],
+    [
+      'far below or beside',
+      () =>
+        workbookOf({ Far: Object.assign([HEADINGS], { 9000: Object.assign([], { 9000: 'x' }) }) }),
+    ],
+  ])('is refused with the cause: %s', async (cause, bytes) => {
+    await expect(upload(bytes())).rejects.toMatchObject({
+      field: 'file',
+      message: expect.stringContaining(cause),
+    });
+  });
+});
+
 describe('a pasted list', () => {
   it('gives back its titles and headings, which are not stops', async () => {
     const { headings } = await paste('Hampers,,', 'Name,Phone,Postal', 'Ann,91110001,238839');
@@ -209,8 +428,8 @@ describe('a pasted list', () => {
   });
 
   it('keeps names and notes as they were written', async () => {
-    const [row] = await rowsOf('陈美玲 👩‍🍳, 9111 0001, 238839, keep under 4 ℃');
-    expect(row).toMatchObject({ contactName: '陈美玲 👩‍🍳', note: 'keep under 4 ℃' });
+    const [row] = await rowsOf('陈美玲 👩‍🍳, 9111 0001, 238839, keep under 4 °C');
+    expect(row).toMatchObject({ contactName: '陈美玲 👩‍🍳', note: 'keep under 4 °C' });
   });
 
   it('marks an address that the map lacks as approximate, and keeps its text', async () => {
@@ -245,7 +464,7 @@ describe('a pasted list', () => {
     );
     await fc.assert(
       fc.asyncProperty(fc.array(part, { maxLength: 30 }), async (parts) => {
-        const text = `Ben ${parts.join('')}`;
+        const text = `Ben, 91110002, ${parts.join('')}`;
         const { rows, headings } = await paste(text);
         const lettersOf = (texts) => texts.join('').match(/\w/g).sort();
         expect(lettersOf([...headings, ...rows.map((row) => row.source)])).toEqual(

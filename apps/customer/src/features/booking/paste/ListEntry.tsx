@@ -1,14 +1,21 @@
-import { api, MAX_STOP_LIST_BYTES, stopListTextSchema } from '@hantar/core';
+import {
+  MAX_STOP_FILE_BYTES,
+  MAX_STOP_LIST_BYTES,
+  STOP_FILE_TOO_LARGE,
+  stopListTextSchema,
+} from '@hantar/core';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Page } from '../../../components/Page.tsx';
+import type { ChosenFile } from '../../../services/device/chosen-file.ts';
 import { readClipboard } from '../../../services/device/clipboard.ts';
+import { chooseFile, useFileDrop } from '../../../services/device/files';
 import { useOnline } from '../../../services/server/connection.ts';
-import { messageOf } from '../../../services/server/failures.ts';
-import { useApiMutation } from '../../../services/data/queries.ts';
-import { Button, Card, Field, Footer, Text } from '../../../ui/index.ts';
-import { startReview, usePastedList } from './store.ts';
+import { Banner, Button, Card, Field, Footer, ListRow, Text } from '../../../ui/index.ts';
+import { usePastedList } from './store.ts';
+import { useListReading } from './use-list-reading.ts';
 
 const EXAMPLE = [
   'Aisha, 8123 4501, 2 Orchard Turn #B2-15 238801',
@@ -19,13 +26,10 @@ export function ListEntry({ onLeave }: { onLeave: () => void }): ReactElement {
   const online = useOnline();
   const [text, setText] = useState(() => usePastedList.getState().text);
   const [problem, setProblem] = useState<string>();
-  const read = useApiMutation(api.stopLists.read, {
-    onError: (error) => setProblem(messageOf(error)),
-    onSuccess(list) {
-      if (list.rows.length > 0) startReview(list);
-      else setProblem('No stops were found. Give each one a name, a phone and an address.');
-    },
-  });
+  const [fileProblem, setFileProblem] = useState<string>();
+  const typed = useListReading(setProblem);
+  const filed = useListReading(setFileProblem);
+  const isDraggedOver = useFileDrop((file) => void reviewFile(async () => file));
 
   function enter(entered: string): void {
     setText(entered);
@@ -37,7 +41,7 @@ export function ListEntry({ onLeave }: { onLeave: () => void }): ReactElement {
   function review(list: string): void {
     const [issue] = stopListTextSchema.safeParse(list).error?.issues ?? [];
     if (issue) setProblem(issue.message);
-    else read.mutate({ body: { text: list } });
+    else typed.read({ text: list });
   }
 
   async function reviewClipboard(): Promise<void> {
@@ -45,6 +49,18 @@ export function ListEntry({ onLeave }: { onLeave: () => void }): ReactElement {
     if (!copied) return setProblem('Nothing could be read from the clipboard. Paste into the box.');
     enter(copied);
     review(copied);
+  }
+
+  async function reviewFile(choose: () => Promise<ChosenFile | undefined>): Promise<void> {
+    setFileProblem(undefined);
+    try {
+      const file = await choose();
+      if (!file) return;
+      if (file.bytes > MAX_STOP_FILE_BYTES) setFileProblem(STOP_FILE_TOO_LARGE);
+      else filed.read({ file: await file.base64(), name: file.name });
+    } catch {
+      setFileProblem('That file could not be opened. Save it to this device, and try again.');
+    }
   }
 
   const action = text
@@ -62,14 +78,33 @@ export function ListEntry({ onLeave }: { onLeave: () => void }): ReactElement {
       offlineNote="Reading a list needs a connection."
       footer={
         <Footer>
-          <Button {...action} busy={read.isPending} disabled={!online} />
+          <Button {...action} busy={typed.isReading || filed.isReading} disabled={!online} />
         </Footer>
       }
     >
       <Text tone="strong">
-        Copy rows from a spreadsheet, one stop a line, or chat messages. You check every stop before
-        it is added.
+        Use your shop’s export or a spreadsheet, or paste rows, lines or chat messages. You check
+        every stop before it is added.
       </Text>
+      <Card
+        variant="dashed"
+        tone={isDraggedOver ? 'green' : undefined}
+        disabled={!online || filed.isReading}
+        onPress={() => void reviewFile(chooseFile)}
+      >
+        <ListRow
+          icon={FileUp}
+          title={
+            filed.isReading
+              ? 'Reading the file…'
+              : isDraggedOver
+                ? 'Drop the file'
+                : 'Choose a file'
+          }
+          caption={`CSV, TSV, TXT or XLSX, up to ${MAX_STOP_FILE_BYTES / 1e6} MB`}
+        />
+      </Card>
+      {fileProblem ? <Banner kind="error" message={fileProblem} /> : null}
       <Field
         label="Your list"
         multiline

@@ -1,7 +1,9 @@
+import { formatTimeWindow } from '@hantar/core';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useState, type ReactElement } from 'react';
 import {
+  Banner,
   Button,
   Card,
   Chip,
@@ -12,13 +14,15 @@ import {
   Stack,
   Text,
 } from '../../../ui/index.ts';
-import { contactCaption } from '../../../components/captions.ts';
+import { contactCaption, joinParts } from '../../../components/captions.ts';
 import { CONTACT_INPUTS } from '../../places/contact-inputs.ts';
 import {
   faultsOf,
   TEXT_FIELDS,
+  textOf,
   tidySource,
   titleOf,
+  withoutDoubt,
   withText,
   type ReviewRow,
   type TextField,
@@ -27,11 +31,12 @@ import { RowNumber } from './RowNumber.tsx';
 import { RowPlace } from './RowPlace.tsx';
 import { changeRow, removeRow } from './store.ts';
 
+const DISPENSABLE = ['unit', 'window'] as const;
+
 /** A pasted row. It opens on the fields that need fixing, and on request on all of them. */
 export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }): ReactElement {
   const faults = faultsOf(row);
   const isFaulty = Object.keys(faults).length > 0;
-  const isApproximate = row.place?.approximate;
   const [open, setOpen] = useState(false);
   // A field stays once it is right, or it would vanish under the customer's fingers.
   const [firstFaults] = useState(faults);
@@ -42,17 +47,13 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
   return (
     <Card padding="md" gap="md" testID={`row-${row.number}`}>
       <ListRow
-        leading={
-          <RowNumber
-            number={row.number}
-            tone={isFaulty ? 'red' : isApproximate ? 'amber' : 'green'}
-          />
-        }
+        leading={<RowNumber number={row.number} tone={isFaulty ? 'red' : 'green'} />}
         title={titleOf(row)}
         caption={[
           contactCaption(row),
+          joinParts(row.reference, row.item, row.window && formatTimeWindow(row.window)),
           !fields.includes('note') && row.note,
-          isApproximate && 'Approximate pin',
+          row.unused.length > 0 && `Not used: ${row.unused.join(', ')}`,
         ]
           .filter(Boolean)
           .join('\n')}
@@ -72,12 +73,22 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
           </Text>
         </Card>
       )}
+      {faults.row ? (
+        <Banner
+          kind="warning"
+          message={faults.row}
+          action={{
+            label: 'They do',
+            onPress: () => changeRow(row.id, (current) => withoutDoubt(current, 'row')),
+          }}
+        />
+      ) : null}
       {(open || faults.place) && <RowPlace row={row} fault={faults.place} />}
       {fields.map((field) => (
         <Stack key={field} gap="xs">
           <Field
             {...CONTACT_INPUTS[field]}
-            value={row[field] ?? ''}
+            value={textOf(row, field)}
             error={faults[field]}
             onChangeText={(text) => type(field, text)}
           />
@@ -85,10 +96,15 @@ export const ReviewCard = memo(function ReviewCard({ row }: { row: ReviewRow }):
         </Stack>
       ))}
       {(open || isFaulty) && (
-        <Row stacks gap="xxl">
-          {faults.unit && (
-            <Button variant="link" label="Leave the unit out" onPress={() => type('unit', '')} />
-          )}
+        <Row wrap gap="lg">
+          {DISPENSABLE.filter((field) => faults[field]).map((field) => (
+            <Button
+              key={field}
+              variant="link"
+              label={`Leave the ${field} out`}
+              onPress={() => type(field, '')}
+            />
+          ))}
           <Button
             variant="link"
             label={`Remove row ${row.number}`}

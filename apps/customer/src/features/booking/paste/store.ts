@@ -1,19 +1,20 @@
-import type { StopList } from '@hantar/core';
+import {
+  columnChoicesSchema,
+  stopListInputSchema,
+  stopListSchema,
+  type StopList,
+  type StopListInput,
+} from '@hantar/core';
 import { z } from 'zod';
 import { newId } from '../../../services/device/ids.ts';
 import { createStoredStore } from '../../../services/session/stored-store.ts';
 import { addDrops, inserted, roomIn } from '../draft/draft.ts';
 import { mergePair } from '../draft/merge.ts';
 import { offerUndo, useDraft } from '../draft/store.ts';
-import {
-  reviewRowOf,
-  reviewRowSchema,
-  stopOf,
-  withPinConfirmed,
-  type ReviewRow,
-} from './review.ts';
+import { reviewRowOf, reviewRowSchema, stopOf, withCorrections, type ReviewRow } from './review.ts';
 
-const NO_LIST = { text: '', rows: [], headings: [] };
+const NO_LIST = { text: '', rows: [], headings: [], setAside: [], removed: [] };
+const NO_SOURCE = { input: {}, tables: [], workbook: undefined, openings: [] };
 
 /** A pasted list that is not yet part of a booking. It outlasts the draft, as its rows may not fit. */
 export const usePastedList = createStoredStore({
@@ -24,23 +25,77 @@ export const usePastedList = createStoredStore({
     text: z.string(),
     rows: z.array(reviewRowSchema),
     headings: z.array(z.string()),
+    setAside: z.array(z.object({ heading: z.string(), row: reviewRowSchema })).default([]),
+    /** The sources of the rows that the customer took out. */
+    removed: z.array(z.string()).default([]),
   }),
   initial: NO_LIST,
 });
+
+/** What the list was read from, and how. It may be large, so it is not saved with every keystroke. */
+export const useListSource = createStoredStore({
+  name: 'booking-list-source',
+  scope: 'user',
+  schema: stopListSchema
+    .pick({ tables: true, workbook: true, openings: true })
+    .extend({ input: stopListInputSchema }),
+  initial: NO_SOURCE,
+});
+
+export const useColumnChoices = createStoredStore({
+  name: 'booking-column-choices',
+  scope: 'user',
+  schema: z.object({ columns: columnChoicesSchema }),
+  initial: { columns: {} },
+});
+
+export function isUnderReview({
+  rows,
+  setAside,
+}: ReturnType<typeof usePastedList.getState>): boolean {
+  return rows.length + setAside.length > 0;
+}
 
 function changeRows(change: (rows: ReviewRow[]) => ReviewRow[]): void {
   usePastedList.setState(({ rows }) => ({ rows: change(rows) }));
 }
 
 function changeListWithUndo(message: string, change: () => void): void {
-  const before = usePastedList.getState();
+  const [list, source] = [usePastedList.getState(), useListSource.getState()];
   change();
-  offerUndo(message, () => usePastedList.setState(before));
+  offerUndo(message, () => {
+    usePastedList.setState(list);
+    useListSource.setState(source);
+  });
 }
 
-export function startReview({ rows, headings }: StopList): void {
-  const reviewed = rows.map((row, index) => reviewRowOf(row, index + 1, newId()));
-  usePastedList.setState({ text: '', rows: reviewed, headings });
+/** Reviews a list. When it is the one under review, read again, corrections and removals hold. */
+export function startReview(list: StopList, input: StopListInput): void {
+  const [earlier, source] = [usePastedList.getState(), useListSource.getState()];
+  const isAgain = isUnderReview(earlier) && source.workbook?.sheet === list.workbook?.sheet;
+  const removed = isAgain ? earlier.removed : [];
+  const rows = list.rows.flatMap((read, index) => {
+    const row = reviewRowOf(read, index + 1, newId());
+    const before = earlier.rows.find((other) => other.source === row.source);
+    if (before) return withCorrections(row, before);
+    return removed.includes(row.source) ? [] : row;
+  });
+  const setAside = list.setAside.map(({ heading, row }, index) => ({
+    heading,
+    row: reviewRowOf(row, list.rows.length + index + 1, newId()),
+  }));
+  const headings = list.headings.filter(
+    (line) => !setAside.some(({ heading }) => heading === line),
+  );
+  usePastedList.setState({ text: '', rows, headings, setAside, removed });
+
+  const { tables, workbook } = list;
+  // The question stays once it is answered, so that the answer can be changed.
+  const openings = input.opensWith ? source.openings : list.openings;
+  useListSource.setState({ input, tables, workbook, openings });
+  // The empty key stands for every table without headings, so a choice for it is not kept.
+  const { '': _, ...columns } = input.columns ?? {};
+  useColumnChoices.setState({ columns });
 }
 
 export function changeRow(id: string, change: (row: ReviewRow) => ReviewRow): void {
@@ -57,12 +112,20 @@ export function mergeRows(first: ReviewRow, second: ReviewRow): void {
   changeListWithUndo('Rows merged', () => changeRows((rows) => mergePair(rows, [first, second])));
 }
 
-export function confirmPins(shown: ReviewRow[]): void {
-  changeRows((rows) => rows.map((row) => (shown.includes(row) ? withPinConfirmed(row) : row)));
+export function includeRow(row: ReviewRow): void {
+  usePastedList.setState(({ rows, setAside }) => ({
+    rows: [...rows, row],
+    setAside: setAside.filter((aside) => aside.row.id !== row.id),
+  }));
+}
+
+function keepOnly(rows: ReviewRow[]): void {
+  usePastedList.setState({ ...NO_LIST, rows });
+  useListSource.setState(NO_SOURCE);
 }
 
 export function discardList(): void {
-  changeListWithUndo('List discarded', () => usePastedList.setState(NO_LIST));
+  changeListWithUndo('List discarded', () => keepOnly([]));
 }
 
 /** Moves the rows that fit into the booking. The rest wait for another. */
@@ -70,5 +133,5 @@ export function addRowsToDraft(): void {
   const room = roomIn(useDraft.getState());
   const { rows } = usePastedList.getState();
   useDraft.setState((draft) => addDrops(draft, rows.slice(0, room).map(stopOf)));
-  usePastedList.setState({ rows: rows.slice(room), headings: [] });
+  keepOnly(rows.slice(room));
 }

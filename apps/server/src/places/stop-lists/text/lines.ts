@@ -1,0 +1,92 @@
+import { setImmediate } from 'node:timers/promises';
+import { requireFewLines } from '../words/entry.ts';
+import { piecesOf } from '../words/line.ts';
+import { isKind, textsOf, type Piece } from '../words/piece.ts';
+import { hasWords } from '../words/plain.ts';
+import { messageStart } from './chat.ts';
+
+const NUMBERING =
+  /^\s*\*?(?:[([#]?\d{1,3}(?:[)\]]|[.:](?!\d\d\b|\d\d[ap]m)|\ufe0f?\u20e3)|#\d{1,2}(?= \p{L}|$)|(?:stop|drop|order|delivery) ?#?\d{1,2}(?: ?[.:)-]|\*?$))\*?\s*/iu;
+const BARE_NUMBER = /^\d{1,3}(?=[\t ,;|]|$)/;
+const BULLET = /^\s*(?:[-*>] |[•·▪◦] ?)/;
+const SIGN_OFF = /^(thanks|thank you|(best |kind |warm )?regards|cheers|best)\W*$/i;
+const RECIPIENT_LABEL = /\b(recipient|receiver)('s)?( name)?\*? ?:/i;
+
+export interface Line {
+  /** Its place in the text. */
+  at: number;
+  source: string;
+  pieces: Piece[];
+  /** A blank line, a rule, a number or a new message sets it off from the line before. */
+  opensParagraph: boolean;
+  sender?: string;
+}
+
+/** The lines that have words. In a chat, each sender's are put together, as others cut in. */
+export async function linesOf(text: string): Promise<Line[]> {
+  const typed = text.split('\n');
+  requireFewLines(typed.filter(hasWords).length);
+  const namesRecipients = RECIPIENT_LABEL.test(text);
+
+  const bySender = new Map<string | undefined, (Line & { gap: number })[]>();
+  let [at, counted, gap] = [0, 0, Infinity];
+  let sender: string | undefined;
+  for (const row of typed) {
+    const message = messageStart(row);
+    if (message) [sender, gap] = [message.sender, Infinity];
+    const body = message?.text ?? row;
+    if (!hasWords(body)) {
+      gap++;
+      continue;
+    }
+    const lines = bySender.get(sender) ?? [];
+    bySender.set(sender, lines);
+    for (const source of stopsOn(body)) {
+      const numbering = opensWithCount(source, counted + 1) ? BARE_NUMBER : NUMBERING;
+      if (numbering === BARE_NUMBER) counted++;
+      if (numbering.test(source)) gap += 2;
+      const pieces = piecesOf(source.replace(BULLET, '').replace(numbering, ''), namesRecipients);
+      lines.push({ at, source, pieces, gap, opensParagraph: false, sender });
+      gap = 0;
+      requireFewLines(++at);
+      await setImmediate();
+    }
+  }
+
+  const lines = [...bySender.values()].flat();
+  // A gap that nearly every line has, as in double-spaced text, divides nothing.
+  const gaps = lines.map((line) => line.gap).filter(Number.isFinite);
+  const usual = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 10)] ?? 0;
+  for (const line of lines) line.opensParagraph = line.gap > usual;
+
+  const [farewell, signature] = lines.slice(-2);
+  if (signature && SIGN_OFF.test(farewell?.source ?? '') && !/\d/.test(signature.source)) {
+    signature.pieces = [{ kind: 'talk', text: signature.source }];
+  }
+  return lines;
+}
+
+/** A number with no full stop after it counts the entries if it is the next one, and is no block. */
+function opensWithCount(line: string, next: number): boolean {
+  if (Number(BARE_NUMBER.exec(line)) !== next) return false;
+  const [first, second] = piecesOf(line);
+  return (
+    first?.text === String(next) ||
+    (first?.kind === 'counted' && !isKind(second, 'unit', 'detail', 'postalCode'))
+  );
+}
+
+/** A line with several phones and several addresses is several stops, run together. */
+function stopsOn(line: string): string[] {
+  const parts = line
+    .split(/; ?| \| |(?<=\d{4}|[a-z]{5})\. (?=[A-Z])| (?=\d{1,2}[.)] \p{L})/u)
+    .filter(hasWords);
+  requireFewLines(parts.length);
+  const isStop = (part: string): boolean => {
+    const pieces = /\d{4}/.test(part) ? piecesOf(part) : [];
+    return (
+      textsOf(pieces, 'phone').length > 0 && textsOf(pieces, 'street', 'postalCode').length > 0
+    );
+  };
+  return parts.length > 1 && parts.filter(isStop).length > 1 ? parts : [line];
+}
