@@ -24,8 +24,6 @@ test('Acceptance 3: the 25th drop-off is refused, and pasted rows wait', async (
 
   await pasteList(page, listOf(25));
   await expect(page.getByTestId('waiting-row')).toHaveCount(2);
-  await button(page, 'Check 23 pins').click();
-  await button(page, 'Confirm 23 pins').click();
   await button(page, 'Add 23 drop-offs').click();
 
   await expect(button(page, 'Add (24 of 24)')).toBeDisabled();

@@ -7,4 +7,3 @@ export { MapError } from './map-error.ts';
 export { bestDropOrder } from './ordering/best-drop-order.ts';
 export type { OrderLimits, SecondsWindow } from './ordering/limits.ts';
 export { hasPack } from './pack/store.ts';
-export { liftPostalCode, liftUnit, looksLikeStreet } from './search/address-parts.ts';

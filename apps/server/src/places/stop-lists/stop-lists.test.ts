@@ -171,7 +171,7 @@ describe('a doubtful row', () => {
   });
 
   it('keeps a note of over 500 characters, and flags it', async () => {
-    const note = 'Ring. '.repeat(90).trim();
+    const note = 'Ring. '.repeat(90) + 'Wait';
     const [row] = await rowsOf(`Ann, 9111 0001, 238839, ${note}`);
     expect(row).toMatchObject({ note, problems: [{ code: 'long_note', field: 'note' }] });
   });
@@ -342,7 +342,7 @@ describe('a table', () => {
   });
 
   it('takes the customer’s choice for a column, in any list with those headings', async () => {
-    const { tables } = await paste('Name,Phone,Postal,Kod', 'Ann,91110001,238839,k7');
+    const { tables } = await paste('Name,Phone,Postal,Kod', 'Ann,91110001,238839,71');
     expect(tables[0].columns.map(({ role }) => role)).toEqual([
       'name',
       'phone',
@@ -350,10 +350,10 @@ describe('a table', () => {
       'unused',
     ]);
     const body = {
-      text: 'name;phone;postal;kod\nBen;91110002;819666;k8',
+      text: 'name;phone;postal;kod\nBen;91110002;819666;72',
       columns: { [tables[0].key]: { 3: 'reference' } },
     };
-    expect((await customer.call(api.stopLists.read, { body })).rows[0].reference).toBe('k8');
+    expect((await customer.call(api.stopLists.read, { body })).rows[0].reference).toBe('72');
   });
 
   it('is the same when padded with thousands of empty columns', async () => {
@@ -436,7 +436,7 @@ describe('a pasted list', () => {
     const [row] = await rowsOf('Ann, 9111 0001, Blk 808 Yishun St 81 #11-22 760808');
     expect(row).toMatchObject({
       unit: '#11-22',
-      place: { line: 'Blk 808 Yishun St 81 760808', approximate: true },
+      place: { line: '808 Yishun Street 81', postalCode: '760808', approximate: true },
       problems: [],
     });
   });

@@ -88,19 +88,24 @@ export function withText(row: ReviewRow, field: TextField, text: string): Review
   return { ...withoutDoubt(row, field), [field]: value, typed: { ...row.typed, [field]: text } };
 }
 
+/** Finding a row's address keeps the unit that was read. Another address brings its own. */
 export function withPlace(row: ReviewRow, place: Place): ReviewRow {
-  const unit = row.unit ?? place.unit;
+  const unit = row.place ? place.unit : (row.unit ?? place.unit);
   return {
     ...withoutDoubt(row, 'place'),
     place: placeSchema.parse(place),
     unit,
+    typed: unit === row.unit ? row.typed : { ...row.typed, unit: unit ?? '' },
     isPlaceChosen: true,
   };
 }
 
 /** A row that was read again, with what the customer had done to it. */
 export function withCorrections(row: ReviewRow, earlier: ReviewRow): ReviewRow {
-  const placed = earlier.isPlaceChosen && earlier.place ? withPlace(row, earlier.place) : row;
+  const placed =
+    earlier.isPlaceChosen && earlier.place
+      ? withPlace(row, { ...earlier.place, unit: row.unit })
+      : row;
   return TEXT_FIELDS.reduce((corrected, field) => {
     const text = earlier.typed[field];
     return text === undefined ? corrected : withText(corrected, field, text);

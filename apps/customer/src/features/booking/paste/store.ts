@@ -71,27 +71,29 @@ function changeListWithUndo(message: string, change: () => void): void {
 
 /** Reviews a list. When it is the one under review, read again, corrections and removals hold. */
 export function startReview(list: StopList, input: StopListInput): void {
-  const [earlier, source] = [usePastedList.getState(), useListSource.getState()];
-  const isAgain = isUnderReview(earlier) && source.workbook?.sheet === list.workbook?.sheet;
+  const [earlier, origin] = [usePastedList.getState(), useListSource.getState()];
+  const isAgain = isUnderReview(earlier) && origin.workbook?.sheet === list.workbook?.sheet;
   const removed = isAgain ? earlier.removed : [];
-  const rows = list.rows.flatMap((read, index) => {
-    const row = reviewRowOf(read, index + 1, newId());
-    const before = earlier.rows.find((other) => other.source === row.source);
+  const earlierOf = ({ source }: Pick<ReviewRow, 'source'>): ReviewRow | undefined =>
+    earlier.rows.find((row) => row.source === source);
+  const open = list.rows.map((row, index) => reviewRowOf(row, index + 1, newId()));
+  const closed = list.setAside.map(({ heading, row }, index) => ({
+    heading,
+    row: reviewRowOf(row, open.length + index + 1, newId()),
+  }));
+  const included = closed.map(({ row }) => row).filter(earlierOf);
+  const rows = [...open, ...included].flatMap((row) => {
+    const before = earlierOf(row);
     if (before) return withCorrections(row, before);
     return removed.includes(row.source) ? [] : row;
   });
-  const setAside = list.setAside.map(({ heading, row }, index) => ({
-    heading,
-    row: reviewRowOf(row, list.rows.length + index + 1, newId()),
-  }));
-  const headings = list.headings.filter(
-    (line) => !setAside.some(({ heading }) => heading === line),
-  );
+  const setAside = closed.filter(({ row }) => !included.includes(row));
+  const headings = list.headings.filter((line) => !closed.some(({ heading }) => heading === line));
   usePastedList.setState({ text: '', rows, headings, setAside, removed });
 
   const { tables, workbook } = list;
   // The question stays once it is answered, so that the answer can be changed.
-  const openings = input.opensWith ? source.openings : list.openings;
+  const openings = input.opensWith ? origin.openings : list.openings;
   useListSource.setState({ input, tables, workbook, openings });
   // The empty key stands for every table without headings, so a choice for it is not kept.
   const { '': _, ...columns } = input.columns ?? {};
@@ -103,9 +105,13 @@ export function changeRow(id: string, change: (row: ReviewRow) => ReviewRow): vo
 }
 
 export function removeRow(row: ReviewRow): void {
-  const at = usePastedList.getState().rows.indexOf(row);
-  changeRows((rows) => rows.filter(({ id }) => id !== row.id));
-  offerUndo(`Row ${row.number} removed`, () => changeRows((rows) => inserted(rows, at, [row])));
+  const { rows, removed } = usePastedList.getState();
+  const at = rows.indexOf(row);
+  usePastedList.setState({
+    rows: rows.filter(({ id }) => id !== row.id),
+    removed: [...removed, row.source],
+  });
+  offerUndo(`Row ${row.number} removed`, () => changeRows((left) => inserted(left, at, [row])));
 }
 
 export function mergeRows(first: ReviewRow, second: ReviewRow): void {

@@ -178,6 +178,10 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
       const isBeside = holdsPart[at] && !(spare === pieces[0] && nameOpensDetails);
       cost += COST.spareName[isOutside ? 'outside' : isBeside ? 'beside' : 'between'];
     }
+    const [opening] = pieces;
+    if (nameOpensDetails && holdsPart[at] && opening?.kind === 'words' && !partOf(opening)) {
+      cost += COST.spareOpening;
+    }
     if (!isOutside || pieces.length === 0) continue;
     const isTalk = pieces.every(({ kind }) => kind === 'talk');
     if (isTalk || pieces.some(leads) !== at < first) cost += TIE_BREAK.wrongSide;

@@ -9,6 +9,8 @@ export const COST = {
   lateName: 0.55,
   /** Leaving a name over: on a line with the entry's parts, outside those lines, or between them. */
   spareName: { beside: 2, outside: 3, between: 9.5 },
+  /** Unknown words that open a second line of details: about as likely a building as another person. */
+  spareOpening: 8.6,
   /** A spare name in an entry that is irregular anyway, as two faulty ones run together would be. */
   secondContact: 8,
   /** An address that is only a place's name. */
