@@ -72,19 +72,21 @@ export function createMentionFinder(
 
 type Placed = Match & Mention;
 
+/** How surely a typed word is the one at this position in a name. */
+function likenessAt({ words }: Entry, at: number, token: TypedWord | undefined): number {
+  if (!token || token.isBlock) return 0;
+  const likeness = likenessOf(token, words[at] ?? '');
+  return likeness > 0 && at > 0 && token.opensPhrase && isNumber(token.word) ? 0 : likeness;
+}
+
 function fitsFrom(from: number, entry: Entry, typed: TypedWord[]): Fit[] | undefined {
-  const likenessAt = (word: string, at: number): number => {
-    const token = typed[from + at];
-    if (!token || token.isBlock) return 0;
-    return at > 0 && token.opensPhrase && isNumber(token.word) ? 0 : likenessOf(token, word);
-  };
-  if (!entry.words.every(likenessAt)) return undefined;
+  // Backwards, since the first word is the one that the entry was found by.
+  for (let at = entry.words.length - 1; at >= 0; at--) {
+    if (likenessAt(entry, at, typed[from + at]) === 0) return undefined;
+  }
   const tokens = typed.slice(from, from + entry.words.length);
   if (tokens.every(isOptional) && tokens.length < typed.length) return undefined;
-  const fits = tokens.map((token, at) => ({
-    token,
-    likeness: likenessAt(entry.words[at] ?? '', at),
-  }));
+  const fits = tokens.map((token, at) => ({ token, likeness: likenessAt(entry, at, token) }));
   for (const token of typed.slice(from + fits.length)) {
     const isImplied = impliedBy(entry).some((word) => token.meanings.get(word) === LIKENESS.same);
     if (token.opensPhrase || !isImplied) break;
@@ -93,8 +95,8 @@ function fitsFrom(from: number, entry: Entry, typed: TypedWord[]): Fit[] | undef
   return fits;
 }
 
-function wholeMatch(mention: Mention): Placed {
-  return { ...mention, named: 1, ordered: mention.fits.length > 1 ? 1 : 0.5 };
+function wholeMatch({ entry, fits, from, to }: Mention): Placed {
+  return { entry, fits, from, to, named: 1, ordered: fits.length > 1 ? 1 : 0.5 };
 }
 
 /**
