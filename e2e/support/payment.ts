@@ -1,4 +1,5 @@
-import { api, TEST_CARDS } from '@hantar/core';
+import { api } from '@hantar/core';
+import { TEST_CARDS } from '@hantar/core/test-payer';
 import { submitCard, type TestCustomer } from '@hantar/testing';
 import { expect, type Page } from '@playwright/test';
 
