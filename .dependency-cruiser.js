@@ -10,7 +10,7 @@ const LAYERS = {
   [SERVER]: 'platform places customers money ordering delivery loyalty views commands testing',
   [`${SERVER}/platform`]: 'settings operator database outbound http',
   [`${SERVER}/places`]: 'search map stop-lists',
-  [`${SERVER}/customers`]: 'accounts identities notifications addresses',
+  [`${SERVER}/customers`]: 'accounts identities notifications mail mailboxes addresses',
   [`${SERVER}/money`]: 'gateways payments vouchers',
   [`${SERVER}/ordering`]: 'quotes orders checkout',
   [`${SERVER}/delivery`]: 'tracking dispatch chat',

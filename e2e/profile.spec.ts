@@ -1,8 +1,10 @@
 import { api } from '@hantar/core';
-import { STOPS, TEST_PASSWORD } from '@hantar/testing';
+import { STOPS, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import type { Page } from '@playwright/test';
-import { searchFor } from './support/booking.ts';
+import { signInByEmail } from './support/accounts.ts';
+import { fillStops, searchFor } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { loseReply } from './support/network.ts';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -81,7 +83,7 @@ test('Profile changes the name and number, and leads to support', async ({ custo
   await expect(page).toHaveURL('/chat/support');
 });
 
-test('deleting an account waits for its order, and leaves nothing on the device', async ({
+test('deleting an account waits for its order, is confirmed though the reply is lost, and leaves nothing', async ({
   customer,
   demo,
 }) => {
@@ -102,6 +104,7 @@ test('deleting an account waits for its order, and leaves nothing on the device'
   await button(page, 'Delete my account').click();
   await expect(button(page, 'Delete for good')).toBeDisabled();
   await page.getByLabel('Type DELETE').fill('delete');
+  await loseReply(page, '**/me');
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect(page).toHaveURL('/welcome');
@@ -114,4 +117,28 @@ test('deleting an account waits for its order, and leaves nothing on the device'
   await expect(demo.call(api.auth.signIn, { body })).rejects.toMatchObject({
     code: 'wrong_credentials',
   });
+});
+
+test('a deleted account’s draft goes from other devices, even one whose session had ended', async ({
+  customer,
+  demo,
+  openDevice,
+}) => {
+  const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+  const tablet = await openDevice();
+  await tablet.goto('/book');
+  await signInByEmail(tablet, customer.user.email);
+  await customer.page.goto('/book');
+  for (const page of [customer.page, tablet]) await fillStops(page, ['AMK Hub']);
+  const token = await tablet.evaluate(() => localStorage.getItem('hantar.token'));
+  await new TestCustomer(demo.url, { token, user: customer.user }).call(api.auth.signOut);
+  await expect(tablet.getByText('Your session has ended')).toBeVisible();
+  expect(await stored(tablet)).toContain('AMK Hub');
+
+  await customer.call(api.me.remove);
+  await tablet.goto('/');
+  for (const page of [customer.page, tablet]) {
+    await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+    expect(await stored(page)).not.toContain('AMK Hub');
+  }
 });

@@ -1,3 +1,16 @@
+CREATE TABLE "proof_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "spent_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"outcome" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "issued_receipts" (
 	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "issued_receipts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -45,6 +58,9 @@ CREATE TABLE "withdrawn_links" (
 	"order_id" uuid NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "is_email_proved" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "pending_email" text;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "wants_reward_mail" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "addresses" ADD COLUMN "key" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "series" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "parcels" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
@@ -64,10 +80,14 @@ ALTER TABLE "quotes" ADD COLUMN "order_revision" integer;--> statement-breakpoin
 ALTER TABLE "quotes" ADD COLUMN "difference_cents" integer;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD COLUMN "was_reminded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "proofs" ADD COLUMN "is_clean" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "proof_links" ADD CONSTRAINT "proof_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issued_receipts" ADD CONSTRAINT "issued_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_changes" ADD CONSTRAINT "order_changes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_changes" ADD CONSTRAINT "order_changes_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_shares" ADD CONSTRAINT "link_shares_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "proof_links_user_id_index" ON "proof_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "proof_links_expires_at_index" ON "proof_links" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "spent_tokens_expires_at_index" ON "spent_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "issued_receipts_order_id_index" ON "issued_receipts" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "issued_receipts_user_id_issued_at_index" ON "issued_receipts" USING btree ("user_id","issued_at");--> statement-breakpoint
 CREATE INDEX "order_changes_order_id_index" ON "order_changes" USING btree ("order_id");--> statement-breakpoint

@@ -13,3 +13,4 @@ export { createClient, type Call } from './platform/http/client.ts';
 export { isSameSecret, newToken } from './platform/secrets.ts';
 export { SIGNATURE_HEADER, signNotice } from './money/gateways/signature.ts';
 export { httpGateways } from './money/gateways/http.ts';
+export { sendPlainPage } from './platform/http/plain-page.ts';

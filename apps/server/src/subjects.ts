@@ -6,18 +6,23 @@ import { bookkeepingSubject } from './views/bookkeeping/index.ts';
 import { chatSubject } from './delivery/chat/index.ts';
 import { identitiesSubject } from './customers/identities/index.ts';
 import { legalSubject } from './views/legal/index.ts';
+import { mailSubject } from './customers/mail/index.ts';
+import { mailboxesSubject } from './customers/mailboxes/index.ts';
 import { mapSubject } from './places/map/index.ts';
 import { dispatchSubject } from './delivery/dispatch/index.ts';
 import { metaSubject } from './views/meta/index.ts';
 import { notificationsSubject } from './customers/notifications/index.ts';
+import { orderMailSubject } from './ordering/orders/mail.ts';
 import { ordersSubject } from './ordering/orders/index.ts';
 import { paymentsSubject } from './money/payments/index.ts';
 import { checkoutSubject } from './ordering/checkout/index.ts';
 import { placesSubject } from './places/search/index.ts';
 import type { Subject } from './platform/services.ts';
+import { previewsSubject } from './views/previews/index.ts';
 import { profileSubject } from './views/profile/index.ts';
 import { recipientSubject } from './views/recipient/routes.ts';
 import { quotesSubject } from './ordering/quotes/index.ts';
+import { recoverySubject } from './views/recovery/index.ts';
 import { referralsSubject } from './loyalty/referrals/index.ts';
 import { rewardsSubject } from './loyalty/rewards/index.ts';
 import { supportSubject } from './views/support/index.ts';
@@ -29,15 +34,20 @@ export const SUBJECTS: readonly Subject[] = [
   metaSubject,
   appLinksSubject,
   legalSubject,
+  previewsSubject,
   placesSubject,
   stopListsSubject,
   mapSubject,
   accountsSubject,
+  mailSubject,
+  mailboxesSubject,
+  recoverySubject,
   profileSubject,
   addressesSubject,
   paymentsSubject,
   quotesSubject,
   ordersSubject,
+  orderMailSubject,
   checkoutSubject,
   dispatchSubject,
   trackingSubject,

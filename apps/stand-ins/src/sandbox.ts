@@ -1,6 +1,6 @@
 import { Refusal, type Endpoint, type ParsedInputOf, type ReplyOf } from '@hantar/core';
 import type { Server } from '@hantar/server';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.\d+\.\d+\.\d+)$/;
 const LOOPBACK_NAME = /^(localhost|\[::1\]|127\.\d+\.\d+\.\d+)$/;
@@ -27,15 +27,27 @@ export class Sandbox {
     this.#settle = settle;
   }
 
+  async #admit(request: FastifyRequest): Promise<void> {
+    if (!isDirectLoopback(request)) {
+      throw new Refusal('forbidden', 'The sandbox answers only direct callers on this machine.');
+    }
+    await this.#settle();
+  }
+
+  /** Adds a page for a person to read. */
+  page(path: string, send: (request: FastifyRequest, reply: FastifyReply) => FastifyReply): void {
+    this.#router.app.get(path, { schema: { hide: true } }, async (request, reply) => {
+      await this.#admit(request);
+      return send(request, reply);
+    });
+  }
+
   handle<E extends Endpoint>(
     endpoint: E,
     act: (input: ParsedInputOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
   ): void {
     this.#router.handle(endpoint, async (call) => {
-      if (!isDirectLoopback(call.request)) {
-        throw new Refusal('forbidden', 'The sandbox answers only direct callers on this machine.');
-      }
-      await this.#settle();
+      await this.#admit(call.request);
       const reply = await act(call);
       await this.#settle();
       return reply;

@@ -4,4 +4,11 @@
 export const PHONE_APP_ID = 'sg.hantar.customer';
 
 /** The starts of the web paths that open the installed app. Recipient pages stay in the browser. */
-export const PHONE_APP_PATHS = ['/invite/', '/calculator', '/reset-password', '/track/', '/orders'];
+export const PHONE_APP_PATHS = [
+  '/invite/',
+  '/calculator',
+  '/reset-password',
+  '/confirm-email',
+  '/track/',
+  '/orders',
+];

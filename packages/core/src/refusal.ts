@@ -23,6 +23,9 @@ export const REFUSAL_STATUS = {
   code_just_sent: 429,
   name_needed: 422,
   link_expired: 400,
+  wrong_account: 403,
+  answer_needed: 403,
+  wrong_answer: 400,
   birthday_locked: 409,
 
   // Profile

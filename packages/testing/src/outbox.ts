@@ -1,18 +1,44 @@
-import { api, codeIn, resetTokenIn, sandboxApi, type InputOf } from '@hantar/core';
+import {
+  api,
+  codeIn,
+  proofTokenIn,
+  resetTokenIn,
+  sandboxApi,
+  type InputOf,
+  type SentMessage,
+} from '@hantar/core';
 import { TestCustomer } from './customer.ts';
 import type { TestDemo } from './test-demo.ts';
 
 type Details = Omit<InputOf<typeof api.auth.verifyCode>['body'], 'phone' | 'code'>;
+
+/** What the outbox holds for an address or number, newest first. */
+export async function sentTo(demo: TestDemo, to: string): Promise<SentMessage[]> {
+  return (await demo.call(sandboxApi.outbox, { query: { to } })).items;
+}
 
 async function findInLatest(
   demo: TestDemo,
   to: string,
   find: (text: string) => string | undefined,
 ): Promise<string> {
-  const { items } = await demo.call(sandboxApi.outbox, { query: { to } });
-  const found = find(items[0]?.text ?? '');
+  const [found] = (await sentTo(demo, to)).flatMap(({ text }) => find(text) ?? []);
   if (found === undefined) throw new Error(`The outbox has no such message for ${to}.`);
   return found;
+}
+
+export function latestProofToken(demo: TestDemo, email: string): Promise<string> {
+  return findInLatest(demo, email, proofTokenIn);
+}
+
+/** Follows the link that went to the address waiting to be confirmed, and gives that address. */
+export async function proveEmail(demo: TestDemo, customer: TestCustomer): Promise<string> {
+  const user = await customer.me();
+  const email = user.pendingEmail ?? user.email ?? '';
+  await customer.call(api.auth.proveEmail, {
+    body: { token: await latestProofToken(demo, email) },
+  });
+  return email;
 }
 
 export function latestCode(demo: TestDemo, phone: string): Promise<string> {

@@ -9,6 +9,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { awaitedCode } from '../features/auth/visitor.ts';
+import { useEnding } from '../services/data/endings.ts';
 import { takeDestination } from '../services/session/after-sign-in.ts';
 import { useSession } from '../services/session/session.ts';
 import { useTheme, type Theme } from '../theme/index.ts';
@@ -48,6 +50,7 @@ export function Navigation(): ReactElement {
   const container = useNavigationContainerRef<Routes>();
   const userId = useSession((session) => session.userId);
   const expired = useSession((session) => session.expired);
+  const isDeleted = useEnding() === 'deleted';
   const signedIn = userId !== null;
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
@@ -58,8 +61,19 @@ export function Navigation(): ReactElement {
   }, [container, userId]);
 
   useEffect(() => {
-    if (expired && container.isReady()) container.resetRoot(signInStack());
-  }, [container, expired]);
+    if (!expired || !container.isReady()) return;
+    container.resetRoot(isDeleted ? stackFor('/', false) : signInStack());
+  }, [container, expired, isDeleted]);
+
+  /** A start that no link directs goes back to the code that the visitor was entering. */
+  function begin(): void {
+    const code = container.getCurrentRoute()?.name === 'Welcome' && awaitedCode();
+    if (code) {
+      const names = ['Welcome', code.newcomer ? 'SignUp' : 'SignIn', 'EnterCode'];
+      container.resetRoot({ routes: names.map((name) => ({ name })) });
+    }
+    hideSplash();
+  }
 
   return (
     <NavigationContainer
@@ -67,7 +81,7 @@ export function Navigation(): ReactElement {
       linking={linking}
       theme={navigationTheme}
       documentTitle={DOCUMENT_TITLE}
-      onReady={hideSplash}
+      onReady={begin}
     >
       <Stack.Navigator
         screenLayout={guardScreen}

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { ExistingAccountNotice } from '../features/auth/ExistingAccountNotice.tsx';
 import { useEndPaidDraft } from '../features/booking/use-end-paid-draft.ts';
 import { useChatFlow } from '../features/chat/use-chat-flow.ts';
 import { Celebrations } from '../features/celebration/Celebrations.tsx';
@@ -12,5 +13,10 @@ export function Overlays(): ReactElement {
   useEndPaidDraft();
   useChatFlow();
   useEffect(() => void notificationService.register(), []);
-  return <Celebrations />;
+  return (
+    <>
+      <ExistingAccountNotice />
+      <Celebrations />
+    </>
+  );
 }

@@ -27,6 +27,7 @@ export type Routes = {
   EnterCode: undefined;
   ForgotPassword: undefined;
   ResetPassword: { token?: string } | undefined;
+  ConfirmEmail: { token?: string } | undefined;
 
   // Calculator
   /** A calculation, as `features/calculator/link.ts` writes and checks it. */
@@ -76,6 +77,7 @@ export type Routes = {
   ScratchCard: { cardId: string };
 
   // Profile
+  Email: undefined;
   Addresses: undefined;
   NewAddress: undefined;
   EditAddress: { addressId: string };

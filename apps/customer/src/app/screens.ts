@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ConfirmEmailScreen } from '../features/auth/ConfirmEmailScreen.tsx';
 import { EnterCodeScreen } from '../features/auth/EnterCodeScreen.tsx';
 import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen.tsx';
 import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen.tsx';
@@ -24,6 +25,7 @@ import { AddressesScreen } from '../features/profile/addresses/AddressesScreen.t
 import { EditAddressScreen } from '../features/profile/addresses/EditAddressScreen.tsx';
 import { NewAddressScreen } from '../features/profile/addresses/NewAddressScreen.tsx';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen.tsx';
+import { EmailScreen } from '../features/profile/EmailScreen.tsx';
 import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
 import { RecipientsScreen } from '../features/recipients/RecipientsScreen.tsx';
 import { InviteLandingScreen } from '../features/invitation/InviteLandingScreen.tsx';
@@ -73,6 +75,7 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   EnterCode: signedOut('enter-code', 'Enter your code', EnterCodeScreen),
   ForgotPassword: anyone('forgot-password', 'Forgot your password?', ForgotPasswordScreen),
   ResetPassword: anyone('reset-password', 'Reset password', ResetPasswordScreen),
+  ConfirmEmail: anyone('confirm-email', 'Confirm your email', ConfirmEmailScreen),
 
   // Calculator
   Calculator: anyone('calculator', 'Price calculator', CalculatorScreen),
@@ -119,6 +122,7 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
   ScratchCard: signedIn('rewards/cards/:cardId', 'Scratch card', ScratchCardScreen),
 
   // Profile
+  Email: signedIn('profile/email', 'Email', EmailScreen),
   Addresses: signedIn('profile/addresses', 'Addresses', AddressesScreen),
   NewAddress: signedIn('profile/addresses/new', 'New address', NewAddressScreen),
   EditAddress: signedIn('profile/addresses/:addressId', 'Edit address', EditAddressScreen),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { sandboxApi, type SentMessage } from '@hantar/core';
@@ -7,6 +8,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { z } from 'zod';
 import type { StandIn, StandInContext } from '../stand-in.ts';
+import { mountPages, type KeptMessage } from './pages.ts';
 
 const HOST = '127.0.0.1';
 const KEPT_MESSAGES = 1000;
@@ -27,9 +29,12 @@ async function startMailServer(
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
-        .then(({ subject, text = '' }) => {
+        .then(({ subject, text = '', html, headers }) => {
+          const unsubscribeUrl = headers
+            .find(({ key }) => key === 'list-unsubscribe')
+            ?.value.slice(1, -1);
           for (const { address } of envelope.rcptTo) {
-            deliver({ channel: 'mail', to: address, subject, text });
+            deliver({ channel: 'mail', to: address, subject, text, html, unsubscribeUrl });
           }
           done();
         }, done);
@@ -66,9 +71,9 @@ async function startSmsWebhook(deliver: Deliver): Promise<StandIn> {
 
 /** A mail server and an SMS webhook that deliver nothing, and keep the latest messages in memory. */
 export async function startOutbox({ clock, mailCertificate }: StandInContext): Promise<StandIn> {
-  let messages: SentMessage[] = [];
+  let messages: KeptMessage[] = [];
   const deliver: Deliver = (message) => {
-    const sent = { ...message, sentAt: clock.now().toISOString() };
+    const sent = { ...message, id: randomUUID(), sentAt: clock.now().toISOString() };
     messages = [sent, ...messages].slice(0, KEPT_MESSAGES);
   };
   const mail = await startMailServer(deliver, mailCertificate);
@@ -81,6 +86,7 @@ export async function startOutbox({ clock, mailCertificate }: StandInContext): P
         items: messages.filter(({ to }) => query.to === undefined || to === query.to),
         nextCursor: null,
       }));
+      mountPages(sandbox, () => messages);
     },
     async close() {
       await Promise.all([mail.close(), sms.close()]);

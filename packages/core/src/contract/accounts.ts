@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { birthdayField } from '../fields/birthday.ts';
 import { emailField } from '../fields/email.ts';
-import { mobileField } from '../fields/phone.ts';
+import { mobileField, phoneField } from '../fields/phone.ts';
 import { lineField, optionalField, parsedField } from '../fields/text.ts';
 import { codeIn, PHONE_CODE, SHORTEST_PASSWORD } from '../sign-in.ts';
 import { doneSchema, idSchema, instantSchema, type Endpoints } from './endpoint.ts';
@@ -13,6 +13,11 @@ export const userSchema = z.object({
   id: idSchema,
   name: z.string(),
   email: z.string().nullable(),
+  isEmailProved: z.boolean().default(false),
+  /** Replaces a proved `email` once it is proved too. */
+  pendingEmail: z.string().nullable().default(null),
+  hasPassword: z.boolean().default(true),
+  wantsRewardMail: z.boolean().default(true),
   phone: z.string().nullable(),
   birthday: z.iso.date().nullable(),
   tier: tierSchema,
@@ -23,6 +28,12 @@ export const userSchema = z.object({
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+export function addressToProve(
+  user: Pick<User, 'email' | 'isEmailProved' | 'pendingEmail'>,
+): string | null {
+  return user.isEmailProved ? user.pendingEmail : user.email;
+}
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
@@ -48,9 +59,27 @@ const phoneProofFields = z.object({
   ),
 });
 
-const resetTokenField = z
-  .string('Open the link in the email.')
-  .max(300, 'Open the link in the email.');
+const passwordField = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
+
+const linkFields = z.object({
+  token: z.string('Open the link in the email.').max(300, 'Open the link in the email.'),
+});
+
+/** What only an account's user has. A reset through a mailbox that was never proved needs one. */
+export const answerFields = z.object({
+  code: phoneProofFields.shape.code,
+  contactPhone: phoneField,
+  cardEnding: parsedField(
+    (text) => /^\d{4}$/.exec(text.normalize('NFKC').replace(/\D/g, ''))?.[0] ?? null,
+    'Enter the last four digits of the card.',
+  ),
+});
+export type Answer = Partial<z.output<typeof answerFields>>;
+export type Question = keyof Answer;
+
+const endingSchema = z.enum(['deleted', 'password_reset', 'expired']);
+/** Why the server ended a session. */
+export type Ending = z.infer<typeof endingSchema>;
 
 export const authApi = {
   signUp: {
@@ -68,7 +97,7 @@ export const authApi = {
     summary: 'Sign in with an email address and password',
     body: z.object({
       email: emailField,
-      password: z.string('Enter your password.').min(1, 'Enter your password.').max(256),
+      password: passwordField,
     }),
     reply: sessionSchema,
   },
@@ -78,6 +107,14 @@ export const authApi = {
     access: 'customer',
     summary: 'Revoke this token',
     reply: doneSchema,
+  },
+  ending: {
+    method: 'POST',
+    path: '/auth/ending',
+    access: 'public',
+    summary: 'Why a session ended, so that a device can say so and erase a deleted account',
+    body: z.object({ userId: idSchema, token: z.string().max(200).optional() }),
+    reply: z.object({ ending: endingSchema }),
   },
   requestCode: {
     method: 'POST',
@@ -93,7 +130,8 @@ export const authApi = {
     access: 'public',
     summary: 'Sign in with a code. With a name, a new number gets an account',
     body: phoneProofFields.extend(newcomerFields.partial().shape),
-    reply: sessionSchema,
+    /** A number that has an account signs in to it, and the newcomer's details are not applied. */
+    reply: sessionSchema.extend({ isNewAccount: z.boolean() }),
   },
   changePhone: {
     method: 'PUT',
@@ -102,6 +140,45 @@ export const authApi = {
     summary: 'Add or change the phone number, with a code that was sent to the new one',
     body: phoneProofFields,
     reply: userSchema,
+  },
+  changeEmail: {
+    method: 'PUT',
+    path: '/me/email',
+    access: 'customer',
+    summary: 'Correct, change or add the email address. An account with no password gets this one',
+    body: z.object({ email: emailField, password: passwordField }),
+    reply: userSchema,
+  },
+  requestProof: {
+    method: 'POST',
+    path: '/me/email/proof/request',
+    access: 'customer',
+    summary: 'Mail another link that proves the mailbox',
+    reply: doneSchema,
+  },
+  checkProof: {
+    method: 'GET',
+    path: '/auth/email',
+    access: 'public',
+    summary: 'Which mailbox a link would prove',
+    query: linkFields,
+    reply: z.object({ email: z.string(), status: z.enum(['unproved', 'pending', 'proved']) }),
+  },
+  proveEmail: {
+    method: 'POST',
+    path: '/me/email/proof',
+    access: 'customer',
+    summary: 'Prove the mailbox with a link’s token, from a session of the same account',
+    body: linkFields,
+    reply: userSchema,
+  },
+  releaseEmail: {
+    method: 'POST',
+    path: '/auth/email/release',
+    access: 'public',
+    summary: 'Take a never-proved address off its account, with a proof or reset link’s token',
+    body: linkFields,
+    reply: doneSchema,
   },
   requestReset: {
     method: 'POST',
@@ -116,18 +193,31 @@ export const authApi = {
     path: '/auth/reset',
     access: 'public',
     summary: 'Whose password a link would reset',
-    query: z.object({ token: resetTokenField }),
-    reply: z.object({ email: z.string(), phoneEnding: z.string().nullable() }),
+    query: linkFields,
+    reply: z.object({
+      email: z.string(),
+      phoneEnding: z.string().nullable(),
+      /** Null if the link is enough. Otherwise one must be answered, and there may be none. */
+      questions: z.array(answerFields.keyof()).nullable(),
+    }),
+  },
+  requestResetCode: {
+    method: 'POST',
+    path: '/auth/reset/code',
+    access: 'public',
+    summary: 'Text a one-time code to the phone of the account that a link would reset',
+    body: linkFields,
+    reply: doneSchema,
   },
   resetPassword: {
     method: 'POST',
     path: '/auth/reset',
     access: 'public',
     summary: 'Set a new password with a link’s token, and end every session',
-    body: z.object({
-      token: resetTokenField,
+    body: linkFields.extend({
+      ...answerFields.partial().shape,
       password: newPasswordField,
-      keepPhone: z.boolean().default(false),
+      keepPhone: z.boolean().default(true),
     }),
     reply: doneSchema,
   },

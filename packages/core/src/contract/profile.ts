@@ -23,8 +23,9 @@ export const meApi = {
     method: 'PATCH',
     path: '/me',
     access: 'customer',
-    summary: 'Change the name, set the birthday once, or add a referral code',
+    summary: 'Change the name, set the birthday once, add a referral code, or switch reward mails',
     body: newcomerFields.partial().extend({
+      wantsRewardMail: z.boolean().optional(),
       phone: z.never('A phone number must be proved by a code. Use PUT /me/phone.').optional(),
     }),
     reply: userSchema,

@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { call } from '../../services/server/api.ts';
 import { setCached } from '../../services/data/cache.ts';
-import { serverNow } from '../../services/server/clock.ts';
 import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, FormField, Stack, Text } from '../../ui/index.ts';
 import { CodeEntry } from './CodeEntry.tsx';
 import { MOBILE_INPUT } from './inputs.ts';
-import { useSendCode } from './send-code.ts';
+import { useSendCode, type CodeRequest } from './send-code.ts';
 
 /** Takes a new number for the signed-in customer, proves it by code, and saves it. */
 export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): ReactElement {
@@ -17,10 +16,10 @@ export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): React
     resolver: zodResolver(api.auth.requestCode.body),
     defaultValues: { phone: '' },
   });
-  const [sent, setSent] = useState<{ phone: string; sentAt: number }>();
+  const [sent, setSent] = useState<CodeRequest>();
   const send = useSendCode();
   const submit = handleSubmit(({ phone }) =>
-    send.mutate(phone, { onSuccess: () => setSent({ phone, sentAt: serverNow() }) }),
+    send.mutate(phone, { onSuccess: (request) => setSent(request) }),
   );
 
   async function save(phone: string, code: string): Promise<void> {
@@ -31,10 +30,10 @@ export function ChangePhoneForm({ onChanged }: { onChanged: () => void }): React
   if (sent) {
     return (
       <Stack gap="lg">
-        <Text tone="secondary">Enter the code that we sent to {formatPhone(sent.phone)}.</Text>
+        <Text tone="secondary">Enter the code for {formatPhone(sent.phone)}.</Text>
         <CodeEntry
-          {...sent}
-          onResent={(sentAt) => setSent({ ...sent, sentAt })}
+          request={sent}
+          onResent={setSent}
           onOtherNumber={() => setSent(undefined)}
           check={(code) => save(sent.phone, code)}
         />

@@ -1,18 +1,17 @@
-import { api, codeIn, formatCountdown, isRefusal, PHONE_CODE, SECOND } from '@hantar/core';
+import { codeIn, formatCountdown, isRefusal, PHONE_CODE, SECOND } from '@hantar/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { serverNow, useNow } from '../../services/server/clock.ts';
+import { useNow } from '../../services/server/clock.ts';
 import { messageOf } from '../../services/server/failures.ts';
-import { useApiMutation } from '../../services/data/queries.ts';
 import { sizes } from '../../theme/index.ts';
 import { Banner, Button, Stack, Text } from '../../ui/index.ts';
 import { CodeInput } from './CodeInput.tsx';
 import { DemoOutbox } from './DemoOutbox.tsx';
+import { useSendCode, type CodeRequest } from './send-code.ts';
 
 interface CodeEntryProps {
-  phone: string;
-  sentAt: number;
-  onResent: (sentAt: number) => void;
+  request: CodeRequest;
+  onResent: (request: CodeRequest) => void;
   onOtherNumber: () => void;
   /** Has the server check the code. What it throws is shown. */
   check: (code: string) => Promise<unknown>;
@@ -20,8 +19,7 @@ interface CodeEntryProps {
 
 /** Takes the code that was texted to a number, checks it on its last digit, and offers another. */
 export function CodeEntry({
-  phone,
-  sentAt,
+  request: { phone, sentAt, wasTooSoon },
   onResent,
   onOtherNumber,
   check,
@@ -30,14 +28,18 @@ export function CodeEntry({
   const [isChecking, setIsChecking] = useState(false);
   const [error, setError] = useState<unknown>();
   const wait = Math.min(sentAt - useNow(SECOND), 0) + PHONE_CODE.resendAfter;
-  const resend = useApiMutation(api.auth.requestCode, {
-    onMutate: () => setError(undefined),
-    onError: setError,
-    onSuccess() {
-      setCode('');
-      onResent(serverNow());
-    },
-  });
+  const resend = useSendCode();
+
+  function askAgain(): void {
+    setError(undefined);
+    resend.mutate(phone, {
+      onError: setError,
+      onSuccess(request) {
+        setCode('');
+        onResent(request);
+      },
+    });
+  }
 
   async function submit(digits: string): Promise<void> {
     if (isChecking || digits.length < PHONE_CODE.digits) return;
@@ -70,7 +72,14 @@ export function CodeEntry({
       {error !== undefined && !isAboutCode(error) && (
         <Banner kind="error" message={messageOf(error)} />
       )}
-      {resend.isSuccess && wait > 0 && error === undefined && (
+      {wasTooSoon && (
+        <Banner
+          kind="info"
+          title="No new code was sent"
+          message="This number got one less than a minute before. Enter that, or ask again once the wait below is over."
+        />
+      )}
+      {resend.isSuccess && !wasTooSoon && wait > 0 && error === undefined && (
         <Banner kind="success" message="We sent a new code. Earlier ones no longer work." />
       )}
       <DemoOutbox
@@ -98,7 +107,7 @@ export function CodeEntry({
             variant="link"
             label="Send a new code"
             busy={resend.isPending}
-            onPress={() => resend.mutate({ body: { phone } })}
+            onPress={askAgain}
           />
         )}
         <Button variant="link" label="Use another number" onPress={onOtherNumber} />

@@ -1,15 +1,13 @@
-import { api, formatPhone, isRefusal } from '@hantar/core';
+import { formatPhone, isRefusal } from '@hantar/core';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
-import { signIn } from '../../services/data/account.ts';
-import { call } from '../../services/server/api.ts';
 import { EmptyState, IconBadge } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
 import { CodeEntry } from './CodeEntry.tsx';
-import { signInNewcomer } from './use-sign-up.ts';
-import { useSentCode, type SentCode } from './visitor.ts';
+import { enterByPhone } from './use-sign-up.ts';
+import { abandonCode, useSentCode, type SentCode } from './visitor.ts';
 
 /** What to mend on Sign up, if the server took the code and refused a newcomer's details. */
 function adviceFor(error: unknown): string | undefined {
@@ -22,13 +20,11 @@ function adviceFor(error: unknown): string | undefined {
 
 export function EnterCodeScreen({ navigation }: ScreenProps<'EnterCode'>): ReactElement {
   const { sent } = useSentCode();
+  useEffect(() => navigation.addListener('beforeRemove', abandonCode), [navigation]);
 
   async function verify(pending: SentCode, code: string): Promise<void> {
     try {
-      const body = { ...pending.newcomer, phone: pending.phone, code };
-      const session = await call(api.auth.verifyCode, { body });
-      if (pending.newcomer) signInNewcomer(session);
-      else signIn(session);
+      await enterByPhone({ phone: pending.phone, code }, pending.newcomer);
     } catch (error) {
       const advice = adviceFor(error);
       if (!advice) throw error;
@@ -53,13 +49,12 @@ export function EnterCodeScreen({ navigation }: ScreenProps<'EnterCode'>): React
     <AuthPage
       emblem={<IconBadge icon={MessageSquareText} tone="red" size={56} />}
       title="Enter your code"
-      subline={`We sent it by text to ${formatPhone(sent.phone)}.`}
+      subline={`${sent.wasTooSoon ? 'Use the latest text to' : 'We sent it by text to'} ${formatPhone(sent.phone)}.`}
       offlineNote="Checking the code needs a connection."
     >
       <CodeEntry
-        phone={sent.phone}
-        sentAt={sent.sentAt}
-        onResent={(sentAt) => useSentCode.setState({ sent: { ...sent, sentAt } })}
+        request={sent}
+        onResent={(request) => useSentCode.setState({ sent: { ...sent, ...request } })}
         check={(code) => verify(sent, code)}
         onOtherNumber={() => navigation.popTo(sent.newcomer ? 'SignUp' : 'SignIn')}
       />

@@ -1,73 +1,46 @@
 import { api, isRefusal } from '@hantar/core';
-import { zodResolver } from '@hookform/resolvers/zod';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
-import { messageOf } from '../../services/server/failures.ts';
-import { useApi, useApiMutation } from '../../services/data/queries.ts';
-import { useSignedIn } from '../../services/session/session.ts';
-import { Banner, Button, FormField, IconBadge, SwitchRow, Text } from '../../ui/index.ts';
+import { useApi } from '../../services/data/queries.ts';
+import { Banner, IconBadge, Text } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
-import { NEW_PASSWORD_INPUT } from './inputs.ts';
-import { useTyped } from './visitor.ts';
-
-const OFFLINE_NOTE = 'Resetting a password needs a connection.';
+import { LinkOutcome } from './LinkOutcome.tsx';
+import { EmailReleased, ReleaseEmail } from './ReleaseEmail.tsx';
+import { ResetForm } from './ResetForm.tsx';
+import { useLeaveLink } from './use-leave-link.ts';
 
 export function ResetPasswordScreen({
   navigation,
   route,
 }: ScreenProps<'ResetPassword'>): ReactElement {
   const token = route.params?.token ?? '';
-  const signedIn = useSignedIn();
-  const link = useApi(api.auth.checkReset, { query: { token } });
-  const [keepPhone, setKeepPhone] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(api.auth.resetPassword.body.pick({ password: true })),
-    defaultValues: { password: '' },
-  });
-  const reset = useApiMutation(api.auth.resetPassword, {
-    onError(error) {
-      if (isRefusal(error, 'common_password')) {
-        setError('password', { message: error.message }, { shouldFocus: true });
-      }
-    },
-  });
-  const submit = handleSubmit(({ password }) => {
-    if (!reset.isPending) reset.mutate({ body: { token, password, keepPhone } });
-  });
+  // Checked once: after a reset whose reply was lost, a second look would call the link dead.
+  const link = useApi(
+    api.auth.checkReset,
+    { query: { token } },
+    { staleTime: 'static', gcTime: 0 },
+  );
+  const [outcome, setOutcome] = useState<'reset' | 'released' | 'expired'>();
+  const leave = useLeaveLink('SignIn', link.data?.email);
 
-  function leave(): void {
-    if (signedIn) return navigation.popToTop();
-    useTyped.setState({ method: 'email', email: link.data?.email ?? '' });
-    navigation.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] });
+  if (outcome === 'reset') {
+    const subline = 'The account has been signed out on every device.';
+    return <LinkOutcome kind="done" title="Password changed" subline={subline} action={leave} />;
   }
-
-  if (reset.isSuccess) {
+  if (outcome === 'released' && link.data) return <EmailReleased email={link.data.email} />;
+  if (outcome === 'expired' || isRefusal(link.error, 'link_expired')) {
     return (
-      <AuthPage
-        emblem={<IconBadge icon={CircleCheck} tone="green" size={56} />}
-        title="Password changed"
-        subline="The account has been signed out on every device."
-        offlineNote="Signing in needs a connection."
-      >
-        <Button label={signedIn ? 'Done' : 'Sign in'} onPress={leave} />
-      </AuthPage>
-    );
-  }
-  if (isRefusal(link.error, 'link_expired') || isRefusal(reset.error, 'link_expired')) {
-    return (
-      <AuthPage
-        emblem={<IconBadge icon={Unlink} tone="amber" size={56} />}
+      <LinkOutcome
+        kind="dead"
         title="This link no longer works"
-        subline="It has expired or has been used."
-        offlineNote={OFFLINE_NOTE}
-      >
-        <Button label="Ask for a new link" onPress={() => navigation.replace('ForgotPassword')} />
-      </AuthPage>
+        subline="It has expired or has been used. If you saved a new password with it, sign in with that."
+        action={{
+          label: 'Ask for a new link',
+          onPress: () => navigation.replace('ForgotPassword'),
+        }}
+      />
     );
   }
   return (
@@ -75,32 +48,29 @@ export function ResetPasswordScreen({
       emblem={<IconBadge icon={KeyRound} tone="red" size={56} />}
       title="Choose a new password"
       subline="Saving it signs the account out on every device."
-      offlineNote={OFFLINE_NOTE}
+      offlineNote="Resetting a password needs a connection."
     >
       <QueryState query={link}>
-        {({ email, phoneEnding }) => (
+        {({ email, phoneEnding, questions }) => (
           <>
             <Text variant="bodyStrong">For {email}</Text>
-            <FormField
-              control={control}
-              name="password"
-              label="New password"
-              {...NEW_PASSWORD_INPUT}
-              enterKeyHint="done"
-              onSubmitEditing={() => submit()}
-            />
-            {phoneEnding && (
-              <SwitchRow
-                title={`Keep the number ending ${phoneEnding}`}
-                caption="It can sign in to this account. Keep it only if it is yours."
-                value={keepPhone}
-                onChange={setKeepPhone}
+            {questions?.length === 0 ? (
+              <Banner
+                kind="warning"
+                title="This link is not enough"
+                message="The email was never confirmed, and the account has nothing else that we can ask about. Confirm the email in Profile, on a device that is still signed in, then open this link again."
+              />
+            ) : (
+              <ResetForm
+                token={token}
+                phoneEnding={phoneEnding}
+                questions={questions ?? []}
+                onEnd={setOutcome}
               />
             )}
-            {reset.error && !isRefusal(reset.error, 'common_password') && (
-              <Banner kind="error" message={messageOf(reset.error)} />
+            {questions && (
+              <ReleaseEmail token={token} email={email} onReleased={() => setOutcome('released')} />
             )}
-            <Button label="Save password" busy={reset.isPending} onPress={() => submit()} />
           </>
         )}
       </QueryState>

@@ -8,10 +8,10 @@ import type { ScreenProps } from '../../app/routes.ts';
 import { signIn } from '../../services/data/account.ts';
 import { messageOf } from '../../services/server/failures.ts';
 import { useApiMutation } from '../../services/data/queries.ts';
-import { useSession } from '../../services/session/session.ts';
 import { Banner, BrandMark, Button, FormField, Stack, Text } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
-import { EMAIL_INPUT, MOBILE_INPUT } from './inputs.ts';
+import { EndingNotice } from './EndingNotice.tsx';
+import { EMAIL_INPUT, MOBILE_INPUT, PASSWORD_INPUT } from './inputs.ts';
 import { MethodSwitch } from './MethodSwitch.tsx';
 import { useSendCode } from './send-code.ts';
 import { keepSentCode, useKeepTyped, useTyped, type Method } from './visitor.ts';
@@ -33,7 +33,6 @@ function Wordmark(): ReactElement {
 }
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const hasExpired = useSession((session) => session.expired);
   const { control, handleSubmit, setValue, setFocus, clearErrors } = useForm({
     resolver: zodResolver(fields),
     defaultValues: { ...useTyped.getState(), password: '' },
@@ -48,8 +47,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     if (attempt.isPending) return;
     if (body.method === 'email') return byEmail.mutate({ body });
     byPhone.mutate(body.phone, {
-      onSuccess() {
-        keepSentCode(body.phone);
+      onSuccess(request) {
+        keepSentCode(request);
         navigation.navigate('EnterCode');
       },
     });
@@ -67,7 +66,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       subline="Welcome back. Your orders and points are waiting."
       offlineNote="Signing in needs a connection."
     >
-      {hasExpired && <Banner kind="info" message="Your session has ended. Sign in to carry on." />}
+      <EndingNotice of={['expired', 'password_reset']} />
       <MethodSwitch value={method} onChange={choose} />
       {method === 'email' ? (
         <>
@@ -82,9 +81,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             <FormField
               control={control}
               name="password"
-              label="Password"
-              secure
-              autoComplete="current-password"
+              {...PASSWORD_INPUT}
               enterKeyHint="go"
               onSubmitEditing={() => submit()}
             />

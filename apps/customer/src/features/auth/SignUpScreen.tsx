@@ -1,4 +1,4 @@
-import { isRefusal, parseMobile } from '@hantar/core';
+import { parseMobile } from '@hantar/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -10,17 +10,13 @@ import { BirthdayField } from '../birthday/BirthdayField.tsx';
 import { ConfirmBirthdayDialog } from '../birthday/ConfirmBirthdayDialog.tsx';
 import { ReferralCodeField } from '../referral/ReferralCodeField.tsx';
 import { AuthPage } from './AuthPage.tsx';
+import { refusedField } from './form-refusals.ts';
 import { EMAIL_INPUT, MOBILE_INPUT, NEW_PASSWORD_INPUT } from './inputs.ts';
 import { MethodSwitch } from './MethodSwitch.tsx';
 import { signUpFields, useSignUp, type SignUpDetails } from './use-sign-up.ts';
 import { useKeepTyped, useSentCode, useTyped, type Method } from './visitor.ts';
 
 const FIELDS = ['name', 'email', 'password', 'phone', 'birthday', 'referralCode'] as const;
-
-/** The field that a refusal is about, if the form has it. */
-function fieldOf(error: unknown): (typeof FIELDS)[number] | undefined {
-  return FIELDS.find((field) => isRefusal(error) && error.field === field);
-}
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { control, handleSubmit, setError, setValue, setFocus, clearErrors } = useForm({
@@ -45,7 +41,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         if (outcome === 'code_sent') navigation.navigate('EnterCode');
       },
       onError(error) {
-        const field = fieldOf(error);
+        const field = refusedField(error, FIELDS);
         if (field) setError(field, { message: error.message }, { shouldFocus: true });
       },
     });
@@ -107,7 +103,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       )}
       <BirthdayField control={control} name="birthday" onSubmitEditing={() => submit()} />
       <ReferralCodeField control={control} name="referralCode" onSubmitEditing={() => submit()} />
-      {attempt.error && !fieldOf(attempt.error) && (
+      {attempt.error && !refusedField(attempt.error, FIELDS) && (
         <Banner kind="error" message={messageOf(attempt.error)} />
       )}
       <Stack gap="xs">

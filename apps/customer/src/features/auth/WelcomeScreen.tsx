@@ -6,6 +6,7 @@ import { DemoLabel } from '../../components/DemoLabel.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { OnDarkContext, space } from '../../theme/index.ts';
 import { BrandMark, Button, Row, Screen, Stack, Text } from '../../ui/index.ts';
+import { EndingNotice } from './EndingNotice.tsx';
 import { narrowColumn, useHasRoomForArt } from './layout.ts';
 import { WelcomeArt } from './WelcomeArt.tsx';
 
@@ -24,6 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             </Row>
             <DemoLabel />
           </Row>
+          <EndingNotice of={['deleted']} />
           {hasRoom && <WelcomeArt />}
           <Stack>
             <Text variant="display" heading={1}>

@@ -16,6 +16,12 @@ export const MOBILE_INPUT = {
   autoComplete: 'tel-national',
 } as const;
 
+export const PASSWORD_INPUT = {
+  label: 'Password',
+  secure: true,
+  autoComplete: 'current-password',
+} as const;
+
 export const NEW_PASSWORD_INPUT = {
   hint: `At least ${SHORTEST_PASSWORD} characters. A few words work well.`,
   secure: true,

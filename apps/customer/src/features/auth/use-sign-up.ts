@@ -1,9 +1,18 @@
-import { api, isRefusal, mobileField, newcomerFields, type Session } from '@hantar/core';
+import {
+  api,
+  isRefusal,
+  mobileField,
+  newcomerFields,
+  type Newcomer,
+  type Session,
+} from '@hantar/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { signIn } from '../../services/data/account.ts';
 import { dropDestinationUnder } from '../../services/session/after-sign-in.ts';
 import { call } from '../../services/server/api.ts';
+import { showToast } from '../../ui/index.ts';
+import { noteExistingAccount } from './ExistingAccountNotice.tsx';
 import { sendCode } from './send-code.ts';
 import { keepSentCode, useSentCode } from './visitor.ts';
 
@@ -16,31 +25,42 @@ export type SignUpDetails = z.output<typeof signUpFields>;
 type Outcome = 'signed_in' | 'code_sent';
 
 /** Sign up has already offered an invitation's code, so its page has nothing more to say. */
-export function signInNewcomer(session: Session): void {
+function signInNewcomer(session: Session): void {
   dropDestinationUnder('/invite/');
   signIn(session);
+}
+
+/** Signs in to the number's account or, if it has none, makes one from the newcomer's details. */
+export async function enterByPhone(
+  proof: { phone: string; code: string },
+  newcomer?: Newcomer,
+): Promise<void> {
+  const session = await call(api.auth.verifyCode, { body: { ...newcomer, ...proof } });
+  if (session.isNewAccount) return signInNewcomer(session);
+  signIn(session);
+  if (newcomer) noteExistingAccount(session.user, newcomer);
 }
 
 async function signUp(details: SignUpDetails): Promise<Outcome> {
   if (details.method === 'email') {
     signInNewcomer(await call(api.auth.signUp, { body: details }));
+    showToast({
+      message: `To get receipts, confirm the link that we are sending to ${details.email}.`,
+    });
     return 'signed_in';
   }
 
   const { sent } = useSentCode.getState();
   if (sent?.accepted && sent.phone === details.phone) {
     try {
-      signInNewcomer(
-        await call(api.auth.verifyCode, { body: { ...details, code: sent.accepted.code } }),
-      );
+      await enterByPhone({ phone: sent.phone, code: sent.accepted.code }, details);
       return 'signed_in';
     } catch (error) {
       // A code that has lapsed meanwhile is replaced below.
       if (!isRefusal(error) || error.field !== 'code') throw error;
     }
   }
-  await sendCode(details.phone);
-  keepSentCode(details.phone, details);
+  keepSentCode(await sendCode(details.phone), details);
   return 'code_sent';
 }
 

@@ -1,9 +1,10 @@
-import type { Newcomer } from '@hantar/core';
+import { PHONE_CODE, type Newcomer } from '@hantar/core';
 import { useEffect } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { serverNow } from '../../services/server/clock.ts';
 import { createStoredStore } from '../../services/session/stored-store.ts';
+import type { CodeRequest } from './send-code.ts';
 
 const typedSchema = z.object({
   method: z.enum(['email', 'phone']),
@@ -38,6 +39,8 @@ export function useKeepTyped<Values extends FieldValues, Output>(
 const sentCodeSchema = z.object({
   phone: z.string(),
   sentAt: z.number(),
+  wasTooSoon: z.boolean().optional(),
+  wasLeft: z.boolean().optional(),
   /** What the account is made from, if the visitor came from Sign up. */
   newcomer: z
     .object({
@@ -59,6 +62,17 @@ export const useSentCode = createStoredStore({
   initial: { sent: null },
 });
 
-export function keepSentCode(phone: string, newcomer?: Newcomer): void {
-  useSentCode.setState({ sent: sentCodeSchema.parse({ phone, sentAt: serverNow(), newcomer }) });
+export function keepSentCode(request: CodeRequest, newcomer?: Newcomer): void {
+  useSentCode.setState({ sent: sentCodeSchema.parse({ ...request, newcomer }) });
+}
+
+/** The visitor has left the code screen by choice, so a restart must not bring it back. */
+export function abandonCode(): void {
+  useSentCode.setState(({ sent }) => ({ sent: sent && { ...sent, wasLeft: true } }));
+}
+
+/** The code that the visitor was entering when the app closed, if it still works. */
+export function awaitedCode(): SentCode | undefined {
+  const { sent } = useSentCode.getState();
+  return sent && !sent.wasLeft && serverNow() < sent.sentAt + PHONE_CODE.life ? sent : undefined;
 }

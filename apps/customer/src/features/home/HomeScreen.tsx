@@ -7,6 +7,7 @@ import { queryClient } from '../../services/data/cache.ts';
 import { useNow } from '../../services/server/clock.ts';
 import { Row } from '../../ui/index.ts';
 import { NotificationsButton } from '../notifications/NotificationsButton.tsx';
+import { EmailReminder } from '../profile/EmailReminder.tsx';
 import { PointsCard } from '../rewards/PointsCard.tsx';
 import { ReferralPromise } from '../referral/ReferralPromise.tsx';
 import { AddressBar } from './AddressBar.tsx';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
       <BookingShortcuts />
       <HomeOrders />
       <PointsCard />
+      <EmailReminder />
       <Row justify="center">
         <DemoLabel />
       </Row>

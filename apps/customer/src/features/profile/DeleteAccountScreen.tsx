@@ -17,18 +17,7 @@ import { useOnline } from '../../services/server/connection.ts';
 import { messageOf } from '../../services/server/failures.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { useSocketEvent } from '../../services/server/socket.ts';
-import {
-  Banner,
-  Button,
-  Card,
-  Dialog,
-  Field,
-  Footer,
-  Row,
-  showToast,
-  Stack,
-  Text,
-} from '../../ui/index.ts';
+import { Banner, Button, Card, Dialog, Field, Footer, Row, Stack, Text } from '../../ui/index.ts';
 import { Terms } from '../../components/Terms.tsx';
 
 const CONFIRMATION = 'DELETE';
@@ -122,7 +111,6 @@ function ConfirmDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
   const deletion = useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => showToast({ message: 'Your account has been deleted.' }),
     onError: checkAgain,
   });
   return (

@@ -1,9 +1,16 @@
-import { formatPhone, formatPlainDate, SUPPORT_THREAD, type User } from '@hantar/core';
+import {
+  addressToProve,
+  formatPhone,
+  formatPlainDate,
+  SUPPORT_THREAD,
+  type User,
+} from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -29,12 +36,14 @@ import {
 import { ChangePhoneForm } from '../auth/ChangePhoneForm.tsx';
 import { ChatRow } from '../chat/ChatRow.tsx';
 import { NameForm } from './NameForm.tsx';
+import { RewardMailSwitch } from './RewardMailSwitch.tsx';
 
 export function ProfileScreen(): ReactElement {
   const { navigate } = useNavigation();
   const me = useMe();
   const takesCards = useIsOffered('cards');
   const [isLeaving, setIsLeaving] = useState(false);
+  const hasNoWayIn = me.data?.email === null && me.data.phone === null;
 
   return (
     <Page root title="Profile" gap="xl" offlineNote="Changes need a connection.">
@@ -73,6 +82,11 @@ export function ProfileScreen(): ReactElement {
         icon={LogOut}
         title="Sign out?"
         message="Any booking that you have not finished, and any message waiting to send, is cleared from this device."
+        error={
+          hasNoWayIn
+            ? 'Add an email or a mobile number first, or you cannot sign in again.'
+            : undefined
+        }
         confirmLabel="Sign out"
         cancelLabel="Stay"
         onConfirm={signOut}
@@ -89,14 +103,22 @@ function Identity({ user: { name, email, phone } }: { user: User }): ReactElemen
         <Avatar name={name} tone="red" size={64} />
         <Stack grow gap="xxs">
           <Text variant="section">{name}</Text>
-          <Text variant="caption">{email ?? formatPhone(phone ?? '')}</Text>
+          <Text variant="caption">
+            {email ?? (phone ? formatPhone(phone) : 'No email or mobile number')}
+          </Text>
         </Stack>
       </Row>
     </Card>
   );
 }
 
-function Details({ user: { name, phone, birthday } }: { user: User }): ReactElement {
+function emailStatus(user: User): string {
+  if (addressToProve(user)) return 'Not confirmed';
+  return user.email ? 'Confirmed' : 'Add';
+}
+
+function Details({ user }: { user: User }): ReactElement {
+  const { name, phone, birthday } = user;
   const { navigate } = useNavigation();
   const offline = !useOnline();
   const hasSms = useIsOffered('sms');
@@ -113,6 +135,12 @@ function Details({ user: { name, phone, birthday } }: { user: User }): ReactElem
           disabled={offline}
           onPress={() => setEditing('name')}
         />
+        <LinkRow
+          icon={Mail}
+          title="Email"
+          value={emailStatus(user)}
+          onPress={() => navigate('Email')}
+        />
         {hasSms && (
           <LinkRow
             icon={Smartphone}
@@ -128,6 +156,7 @@ function Details({ user: { name, phone, birthday } }: { user: User }): ReactElem
           value={birthday ? formatPlainDate(birthday) : 'Add'}
           onPress={() => navigate('Birthday')}
         />
+        {user.email !== null && <RewardMailSwitch user={user} />}
       </MenuGroup>
       <Sheet visible={editing === 'name'} title="Your name" onClose={close}>
         <NameForm name={name} onSaved={close} />

@@ -2,6 +2,7 @@ import { api, type Session, type User } from '@hantar/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../server/api.ts';
 import { setCached } from './cache.ts';
+import { askEnding, useEnding } from './endings.ts';
 import { useApi } from './queries.ts';
 import { revoke } from '../server/revocations.ts';
 import { beginSession, endSession, useSession } from '../session/session.ts';
@@ -19,8 +20,15 @@ export function signOut(): void {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await call(api.me.remove);
+  const { userId } = useSession.getState();
+  try {
+    await call(api.me.remove);
+  } catch (error) {
+    // It may be only the reply that was lost, this time or the last.
+    if (!userId || (await askEnding(userId)) !== 'deleted') throw error;
+  }
   endSession();
+  useEnding.setState('deleted');
 }
 
 export function useMe(): UseQueryResult<User> {

@@ -31,11 +31,13 @@ export function readStored<T>(key: string, schema: z.ZodType<T>): T | undefined 
   }
 }
 
+export function storedKeys(prefix: string): string[] {
+  return [...texts.keys()].filter((key) => key.startsWith(prefix));
+}
+
 /** Every value under a prefix that fits the schema, in no particular order. */
 export function readAllStored<T>(prefix: string, schema: z.ZodType<T>): T[] {
-  return [...texts.keys()]
-    .filter((key) => key.startsWith(prefix))
-    .flatMap((key) => readStored(key, schema) ?? []);
+  return storedKeys(prefix).flatMap((key) => readStored(key, schema) ?? []);
 }
 
 export function writeStored(key: string, value: unknown): void {

@@ -4,6 +4,7 @@ import {
   loadStorage,
   readStored,
   removeStored,
+  storedKeys,
   warnOfStorageFailure,
   writeStored,
 } from '../device/storage.ts';
@@ -14,12 +15,13 @@ interface SessionState {
   restored: boolean;
   userId: string | null;
   token: string | null;
-  /** The server ended the last session, so Sign in should say why it is showing. */
+  /** The server ended the last session, so the app should offer to sign in again. */
   expired: boolean;
 }
 
 const USER_ID_KEY = 'user-id';
 const USER_PREFIX = 'user/';
+const VISITOR = 'visitor';
 
 export const useSession = create<SessionState>(() => ({
   restored: false,
@@ -34,7 +36,7 @@ export function useSignedIn(): boolean {
 
 /** The storage key of something that belongs to one user, or to the visitor when signed out. */
 export function userKey(name: string, userId = useSession.getState().userId): string {
-  return `${USER_PREFIX}${userId ?? 'visitor'}/${name}`;
+  return `${USER_PREFIX}${userId ?? VISITOR}/${name}`;
 }
 
 /** Runs once the session is restored and whenever the user changes, before React hears of it. */
@@ -85,6 +87,17 @@ export function endSession(): void {
 /** The server refused this token. The user's stores are kept for their return. */
 export function expireSession(refusedToken: string): void {
   if (refusedToken === useSession.getState().token) forgetToken({ expired: true });
+}
+
+/** Whose stores are on this device, whether or not they are signed in. */
+export function keptUserId(): string | undefined {
+  return storedKeys(USER_PREFIX)
+    .map((key) => key.split('/')[1])
+    .find((id) => id !== VISITOR);
+}
+
+export function eraseUser(userId: string): void {
+  removeStored((key) => key.startsWith(userKey('', userId)));
 }
 
 /** Follows another tab, which has stored or erased all that goes with its token. */

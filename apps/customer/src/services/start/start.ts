@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { probeServer } from '../server/api.ts';
 import { isOnline, onOnlineChange, watchConnection } from '../server/connection.ts';
 import { startCrashReports } from '../crash/index.ts';
+import { followEndings } from '../data/endings.ts';
 import { holdFirstReads, releaseReads } from '../data/first-reads.ts';
 import { applyLiveUpdates } from '../data/live-updates.ts';
 import { keepCachePerUser } from '../data/offline-cache.ts';
@@ -30,6 +31,7 @@ export function startServices(): () => void {
       probeServer(ANSWER_MS);
     }),
     followOtherTabs(),
+    followEndings(),
   ];
   keepPageOffline();
   void restoreSession(revoke);

@@ -1,4 +1,4 @@
-import { DAY, formatDuration, MINUTE, Refusal, SECOND } from '@hantar/core';
+import { countOf, DAY, formatDuration, MINUTE, Refusal, SECOND } from '@hantar/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { keyedHashOf, type KeyedHash } from './keyed-hash.ts';
 import type { Work } from '../../platform/work.ts';
@@ -28,6 +28,7 @@ function countKey(hash: KeyedHash, name: string, { per, window }: Limit, attempt
 }
 
 function formatWait(milliseconds: number): string {
+  if (milliseconds > DAY) return countOf(Math.ceil(milliseconds / DAY), 'day');
   return milliseconds < MINUTE
     ? `${Math.ceil(milliseconds / SECOND)} s`
     : formatDuration(Math.ceil(milliseconds / MINUTE) * 60);

@@ -20,12 +20,16 @@ export async function signUpByEmail(
   address: string,
 ): Promise<Session> {
   await limitCodeGuesses(services, newcomer.referralCode, address);
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await services.turns.take(address, () => hashNewPassword(password));
   return guess(services, TAKEN_EMAILS, { identity: email, address }, async (work) => {
     const user = await createUser(work, newcomer, { email, passwordHash });
     return user
       ? startSession(work, user, address)
-      : new Refusal('email_taken', 'This email already has an account. Sign in.', 'email');
+      : new Refusal(
+          'email_taken',
+          'This email already has an account. Sign in, or choose “Forgot your password?” if you never made one.',
+          'email',
+        );
   });
 }
 
@@ -35,7 +39,9 @@ export async function signInByEmail(
   address: string,
 ): Promise<Session> {
   const [seen] = await services.db.select().from(users).where(eq(users.email, email));
-  const isRight = await isPassword(password, seen?.passwordHash ?? null);
+  const isRight = await services.turns.take(address, () =>
+    isPassword(password, seen?.passwordHash ?? null),
+  );
   return guess(services, WRONG_PASSWORDS, { identity: email, address }, async (work) => {
     const user = isRight ? await lockUserBy(work, 'email', email) : undefined;
     // The password may have been reset while it was being checked.

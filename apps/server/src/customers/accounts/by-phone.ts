@@ -6,7 +6,7 @@ import { rememberAddress } from './attempts.ts';
 import { withProvenPhone, type PhoneProof } from './phone-codes.ts';
 import { startSession } from './sessions.ts';
 import { users } from './tables.ts';
-import { createUser, getUser, lockUserBy, presentUser } from './users.ts';
+import { createUser, getUser, lockUserBy, presentUser, saveUser } from './users.ts';
 
 function phoneTaken(): Refusal {
   return new Refusal('phone_taken', 'This number belongs to another account.', 'phone');
@@ -17,17 +17,17 @@ export async function signInByPhone(
   services: Services,
   { phone, code, name, ...details }: PhoneProof & Partial<Newcomer>,
   address: string,
-): Promise<Session> {
+): Promise<Session & { isNewAccount: boolean }> {
   await limitCodeGuesses(services, details.referralCode, address);
   return withProvenPhone(services, { phone, code }, address, async (work) => {
     const owner = await lockUserBy(work, 'phone', phone);
-    if (owner) return startSession(work, owner, address);
+    if (owner) return { ...(await startSession(work, owner, address)), isNewAccount: false };
     if (name === undefined) {
       throw new Refusal('name_needed', 'This number has no account yet. Give a name.', 'name');
     }
     const user = await createUser(work, { name, ...details }, { phone });
     if (!user) throw phoneTaken();
-    return startSession(work, user, address);
+    return { ...(await startSession(work, user, address)), isNewAccount: true };
   });
 }
 
@@ -44,11 +44,8 @@ export function changePhone(
     if (before.phone === phone) return presentUser(before);
     if ((await work.db.$count(users, eq(users.phone, phone))) > 0) throw phoneTaken();
 
-    const user = { ...before, phone };
-    await work.db.update(users).set({ phone }).where(eq(users.id, userId));
-    await work.raise('account.changed', { user, before });
+    const user = await saveUser(work, before, { phone });
     await rememberAddress(work, user, address);
-    work.markStale(userId, 'me');
-    return presentUser(await getUser(work.db, userId));
+    return presentUser(user);
   });
 }

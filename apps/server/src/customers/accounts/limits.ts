@@ -24,6 +24,9 @@ export interface Limits {
   each: readonly Limit[];
 }
 
+/** For a route that hashes or sends. It spares each process a flood; the rest guard the accounts. */
+export const COSTLY = { perMinute: 30 };
+
 export const WRONG_PASSWORDS: Limits = {
   name: 'wrong_passwords',
   reason: 'There have been too many wrong passwords. Reset your password, or try again in',
@@ -43,7 +46,7 @@ export const TAKEN_EMAILS: Limits = {
 
 export const CODES_SENT: Limits = {
   name: 'codes_sent',
-  reason: 'We have already sent a code. You can ask for another in',
+  reason: 'No code was sent, because of recent requests. You can ask again in',
   each: [
     { per: 'pair', max: 1, window: PHONE_CODE.resendAfter, refusal: 'code_just_sent' },
     { per: 'identity', max: 1, window: PHONE_CODE.resendAfter, refusal: 'code_just_sent' },
@@ -68,10 +71,27 @@ export const WRONG_CODES: Limits = {
 /** While an identity's cap holds, the links that used it up are in the owner's inbox and still work. */
 export const RESETS_SENT: Limits = {
   name: 'resets_sent',
-  reason: 'We have already sent several emails. Use one of them, or ask again in',
+  reason: 'No email was sent, because of recent requests. You can ask again in',
   each: [
     { per: 'pair', max: 3, window: RESET_LINK_LIFE },
     { per: 'identity', max: 6, window: RESET_LINK_LIFE },
     { per: 'address', max: 200, window: HOUR },
+  ],
+};
+
+/** The identity is the account, which could otherwise write to any number of mailboxes. */
+export const PROOFS_SENT: Limits = {
+  name: 'proofs_sent',
+  reason: RESETS_SENT.reason,
+  each: [{ per: 'identity', max: 5, window: HOUR }],
+};
+
+/** The identity is the account. Four digits are soon guessed, so new links bring no new tries. */
+export const WRONG_ANSWERS: Limits = {
+  name: 'wrong_answers',
+  reason: 'There have been too many wrong answers. Try again in',
+  each: [
+    { per: 'identity', max: 5, window: DAY },
+    { per: 'identity', max: 10, window: 90 * DAY },
   ],
 };

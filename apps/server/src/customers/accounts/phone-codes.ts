@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { MINUTE, PHONE_CODE, Refusal } from '@hantar/core';
 import { and, eq, gt } from 'drizzle-orm';
 import { keyedHashOf } from './keyed-hash.ts';
-import type { Senders } from '../../platform/outbound/senders.ts';
 import { isSameSecret } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
@@ -18,17 +17,12 @@ export interface PhoneProof {
 const TRIES = 5;
 
 /** Does the same whether or not the number has an account. */
-export async function sendCode(
-  services: Services,
-  senders: Senders,
-  phone: string,
-  address: string,
-): Promise<void> {
+export async function sendCode(services: Services, phone: string, address: string): Promise<void> {
   const code = String(randomInt(10 ** PHONE_CODE.digits)).padStart(PHONE_CODE.digits, '0');
   const minutes = PHONE_CODE.life / MINUTE;
   const text = `${code} is your Hantar code. It lasts ${minutes} minutes. Never share it, even with a driver.`;
   await sendWithin(services, CODES_SENT, { identity: phone, address }, () =>
-    senders.sendSms({ to: phone, text }),
+    services.senders.sendSms({ to: phone, text }),
   );
 
   // Stored only once sent, so that a failed resend leaves the earlier code working.

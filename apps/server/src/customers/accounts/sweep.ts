@@ -4,7 +4,15 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import type { Timer } from '../../platform/timers.ts';
-import { familiarAddresses, limitCounts, phoneCodes, resetLinks, sessions } from './tables.ts';
+import {
+  familiarAddresses,
+  limitCounts,
+  phoneCodes,
+  proofLinks,
+  resetLinks,
+  sessions,
+  spentTokens,
+} from './tables.ts';
 
 /** Rows that a sign-in holds are left for the next sweep, so that neither waits for the other. */
 async function deleteUpTo(db: Db, key: PgColumn, time: PgColumn, limit: Date): Promise<void> {
@@ -22,7 +30,9 @@ export const sweepSignIns: Timer = {
   async run({ config, db, clock }) {
     const now = clock.now();
     await deleteUpTo(db, phoneCodes.phoneHash, phoneCodes.expiresAt, now);
-    await deleteUpTo(db, resetLinks.tokenHash, resetLinks.expiresAt, now);
+    for (const { tokenHash, expiresAt } of [proofLinks, resetLinks, spentTokens]) {
+      await deleteUpTo(db, tokenHash, expiresAt, now);
+    }
     await deleteUpTo(db, limitCounts.key, limitCounts.expiresAt, now);
     await deleteUpTo(db, familiarAddresses.key, familiarAddresses.expiresAt, now);
     await deleteUpTo(db, sessions.id, sessions.usedAt, after(now, -config.sessionIdleLimit));

@@ -1,4 +1,13 @@
-import { date, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
 
 /** A deleted customer's row stays, emptied of the person, since orders and payments point at it. */
@@ -8,6 +17,11 @@ export const users = pgTable(
     id: primaryId(),
     name: text().notNull(),
     email: text().unique(),
+    /** Someone has shown that they hold both this account and the mailbox of `email`. */
+    isEmailProved: boolean().notNull().default(false),
+    /** Replaces a proved `email` once it is proved too. */
+    pendingEmail: text(),
+    wantsRewardMail: boolean().notNull().default(true),
     phone: text().unique(),
     passwordHash: text(),
     birthday: date(),
@@ -49,6 +63,20 @@ export const phoneCodes = pgTable(
   (table) => [index().on(table.expiresAt)],
 );
 
+export const proofLinks = pgTable(
+  'proof_links',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Where it was sent. */
+    email: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
 export const resetLinks = pgTable(
   'reset_links',
   {
@@ -59,6 +87,17 @@ export const resetLinks = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+/** What a token that no longer works was ended by, kept so that a lost reply can be given again. */
+export const spentTokens = pgTable(
+  'spent_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    outcome: text({ enum: ['password_reset', 'email_released'] }).notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
 );
 
 /** How much of a limit has been used, in a window that began with its first use. */

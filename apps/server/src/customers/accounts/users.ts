@@ -9,7 +9,7 @@ import { users, type UserRow } from './tables.ts';
 declare module '../../platform/work.ts' {
   interface Events {
     'account.created': { user: UserRow; referralCode: string | undefined };
-    /** The name, phone number or birthday changed, or the customer gave a referral code. */
+    /** A detail changed, or the customer gave a referral code. */
     'account.changed': { user: UserRow; before: UserRow; referralCode?: string };
     /** Each subject erases what it holds of the person. `user` is still whole. */
     'account.deleting': { user: UserRow };
@@ -21,6 +21,10 @@ export function presentUser(row: UserRow): User {
     id: row.id,
     name: row.name,
     email: row.email,
+    isEmailProved: row.isEmailProved,
+    pendingEmail: row.pendingEmail,
+    hasPassword: row.passwordHash !== null,
+    wantsRewardMail: row.wantsRewardMail,
     phone: row.phone,
     birthday: row.birthday,
     tier: tierOf(row.lifetimePoints),
@@ -55,10 +59,10 @@ export async function hasLeft(db: Db, id: string): Promise<boolean> {
   return (await selectUser(db, { id })).length === 0;
 }
 
-/** The account with this email address or phone number, held to the end of the transaction. */
+/** The account with this id, email address or phone number, held to the end of the transaction. */
 export async function lockUserBy(
   { db }: Work,
-  column: 'email' | 'phone',
+  column: 'id' | 'email' | 'phone',
   identity: string,
 ): Promise<UserRow | undefined> {
   const [user] = await db
@@ -67,6 +71,19 @@ export async function lockUserBy(
     .where(eq(users[column], identity))
     .for('no key update');
   return user;
+}
+
+/** Changes an account whose lock the caller holds, and tells the other subjects and its apps. */
+export async function saveUser(
+  work: Work,
+  before: UserRow,
+  changes: Partial<UserRow>,
+  referralCode?: string,
+): Promise<UserRow> {
+  await work.db.update(users).set(changes).where(eq(users.id, before.id));
+  await work.raise('account.changed', { user: { ...before, ...changes }, before, referralCode });
+  work.markStale(before.id, 'me');
+  return getUser(work.db, before.id);
 }
 
 type Identity = { email: string; passwordHash: string } | { phone: string };

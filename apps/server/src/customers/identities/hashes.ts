@@ -14,6 +14,7 @@ async function hashesOf(work: Work, { email, phone }: UserRow): Promise<string[]
 
 export async function recordHashes(work: Work, user: UserRow): Promise<void> {
   const hashes = await hashesOf(work, user);
+  if (hashes.length === 0) return;
   await work.db
     .insert(identityHashes)
     .values(hashes.map((hash) => ({ userId: user.id, hash })))
@@ -21,6 +22,14 @@ export async function recordHashes(work: Work, user: UserRow): Promise<void> {
       target: [identityHashes.userId, identityHashes.hash],
       set: { keptUntil: null },
     });
+}
+
+/** An address that was given up unproved may be a stranger's, who must not be taken for this person. */
+export async function disownMailbox(work: Work, user: UserRow): Promise<void> {
+  const hashes = await hashesOf(work, { ...user, phone: null });
+  await work.db
+    .delete(identityHashes)
+    .where(and(eq(identityHashes.userId, user.id), inArray(identityHashes.hash, hashes)));
 }
 
 /** Starts the 24 months after which the account's hashes are forgotten. */

@@ -2,7 +2,7 @@ import { HOUR } from '@hantar/core';
 import { lte } from 'drizzle-orm';
 import type { Subject } from '../../platform/services.ts';
 import type { Timer } from '../../platform/timers.ts';
-import { recordHashes, retireHashes } from './hashes.ts';
+import { disownMailbox, recordHashes, retireHashes } from './hashes.ts';
 import { identityHashes } from './tables.ts';
 
 const forgetHashes: Timer = {
@@ -18,7 +18,8 @@ export const identitiesSubject: Subject = {
   timers: [forgetHashes],
   reactions: {
     'account.created': (work, { user }) => recordHashes(work, user),
-    async 'account.changed'(work, { user }) {
+    async 'account.changed'(work, { user, before }) {
+      if (user.email !== before.email && !before.isEmailProved) await disownMailbox(work, before);
       await retireHashes(work, user.id);
       await recordHashes(work, user);
     },

@@ -1,5 +1,6 @@
 import {
   BIRTHDAY_POINTS,
+  birthdayGreeting,
   bonusDatesUntil,
   countOf,
   nextBonusDate,
@@ -10,6 +11,7 @@ import {
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { UserRow } from '../../customers/accounts/tables.ts';
 import { deletedAccountsOf } from '../../customers/identities/hashes.ts';
+import { post } from '../../customers/mail/post.ts';
 import { notify } from '../../customers/notifications/notify.ts';
 import type { Db } from '../../platform/database/database.ts';
 import type { Timer } from '../../platform/timers.ts';
@@ -19,6 +21,7 @@ import { celebrate } from '../rewards/celebrations.ts';
 import { postPoints, type Posting } from '../rewards/ledger.ts';
 import { lockMember } from '../rewards/members.ts';
 import { pointsEntries } from '../rewards/tables.ts';
+import { birthdayMail } from './mail.ts';
 import { nextBonuses } from './tables.ts';
 
 /** Each customer has their own, so a day's work follows that day's birthdays and not the membership. */
@@ -60,7 +63,8 @@ function bonusOn(dueOn: string): Posting {
 }
 
 /** Pays `first` and every later bonus that has fallen due, with one greeting for them all. */
-async function payFrom(work: Work, userId: string, birthday: string, first: string): Promise<void> {
+async function payFrom(work: Work, user: UserRow, birthday: string, first: string): Promise<void> {
+  const userId = user.id;
   const today = singaporeDate(work.now);
   const dates = bonusDatesUntil(birthday, first, today);
   const latest = dates.at(-1);
@@ -70,26 +74,29 @@ async function payFrom(work: Work, userId: string, birthday: string, first: stri
   const points = await postPoints(work, userId, ...dates.map(bonusOn));
   await celebrate(work, userId, { kind: 'birthday', points, dueOn: latest });
   await notify(work, userId, {
-    title: latest === today ? 'Happy birthday!' : 'Happy belated birthday!',
+    title: `${birthdayGreeting(latest, today)}!`,
     body: `We have added ${countOf(points, 'point')} to your balance.`,
     link: BIRTHDAY_PATH,
   });
+  post(work, user, birthdayMail, latest);
 }
 
 /** The caller holds the customer's lock. */
-export async function payDueBonuses(work: Work, { id, birthday }: UserRow): Promise<void> {
+export async function payDueBonuses(work: Work, user: UserRow): Promise<void> {
+  const { id, birthday } = user;
   const dueOn = await findNextBonus(work.db, id);
-  if (birthday && dueOn) await payFrom(work, id, birthday, dueOn);
+  if (birthday && dueOn) await payFrom(work, user, birthday, dueOn);
 }
 
 /**
  * Works out the next bonus from today, and pays it if that is today. The caller holds the
  * customer's lock.
  */
-export async function planBonus(work: Work, { id, birthday }: UserRow): Promise<void> {
+export async function planBonus(work: Work, user: UserRow): Promise<void> {
+  const { id, birthday } = user;
   if (!birthday) return;
   const [own] = await bonusesPaidTo(work.db, [id]);
   const [earlier] = await bonusesPaidTo(work.db, await deletedAccountsOf(work, id));
   const last = { onThisAccount: own?.dueOn, onDeletedAccounts: earlier?.dueOn };
-  await payFrom(work, id, birthday, nextBonusDate(birthday, singaporeDate(work.now), last));
+  await payFrom(work, user, birthday, nextBonusDate(birthday, singaporeDate(work.now), last));
 }

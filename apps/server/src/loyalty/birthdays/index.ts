@@ -15,6 +15,7 @@ import type { Work } from '../../platform/work.ts';
 import { BIRTHDAY_PATH } from '../rewards/causes.ts';
 import { lockMember } from '../rewards/members.ts';
 import { bonusesPaidTo, bonusTimer, findNextBonus, payDueBonuses, planBonus } from './bonuses.ts';
+import { birthdayMail } from './mail.ts';
 import { nextBonuses } from './tables.ts';
 
 function requirePastBirthday({ birthday }: UserRow, now: Date): void {
@@ -49,7 +50,7 @@ export const birthdaysSubject: Subject = {
     });
   },
 
-  timers: [bonusTimer],
+  timers: [bonusTimer, birthdayMail],
 
   reactions: {
     async 'account.created'(work, { user }) {

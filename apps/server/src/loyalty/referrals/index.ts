@@ -3,6 +3,7 @@ import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
 import { limitCodeGuesses } from '../../customers/accounts/referral-codes.ts';
 import { addCode, joinThrough, tryCode } from './join.ts';
+import { referralMail } from './mail.ts';
 import { eraseMentions } from './news.ts';
 import { payReward, reverseReward, reviewReferral } from './payout.ts';
 import { listFriends, referralStatus } from './present.ts';
@@ -49,6 +50,8 @@ export const referralsSubject: Subject = {
     router.handle(api.referrals.status, ({ userId }) => referralStatus(db, userId));
     router.handle(api.referrals.friends, ({ userId, query }) => listFriends(db, userId, query));
   },
+
+  timers: [referralMail],
 
   reactions: {
     async 'account.created'(work, { user, referralCode }) {

@@ -1,4 +1,5 @@
 import { REFERRAL_POINTS, singaporeDate } from '@hantar/core';
+import { post } from '../../customers/mail/post.ts';
 import { notify } from '../../customers/notifications/notify.ts';
 import type { OrderRow } from '../../ordering/orders/tables.ts';
 import type { Work } from '../../platform/work.ts';
@@ -7,6 +8,7 @@ import { celebrate, withdrawCelebration } from '../rewards/celebrations.ts';
 import { findEntry, postPoints } from '../rewards/ledger.ts';
 import { lockMember } from '../rewards/members.ts';
 import { hasDelivered } from '../rewards/standing.ts';
+import { referralMail } from './mail.ts';
 import { tellReferrer } from './news.ts';
 import { findReferral, saveReferral } from './store.ts';
 import type { ReferralRow } from './tables.ts';
@@ -33,9 +35,9 @@ export async function reviewReferral(work: Work, userId: string): Promise<Referr
 }
 
 export async function payReward(work: Work, { id: orderId, userId }: OrderRow): Promise<void> {
-  await lockMember(work, userId);
+  const referee = await lockMember(work, userId);
   const referral = await reviewReferral(work, userId);
-  if (!referral) return;
+  if (!referee || !referral) return;
   const { id: referralId, referrerId } = referral;
   const cause = { kind: 'referral', referralId, orderId } as const;
   const bonus = { points: REFERRAL_POINTS, dueOn: singaporeDate(work.now) };
@@ -48,12 +50,15 @@ export async function payReward(work: Work, { id: orderId, userId }: OrderRow): 
     body: 'That is your referral reward for completing your first delivery.',
     link: HISTORY_PATH,
   });
+  post(work, referee, referralMail, userId);
 
-  if (!(await lockMember(work, referrerId))) return;
+  const referrer = await lockMember(work, referrerId);
+  if (!referrer) return;
   const friendId = userId;
   await postPoints(work, referrerId, { delta: REFERRAL_POINTS, cause: { ...cause, friendId } });
   await celebrate(work, referrerId, { ...bonus, kind: 'friend', friendId });
   await tellReferrer(work, referral, 'rewarded');
+  post(work, referrer, referralMail, userId);
 }
 
 /**

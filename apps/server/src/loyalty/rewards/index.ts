@@ -6,6 +6,7 @@ import type { Router } from '../../platform/http/router.ts';
 import type { Services, Subject } from '../../platform/services.ts';
 import { claimCelebration, nextCelebration } from './celebrations.ts';
 import { listEntries } from './ledger.ts';
+import { expiryMail, remindOfVouchers } from './mail.ts';
 import { lockMember } from './members.ts';
 import { earnPoints, reversePoints } from './order-points.ts';
 import { redeem } from './redeem.ts';
@@ -105,6 +106,8 @@ export const rewardsSubject: Subject = {
     mountSupportRoutes(router, services);
     mountRulesPage(router, services.config.operator.legalName);
   },
+
+  timers: [remindOfVouchers, expiryMail],
 
   reactions: {
     'order.created': (work, { order }) => takeVoucher(work, order),

@@ -22,6 +22,8 @@ export const CUSTOMER = {
   id: users.id,
   name: users.name,
   email: users.email,
+  isEmailProved: users.isEmailProved,
+  referralCode: users.referralCode,
   referredBy: users.referredBy,
   deletedAt: users.deletedAt,
 };

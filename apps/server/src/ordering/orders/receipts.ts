@@ -1,8 +1,10 @@
 import { divideHalfUp, type IssuedReceipt } from '@hantar/core';
+import { post } from '../../customers/mail/post.ts';
 import { issuedReceipts, type PaymentRow, type RefundRow } from '../../money/payments/tables.ts';
 import { onlyRow } from '../../platform/database/database.ts';
 import type { Work } from '../../platform/work.ts';
 import type { PaymentFile } from './file.ts';
+import { receiptKey, receiptMail } from './mail.ts';
 
 /** Money that came in for `reason`, or with a `refund` went back. A voucher alone has no payment. */
 interface Movement {
@@ -31,7 +33,7 @@ export function issueReceipt(work: Work, file: PaymentFile, movement: Movement):
     ? { orderId: order.id, orderReference: order.reference }
     : onlyRow(file.payments);
   const amountCents = refund ? -refund.amountCents : (payment?.amountCents ?? 0);
-  work.writes.insert(issuedReceipts, {
+  const receipt = {
     userId: file.customer.id,
     orderId,
     orderReference,
@@ -45,5 +47,7 @@ export function issueReceipt(work: Work, file: PaymentFile, movement: Movement):
     paidWith: payment && { id: payment.id, method: payment.method, card: payment.card },
     trip: reason === 'booking' || reason === 'change' ? tripOf(file) : null,
     issuedAt: work.now,
-  });
+  };
+  work.writes.insert(issuedReceipts, receipt);
+  post(work, file.customer, receiptMail, receiptKey(receipt));
 }

@@ -1,8 +1,16 @@
 import { existsSync } from 'node:fs';
-import { sep } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** The web app's page, where the server has one. */
+    readWebPage?: () => Promise<string>;
+  }
+}
 
 /** The folder that `npm run build:web` writes in a clone, if it has run. */
 export function builtWebApp(): string | undefined {
@@ -12,6 +20,7 @@ export function builtWebApp(): string | undefined {
 
 /** Serves the exported web app. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  app.decorate('readWebPage', () => readFile(join(root, 'index.html'), 'utf8'));
   await app.register(fastifyStatic, {
     root,
     preCompressed: true,

@@ -111,6 +111,15 @@ describe('mail in production', () => {
     expect(senders.logged.join()).toContain('EENVELOPE');
     expect(senders.logged.join()).not.toContain(MAIL.to);
   });
+
+  it.each([
+    ['5.1.1 No such user', 'invalid'],
+    ['5.7.1 Relaying denied', 'unavailable'],
+  ])('takes “550 %s” as %s, and only the second is worth a retry', async (message, code) => {
+    const { SMTP_PORT } = await startSmtp({ onRcptTo: (_, __, done) => done(new Error(message)) });
+    const senders = productionSenders({ SMTP_PORT, SMTP_CA: certificate.cert });
+    await expect(senders.sendMail(MAIL)).rejects.toMatchObject({ code });
+  });
 });
 
 describe('the SMS webhook', () => {

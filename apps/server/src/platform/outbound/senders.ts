@@ -1,5 +1,6 @@
 import { Refusal, SECOND } from '@hantar/core';
 import { createTransport, type Transporter } from 'nodemailer';
+import { z } from 'zod';
 import type { Config } from '../config.ts';
 import type { Log } from '../log.ts';
 import type { OutboundSettings } from '../settings/outbound.ts';
@@ -27,10 +28,20 @@ export interface Senders {
 /** Shorter than the app's patience, so that the customer hears why. */
 const TIMEOUT = 10 * SECOND;
 
+const badAddressSchema = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^5\d\d[ -]5\.1\.[1-3]\b/),
+});
+
 /** A provider's error text may quote the recipient, so only its kind is logged. */
 function kindOf(error: unknown): unknown {
   if (!(error instanceof Error)) return undefined;
   return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
+}
+
+/** The mail server will never take this recipient, so trying again is no use. */
+function isBadAddress(error: unknown): boolean {
+  return badAddressSchema.safeParse(error).success;
 }
 
 export function mailTransport({ outbound: settings, mode }: Config): Transporter {
@@ -93,7 +104,7 @@ export function createSenders({ config, log }: { config: Config; log: Log }): Se
       } catch (error) {
         log.error({ reason: kindOf(error) }, 'The mail server did not take a message');
         throw new Refusal(
-          'unavailable',
+          isBadAddress(error) ? 'invalid' : 'unavailable',
           'We could not send the email. Check the address and try again.',
         );
       }

@@ -7,7 +7,15 @@ import { payments, refunds } from '../../money/payments/tables.ts';
 import type { Db } from '../../platform/database/database.ts';
 import type { Work } from '../../platform/work.ts';
 
-const NOBODY = { name: '', email: null, phone: null, passwordHash: null, birthday: null };
+const NOBODY = {
+  name: '',
+  email: null,
+  isEmailProved: false,
+  pendingEmail: null,
+  phone: null,
+  passwordHash: null,
+  birthday: null,
+};
 
 async function unfinishedOrder(db: Db, userId: string): Promise<DeletionBlock | undefined> {
   const [order] = await db

@@ -20,6 +20,8 @@ dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; align-items:
 #pin { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 16px;
   border: 2px solid var(--text); border-radius: 12px; }
 #pin strong { flex: none; font-size: 30px; letter-spacing: 4px; font-variant-numeric: tabular-nums; }
+#invitation { padding: 16px 16px 4px; border: 1px solid var(--soft); border-radius: 12px; font-size: 14px; }
+#invitation a { display: block; padding: 12px 0; color: var(--text); font-size: 15px; font-weight: 600; }
 dt { color: var(--quiet); white-space: nowrap; }
 dd { font-weight: 600; }
 .stale { color: var(--stale); font-weight: 600; }

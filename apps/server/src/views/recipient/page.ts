@@ -4,11 +4,20 @@ import {
   formatTime,
   html,
   inSingapore,
+  inviteLink,
+  REFERRAL_WORTH,
   type Html,
 } from '@hantar/core';
+import { previewTags, type Preview } from '../previews/tags.ts';
 import { LINK_PATH } from './links.ts';
 import { frame } from './map.ts';
 import type { RecipientView, Stage } from './view.ts';
+
+const PREVIEW: Preview = {
+  title: 'Follow your parcel',
+  description: 'See when it is due, and where the driver is. No app is needed.',
+  picture: 'delivery',
+};
 
 const STEPS = ['Booked', 'Picked up', 'Next stop', 'Delivered'];
 
@@ -36,7 +45,13 @@ function detailOf(view: RecipientView): Html | null {
     ${secondsAway !== null && html`<p>Arriving in ${formatDuration(secondsAway)}</p>`}`;
 }
 
-function layout(main: Html, footer: string, isFinal: boolean): Html {
+function invitationOf({ referralCode, senderName }: RecipientView, publicUrl: string): Html | null {
+  if (!referralCode) return null;
+  return html`Something to send? After your first delivery, you and ${senderName} get
+    ${REFERRAL_WORTH} each. <a href="${inviteLink(publicUrl, referralCode)}">See what it costs</a>`;
+}
+
+function layout(main: Html, footer: string, isFinal: boolean, preview: Html | null = null): Html {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -44,6 +59,7 @@ function layout(main: Html, footer: string, isFinal: boolean): Html {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>Your delivery · Hantar</title>
+        ${preview}
         <link rel="icon" href="data:," />
         <link rel="stylesheet" href="${LINK_PATH}/page.css" />
         <script type="module" src="${LINK_PATH}/page.js"></script>
@@ -56,7 +72,12 @@ function layout(main: Html, footer: string, isFinal: boolean): Html {
     </html>`;
 }
 
-export function recipientPage(view: RecipientView, token: string, credits: string[]): Html {
+export function recipientPage(
+  view: RecipientView,
+  token: string,
+  credits: string[],
+  publicUrl: string,
+): Html {
   const { title, steps, isFinal = false } = STAGES[view.stage];
   const base = `${LINK_PATH}/${token}`;
   const { zoom, x, y } = frame(view.place, view.driver ?? view.place);
@@ -100,8 +121,16 @@ export function recipientPage(view: RecipientView, token: string, credits: strin
         style="left: ${x.toFixed(1)}%; top: ${y.toFixed(1)}%"
         ${hiddenUnless(view.driver !== null)}
       ></div>
-    </div>`;
-  return layout(main, ['Times are Singapore’s', ...credits].join(' · '), isFinal);
+    </div>
+    <p id="invitation" data-live ${hiddenUnless(view.referralCode !== null)}>
+      ${invitationOf(view, publicUrl)}
+    </p>`;
+  return layout(
+    main,
+    ['Times are Singapore’s', ...credits].join(' · '),
+    isFinal,
+    previewTags(PREVIEW, publicUrl),
+  );
 }
 
 export function removedPage(senderName: string): Html {

@@ -54,8 +54,9 @@ function mount(router: Router, services: Services): void {
     const senderName = senderNameOf(file.order, file.customer.name);
     if (!stop) return removedPage(senderName).text;
     const roads = file.stops.map(({ leg }) => leg);
-    const view = recipientView({ order, stop, senderName, roads, fix }, clock.now());
-    return recipientPage(view, token, geo.info.credits).text;
+    const { referralCode } = file.customer;
+    const view = recipientView({ order, stop, senderName, referralCode, roads, fix }, clock.now());
+    return recipientPage(view, token, geo.info.credits, services.publicUrl()).text;
   });
 
   app.get<ByToken>(`${LINK_PATH}/:token/proof`, UNLISTED, async ({ params }, reply) => {

@@ -31,12 +31,15 @@ export interface RecipientView {
   driver: LatLng | null;
   pin: string | null;
   hasProof: boolean;
+  /** The sender's, once the parcel has arrived. */
+  referralCode: string | null;
 }
 
 export interface Delivery {
   order: Order;
   stop: Stop;
   senderName: string;
+  referralCode: string;
   /** The road to each stop, by `seq`. */
   roads: (Leg | null)[];
   fix: DriverLocation | null;
@@ -83,5 +86,6 @@ export function recipientView(delivery: Delivery, now: Date): RecipientView {
     driver: fix && mayShowDriver(delivery, fix) ? { lat: fix.lat, lng: fix.lng } : null,
     pin: isAwaited ? stop.pin : null,
     hasProof: mayShowProof(stop),
+    referralCode: stop.status === 'done' ? delivery.referralCode : null,
   };
 }

@@ -1,6 +1,6 @@
+import type { ReceiptWording } from '@hantar/core';
 import { Fragment, type ReactElement } from 'react';
 import { BrandMark, Card, Divider, ListRow, Stack, SummaryLine, Text } from '../../../ui/index.ts';
-import type { ReceiptWording } from './wording.ts';
 
 export function ReceiptPaper({ operatorName, subject, sections }: ReceiptWording): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { api } from '@hantar/core';
+import { api, receiptWording, type ReceiptWording } from '@hantar/core';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
@@ -11,7 +11,6 @@ import { printPage } from '../../../services/device/printing';
 import { Button, EmptyState, Footer, Row, showToast } from '../../../ui/index.ts';
 import { printedPage } from './printed-page.ts';
 import { ReceiptPaper } from './ReceiptPaper.tsx';
-import { receiptWording, type ReceiptWording } from './wording.ts';
 
 function print(receipts: ReceiptWording[]): void {
   printPage(printedPage(receipts)).catch(() =>

@@ -1,5 +1,4 @@
-import { html, type Html } from '@hantar/core';
-import type { ReceiptSection, ReceiptWording } from './wording.ts';
+import { html, type Html, type ReceiptSection, type ReceiptWording } from '@hantar/core';
 
 function sectionOf({ title, lines }: ReceiptSection): Html {
   const rows = lines.map(

@@ -1,17 +1,12 @@
-import {
-  formatCode,
-  formatDate,
-  formatMoney,
-  formatTime,
-  formatTotal,
-  ORDER_TYPE_NAMES,
-  paymentName,
-  priceLines,
-  receiptSubject,
-  stopName,
-  VEHICLE_NAMES,
-  type IssuedReceipt,
-} from '@hantar/core';
+import { formatCode } from '../codes.ts';
+import type { IssuedReceipt } from '../contract/payments.ts';
+import { formatMoney, formatTotal } from '../money.ts';
+import { ORDER_TYPE_NAMES } from '../orders/schedule.ts';
+import { stopName } from '../orders/stops.ts';
+import { priceLines } from '../pricing/price-lines.ts';
+import { VEHICLE_NAMES } from '../pricing/vehicles.ts';
+import { formatDate, formatTime } from '../time.ts';
+import { paymentName, receiptSubject } from './wording.ts';
 
 interface Line {
   label: string;
