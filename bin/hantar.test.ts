@@ -186,6 +186,7 @@ test('the going-live page leads to a paid order, delivered in production', async
     { ...STOPS.orchard, ...CORNERS[1] },
     { ...STOPS.toaPayoh, ...CORNERS[2] },
   ];
+  const afterConformance = await cluster.sandbox(sandboxApi.books);
   const { id, totalCents } = await customer.book({ stops });
   const { sheet } = await customer.call(api.payments.create, {
     body: { orderId: id, method: 'card' },
@@ -198,7 +199,7 @@ test('the going-live page leads to a paid order, delivered in production', async
   await cluster.sandbox(sandboxApi.driveOrder, { params: { id }, body: { status: 'completed' } });
   expect(await customer.order(id)).toMatchObject({ status: 'completed' });
   expect(await cluster.sandbox(sandboxApi.books)).toEqual({
-    chargedCents: totalCents,
-    refundedCents: 0,
+    ...afterConformance,
+    chargedCents: afterConformance.chargedCents + totalCents,
   });
 });
