@@ -69,7 +69,9 @@ test('Acceptance 11: cancelling an assigned order previews and records a refund'
   await expectAccessible(page);
   await button(page, 'Yes, cancel order').click();
 
-  await expect(page.getByText(`Refunded: ${formatMoney(totalCents)}`)).toBeVisible();
+  await expect(
+    page.getByTestId('tracking-screen').getByText(`Refunded: ${formatMoney(totalCents)}`),
+  ).toBeVisible();
   expect(await customer.order(id)).toMatchObject({
     status: 'cancelled',
     payment: { status: 'refunded' },

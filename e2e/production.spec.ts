@@ -1,8 +1,9 @@
 // The app as an operator runs it: in production mode, with the stand-ins as outside parties.
 import { api, formatTotal, LEGAL_PAGES } from '@hantar/core';
 import { payerApi, TEST_CARDS } from '@hantar/core/test-payer';
-import { signUpAt, startTestProduction, trip } from '@hantar/testing';
+import { signUpAt, startTestProduction, submitCard, trip } from '@hantar/testing';
 import { WEB_ROOT } from '../scripts/lib/web-build.ts';
+import { giveContact, searchFor } from './support/booking.ts';
 import { test as demoTest, expect, expectTracking } from './support/index.ts';
 import { signedInState } from './support/session.ts';
 
@@ -86,6 +87,33 @@ test('a card is taken and saved on the processor’s page, with none of the test
 
   expect(sentToUs.join()).not.toContain(TEST_CARDS.succeeds);
   expect(await tracesLoaded()).toEqual([]);
+});
+
+test('a change to a paid order outlasts leaving for the processor’s page', async ({
+  page,
+  baseURL,
+}) => {
+  const customer = await signUp(page, baseURL);
+  const { id } = await customer.book();
+  const { sheet } = await customer.call(api.payments.create, {
+    body: { orderId: id, method: 'card' },
+  });
+  await submitCard(sheet);
+  await expect.poll(() => customer.order(id)).toMatchObject({ status: 'searching' });
+
+  await page.goto(`/change/${id}`);
+  await button(page, /^Add \(/).click();
+  await searchFor(page, 'Jewel');
+  await giveContact(page, 'Ben', 'Review');
+  await page.getByTestId('pay').click();
+  await page.getByRole('link', { name: 'Cancel and go back' }).click();
+  await expect(page.getByTestId('difference')).toContainText('New drop-off');
+
+  await page.getByTestId('pay').click();
+  await page.getByLabel('Card number').fill(TEST_CARDS.succeeds);
+  await button(page, /^Pay$/).click();
+  await expectTracking(page);
+  expect(await customer.order(id)).toMatchObject({ revision: 2, payments: [{}, {}] });
 });
 
 demoTest('the demo loads its test sheet when Pay is pressed', async ({ customer }) => {

@@ -5,6 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { openWebPage } from '../services/device/browser';
 import { serverAddress } from '../services/server/server-address';
+import { space } from '../theme/index.ts';
 import { Button, LinkRow, MenuGroup, Row, Stack, Text } from '../ui/index.ts';
 
 const { terms, privacy, deletion } = LEGAL_PAGES;
@@ -17,7 +18,7 @@ export function SignUpConsent(): ReactElement {
       <Text variant="caption" align="center">
         By creating an account, you accept our terms and our use of your data.
       </Text>
-      <Row wrap gap="none" justify="center">
+      <Row wrap gap="none" justify="center" style={{ columnGap: space.xl }}>
         {Object.values(LEGAL_PAGES).map((page) => (
           <Button key={page.path} variant="link" label={page.title} onPress={() => open(page)} />
         ))}
