@@ -12,7 +12,7 @@ const LAYERS = {
   [`${SERVER}/places`]: 'search map stop-lists',
   [`${SERVER}/customers`]: 'accounts identities notifications mail mailboxes addresses',
   [`${SERVER}/money`]: 'gateways payments vouchers',
-  [`${SERVER}/ordering`]: 'quotes orders checkout',
+  [`${SERVER}/ordering`]: 'quotes orders checkout restore',
   [`${SERVER}/delivery`]: 'tracking dispatch chat',
   [`${SERVER}/loyalty`]: 'rewards referrals birthdays',
 };

@@ -16,6 +16,8 @@ import { orderMailSubject } from './ordering/orders/mail.ts';
 import { ordersSubject } from './ordering/orders/index.ts';
 import { paymentsSubject } from './money/payments/index.ts';
 import { checkoutSubject } from './ordering/checkout/index.ts';
+import { restoreSubject } from './ordering/restore/index.ts';
+import { retentionSubject } from './views/retention/index.ts';
 import { placesSubject } from './places/search/index.ts';
 import type { Subject } from './platform/services.ts';
 import { previewsSubject } from './views/previews/index.ts';
@@ -49,6 +51,7 @@ export const SUBJECTS: readonly Subject[] = [
   ordersSubject,
   orderMailSubject,
   checkoutSubject,
+  restoreSubject,
   dispatchSubject,
   trackingSubject,
   recipientSubject,
@@ -59,6 +62,7 @@ export const SUBJECTS: readonly Subject[] = [
   referralsSubject,
   birthdaysSubject,
   chatSubject,
+  retentionSubject,
   // Last, so that it also erases what the others raise about a deletion.
   notificationsSubject,
 ];
