@@ -7,7 +7,6 @@ import type { Router } from './http/router.ts';
 import type { Log } from './log.ts';
 import type { Senders } from './outbound/senders.ts';
 import type { Sockets } from './sockets.ts';
-import type { Timer } from './timers.ts';
 import type { Turns } from './turns.ts';
 import type { Reactions, Work } from './work.ts';
 
@@ -26,6 +25,17 @@ export interface Services {
   /** The base of links that leave the app. */
   publicUrl(): string;
   transact<T>(run: (work: Work) => Promise<T>): Promise<T>;
+}
+
+/**
+ * Work that must happen at or after a time, whatever becomes of the process. It runs at least once,
+ * outside any transaction, so `run` reads the current state and does nothing if nothing is left to do.
+ */
+export interface Timer {
+  kind: string;
+  /** Makes it a routine: it runs at first start, and this many milliseconds after each run. */
+  every?: number;
+  run(services: Services, key: string): Promise<void>;
 }
 
 /** One folder's share of the server. */

@@ -3,10 +3,9 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openTestDatabase } from '../testing/index.ts';
 import type { Database } from './database/database.ts';
-import type { Services } from './services.ts';
+import type { Services, Timer } from './services.ts';
 import { timers } from './tables.ts';
 import { TimerRunner } from './timer-runner.ts';
-import type { Timer } from './timers.ts';
 import { Work } from './work.ts';
 
 const START = Date.UTC(2027, 0, 6);

@@ -3,9 +3,8 @@ import { HOUR, SECOND } from '@hantar/core';
 import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import { after } from './clock.ts';
 import { prepared } from './database/prepared.ts';
-import type { Services } from './services.ts';
+import type { Services, Timer } from './services.ts';
 import { timers } from './tables.ts';
-import type { Timer } from './timers.ts';
 
 const POLL_INTERVAL = 500;
 /** How many are claimed at once, and how many of a kind must be running for the rest of it to wait. */

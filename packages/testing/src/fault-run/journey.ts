@@ -67,7 +67,10 @@ function isChangeAwaited({ changes }: Order): boolean {
 function secondThoughts({ vehicle, stops }: Order, isOfVehicle: boolean): Partial<QuoteRequest> {
   if (isOfVehicle) return { vehicle: vehicle === 'van' ? 'motorcycle' : 'van' };
   return {
-    stops: stops.length > 2 ? stops.toSpliced(1, 1) : [stops[0]!, STOPS.toaPayoh, stops[1]!],
+    stops:
+      stops.length > 2
+        ? stops.toSpliced(1, 1)
+        : [...stops.slice(0, 1), STOPS.toaPayoh, ...stops.slice(1)],
   };
 }
 

@@ -3,7 +3,7 @@ import { inArray, lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Timer } from '../../platform/services.ts';
 import {
   familiarAddresses,
   limitCounts,

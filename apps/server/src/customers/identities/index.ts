@@ -1,7 +1,6 @@
 import { HOUR } from '@hantar/core';
 import { lte } from 'drizzle-orm';
-import type { Subject } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Subject, Timer } from '../../platform/services.ts';
 import { disownMailbox, recordHashes, retireHashes } from './hashes.ts';
 import { identityHashes } from './tables.ts';
 

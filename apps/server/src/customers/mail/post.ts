@@ -1,7 +1,6 @@
 import { isRefusal } from '@hantar/core';
 import { eq } from 'drizzle-orm';
-import type { Services } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Services, Timer } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { users, type UserRow } from '../accounts/tables.ts';
 import { sendLetter, type Letter } from './letter.ts';

@@ -3,7 +3,7 @@ import { and, eq, gt, ne, or } from 'drizzle-orm';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { hashToken, newToken } from '../../platform/secrets.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Timer } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { proofLinks, resetLinks, users, type UserRow } from '../accounts/tables.ts';
 import { getUser, lockUserBy, saveUser } from '../accounts/users.ts';

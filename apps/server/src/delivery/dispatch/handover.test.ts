@@ -1,4 +1,4 @@
-import { api, dispatchApi, sandboxApi } from '@hantar/core';
+import { api, sandboxApi } from '@hantar/core';
 import { startTestDemo, STOPS, TestDriver } from '@hantar/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 

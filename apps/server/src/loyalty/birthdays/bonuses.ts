@@ -14,7 +14,7 @@ import { deletedAccountsOf } from '../../customers/identities/hashes.ts';
 import { post } from '../../customers/mail/post.ts';
 import { notify } from '../../customers/notifications/notify.ts';
 import type { Db } from '../../platform/database/database.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Timer } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { BIRTHDAY_PATH } from '../rewards/causes.ts';
 import { celebrate } from '../rewards/celebrations.ts';

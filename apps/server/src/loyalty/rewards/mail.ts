@@ -14,7 +14,7 @@ import { defineMailing, post } from '../../customers/mail/post.ts';
 import { vouchers } from '../../money/vouchers/tables.ts';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Timer } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { standingOf } from './standing.ts';
 

@@ -1,8 +1,7 @@
 /** Saved cards live at the processor, under the customer's id. We store nothing of them. */
 import { api, DONE } from '@hantar/core';
 import type { Router } from '../../platform/http/router.ts';
-import type { Services } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Services, Timer } from '../../platform/services.ts';
 import { gatewaysOf } from '../gateways/index.ts';
 
 /** Saving a card tells whether it is good, which is what people with stolen numbers want to know. */

@@ -3,7 +3,7 @@ import { gatewaysOf } from '../../money/gateways/index.ts';
 import { getPayment, isLiveIntent } from '../../money/payments/store.ts';
 import { after } from '../../platform/clock.ts';
 import { ensureMarker, setMarker } from '../../platform/markers.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Timer } from '../../platform/services.ts';
 import { billOf } from '../orders/bills.ts';
 import { editFile } from '../orders/edit.ts';
 import { hasOrder } from '../orders/file.ts';

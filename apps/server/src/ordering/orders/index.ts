@@ -1,6 +1,5 @@
 import { api, supportOrdersApi } from '@hantar/core';
-import type { Subject } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Subject, Timer } from '../../platform/services.ts';
 import { draftBooking, getQuote, presentQuote, saveQuote } from '../quotes/quotes.ts';
 import { book } from './booking.ts';
 import { draftChange } from './change-quotes.ts';

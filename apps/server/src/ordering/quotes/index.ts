@@ -1,8 +1,7 @@
 import { api, DAY, HOUR } from '@hantar/core';
 import { eq, lt } from 'drizzle-orm';
 import { after } from '../../platform/clock.ts';
-import type { Subject } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Subject, Timer } from '../../platform/services.ts';
 import { estimate } from './estimates.ts';
 import { getQuote, presentQuote } from './quotes.ts';
 import { quotes } from './tables.ts';

@@ -8,8 +8,7 @@ import { orders, stops } from '../../ordering/orders/tables.ts';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import type { Operator } from '../../platform/operator/operator.ts';
-import type { Subject } from '../../platform/services.ts';
-import type { Timer } from '../../platform/timers.ts';
+import type { Subject, Timer } from '../../platform/services.ts';
 
 /** Years may fall due at once when a period is first set, so each transaction takes this many. */
 const BATCH_SIZE = 500;
