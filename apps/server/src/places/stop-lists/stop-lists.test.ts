@@ -236,6 +236,24 @@ describe('a list without gaps', () => {
   });
 });
 
+describe('a phrase that could be taken for another', () => {
+  it.each([
+    ['(65) 9111 0001, Ann, 238839', { contactPhone: '+6591110001' }],
+    ['Studio One, 91110001, 238839', { contactName: 'Studio One' }],
+    ['91110001 238839 Zeph 2x otah', { contactName: 'Zeph', item: '2x otah' }],
+    ['Ann, 91110001, 238839\nTotal 1 parcel', { note: null }],
+    ['Ann, 91110001, 5 Prince Of Wales Road, 266900', { item: null, address: expect.stringMatching(/^5 Prince Of Wales Road/) }],
+  ])('is read rightly in %j', async (text, fields) => {
+    expect(await rowsOf(text)).toMatchObject([fields]);
+  });
+
+  it('is questioned as a name where the other entries have their item', async () => {
+    const others = ['Ann\nTarts', 'Ben\n2 cakes', 'Mary\nHamper'].map((rest, at) => `9111000${at} 238839\n${rest}\n`);
+    const rows = await rowsOf(...others, '91110009 819666\nYusheng');
+    expect(rows.map(codesOf)).toEqual([[], [], [], ['unclear_row']]);
+  });
+});
+
 describe('the words around a stop', () => {
   it('give its reference, item and window, and none is taken for a name, unit or postal code', async () => {
     const { rows, headings } = await paste(

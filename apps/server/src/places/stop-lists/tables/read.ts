@@ -3,7 +3,7 @@ import { Refusal, type ColumnChoices, type ColumnRole } from '@hantar/core';
 import { UNCLEAR_ROW } from '../text/assemble.ts';
 import { entryOfLine } from '../text/read.ts';
 import { hasPlace, type Entry, type Reading } from '../words/entry.ts';
-import { plainNumber } from '../words/plain.ts';
+import { isTotal, plainNumber } from '../words/plain.ts';
 import { isHeadingRow, roleOfCell, tableOf, type Table } from './columns.ts';
 import { rowsOf, type Row } from './grid.ts';
 import { byOrder } from './orders.ts';
@@ -11,7 +11,6 @@ import { entryOfRow } from './row.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_COLUMNS = 200;
-const TOTAL = /^\P{L}*(?:grand |sub-?)?total\b(?! \p{L})/iu;
 
 /** For each sort of cell that cannot be mistaken, the columns in which it is out of place. */
 const MISPLACED_IN: Partial<Record<ColumnRole, ColumnRole[]>> = {
@@ -102,7 +101,7 @@ async function readSections(sections: Section[], choices: ColumnChoices): Promis
         table && fits(row, table, choices)
           ? entryOfRow(row, table.columns)
           : strayEntry(row, table);
-      const mayBeAside = isPreface || TOTAL.test(row.source);
+      const mayBeAside = isPreface || isTotal(row.source);
       if (entry && (!mayBeAside || (hasPlace(entry) && hasPhone(entry)))) found.push(entry);
       else headings.push(row.source);
       await setImmediate();

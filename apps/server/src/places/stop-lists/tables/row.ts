@@ -82,7 +82,7 @@ function unitsOf(floor: string | undefined, units: string[]): string[] {
 function itemsOf(items: Cell[], quantities: Cell[]): string[] {
   if (items.length === 0) return quantities.map(withHeading);
   return items.map((item, at) => {
-    const count = quantities[at]?.text;
+    const count = quantities[at]?.text.replace(/[.,]00?$/, '');
     return count && count !== '1' ? `${count} x ${item.text}` : withHeading(item);
   });
 }

@@ -89,7 +89,7 @@ export function assemble(lines: Line[], divided: DividedEntry, habits: Habits): 
     items: textsOf(rest, 'item'),
     window: (time !== unitOrHours && parseTimeWindow(time?.text ?? '')) || undefined,
     unused: textsOf(rest, 'talk'),
-    likelyNames: [sender, ...textsOf(rest, 'name', 'words'), company?.text ?? ''],
+    likelyNames: [sender, ...textsOf(rest, 'name', 'words', 'premises'), company?.text ?? ''],
     likelyPhones: [...notes.flatMap((note) => note.match(/\d{4} ?\d{4}/g) ?? []), sender],
     doubts: [
       ...(divided.isUnclear ? [UNCLEAR_ROW] : []),

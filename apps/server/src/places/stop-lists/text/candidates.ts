@@ -1,5 +1,5 @@
 import type { StopPart } from '@hantar/core';
-import { isAddress, isFirm, isKind, type Piece, type PieceKind } from '../words/piece.ts';
+import { hasBlock, isAddress, isFirm, isKind, type Piece, type PieceKind } from '../words/piece.ts';
 import { COST, TIE_BREAK } from './costs.ts';
 import type { Line } from './lines.ts';
 import type { Placed } from './shape.ts';
@@ -66,7 +66,8 @@ export function candidatesIn(lines: Line[]): Candidate[] {
         // In a chat, people send one stop as several messages.
         const isOneOrder = gaps === 0 || (first.sender !== undefined && !reading.hasSpareName);
         const isFramed = isOneLine || (isWhole && isOneOrder);
-        found.push({ ...reading, from, to, isFramed, cost: cost + reading.cost });
+        const crowding = morePhones > 0 && reading.hasSpareName && !isWhole ? COST.secondContact : 0;
+        found.push({ ...reading, from, to, isFramed, cost: cost + reading.cost + crowding });
       }
     }
     return found;
@@ -97,7 +98,7 @@ function continuesAddress({ pieces, opensParagraph }: Line, above: Line | undefi
 function isTooMuch(run: Line[]): boolean {
   return (
     linesWith(run, ({ kind }) => kind === 'postalCode') > 1 ||
-    linesWith(run, ({ kind, text }) => kind === 'street' && /^(\d|blk|block|no\b)/i.test(text)) >
+    linesWith(run, hasBlock) >
       1 ||
     linesWith(run, ({ kind }) => kind === 'phone') > MAX_PHONE_LINES ||
     linesWith(run, mayName) > MAX_NAMES
@@ -170,17 +171,15 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
   const nameOpensDetails = run.some(
     ({ pieces }) => pieces.map(partOf)[0] === 'name' && pieces.some(isFirm),
   );
-  let cost = 0;
+  const openings = run.flatMap(({ pieces }) => (pieces.some(isFirm) ? pieces.slice(0, 1).filter(mayName) : []));
+  const hasSpareOpening = openings.length > 1 && openings.some((piece) => piece.kind === 'words' && !partOf(piece));
+  let cost = hasSpareOpening ? COST.spareOpening : 0;
   for (const [at, { pieces }] of run.entries()) {
     const isOutside = at < first || at > last;
     for (const spare of pieces.filter((piece) => piece.kind === 'name' && !partOf(piece))) {
       // Where a name opens a line of details, another such line is another person's.
       const isBeside = holdsPart[at] && !(spare === pieces[0] && nameOpensDetails);
       cost += COST.spareName[isOutside ? 'outside' : isBeside ? 'beside' : 'between'];
-    }
-    const [opening] = pieces;
-    if (nameOpensDetails && holdsPart[at] && opening?.kind === 'words' && !partOf(opening)) {
-      cost += COST.spareOpening;
     }
     if (!isOutside || pieces.length === 0) continue;
     const isTalk = pieces.every(({ kind }) => kind === 'talk');

@@ -5,8 +5,9 @@ import { isKind, textsOf, type Piece } from '../words/piece.ts';
 import { hasWords } from '../words/plain.ts';
 import { messageStart } from './chat.ts';
 
+/** "3.", "(3)" or "Stop 3:", but not the country code "(65)". */
 const NUMBERING =
-  /^\s*\*?(?:[([#]?\d{1,3}(?:[)\]]|[.:](?!\d\d\b|\d\d[ap]m)|\ufe0f?\u20e3)|#\d{1,2}(?= \p{L}|$)|(?:stop|drop|order|delivery) ?#?\d{1,2}(?: ?[.:)-]|\*?$))\*?\s*/iu;
+  /^(?!\s*\(65\))\s*\*?(?:[([#]?\d{1,3}(?:[)\]]|[.:](?!\d\d\b|\d\d[ap]m)|\ufe0f?\u20e3)|#\d{1,2}(?= \p{L}|$)|(?:stop|drop|order|delivery) ?#?\d{1,2}(?: ?[.:)-]|\*?$))\*?\s*/iu;
 const BARE_NUMBER = /^\d{1,3}(?=[\t ,;|]|$)/;
 const BULLET = /^\s*(?:[-*>] |[•·▪◦] ?)/;
 const SIGN_OFF = /^(thanks|thank you|(best |kind |warm )?regards|cheers|best)\W*$/i;

@@ -1,6 +1,11 @@
 import { isKind } from '../words/piece.ts';
+import { wordsIn } from '../words/plain.ts';
+import { NAME_WORDS } from '../words/vocabulary.ts';
 import type { Candidate } from './candidates.ts';
 import type { Line } from './lines.ts';
+
+/** The share of a list's entries that makes a habit. */
+const USUAL = 0.55;
 
 type Trait = (entry: Candidate, lines: Line[]) => boolean;
 
@@ -20,6 +25,29 @@ const TRAITS: Trait[] = [
     !entry.isFramed && standsAlone(entry, lines) && /^\p{Ll}/u.test(entry.name?.text ?? ''),
 ];
 
+/** What most entries of a list may have in common. One that lacks its name differs in one of them. */
+const HABITS: ((entry: Candidate, lines: Line[]) => string | boolean)[] = [
+  ({ parts }) => parts.map(({ part, line }) => `${part} ${line}`).join(),
+  // Where each entry has an item, a lone unknown phrase is more likely the item than the name.
+  ({ name }, lines) =>
+    lines.some(({ pieces }) => pieces.some((piece) => piece !== name && isKind(piece, 'item', 'words', 'name'))),
+];
+
+function hasUnfamiliarName({ name }: Candidate): boolean {
+  if (!name || name.isLabelled) return false;
+  return name.kind === 'words' || name.isInferred || !NAME_WORDS.has(wordsIn(name.text).at(-1) ?? '');
+}
+
+/** The entries that break a habit of their list, and whose name rests on nothing but its place. */
+function outOfHabit(entries: Candidate[], lines: Line[]): Candidate[] {
+  const whole = entries.filter(({ name, phone, address }) => name && phone && address);
+  return HABITS.flatMap((habit) => {
+    const ways = whole.map((entry) => habit(entry, lines.slice(entry.from, entry.to)));
+    const usual = [...new Set(ways)].find((way) => ways.filter((other) => other === way).length > Math.max(2, ways.length * USUAL));
+    return usual ? whole.filter((entry, at) => ways[at] !== usual && hasUnfamiliarName(entry)) : [];
+  });
+}
+
 /** The entries with a suspect trait that is rare in their list. */
 export function oddEntries(entries: Candidate[], lines: Line[]): Candidate[] {
   const having = (trait: Trait): Candidate[] =>
@@ -35,5 +63,6 @@ export function oddEntries(entries: Candidate[], lines: Line[]): Candidate[] {
       entry.name?.kind === 'words' &&
       standsAlone(entry, own.slice(0, 1)),
   );
-  return [...rare.flat(), ...titled];
+  const places = having(({ name }) => name?.isPlace === true);
+  return [...rare.flat(), ...titled, ...places, ...outOfHabit(entries, lines)];
 }

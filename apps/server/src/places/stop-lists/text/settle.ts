@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { MAX_STOP_LIST_ROWS } from '@hantar/core';
 import type { Geo } from '@hantar/geo';
-import { isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
+import { hasBlock, isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
 import type { Line } from './lines.ts';
 
 const MAX_SEARCHES = 3 * MAX_STOP_LIST_ROWS;
@@ -34,7 +34,9 @@ export function settle(lines: Line[]): void {
     const ahead = placed.slice(at + 1, at + 1 + MAX_PHRASES);
     // A postal code further along the line shows that the address is not over.
     const code = ahead.find((next) => next.line === line && isFirm(next.piece));
-    const after = code?.piece.kind === 'postalCode' && isAddressOpen ? code : ahead[0];
+    const pastBuilding = ahead.find((next) => next.line !== line || next.piece.kind !== 'premises');
+    const following = piece.kind === 'counted' ? pastBuilding : ahead[0];
+    const after = code?.piece.kind === 'postalCode' && isAddressOpen ? code : following;
     const isOneLine = after?.line === line && (before?.line === line || piece.kind !== 'name');
     const isCut = after && after.line !== line && after.line.opensParagraph;
     piece.kind = kindBetween(before?.piece, piece, isCut ? undefined : after?.piece, isOneLine);
@@ -50,9 +52,10 @@ function kindBetween(
   const isOpen = isKind(before, 'street', 'unit', 'detail');
   const goesOn = isKind(after, 'unit', 'detail', 'postalCode');
   const lacksRoad = ONLY_BLOCK.test(before?.text ?? '') && after?.kind !== 'street';
+  const runsIntoRoad = after?.kind === 'street' && after.runsOn && !hasBlock(after);
   switch (piece.kind) {
     case 'counted':
-      return piece.isPlace || goesOn ? 'street' : 'item';
+      return piece.isPlace || goesOn || runsIntoRoad ? 'street' : 'item';
     case 'pair':
       return before?.kind !== 'unit' &&
         (isOpen ? isAddress(after) && (goesOn || isOneLine) : after?.kind === 'postalCode')

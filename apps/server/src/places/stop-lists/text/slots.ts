@@ -1,4 +1,4 @@
-import { isFirm, isKind, type Piece, type PieceKind } from '../words/piece.ts';
+import { isAddress, isFirm, isKind, type Piece, type PieceKind } from '../words/piece.ts';
 import type { Line } from './lines.ts';
 
 const KNOWN: PieceKind[] = ['name', 'item', 'note', 'premises'];
@@ -21,9 +21,14 @@ export function learnFromSlots(lines: Line[]): void {
     for (const { kind, text } of slot)
       if (kind === 'words') learnt.set(text, isItem ? 'item' : 'note');
   }
-  for (const piece of lines.flatMap(({ pieces }) => pieces)) {
+  const all = lines.flatMap(({ pieces }) => pieces);
+  for (const piece of all) {
     if (piece.kind === 'words') piece.kind = learnt.get(piece.text) ?? 'words';
   }
+  // Some people are named like buildings, but a building's name leads on to its address.
+  const possibleNames = new Set(
+    all.filter(({ kind, isPlace, isLabelled }, at) => kind === 'words' || (kind === 'premises' && !isPlace && !isLabelled && !isAddress(all[at + 1]))),
+  );
   for (const slot of slots) {
     if (
       !prevails(
@@ -32,7 +37,10 @@ export function learnFromSlots(lines: Line[]): void {
       )
     )
       continue;
-    for (const piece of slot) if (piece.kind === 'words') piece.kind = 'name';
+    for (const piece of slot.filter((one) => possibleNames.has(one))) {
+ piece.kind = 'name';
+ piece.isInferred = true;
+}
   }
 }
 

@@ -1,7 +1,7 @@
 import { parseTimeWindow } from '@hantar/core';
 import { splitAddress } from '@hantar/geo';
 import type { Piece, PieceKind } from './piece.ts';
-import { hasWords, isBlank, wordsIn } from './plain.ts';
+import { hasWords, isBlank, isTotal, wordsIn } from './plain.ts';
 import {
   ALSO_IN_NAMES,
   BUILDING_ENDINGS,
@@ -36,6 +36,10 @@ const INTRODUCTION =
 const TRAILER =
   / (?:(?:who |she |he )?(?:lives?|stays?|staying|is) )?(?:at|@|on|in|here|and|h\/?p|tel|(?:and )?(?:her|his|my) (?:number|no|phone|hp|address)(?: is)?)$/i;
 
+const CAPITALISED = /^(?:\P{L}*\p{Lu}\p{Ll}+){2,4}\P{L}*$/u;
+/** "Hazwani 2x otah", in its two parts. */
+const NAME_AND_COUNT = /^(\D+) (\d{1,2}(?: ?[x×])? \p{L}.*)$/iu;
+
 /** What words with no phone or address in them look like. */
 function kindOf(text: string): PieceKind {
   if (text.length > MAX_SENTENCE_LENGTH) return 'note';
@@ -50,7 +54,7 @@ function kindOf(text: string): PieceKind {
   );
   const isCounted = /^\d{1,3} ?[x×] |\b[x×] ?\d{1,3}$|\d ?(kg|g|ml|pcs?|inch)\b/i.test(text);
 
-  if (isBlank(text) || words.every((word) => SMALL_TALK.has(word))) return 'talk';
+  if (isBlank(text) || isTotal(text) || words.every((word) => SMALL_TALK.has(word))) return 'talk';
   if (/\b(usual|same (as|address|place))\b/i.test(text)) return 'premises';
   if (isCounted || (isGoods && /^\d/.test(text))) return 'item';
   const isPremises = splitAddress(text).some(({ kind }) => kind === 'premises');
@@ -63,8 +67,10 @@ function kindOf(text: string): PieceKind {
   if (/^(no\.? ?)?\d{1,4}[a-z]? \p{L}/iu.test(text)) return 'counted';
   if (hasDigits || words.length > MAX_NAME_WORDS) return 'note';
   const isBuilding = words[0] === 'the' || BUILDING_ENDINGS.has(words.at(-1) ?? '');
-  if (isBuilding && words.length > (isNamed ? 2 : 1)) return 'premises';
-  if (words.some((word) => SMALL_TALK.has(word) && !ALSO_IN_NAMES.has(word))) return 'note';
+  // "Grace Park" may be an estate or a person.
+  if (isBuilding && words.length > 1) return isNamed && words.length === 2 ? 'words' : 'premises';
+  const isProse = words.some((word) => SMALL_TALK.has(word) && !ALSO_IN_NAMES.has(word));
+  if (isProse && !CAPITALISED.test(text)) return 'note';
   return isNamed || CHINESE_NAME.test(words.join('')) ? 'name' : 'words';
 }
 
@@ -79,6 +85,11 @@ export function piecesOfPhrase(typed: string): Piece[] {
   const [, request, what = '', whom = ''] = REQUEST.exec(text) ?? [];
   if (request && isTalk(request) && !isTalk(`${what} ${whom}`.replace('?', ''))) {
     return [{ kind: 'talk', text: request }, ...[what, whom].flatMap(piecesOfPhrase)];
+  }
+
+  const [, who = '', goods] = NAME_AND_COUNT.exec(text) ?? [];
+  if (goods && kindOf(goods) === 'item' && ['name', 'words'].includes(kindOf(who))) {
+    return [who, goods].flatMap(piecesOfPhrase);
   }
 
   const bare = text.replace(TRAILER, '');

@@ -28,6 +28,8 @@ export interface Piece {
   isLabelled?: boolean;
   /** Nothing but a space parts it from the piece before. */
   runsOn?: boolean;
+  /** It is a name only because the list has names in its place. */
+  isInferred?: boolean;
   /** The map knows these words as one exact place. */
   isPlace?: boolean;
 }
@@ -38,6 +40,10 @@ export function isKind(piece: Piece | undefined, ...kinds: PieceKind[]): boolean
 
 export function isAddress(piece: Piece | undefined): boolean {
   return isKind(piece, 'street', 'unit', 'detail', 'postalCode');
+}
+
+export function hasBlock({ kind, text }: Piece): boolean {
+  return kind === 'street' && /^(\d|blk|block|no\b)/i.test(text);
 }
 
 /** A phone or part of an address, which no title or greeting has. */

@@ -29,6 +29,10 @@ export function wordsIn(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\d][\p{L}\p{M}\d]*/gu) ?? [];
 }
 
+export function isTotal(text: string): boolean {
+  return /^\P{L}*(?:grand |sub-?)?total\b(?! \p{L})/iu.test(text);
+}
+
 /** Nothing, or what people write for nothing. */
 export function isBlank(text: string): boolean {
   return !hasWords(text) || /^(#?n[/.]a\.?|na|nil|null|none|tb[acd])$/i.test(text.trim());
