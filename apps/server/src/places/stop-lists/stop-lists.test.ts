@@ -242,13 +242,18 @@ describe('a phrase that could be taken for another', () => {
     ['Studio One, 91110001, 238839', { contactName: 'Studio One' }],
     ['91110001 238839 Zeph 2x otah', { contactName: 'Zeph', item: '2x otah' }],
     ['Ann, 91110001, 238839\nTotal 1 parcel', { note: null }],
-    ['Ann, 91110001, 5 Prince Of Wales Road, 266900', { item: null, address: expect.stringMatching(/^5 Prince Of Wales Road/) }],
+    [
+      'Ann, 91110001, 5 Prince Of Wales Road, 266900',
+      { item: null, address: expect.stringMatching(/^5 Prince Of Wales Road/) },
+    ],
   ])('is read rightly in %j', async (text, fields) => {
     expect(await rowsOf(text)).toMatchObject([fields]);
   });
 
   it('is questioned as a name where the other entries have their item', async () => {
-    const others = ['Ann\nTarts', 'Ben\n2 cakes', 'Mary\nHamper'].map((rest, at) => `9111000${at} 238839\n${rest}\n`);
+    const others = ['Ann\nTarts', 'Ben\n2 cakes', 'Mary\nHamper'].map(
+      (rest, at) => `9111000${at} 238839\n${rest}\n`,
+    );
     const rows = await rowsOf(...others, '91110009 819666\nYusheng');
     expect(rows.map(codesOf)).toEqual([[], [], [], ['unclear_row']]);
   });

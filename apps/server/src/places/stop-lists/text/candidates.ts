@@ -66,7 +66,8 @@ export function candidatesIn(lines: Line[]): Candidate[] {
         // In a chat, people send one stop as several messages.
         const isOneOrder = gaps === 0 || (first.sender !== undefined && !reading.hasSpareName);
         const isFramed = isOneLine || (isWhole && isOneOrder);
-        const crowding = morePhones > 0 && reading.hasSpareName && !isWhole ? COST.secondContact : 0;
+        const crowding =
+          morePhones > 0 && reading.hasSpareName && !isWhole ? COST.secondContact : 0;
         found.push({ ...reading, from, to, isFramed, cost: cost + reading.cost + crowding });
       }
     }
@@ -98,8 +99,7 @@ function continuesAddress({ pieces, opensParagraph }: Line, above: Line | undefi
 function isTooMuch(run: Line[]): boolean {
   return (
     linesWith(run, ({ kind }) => kind === 'postalCode') > 1 ||
-    linesWith(run, hasBlock) >
-      1 ||
+    linesWith(run, hasBlock) > 1 ||
     linesWith(run, ({ kind }) => kind === 'phone') > MAX_PHONE_LINES ||
     linesWith(run, mayName) > MAX_NAMES
   );
@@ -171,8 +171,11 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
   const nameOpensDetails = run.some(
     ({ pieces }) => pieces.map(partOf)[0] === 'name' && pieces.some(isFirm),
   );
-  const openings = run.flatMap(({ pieces }) => (pieces.some(isFirm) ? pieces.slice(0, 1).filter(mayName) : []));
-  const hasSpareOpening = openings.length > 1 && openings.some((piece) => piece.kind === 'words' && !partOf(piece));
+  const openings = run.flatMap(({ pieces }) =>
+    pieces.some(isFirm) ? pieces.slice(0, 1).filter(mayName) : [],
+  );
+  const hasSpareOpening =
+    openings.length > 1 && openings.some((piece) => piece.kind === 'words' && !partOf(piece));
   let cost = hasSpareOpening ? COST.spareOpening : 0;
   for (const [at, { pieces }] of run.entries()) {
     const isOutside = at < first || at > last;

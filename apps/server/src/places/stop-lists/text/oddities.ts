@@ -30,12 +30,16 @@ const HABITS: ((entry: Candidate, lines: Line[]) => string | boolean)[] = [
   ({ parts }) => parts.map(({ part, line }) => `${part} ${line}`).join(),
   // Where each entry has an item, a lone unknown phrase is more likely the item than the name.
   ({ name }, lines) =>
-    lines.some(({ pieces }) => pieces.some((piece) => piece !== name && isKind(piece, 'item', 'words', 'name'))),
+    lines.some(({ pieces }) =>
+      pieces.some((piece) => piece !== name && isKind(piece, 'item', 'words', 'name')),
+    ),
 ];
 
 function hasUnfamiliarName({ name }: Candidate): boolean {
   if (!name || name.isLabelled) return false;
-  return name.kind === 'words' || name.isInferred || !NAME_WORDS.has(wordsIn(name.text).at(-1) ?? '');
+  return (
+    name.kind === 'words' || name.isInferred || !NAME_WORDS.has(wordsIn(name.text).at(-1) ?? '')
+  );
 }
 
 /** The entries that break a habit of their list, and whose name rests on nothing but its place. */
@@ -43,7 +47,9 @@ function outOfHabit(entries: Candidate[], lines: Line[]): Candidate[] {
   const whole = entries.filter(({ name, phone, address }) => name && phone && address);
   return HABITS.flatMap((habit) => {
     const ways = whole.map((entry) => habit(entry, lines.slice(entry.from, entry.to)));
-    const usual = [...new Set(ways)].find((way) => ways.filter((other) => other === way).length > Math.max(2, ways.length * USUAL));
+    const usual = [...new Set(ways)].find(
+      (way) => ways.filter((other) => other === way).length > Math.max(2, ways.length * USUAL),
+    );
     return usual ? whole.filter((entry, at) => ways[at] !== usual && hasUnfamiliarName(entry)) : [];
   });
 }

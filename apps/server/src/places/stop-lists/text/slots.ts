@@ -27,7 +27,11 @@ export function learnFromSlots(lines: Line[]): void {
   }
   // Some people are named like buildings, but a building's name leads on to its address.
   const possibleNames = new Set(
-    all.filter(({ kind, isPlace, isLabelled }, at) => kind === 'words' || (kind === 'premises' && !isPlace && !isLabelled && !isAddress(all[at + 1]))),
+    all.filter(
+      ({ kind, isPlace, isLabelled }, at) =>
+        kind === 'words' ||
+        (kind === 'premises' && !isPlace && !isLabelled && !isAddress(all[at + 1])),
+    ),
   );
   for (const slot of slots) {
     if (
@@ -38,9 +42,9 @@ export function learnFromSlots(lines: Line[]): void {
     )
       continue;
     for (const piece of slot.filter((one) => possibleNames.has(one))) {
- piece.kind = 'name';
- piece.isInferred = true;
-}
+      piece.kind = 'name';
+      piece.isInferred = true;
+    }
   }
 }
 
