@@ -1,8 +1,9 @@
+import { formatWeekday } from '@hantar/core';
 import { TEST_PASSWORD } from '@hantar/testing';
 import type { Locator, Page } from '@playwright/test';
-import { giveContact, searchFor, startSampleTrip } from './support/booking.ts';
+import { giveContact, pasteList, searchFor, startSampleTrip } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
-import { expectTracking } from './support/payment.ts';
+import { expectTracking, payByTestCard } from './support/payment.ts';
 import { countSteps } from './support/steps.ts';
 
 const button = (scope: Page | Locator, name: string | RegExp) =>
@@ -79,4 +80,35 @@ test('stops that are added in two tabs are all kept, with their windows', async 
       /Nex.*2 pm – 4 pm/,
     ]);
   }
+});
+
+test('18 cake orders with windows become a paid Saturday booking, each with its time', async ({
+  customer,
+}) => {
+  const { page } = customer;
+  const windows = ['10-12', '2pm to 4pm', 'before 11.30', 'any time'];
+  const rows = Array.from({ length: 18 }, (_, n) =>
+    [`A-${n}`, 'Aisha', 81234501 + n, `Singapore ${560101 + n}`, 'Pandan cake', windows[n % 4]].join('\t'),
+  );
+  await button(page, 'Book now').click();
+  await button(page, /^Pickup/).click();
+  await searchFor(page, 'AMK Hub');
+  await giveContact(page, 'Siti');
+  await pasteList(page, ['Order\tName\tPhone\tAddress\tItem\tDeliver between', ...rows]);
+  await button(page, 'Add 18 drop-offs').click();
+  await button(page, 'Return to pickup').click();
+  await button(page, 'Choose a vehicle').click();
+  for (const choice of ['Scheduled', /^Sat/, '10 am']) await radio(page, choice).click();
+  await page.getByTestId('window-advice').getByRole('button').click();
+  await button(page, 'Get the quote').click();
+  await button(page, /^Show all 19/).click();
+  await expect(page.getByTestId('quote').getByText(/^\d+:\d\d [ap]m$/)).toHaveCount(20);
+  await button(page, /^Continue · /).click();
+  await payByTestCard(page);
+
+  const order = await customer.order(await expectTracking(page));
+  expect(order).toMatchObject({ vehicle: 'van', parcels: [{ name: 'Cake', count: 18 }] });
+  expect(formatWeekday(order.scheduledAt)).toMatch(/^Sat/);
+  expect(order.stops.filter(({ window, isLate }) => window && !isLate)).toHaveLength(14);
+  expect(order.stops.at(-1).line).toContain('AMK Hub');
 });

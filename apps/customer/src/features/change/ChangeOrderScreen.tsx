@@ -25,14 +25,10 @@ export function ChangeOrderScreen({ route, navigation }: ScreenProps<'ChangeOrde
   const { orderId } = route.params;
   const order = useOrder(orderId);
   const meta = useMeta();
-
-  function finish(): void {
-    navigation.popTo('Tracking', { orderId });
-    discardEdits(orderId);
-  }
+  const leave = (): void => navigation.popTo('Tracking', { orderId });
 
   if (order.data && meta.data) {
-    return <ChangeFlow order={order.data} fleet={meta.data.features} onFinish={finish} />;
+    return <ChangeFlow order={order.data} fleet={meta.data.features} onLeave={leave} />;
   }
   return (
     <Page title="Change order">
@@ -44,12 +40,11 @@ export function ChangeOrderScreen({ route, navigation }: ScreenProps<'ChangeOrde
 interface ChangeFlowProps {
   order: Order;
   fleet: Features;
-  /** Forgets the edits, and leaves. */
-  onFinish: () => void;
+  onLeave: () => void;
 }
 
 /** The booking's steps over a draft of this order, for as long as the order allows that draft. */
-function ChangeFlow({ order, fleet, onFinish }: ChangeFlowProps): ReactElement {
+function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
   const store = useChangeDraft(order);
   const amending = useMemo(
     () => ({ order, scope: changeScope(order.status, fleet) }),
@@ -60,6 +55,11 @@ function ChangeFlow({ order, fleet, onFinish }: ChangeFlowProps): ReactElement {
     () => changeProblem(order, wantedOf(order, store.getState(), serverNow()), fleet)?.message,
   );
 
+  function discard(): void {
+    onLeave();
+    discardEdits(order.id);
+  }
+
   if (problem) {
     const [before, after] = [draftOf(order), store.getState()];
     const refund =
@@ -69,10 +69,10 @@ function ChangeFlow({ order, fleet, onFinish }: ChangeFlowProps): ReactElement {
     return (
       <Page
         title="Change order"
-        onBack={onFinish}
+        onBack={discard}
         footer={
           <Footer>
-            <Button label="Back to the order" onPress={onFinish} />
+            <Button label="Back to the order" onPress={discard} />
           </Footer>
         }
       >
@@ -98,7 +98,7 @@ function ChangeFlow({ order, fleet, onFinish }: ChangeFlowProps): ReactElement {
           }}
         >
           <Steps.Screen name="Stops">
-            {(step) => <StopsStep {...step} {...amending} onDiscard={onFinish} />}
+            {(step) => <StopsStep {...step} {...amending} onDiscard={discard} />}
           </Steps.Screen>
           <Steps.Screen name="StopDetails">
             {(step) => <StopStep {...step} {...amending} />}
@@ -107,7 +107,7 @@ function ChangeFlow({ order, fleet, onFinish }: ChangeFlowProps): ReactElement {
             {(step) => <VehicleStep {...step} {...amending} />}
           </Steps.Screen>
           <Steps.Screen name="Review">
-            {(step) => <ReviewStep {...step} order={order} onApplied={onFinish} />}
+            {(step) => <ReviewStep {...step} order={order} onApplied={onLeave} />}
           </Steps.Screen>
         </Steps.Navigator>
       </AmendingContext>

@@ -10,7 +10,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinParts } from '../../../components/captions.ts';
+import { joinParts, unbroken } from '../../../components/captions.ts';
 import { iconSize, sizes, space } from '../../../theme/index.ts';
 import {
   Button,
@@ -46,7 +46,7 @@ function captionOf(typed: TypedParcel): string {
   );
   return joinParts(
     sizeCm && `${isTypical ? 'Typically ' : ''}${formatSize(sizeCm)}`,
-    weightKg !== undefined && formatWeight(weightKg),
+    weightKg !== undefined && unbroken(formatWeight(weightKg)),
     upright && 'upright',
     nothingOnTop && 'nothing on top',
   );

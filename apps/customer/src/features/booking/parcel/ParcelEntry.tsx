@@ -18,7 +18,7 @@ interface ParcelEntryProps {
 }
 
 /** Where the chips wrap, this many fill two lines. */
-const FIRST_PRESETS = 8;
+const FIRST_PRESETS = 7;
 
 /** Asks what is being sent: everyday things by a tap, and anything else by its measures. */
 export function ParcelEntry({ parcels, isGuess, drops, onChange }: ParcelEntryProps): ReactElement {

@@ -12,6 +12,7 @@ import {
   timeOfDay,
 } from '@hantar/core';
 import type { ReactElement } from 'react';
+import { useIsWide } from '../../../theme/index.ts';
 import { Chip, ChipStrip, Segments, Stack } from '../../../ui/index.ts';
 import { withType, type Timing } from '../draft/draft.ts';
 
@@ -47,6 +48,7 @@ export function TimeChoice({
   now,
   onChange,
 }: TimeChoiceProps): ReactElement {
+  const isWide = useIsWide();
   const slot = scheduledAt ?? suggestedSlot(now);
 
   function strip(label: string, others: number[], word: (time: number) => string): ReactElement {
@@ -75,7 +77,7 @@ export function TimeChoice({
         onChange={(chosen) => onChange(withType({ type, scheduledAt }, chosen, now))}
       />
       {type === 'scheduled' && (
-        <Stack gap="none">
+        <Stack gap={isWide ? 'md' : 'none'}>
           {strip('Day', daysAround(slot, now), (time) => formatDayAhead(time, now))}
           {strip('Hour', hoursAround(slot, now), (time) => formatTime(time).replace(':00', ''))}
         </Stack>

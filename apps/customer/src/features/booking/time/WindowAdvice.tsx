@@ -10,6 +10,7 @@ import {
 } from '@hantar/core';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { unbroken } from '../../../components/captions.ts';
 import { Banner } from '../../../ui/index.ts';
 import { isOptimised } from '../draft/checks.ts';
 import { slotOf, type Draft } from '../draft/draft.ts';
@@ -36,7 +37,7 @@ function offerOf(
   const route = optimise === isOptimised(draft) ? '' : ', with an optimised route,';
   return {
     subject: `A pickup on ${formatDateTime(slot)}${route}`,
-    label: `Pick up at ${formatTime(slot).replace(' ', '\u00a0')}`,
+    label: `Pick up at ${unbroken(formatTime(slot))}`,
     changes: { optimise, type: 'scheduled', scheduledAt: slot },
   };
 }
