@@ -88,7 +88,14 @@ test('18 cake orders with windows become a paid Saturday booking, each with its 
   const { page } = customer;
   const windows = ['10-12', '2pm to 4pm', 'before 11.30', 'any time'];
   const rows = Array.from({ length: 18 }, (_, n) =>
-    [`A-${n}`, 'Aisha', 81234501 + n, `Singapore ${560101 + n}`, 'Pandan cake', windows[n % 4]].join('\t'),
+    [
+      `A-${n}`,
+      'Aisha',
+      81234501 + n,
+      `Singapore ${560101 + n}`,
+      'Pandan cake',
+      windows[n % 4],
+    ].join('\t'),
   );
   await button(page, 'Book now').click();
   await button(page, /^Pickup/).click();

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ExistingAccountNotice } from '../features/auth/ExistingAccountNotice.tsx';
 import { useEndPaidDraft } from '../features/booking/use-end-paid-draft.ts';
+import { discardEndedEdits } from '../features/change/store.ts';
 import { useChatFlow } from '../features/chat/use-chat-flow.ts';
 import { Celebrations } from '../features/celebration/Celebrations.tsx';
 import { notificationService } from '../services/push/push.ts';
@@ -11,6 +12,7 @@ import { notificationService } from '../services/push/push.ts';
  */
 export function Overlays(): ReactElement {
   useEndPaidDraft();
+  useEffect(() => discardEndedEdits(), []);
   useChatFlow();
   useEffect(() => void notificationService.register(), []);
   return (
