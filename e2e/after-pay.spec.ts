@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { api, formatMoney, formatTotal, sandboxApi } from '@hantar/core';
+import { api, formatMoney, formatTotal, MINUTE, sandboxApi, SECOND } from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 import { STOPS, submitCard, TestDriver } from '@hantar/testing';
 import { expect, expectTracking, payByTestCard, test } from './support/index.ts';
@@ -152,4 +152,45 @@ test('an order’s card, detail and notifications agree, also offline', async ({
   await expect(page.getByTestId('no-photo')).toHaveCount(2);
   await context.setOffline(false);
   await expect(page.getByTestId('no-photo')).toHaveCount(0);
+});
+
+test('a card sheet that is closed while it confirms is checked until the server knows', async ({ customer }) => {
+  const { page } = customer;
+  await page.goto(`/pay?orderId=${(await customer.book()).id}`);
+  let hold;
+  const confirmation = new Promise((resolve) => (hold = resolve));
+  await page.route('**/payer/confirm', hold);
+  await payByTestCard(page);
+  const held = await confirmation;
+  await button(page.getByRole('dialog'), 'Close').click();
+  await expect(page.getByRole('heading', { name: 'Checking payment' })).toBeVisible();
+
+  await held.continue();
+  await expectTracking(page);
+});
+
+test('Tracking gives up on a silent socket soon enough to say so within 15 seconds', async ({ customer }) => {
+  const { page } = customer;
+  let isSilent = false;
+  let heard = '';
+  await page.routeWebSocket(/./, (app) =>
+    app.connectToServer().onMessage((message) => {
+      if (!isSilent) app.send(message);
+      heard += message;
+    }),
+  );
+  await page.clock.install();
+  await page.goto(`/track/${(await customer.bookPaid()).id}`);
+  await expect(page.getByTestId('tracking-screen')).toBeVisible();
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE);
+  // Coming to the front opens a new socket, whose pings start from the stopped clock.
+  heard = '';
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => heard).toContain('ready');
+  isSilent = true;
+  await page.route(`**${api.meta.get.path}`, () => undefined);
+  // The browser itself times the request that follows, and allows it 5 seconds.
+  await page.clock.runFor(10 * SECOND);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
 });

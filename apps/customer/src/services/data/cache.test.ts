@@ -3,6 +3,7 @@ import { api } from '@hantar/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import released from '../../../../../packages/testing/releases/0.2.0/device.json';
 import { getCached, keyOf, PAGED, queryClient, refresh, refreshPaths, setCached } from './cache.ts';
 import { keepCachePerUser } from './offline-cache.ts';
 import { storeOrder, watchOrders } from './orders.ts';
@@ -64,6 +65,21 @@ describe('on the device', () => {
     await restoreSession();
     expect(getCached(api.me.get, {})).toEqual(user);
     expect(queryClient.getQueryData(pagedOrdersKey).pages).toEqual([pages[0]]);
+  });
+
+  test('each reply that 0.2.0 kept comes back, and its bare receipt is made whole', async () => {
+    const entries = JSON.parse(released[Object.keys(released).find((key) => key.endsWith('/cache'))]);
+    const { key: [, , input], data: paid } = entries.find(({ key }) => key[1] === api.orders.get.path);
+    const bare = { number: 'R-000001', issuedAt: paid.createdAt, operatorName: 'Hantar', gst: null };
+    const receipt = { key: keyOf(api.payments.receipt, input), data: bare, updatedAt: 1 };
+    await AsyncStorage.setItem(`hantar/user/${user.id}/cache`, JSON.stringify([receipt, ...entries]));
+    await restoreSession();
+
+    expect(entries.filter(({ key }) => !queryClient.getQueryData(key))).toEqual([]);
+    expect(knownOrders().find(({ id }) => id === paid.id)).toMatchObject(paid);
+    expect(api.payments.receipts.reply.parse(getCached(api.payments.receipts, input)).items).toMatchObject([
+      { ...bare, amountCents: paid.totalCents, trip: { price: paid.price } },
+    ]);
   });
 
   test('unlisted endpoints and replies past the size limit are not kept', async () => {

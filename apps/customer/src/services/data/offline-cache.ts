@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { endpointKey, isKeyOf, PAGED, queryClient } from './cache.ts';
 import { onUserChange, userKey, useSession } from '../session/session.ts';
 import { readStored, removeStored, writeStored } from '../device/storage.ts';
+import { restoreBareReceipt } from './stored-receipts.ts';
 
 /** The endpoints whose replies are kept on the device, to show on a start without a network. */
 const KEPT_OFFLINE: Endpoint[] = [
@@ -66,13 +67,15 @@ function save(): void {
 
 /** Reading a reply through its schema brings what an earlier release saved up to date. */
 function restore(): void {
-  for (const { key, data, updatedAt } of readStored(userKey(NAME), z.array(entrySchema)) ?? []) {
+  const entries = readStored(userKey(NAME), z.array(entrySchema)) ?? [];
+  for (const { key, data, updatedAt } of entries) {
     const reply = keptEndpointOf(key)?.reply.safeParse(data);
     if (!reply?.success) continue;
     const paged = key.at(-1) === PAGED;
     const value = paged ? { pages: [reply.data], pageParams: [null] } : reply.data;
     queryClient.setQueryData(key, value, { updatedAt });
   }
+  for (const { key, data } of entries) restoreBareReceipt(key, data);
   void queryClient.invalidateQueries();
 }
 

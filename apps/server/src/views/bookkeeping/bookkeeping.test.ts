@@ -2,6 +2,7 @@ import { api, formatCode, sandboxApi } from '@hantar/core';
 import { startTestDemo, STOPS, trip } from '@hantar/testing';
 import Papa from 'papaparse';
 import { afterAll, describe, expect, it } from 'vitest';
+import { asText } from './csv.ts';
 
 const demo = await startTestDemo({
   frozenClock: true,
@@ -27,7 +28,7 @@ describe('searching orders', async () => {
     reference: '#1042',
     mergedContacts: [{ contactName: '陈伟', contactPhone: '6345 6789' }],
   };
-  const wanted = await bookWith(customer, { reference: 'PO-77' }, { stops: [STOPS.orchard, drop] });
+  const wanted = await bookWith(customer, { reference: 'PO-77', companyName: "D'Cruz Cakes" }, { stops: [STOPS.orchard, drop] });
   await customer.bookPaid();
   const find = async (q, who = customer) =>
     (await who.call(api.bookkeeping.search, { query: { q } })).items.map(({ id }) => id);
@@ -38,6 +39,7 @@ describe('searching orders', async () => {
 
   it.each([
     'po-77',
+    'd’cruz',
     '#1042',
     ' mei ling,  TAN ',
     '陈伟',
@@ -74,6 +76,11 @@ describe('a month’s statement', () => {
       },
     ]);
   });
+
+  it.each(['＝A1', '+65 8123', '3/4', '.5', '$12', '(7)', '1E5', 'MAR-26', '5 pm', 'True', '202701060001'])(
+    'marks %j as text', (typed) => expect(asText(typed)).toBe(`'${typed}`));
+
+  it.each(['1042', 'PO-77', 'May', '10 Marina Boulevard', '陈伟 2'])('leaves %j as it was typed', (typed) => expect(asText(typed)).toBe(typed));
 
   it('agrees with its receipts and its file, and ends at midnight in Singapore', async () => {
     await demo.jumpTo('2027-01-31T23:59:59.999+08:00');

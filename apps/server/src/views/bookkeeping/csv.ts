@@ -8,13 +8,20 @@ import {
 } from '@hantar/core';
 import Papa from 'papaparse';
 
-const FORMULA = /^[=+\-@]/;
-/** Such as "0042", "3-4" or "1E5", but not a short whole number, which a spreadsheet leaves alone. */
-const NUMBER_OR_DATE = /^(?![1-9]\d{0,10}$)\d[\d\s.,:/%eE-]*$/;
+const FORMULA = /^[=+\-@]|^(true|false)$/i;
+const SHORT_WHOLE_NUMBER = /^[1-9]\d{0,10}$/;
+const LETTERS_IN_VALUES = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|e/gi;
+
+/** Such as "0042", "3-4", "1E5" or "MAR-26". */
+function readsAsValue(text: string): boolean {
+  const hasWords = /\p{L}/u.test(text.replace(LETTERS_IN_VALUES, ''));
+  return /\d/.test(text) && !hasWords && !SHORT_WHOLE_NUMBER.test(text);
+}
 
 /** An apostrophe stops a spreadsheet from running or rewriting what a person typed. */
-function asText(typed = ''): string {
-  return FORMULA.test(typed) || NUMBER_OR_DATE.test(typed) ? `'${typed}` : typed;
+export function asText(typed = ''): string {
+  const plain = typed.normalize('NFKC');
+  return FORMULA.test(plain) || readsAsValue(plain) ? `'${typed}` : typed;
 }
 
 const dollars = (cents: number): string => (cents / 100).toFixed(2);

@@ -23,7 +23,8 @@ function holds(text: SQL, part: string): SQL {
 /** A stop has every word, in any order, or else a code or number however that was spaced. */
 function matches(query: string): SQL | undefined {
   const typed = query.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-  const words = typed.match(/[^\s,]+/g) ?? [typed];
+  // Keyboards differ in their apostrophes, so those only divide words.
+  const words = typed.match(/[^\s,'’]+/g) ?? [typed];
   const code = typed.replace(/[\s\p{P}+]/gu, '');
   return or(
     and(...words.map((word) => holds(WORDS, word))),
