@@ -77,7 +77,7 @@ test('a PIN and a company go from booking to the handover, the receipt and the m
   await demo.drive(id, 'assigned');
   await expect(button(page, 'Call the driver')).toBeVisible();
   await demo.drive(id, 'completed');
-  await expect(stop).toContainText('received by');
+  await expect(stop).toContainText('Received by');
   await expect(button(page, 'Call the driver')).toBeHidden();
   await button(page, 'Scratch it now').click();
   await expect(page).toHaveURL(/\/rewards\/cards\//);
@@ -154,7 +154,9 @@ test('an order’s card, detail and notifications agree, also offline', async ({
   await expect(page.getByTestId('no-photo')).toHaveCount(0);
 });
 
-test('a card sheet that is closed while it confirms is checked until the server knows', async ({ customer }) => {
+test('a card sheet that is closed while it confirms is checked until the server knows', async ({
+  customer,
+}) => {
   const { page } = customer;
   await page.goto(`/pay?orderId=${(await customer.book()).id}`);
   let hold;
@@ -169,7 +171,9 @@ test('a card sheet that is closed while it confirms is checked until the server 
   await expectTracking(page);
 });
 
-test('Tracking gives up on a silent socket soon enough to say so within 15 seconds', async ({ customer }) => {
+test('Tracking gives up on a silent socket soon enough to say so within 15 seconds', async ({
+  customer,
+}) => {
   const { page } = customer;
   let isSilent = false;
   let heard = '';

@@ -127,7 +127,9 @@ function Receipts({ month }: { month: string }): ReactElement {
               <LinkRow
                 key={number}
                 title={receiptSubject(receipt)}
-                caption={`${formatDate(issuedAt, issuedAt)} · ${number}`}
+                caption={[formatDate(issuedAt, issuedAt), number, receipt.billing.reference]
+                  .filter(Boolean)
+                  .join(' · ')}
                 value={formatMoney(amountCents)}
                 onPress={() => navigation.navigate('Receipt', { orderId, number })}
               />

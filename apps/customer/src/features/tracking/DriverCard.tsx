@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useIsDemo } from '../../services/data/meta.ts';
 import { openDialler } from '../../services/device/contact.ts';
 import { makeStyles, radius, space } from '../../theme/index.ts';
-import { Avatar, Card, ListRow, RoundButton, Row, showToast, Text } from '../../ui/index.ts';
+import { Avatar, Card, RoundButton, Row, showToast, Stack, Text } from '../../ui/index.ts';
 
 function dial(phone: string): void {
   openDialler(phone).catch(() =>
@@ -19,21 +19,21 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const pace = useIsDemo() ? ' · sped up' : '';
   return (
     <Card padding="md" testID="driver-card">
-      <ListRow
-        title={driver.name}
-        caption={VEHICLE_NAMES[driver.vehicle] + pace}
-        leading={<Avatar name={driver.name} />}
-        trailing={
-          <Row gap="sm">
+      <Row>
+        <Avatar name={driver.name} />
+        <Stack grow gap="xs">
+          <Text variant="control">{driver.name}</Text>
+          <Row wrap gap="sm">
             <View style={styles.plate}>
               <Text variant="control">{driver.plate}</Text>
             </View>
-            {phone ? (
-              <RoundButton icon={Phone} label="Call the driver" onPress={() => dial(phone)} />
-            ) : null}
+            <Text variant="caption">{VEHICLE_NAMES[driver.vehicle] + pace}</Text>
           </Row>
-        }
-      />
+        </Stack>
+        {phone ? (
+          <RoundButton icon={Phone} label="Call the driver" onPress={() => dial(phone)} />
+        ) : null}
+      </Row>
     </Card>
   );
 }
@@ -41,8 +41,7 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   plate: {
     maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.thumbnail,
     backgroundColor: colors.neutral.tint,
   },

@@ -46,11 +46,10 @@ function joined(parts: (string | null | undefined | false)[], separator: string)
 }
 
 function outcomeOf(stop: Stop, orderStatus: OrderStatus): string | null {
-  const { finishedAt, failureReason, receivedBy } = stop;
+  const { finishedAt, failureReason } = stop;
   const outcome = stopOutcome(stop, orderStatus);
   if (!outcome || !finishedAt) return outcome;
-  const when = `${outcome} ${whenOf(finishedAt)}`;
-  return receivedBy ? `${when}, received by ${receivedBy}` : joined([when, failureReason], ': ');
+  return joined([`${outcome} ${whenOf(finishedAt)}`, failureReason], ': ');
 }
 
 /** Who is there and when they asked for. In full, also their numbers and what the driver was told. */
@@ -94,6 +93,7 @@ function StopRow({ stop, order, inFull }: StopRowProps): ReactElement {
               {outcome}
             </Text>
           )}
+          {stop.receivedBy ? <Text variant="small">Received by {stop.receivedBy}</Text> : null}
         </Stack>
         {!outcome && stop.status === 'pending' && <ArrivalTime stop={stop} />}
         {!outcome && stop.status === 'arrived' && (

@@ -68,18 +68,31 @@ describe('on the device', () => {
   });
 
   test('each reply that 0.2.0 kept comes back, and its bare receipt is made whole', async () => {
-    const entries = JSON.parse(released[Object.keys(released).find((key) => key.endsWith('/cache'))]);
-    const { key: [, , input], data: paid } = entries.find(({ key }) => key[1] === api.orders.get.path);
-    const bare = { number: 'R-000001', issuedAt: paid.createdAt, operatorName: 'Hantar', gst: null };
+    const entries = JSON.parse(
+      released[Object.keys(released).find((key) => key.endsWith('/cache'))],
+    );
+    const {
+      key: [, , input],
+      data: paid,
+    } = entries.find(({ key }) => key[1] === api.orders.get.path);
+    const bare = {
+      number: 'R-000001',
+      issuedAt: paid.createdAt,
+      operatorName: 'Hantar',
+      gst: null,
+    };
     const receipt = { key: keyOf(api.payments.receipt, input), data: bare, updatedAt: 1 };
-    await AsyncStorage.setItem(`hantar/user/${user.id}/cache`, JSON.stringify([receipt, ...entries]));
+    await AsyncStorage.setItem(
+      `hantar/user/${user.id}/cache`,
+      JSON.stringify([receipt, ...entries]),
+    );
     await restoreSession();
 
     expect(entries.filter(({ key }) => !queryClient.getQueryData(key))).toEqual([]);
     expect(knownOrders().find(({ id }) => id === paid.id)).toMatchObject(paid);
-    expect(api.payments.receipts.reply.parse(getCached(api.payments.receipts, input)).items).toMatchObject([
-      { ...bare, amountCents: paid.totalCents, trip: { price: paid.price } },
-    ]);
+    expect(
+      api.payments.receipts.reply.parse(getCached(api.payments.receipts, input)).items,
+    ).toMatchObject([{ ...bare, amountCents: paid.totalCents, trip: { price: paid.price } }]);
   });
 
   test('unlisted endpoints and replies past the size limit are not kept', async () => {

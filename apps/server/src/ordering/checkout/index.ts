@@ -20,9 +20,11 @@ export const checkoutSubject: Subject = {
   mount(router, services) {
     const { db } = services;
 
+    /** Money that came late has receipts, although its order has been deleted. */
     async function listReceipts(key: OrderKey): Promise<IssuedReceipt[]> {
-      const { id } = await getOrder(db, key);
-      return (await receiptsOf(db, id)).map(presentReceipt);
+      const own = (await receiptsOf(db, key.id)).filter(({ userId }) => userId === key.userId);
+      if (own.length === 0) await getOrder(db, key);
+      return own.map(presentReceipt);
     }
 
     router.handle(api.payments.create, ({ userId, body: { orderId, method } }) =>

@@ -1,4 +1,4 @@
-import { api, formatCode, sandboxApi } from '@hantar/core';
+import { api, formatCode, MINUTE, sandboxApi } from '@hantar/core';
 import { startTestDemo, STOPS, trip } from '@hantar/testing';
 import Papa from 'papaparse';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -28,7 +28,11 @@ describe('searching orders', async () => {
     reference: '#1042',
     mergedContacts: [{ contactName: '陈伟', contactPhone: '6345 6789' }],
   };
-  const wanted = await bookWith(customer, { reference: 'PO-77', companyName: "D'Cruz Cakes" }, { stops: [STOPS.orchard, drop] });
+  const wanted = await bookWith(
+    customer,
+    { reference: 'PO-77', companyName: "D'Cruz Cakes" },
+    { stops: [STOPS.orchard, drop] },
+  );
   await customer.bookPaid();
   const find = async (q, who = customer) =>
     (await who.call(api.bookkeeping.search, { query: { q } })).items.map(({ id }) => id);
@@ -77,10 +81,42 @@ describe('a month’s statement', () => {
     ]);
   });
 
-  it.each(['＝A1', '+65 8123', '3/4', '.5', '$12', '(7)', '1E5', 'MAR-26', '5 pm', 'True', '202701060001'])(
-    'marks %j as text', (typed) => expect(asText(typed)).toBe(`'${typed}`));
+  it.each([
+    '＝A1',
+    '+65 8123',
+    '3/4',
+    '.5',
+    '$12',
+    '(7)',
+    '1E5',
+    'MAR-26',
+    '5 pm',
+    'True',
+    '202701060001',
+  ])('marks %j as text', (typed) => expect(asText(typed)).toBe(`'${typed}`));
 
-  it.each(['1042', 'PO-77', 'May', '10 Marina Boulevard', '陈伟 2'])('leaves %j as it was typed', (typed) => expect(asText(typed)).toBe(typed));
+  it.each(['1042', 'PO-77', 'May', '10 Marina Boulevard', '陈伟 2'])(
+    'leaves %j as it was typed',
+    (typed) => expect(asText(typed)).toBe(typed),
+  );
+
+  it('lists late money, whose receipts open for their owner although the order is gone', async () => {
+    const [customer, stranger] = [await demo.signUp(), await demo.signUp()];
+    const params = await customer.book();
+    const attempt = await customer.call(api.payments.create, {
+      body: { orderId: params.id, method: 'paynow' },
+    });
+    await demo.advance(16 * MINUTE);
+    await demo.call(sandboxApi.settlePayment, { params: attempt, body: { outcome: 'succeeded' } });
+
+    const rows = await rowsOf(customer, '2027-01');
+    const { items } = await customer.call(api.payments.receipts, { params });
+    expect(rows.map((row) => row.For)).toEqual(['Payment not used', 'Refund']);
+    expect(items.map(({ number }) => number)).toEqual(rows.map((row) => row.Receipt));
+    await expect(stranger.call(api.payments.receipts, { params })).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
 
   it('agrees with its receipts and its file, and ends at midnight in Singapore', async () => {
     await demo.jumpTo('2027-01-31T23:59:59.999+08:00');
