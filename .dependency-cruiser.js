@@ -7,6 +7,8 @@ const LAYERS = {
   'apps/stand-ins/src': 'gateway bank processor fleet chat outbox',
   [APP]: 'theme ui services components features app',
   [`${APP}/services`]: 'device session server data push crash subscriptions map payments start',
+  [`${APP}/features`]: `birthday chat notifications places referral auth profile rewards
+    payment booking change tracking recipients orders calculator celebration invitation home`,
   [SERVER]: 'platform places customers money ordering delivery loyalty views commands testing',
   [`${SERVER}/platform`]: 'settings operator database outbound http',
   [`${SERVER}/places`]: 'search map stop-lists',
