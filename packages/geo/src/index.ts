@@ -1,4 +1,4 @@
-export { looksLikeAddress, readAddress, splitAddress } from './address/read.ts';
+export { readAddress, splitAddress } from './address/read.ts';
 export type { AddressPart, WrittenAddress } from './address/read.ts';
 export type { Located } from '@hantar/core';
 export type { Geo, PlanOptions, Unserved } from './geo.ts';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { looksLikeAddress, readAddress, splitAddress } from './read.ts';
+import { readAddress, splitAddress } from './read.ts';
 
 describe('a written address', () => {
   it.each([
@@ -51,7 +51,9 @@ describe('a written address', () => {
     'on the way',
     '5 min walk',
     'Level 3',
-  ])('is not seen in %j', (text) => expect(looksLikeAddress(text)).toBe(false));
+  ])('is not seen in %j', (text) =>
+    expect(readAddress(text)).toMatchObject({ block: undefined, road: undefined, postalCodes: [] }),
+  );
 
   it('loses no word, in any order and with any separator', () => {
     const pieces = ['7 Fern Road', '#05-67', 'Level 3', 'Gate B', 'Acme & Co', '560123', '大厦'];

@@ -75,11 +75,6 @@ export function splitAddress(typed: string): AddressPart[] {
   return readAddress(typed).parts;
 }
 
-/** Whether the text holds a block, a road or a postal code. A building's name needs the map. */
-export function looksLikeAddress(typed: string): boolean {
-  return splitAddress(typed).some(({ kind }) => kind === 'street' || kind === 'postalCode');
-}
-
 export function isInside({ kind }: AddressPart): boolean {
   return kind === 'unit' || kind === 'detail';
 }
