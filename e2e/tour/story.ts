@@ -3,6 +3,7 @@ import { TEST_CARDS } from '@hantar/core/test-payer';
 import {
   deliver,
   refund,
+  latestProofToken,
   requestResetToken,
   STOPS,
   submitCard,
@@ -87,6 +88,7 @@ export async function tellStory(demo: TestDemo, customer: TestCustomer) {
     quote: (await call(api.quotes.create, { body: trip(LONG_TRIP) })).id,
     scratchCard: (await call(api.scratchCards.list, { query: {} })).items[0].id,
     referralCode,
+    proofToken: await latestProofToken(demo, customer.user.email),
     resetToken: await requestResetToken(demo, customer.user.email),
   };
 }

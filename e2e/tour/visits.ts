@@ -14,7 +14,7 @@ export interface Visit {
   shows: string | RegExp;
 }
 
-export function visitorsTour({ referralCode, resetToken }: Story): Visit[] {
+export function visitorsTour({ referralCode, proofToken, resetToken }: Story): Visit[] {
   return [
     { name: 'Welcome', path: '/', shows: 'Check a price' },
     { name: 'SignIn', path: '/sign-in', shows: 'Password' },
@@ -22,6 +22,11 @@ export function visitorsTour({ referralCode, resetToken }: Story): Visit[] {
     { name: 'SignUp', press: ['Create an account'], shows: /^Invited by/ },
     { name: 'ForgotPassword', path: '/forgot-password', shows: 'Send the link' },
     { name: 'ResetPassword', path: `/reset-password?token=${resetToken}`, shows: 'Save password' },
+    {
+      name: 'ConfirmEmail',
+      path: `/confirm-email?token=${proofToken}`,
+      shows: 'Sign in to confirm',
+    },
     { name: 'SignIn by phone', path: '/sign-in', press: ['Phone'], shows: 'Send code' },
     {
       name: 'EnterCode',
@@ -88,6 +93,7 @@ export function customersTour({
 
     { name: 'Profile', path: '/profile', shows: 'Sign out' },
     { name: 'DeleteAccount', press: ['Delete account'], shows: 'An order is still open' },
+    { name: 'Email', path: '/profile/email', shows: 'Not confirmed' },
     { name: 'Addresses', path: '/profile/addresses', shows: /^Starred addresses/ },
     { name: 'EditAddress', press: [/^Head office/], shows: 'Delete this address' },
     { name: 'NewAddress', path: '/profile/addresses/new', shows: 'Favourites' },

@@ -20,7 +20,7 @@ export async function signUpByEmail(
   address: string,
 ): Promise<Session> {
   await limitCodeGuesses(services, newcomer.referralCode, address);
-  const passwordHash = await services.turns.take(address, () => hashNewPassword(password));
+  const passwordHash = await hashNewPassword(password);
   return guess(services, TAKEN_EMAILS, { identity: email, address }, async (work) => {
     const user = await createUser(work, newcomer, { email, passwordHash });
     return user

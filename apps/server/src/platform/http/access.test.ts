@@ -10,6 +10,7 @@ const demo = await startTestDemo({ frozenClock: true });
 afterAll(() => demo.close());
 
 const OPEN_TO_ALL = [
+  'GET /auth/email',
   'GET /auth/reset',
   'GET /health',
   'GET /health/live',
@@ -19,10 +20,13 @@ const OPEN_TO_ALL = [
   'GET /places',
   'GET /places/nearest',
   'GET /rewards',
+  'POST /auth/email/release',
+  'POST /auth/ending',
   'POST /auth/login',
   'POST /auth/otp/request',
   'POST /auth/otp/verify',
   'POST /auth/reset',
+  'POST /auth/reset/code',
   'POST /auth/reset/request',
   'POST /auth/signup',
   'POST /estimates',
@@ -34,12 +38,16 @@ await submitCard(await owner.call(api.cards.add), TEST_CARDS.succeeds, true);
 const savedCards = async () => (await owner.call(api.cards.list)).items;
 const [card] = await savedCards();
 const voucher = await demo.giveVoucher(owner, 300);
-const [unpaid] = known('orders');
+const [unpaid, searching] = known('orders');
+const { stops } = await owner.order(searching);
+const change = await owner.call(api.quotes.create, { body: trip({ orderId: searching, stops }) });
 
 /** The bodies of the routes that need one to get as far as the check of ownership. */
 const BODIES = {
   'POST /quotes': trip({ voucherId: voucher.id }),
   'POST /orders': { quoteId: known('quotes')[0] },
+  'POST /orders/{id}/changes': { quoteId: change.id },
+  'POST /orders/{id}/links/shared': { stopId: stops[1].id, contactPhone: stops[1].contactPhone },
   'POST /payments': { orderId: unpaid, method: 'paynow' },
   'PATCH /addresses/{id}': { label: 'Taken' },
   'POST /threads/{id}/read': { messageId: known('messageId')[0] },
@@ -47,7 +55,10 @@ const BODIES = {
   'POST /rewards/celebrations/{id}/claim': { key: randomUUID() },
 };
 
-const QUERIES = { 'GET /me/referral/trial': `?referralCode=${owner.user.referralCode}` };
+const QUERIES = {
+  'GET /orders/search': `?q=${stops[1].line}`,
+  'GET /me/referral/trial': `?referralCode=${owner.user.referralCode}`,
+};
 
 /** These answer a stranger as they would for an id that does not exist, which is not a 404. */
 const OTHER_ANSWERS = {
@@ -61,8 +72,10 @@ const OTHER_ANSWERS = {
 const UNOWNED = ['POST /rewards/{id}/redeem'];
 
 const document = await (await fetch(`${demo.url}/openapi.json`)).json();
-const routes = Object.entries(document.paths).flatMap(([path, operations]) =>
+const routes = Object.entries(document.paths).flatMap(([template, operations]) =>
   Object.entries(operations).map(([verb, { security, parameters, requestBody }]) => {
+    // A month is nobody's record.
+    const path = template.replace('{month}', '2027-01');
     const method = verb.toUpperCase();
     const inputs = JSON.stringify([parameters, requestBody]);
     return {
