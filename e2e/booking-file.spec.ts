@@ -17,8 +17,9 @@ const button = (scope: Page | Locator, name: string | RegExp) =>
 
 test('a shop’s export is reviewed, paid and delivered, each parcel to its own door', async ({
   demo,
-  customer: { page },
+  customer,
 }) => {
+  const { page } = customer;
   await button(page, 'Book now').click();
   await fillStops(page, ['AMK Hub']);
   await button(page, 'Paste a list').click();
@@ -44,7 +45,7 @@ test('a shop’s export is reviewed, paid and delivered, each parcel to its own 
   await payByTestCard(page);
   const id = await expectTracking(page);
 
-  const driver = new TestDriver(demo);
+  const driver = new TestDriver(demo, (await customer.order(id)).vehicle);
   const { stops } = await driver.take(id);
   expect(stops.slice(1).map(({ details }) => details)).toMatchObject([
     {

@@ -239,6 +239,8 @@ describe('a list without gaps', () => {
 describe('a phrase that could be taken for another', () => {
   it.each([
     ['(65) 9111 0001, Ann, 238839', { contactPhone: '+6591110001' }],
+    ['Ann S658422 9111 0001', { contactPhone: '+6591110001' }],
+    ['Ann, 91110001, Cargo Loading Area, 78 Airport Blvd', { note: 'Cargo Loading Area' }],
     ['Studio One, 91110001, 238839', { contactName: 'Studio One' }],
     ['91110001 238839 Zeph 2x otah', { contactName: 'Zeph', item: '2x otah' }],
     ['Ann, 91110001, 238839\nTotal 1 parcel', { note: null }],

@@ -1,6 +1,6 @@
 import { isKind } from '../words/piece.ts';
 import { wordsIn } from '../words/plain.ts';
-import { NAME_WORDS } from '../words/vocabulary.ts';
+import { INSTRUCTIONS, NAME_WORDS } from '../words/vocabulary.ts';
 import type { Candidate } from './candidates.ts';
 import type { Line } from './lines.ts';
 
@@ -29,17 +29,20 @@ const TRAITS: Trait[] = [
 const HABITS: ((entry: Candidate, lines: Line[]) => string | boolean)[] = [
   ({ parts }) => parts.map(({ part, line }) => `${part} ${line}`).join(),
   // Where each entry has an item, a lone unknown phrase is more likely the item than the name.
-  ({ name }, lines) =>
-    lines.some(({ pieces }) =>
-      pieces.some((piece) => piece !== name && isKind(piece, 'item', 'words', 'name')),
-    ),
+  ({ name }, lines) => lines.some(({ pieces }) => pieces.some((piece) => piece !== name && mayBeItem(piece))),
 ];
 
+function mayBeItem(piece: Piece): boolean {
+  if (piece.kind !== 'note') return isKind(piece, 'item', 'words', 'name');
+  const words = wordsIn(piece.text);
+  return words.length > 1 && !words.some((word) => INSTRUCTIONS.has(word));
+}
+
+/** Its end counts, as an item may run on from a familiar name. */
 function hasUnfamiliarName({ name }: Candidate): boolean {
   if (!name || name.isLabelled) return false;
-  return (
-    name.kind === 'words' || name.isInferred || !NAME_WORDS.has(wordsIn(name.text).at(-1) ?? '')
-  );
+  const end = wordsIn(name.text).slice(-2);
+  return name.kind === 'words' || name.isInferred || !end.some((word) => NAME_WORDS.has(word));
 }
 
 /** The entries that break a habit of their list, and whose name rests on nothing but its place. */

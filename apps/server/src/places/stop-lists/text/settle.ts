@@ -2,11 +2,14 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_STOP_LIST_ROWS } from '@hantar/core';
 import type { Geo } from '@hantar/geo';
 import { hasBlock, isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
+import { wordsIn } from '../words/plain.ts';
+import { SMALL_TALK, TITLES } from '../words/vocabulary.ts';
 import type { Line } from './lines.ts';
 
 const MAX_SEARCHES = 3 * MAX_STOP_LIST_ROWS;
 /** How many phrases may stand inside an address. */
 const MAX_PHRASES = 4;
+const NUMBERED_NAME = /^\d\w*(?: \p{Lu}\S*){2}/u;
 const ONLY_BLOCK = /^(blk|block|blok)\W*\d\S*$/i;
 
 /** Marks the doubtful words that the map knows as one exact place. It yields between searches. */
@@ -34,13 +37,19 @@ export function settle(lines: Line[]): void {
     const ahead = placed.slice(at + 1, at + 1 + MAX_PHRASES);
     // A postal code further along the line shows that the address is not over.
     const code = ahead.find((next) => next.line === line && isFirm(next.piece));
-    const pastBuilding = ahead.find((next) => next.line !== line || next.piece.kind !== 'premises');
-    const following = piece.kind === 'counted' ? pastBuilding : ahead[0];
+    const pastBuilding = ahead.find((next) => next.line !== line || !isKind(next.piece, 'premises', 'words'));
+    const mayBeStreet = piece.kind === 'counted' && NUMBERED_NAME.test(piece.text);
+    const following = mayBeStreet ? pastBuilding : ahead[0];
     const after = code?.piece.kind === 'postalCode' && isAddressOpen ? code : following;
     const isOneLine = after?.line === line && (before?.line === line || piece.kind !== 'name');
     const isCut = after && after.line !== line && after.line.opensParagraph;
     piece.kind = kindBetween(before?.piece, piece, isCut ? undefined : after?.piece, isOneLine);
   }
+}
+
+/** "Seletar Aerospace Area" has the word of a title, and others that a driver may need. */
+function saysMore({ text }: Piece): boolean {
+  return wordsIn(text).some((word) => !SMALL_TALK.has(word) && !TITLES.has(word));
 }
 
 function kindBetween(
@@ -71,7 +80,8 @@ function kindBetween(
     case 'talk':
       if (piece.isLabelled || /^(at|in|and|is)\b/i.test(piece.text)) return piece.kind;
       if (lacksRoad && piece.runsOn) return 'street';
-      return isOpen && goesOn && isOneLine ? 'premises' : piece.kind;
+      if (isOpen && goesOn && isOneLine) return 'premises';
+      return piece.kind === 'talk' && isOneLine && isAddress(after) && saysMore(piece) ? 'note' : piece.kind;
     default:
       return piece.kind;
   }

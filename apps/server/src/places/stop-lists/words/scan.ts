@@ -6,8 +6,8 @@ import { isKind, type Piece, type PieceKind } from './piece.ts';
 const { raw } = String;
 
 const PHONE_LABEL = raw`\b(?:h/?p|tel|phone|ph|mobile|mob|contact|whatsapp|wa)\b(?: no| number)?[.: ]{0,3}`;
-/** "65" and a space is a country code only where no word precedes it, as streets end in 65 too. */
-const COUNTRY_CODE = raw`(?:\+ ?65\)?[ -]?|\(65\) ?|(?:00)?65-?|(?<!\w )65 )`;
+/** Streets end in 65 too, and postal codes start with it: "Street 65 9111 0001", "658422 9111 0001". */
+const COUNTRY_CODE = raw`(?:\+ ?65\)?[ -]?|\(65\) ?|(?:00)?65-?(?!\d{4}\D{1,3}\d{4}\D?\d{4})|(?<!\w )65 )`;
 const LOCAL_NUMBER = raw`[3689]\d{3}(?:[ .-]| - )?\d{4}|[689]\d(?: \d\d){3}|[689]\d\d \d{3} \d\d`;
 /** With a digit too few or too many, it was still meant as a phone. */
 const WRONG_NUMBER = raw`\+\d[\d -]{6,16}\d|[689]\d{3} ?(?:\d{3}|\d{5})`;
