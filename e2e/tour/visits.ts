@@ -60,6 +60,13 @@ export function customersTour({
     { name: 'Stops', press: ['Book again'], shows: /km · \d+ min/ },
     { name: 'StopDetails', press: [/^Pickup/], shows: 'Contact name' },
     { name: 'PasteList', path: '/book/paste', shows: 'Paste from clipboard' },
+    {
+      name: 'PasteList review',
+      fill: { 'Your list': 'Name,Phone,Address\nAnn,91110001,68 Orchard Road\nBen,,VivoCity' },
+      press: ['Review the list'],
+      shows: /^Remove row 2/,
+    },
+    { name: 'PasteList columns', press: [/^Columns/], shows: /^Choose a column/ },
     { name: 'Vehicle', path: '/book/vehicle', shows: /km · \d+ min/ },
     { name: 'Quote', press: ['Get the quote'], shows: /^Held for/ },
 

@@ -5,6 +5,8 @@ export interface MapStop extends LatLng {
   /** The address, for the marker's accessible name. */
   line?: string;
   status?: Stop['status'];
+  /** A drop-off's number, for stops that are not yet a route. */
+  number?: number;
 }
 
 /** One marker, which stands for a stop and for any others that it would cover. */
@@ -36,7 +38,14 @@ export function isFinished({ status }: MapStop): boolean {
 /** Merges the stops that overlap at a zoom. The soonest unfinished stop leads each group. */
 export function groupStops(stops: readonly MapStop[], zoom: number): StopGroup[] {
   const groups = stops
-    .map((stop, seq) => ({ stop, seq, others: 0, name: nameOf(stop, seq), ...toPixel(stop, zoom) }))
+    .map((stop, at) => ({ stop, seq: stop.number ?? at }))
+    .map(({ stop, seq }) => ({
+      stop,
+      seq,
+      others: 0,
+      name: nameOf(stop, seq),
+      ...toPixel(stop, zoom),
+    }))
     .sort((a, b) => rankOf(a.stop) - rankOf(b.stop));
 
   // A merged marker is wider, and may then cover one that it cleared before.

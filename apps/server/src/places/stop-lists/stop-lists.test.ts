@@ -219,6 +219,11 @@ describe('a list without gaps', () => {
     expect(rows.map(codesOf)).toEqual([[], ['no_phone'], ['no_address'], []]);
   });
 
+  it('asks before joining an address from both sides of a contact', async () => {
+    const rows = await rowsOf(first, 'Ann 91110001', '109684', 'Ben 91110002', 'Blk 5');
+    expect(codesOf(rows[1])).toContain('unclear_row');
+  });
+
   it('asks when it can be divided in two ways, and takes the answer', async () => {
     const text = [first, 'Ann 91110001', second, 'Ben 91110002', third].join('\n');
     const asked = await paste(text);

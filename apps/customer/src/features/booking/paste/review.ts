@@ -147,7 +147,9 @@ export function stopOf(row: ReviewRow): DraftStop {
 }
 
 export function titleOf({ place, address }: ReviewRow): string {
-  return place?.line ?? address ?? 'No address';
+  if (!place) return address ?? 'No address';
+  const { line, postalCode = '' } = place;
+  return line.includes(postalCode) ? line : `${line}, ${postalCode}`;
 }
 
 /** Pasted text for reading back, with a spreadsheet's cells set apart and its empty ones left out. */

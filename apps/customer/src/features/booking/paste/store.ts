@@ -88,7 +88,12 @@ export function startReview(list: StopList, input: StopListInput): void {
     return removed.includes(row.source) ? [] : row;
   });
   const setAside = closed.filter(({ row }) => !included.includes(row));
-  const headings = list.headings.filter((line) => !closed.some(({ heading }) => heading === line));
+  const isShown = (line: string): boolean =>
+    closed.some(({ heading }) => heading === line) ||
+    list.tables.some(
+      ({ key, columns }) => key && columns.every(({ heading }) => line.includes(heading)),
+    );
+  const headings = list.headings.filter((line) => !isShown(line));
   usePastedList.setState({ text: '', rows, headings, setAside, removed });
 
   const { tables, workbook } = list;

@@ -1,4 +1,4 @@
-import { isKind } from '../words/piece.ts';
+import { isKind, type Piece } from '../words/piece.ts';
 import { wordsIn } from '../words/plain.ts';
 import { INSTRUCTIONS, NAME_WORDS } from '../words/vocabulary.ts';
 import type { Candidate } from './candidates.ts';
@@ -29,7 +29,8 @@ const TRAITS: Trait[] = [
 const HABITS: ((entry: Candidate, lines: Line[]) => string | boolean)[] = [
   ({ parts }) => parts.map(({ part, line }) => `${part} ${line}`).join(),
   // Where each entry has an item, a lone unknown phrase is more likely the item than the name.
-  ({ name }, lines) => lines.some(({ pieces }) => pieces.some((piece) => piece !== name && mayBeItem(piece))),
+  ({ name }, lines) =>
+    lines.some(({ pieces }) => pieces.some((piece) => piece !== name && mayBeItem(piece))),
 ];
 
 function mayBeItem(piece: Piece): boolean {
@@ -73,5 +74,10 @@ export function oddEntries(entries: Candidate[], lines: Line[]): Candidate[] {
       standsAlone(entry, own.slice(0, 1)),
   );
   const places = having(({ name }) => name?.isPlace === true);
-  return [...rare.flat(), ...titled, ...places, ...outOfHabit(entries, lines)];
+  // An address on both sides of a contact may be two addresses.
+  const parted = having(
+    ({ parts, isFramed }) => !isFramed && parts.filter(({ part }) => part === 'address').length > 1,
+  );
+  const strays = parted.length <= entries.length / 2 ? parted : [];
+  return [...rare.flat(), ...titled, ...places, ...strays, ...outOfHabit(entries, lines)];
 }

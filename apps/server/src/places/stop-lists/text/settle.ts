@@ -37,7 +37,9 @@ export function settle(lines: Line[]): void {
     const ahead = placed.slice(at + 1, at + 1 + MAX_PHRASES);
     // A postal code further along the line shows that the address is not over.
     const code = ahead.find((next) => next.line === line && isFirm(next.piece));
-    const pastBuilding = ahead.find((next) => next.line !== line || !isKind(next.piece, 'premises', 'words'));
+    const pastBuilding = ahead.find(
+      (next) => next.line !== line || !isKind(next.piece, 'premises', 'words'),
+    );
     const mayBeStreet = piece.kind === 'counted' && NUMBERED_NAME.test(piece.text);
     const following = mayBeStreet ? pastBuilding : ahead[0];
     const after = code?.piece.kind === 'postalCode' && isAddressOpen ? code : following;
@@ -81,7 +83,9 @@ function kindBetween(
       if (piece.isLabelled || /^(at|in|and|is)\b/i.test(piece.text)) return piece.kind;
       if (lacksRoad && piece.runsOn) return 'street';
       if (isOpen && goesOn && isOneLine) return 'premises';
-      return piece.kind === 'talk' && isOneLine && isAddress(after) && saysMore(piece) ? 'note' : piece.kind;
+      return piece.kind === 'talk' && isOneLine && isAddress(after) && saysMore(piece)
+        ? 'note'
+        : piece.kind;
     default:
       return piece.kind;
   }
