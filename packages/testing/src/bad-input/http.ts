@@ -40,12 +40,14 @@ export const MANGLERS: Mangler[] = [
 /** Past this, Node refuses the request before the server sees it. */
 const MAX_URL_PART = 12_000;
 
+const PREFLIGHT = { origin: 'http://localhost', 'access-control-request-method': 'POST' };
+
 function escaped(value: unknown): string {
   const word = typeof value === 'string' ? value : (JSON.stringify(value) ?? '');
   return new URLSearchParams({ '': word }).toString().slice(1, MAX_URL_PART);
 }
 
-export function draftOf({ url, bodyLimit }: Route, input: unknown): Draft {
+export function draftOf({ method, url, bodyLimit }: Route, input: unknown): Draft {
   const { params, query, body }: Record<string, unknown> = Object(input);
   const values = new Map(Object.entries(params ?? {}));
   const path = url.replace(
@@ -57,7 +59,7 @@ export function draftOf({ url, bodyLimit }: Route, input: unknown): Draft {
   );
   return {
     path: pairs.length > 0 ? `${path}?${pairs.join('&').slice(0, MAX_URL_PART)}` : path,
-    headers: { 'content-type': 'application/json' },
+    headers: method === 'OPTIONS' ? PREFLIGHT : { 'content-type': 'application/json' },
     // A thousand photos would time the sending, and `OVERSIZE` has a body that claims a gigabyte.
     body: JSON.stringify(body)?.slice(0, bodyLimit + 1),
   };

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { startTestDemo, type TestDemo, type TestDemoOptions } from '../test-demo.ts';
 
 export interface Route {
+  /** The method and the URL. */
+  name: string;
   method: string;
   url: string;
   access: string | undefined;
@@ -28,14 +30,18 @@ function describe(
   const parts = {
     params:
       names.length > 0 && z.object(Object.fromEntries(names.map((name) => [name, z.string()]))),
-    query: schema?.querystring,
+    query:
+      url === '/unsubscribe'
+        ? z.object({ user: z.string(), key: z.string() })
+        : schema?.querystring,
     body: url.startsWith('/webhooks/') ? noticeSchema : schema?.body,
   };
   const given = Object.entries(parts).filter(([, part]) => part instanceof z.ZodType);
   return {
+    name: `${String(method)} ${url}`,
     method: String(method),
     url,
-    access: config?.access ?? (url.startsWith('/orders/') ? 'customer' : undefined),
+    access: config?.access ?? /^\/partner\/(\w+)/.exec(url)?.[1],
     input: z.object(Object.fromEntries(given)),
     bodyLimit: bodyLimit ?? app.initialConfig.bodyLimit ?? 0,
   };

@@ -3,7 +3,7 @@ import { runBadInput } from './run.ts';
 import { WORST_SPOILERS } from './values.ts';
 
 test('no route or socket event fails on bad input, and each refuses an oversize body', async () => {
-  const { faults, routes, neverAccepted } = await runBadInput(1, WORST_SPOILERS);
+  const { faults, neverAccepted } = await runBadInput(1, WORST_SPOILERS);
   expect(faults).toEqual([]);
-  expect(neverAccepted.length).toBeLessThan(routes / 2);
+  expect(neverAccepted, 'routes that need a value in world.ts or a scene').toEqual([]);
 }, 360_000);

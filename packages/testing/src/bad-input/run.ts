@@ -1,18 +1,18 @@
-import { clientEventSchema } from '@hantar/core';
+import { clientEventSchema, sandboxApi, SOCKET_PATH } from '@hantar/core';
 import { createLog, readConfig } from '@hantar/server';
 import { seededRandom } from '@hantar/stand-ins';
 import type { TestDemo } from '../test-demo.ts';
-import { draftOf, MANGLERS, OVERSIZE, send, type Draft } from './http.ts';
+import { draftOf, MANGLERS, OVERSIZE, send, type Mangler } from './http.ts';
 import { startWatchedDemo, type Route } from './routes.ts';
 import { Sampler } from './samples.ts';
+import { STAGES, type Scene } from './scenes.ts';
 import { BAD_TEXTS, type Spoiler } from './values.ts';
 import { buildWorld, type World } from './world.ts';
 
 const OVERSIZE_EVENT = 'a'.repeat(100_000);
 const SHOWN = 300;
-/** A call that is refused for the state of the order that it drew is tried with another. */
-const CONFLICT = 409;
-const TRIES = 4;
+/** Values are drawn field by field, so a call may take several draws to be valid as a whole. */
+const DRAWS = 50;
 
 export interface BadInputReport {
   routes: number;
@@ -25,12 +25,22 @@ export interface BadInputReport {
   faults: string[];
 }
 
+interface Trial {
+  note: string;
+  /** By default, a valid one. */
+  input?: () => unknown;
+  mangle?: Mangler;
+  expected?: number;
+}
+
 class BadInputRun {
   readonly report: BadInputReport;
   readonly #demo: TestDemo;
   readonly #routes: Route[];
   readonly #sampler: Sampler;
   readonly #random: () => number;
+  /** It lasts until another route is called, or a call uses it up. */
+  #scene: Scene & { route?: Route } = {};
   #world: World;
 
   constructor(demo: TestDemo, routes: Route[], world: World, seed: number) {
@@ -38,8 +48,8 @@ class BadInputRun {
     this.#routes = routes;
     this.#world = world;
     this.#random = seededRandom(seed);
-    this.#sampler = new Sampler((name) => this.#world.known(name), this.#random);
-    const neverAccepted = routes.map(({ method, url }) => `${method} ${url}`);
+    this.#sampler = new Sampler((name) => this.#known(name), this.#random);
+    const neverAccepted = routes.map(({ name }) => name);
     this.report = {
       routes: routes.length,
       requests: 0,
@@ -48,6 +58,15 @@ class BadInputRun {
       refusalMs: [],
       faults: [],
     };
+  }
+
+  /** Shows that the calls which are then spoilt would have been taken. */
+  async reachEveryRoute(): Promise<void> {
+    for (const route of this.#routes) {
+      for (let draw = 0; draw < DRAWS && this.report.neverAccepted.includes(route.name); draw++) {
+        await this.#call(route, { note: 'valid' });
+      }
+    }
   }
 
   /** Puts one bad value in each field of each route and event in turn. */
@@ -60,57 +79,62 @@ class BadInputRun {
     const shuffled = this.#routes.map((route) => ({ route, rank: this.#random() }));
     for (const { route } of shuffled.sort((a, b) => a.rank - b.rank)) {
       for (const field of this.#sampler.fieldsOf(route.input).slice(1)) {
-        for (let tries = 0; tries < TRIES; tries++) {
-          const status = await this.#call(route, draftOf(route, field.spoil(spoiler)), field.path);
-          if (status !== CONFLICT) break;
-        }
+        await this.#call(route, { note: field.path, input: () => field.spoil(spoiler) });
       }
     }
   }
 
-  async mangleEveryCall(): Promise<void> {
+  async mangleEveryCall(manglers: Mangler[]): Promise<void> {
     for (const text of [...BAD_TEXTS, OVERSIZE_EVENT]) await this.#emit(text);
     for (const route of this.#routes) {
-      const [whole] = this.#sampler.fieldsOf(route.input);
-      const valid = (): Draft =>
-        draftOf(
-          route,
-          whole?.spoil((input) => input),
-        );
-      for (const mangle of MANGLERS) await this.#call(route, mangle(valid(), route), 'mangled');
+      for (const mangle of manglers) await this.#call(route, { note: 'mangled', mangle });
       if (route.method === 'GET' || route.method === 'OPTIONS') continue;
       for (const mangle of OVERSIZE)
-        await this.#call(route, mangle(valid(), route), 'oversize', 413);
+        await this.#call(route, { note: 'oversize', mangle, expected: 413 });
     }
   }
 
-  async #call(route: Route, draft: Draft, note: string, expected?: number): Promise<number> {
+  #known(name: string): unknown[] | undefined {
+    const { values = {} } = this.#scene;
+    return name in values ? [values[name]] : this.#world.known(name);
+  }
+
+  #noteAccepted(name: string): void {
+    this.report.neverAccepted = this.report.neverAccepted.filter((other) => other !== name);
+  }
+
+  async #call(route: Route, { note, input, mangle, expected }: Trial): Promise<void> {
     const { report } = this;
-    const name = `${route.method} ${route.url}`;
+    const demo = this.#demo;
+    if (this.#scene.route !== route) {
+      this.#scene = { route, ...(await STAGES.get(route.name)?.(demo, this.#world.customer)) };
+    }
+    const plain = draftOf(route, input ? input() : this.#sampler.sample(route.input));
+    const draft = mangle?.(plain, route) ?? plain;
+    const { token } = this.#scene.customer ?? this.#world.customer;
     const start = performance.now();
-    const status = await send(this.#demo, route, draft, this.#world.customer.token).catch(
-      () => NaN,
-    );
+    const status = await send(demo, route, draft, token).catch(() => NaN);
     const ms = performance.now() - start;
     report.requests++;
 
-    if (status === 401 && !('authorization' in draft.headers)) {
-      // The call before ended the session or the account.
-      this.#world = await buildWorld(this.#demo);
-    } else if (!(status < 500) || (expected && status !== expected)) {
+    // With its session gone, the rest of the run would get no further than the door.
+    const isShutOut = status === 401 && !('authorization' in draft.headers);
+    if (!(status < 500) || isShutOut || (expected && status !== expected)) {
       const sent = `${draft.path.slice(0, SHOWN)} ${String(draft.body).slice(0, SHOWN)}`;
-      report.faults.push(`${name} (${note}) gave ${status} for ${sent}`);
+      report.faults.push(`${route.name} (${note}) gave ${status} for ${sent}`);
     } else if (status >= 400) {
       report.refusalMs.push(ms);
     } else {
-      report.neverAccepted = report.neverAccepted.filter((other) => other !== name);
+      this.#noteAccepted(route.name);
+      if (route.method !== 'GET') this.#scene = {};
+      if (route.url === sandboxApi.faults.path) await demo.call(sandboxApi.faults, { body: {} });
     }
-    return status;
   }
 
   /** Whatever goes wrong with an event is logged, so the replies need no check. */
   async #emit(text: string | Buffer): Promise<void> {
     const socket = await this.#world.customer.connect();
+    this.#noteAccepted(`GET ${SOCKET_PATH}`);
     socket.raw.send(text, { binary: false });
     socket.send({ type: 'ping' });
     // Some events close the socket.
@@ -121,7 +145,11 @@ class BadInputRun {
 }
 
 /** Sends generated bad input, with real tokens and ids, to every route and socket of its own demo. */
-export async function runBadInput(seed: number, spoilers: Spoiler[]): Promise<BadInputReport> {
+export async function runBadInput(
+  seed: number,
+  spoilers: Spoiler[],
+  manglers = MANGLERS,
+): Promise<BadInputReport> {
   const logged: string[] = [];
   const log = createLog(readConfig({ LOG_LEVEL: 'error' }), { write: (line) => logged.push(line) });
   const { demo, routes } = await startWatchedDemo({
@@ -130,8 +158,9 @@ export async function runBadInput(seed: number, spoilers: Spoiler[]): Promise<Ba
   });
   try {
     const run = new BadInputRun(demo, routes, await buildWorld(demo), seed);
+    await run.reachEveryRoute();
     for (const spoiler of spoilers) await run.spoilEveryField(spoiler);
-    await run.mangleEveryCall();
+    await run.mangleEveryCall(manglers);
     return { ...run.report, faults: [...run.report.faults, ...logged] };
   } finally {
     await demo.close();

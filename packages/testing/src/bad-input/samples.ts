@@ -10,6 +10,10 @@ export interface Field {
   spoil(spoiler: Spoiler): unknown;
 }
 
+function describe(input: z.ZodType): Schema {
+  return z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' });
+}
+
 function schemasIn(...found: unknown[]): Schema[] {
   return found.flat().filter((each): each is Schema => typeof each === 'object');
 }
@@ -36,7 +40,11 @@ export class Sampler {
 
   /** The input as a whole comes first, and then everything inside it. */
   fieldsOf(input: z.ZodType): Field[] {
-    return this.#fields(z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' }), '');
+    return this.#fields(describe(input), '');
+  }
+
+  sample(input: z.ZodType): unknown {
+    return this.#sample(describe(input), '');
   }
 
   #fields(schema: Schema, name: string): Field[] {

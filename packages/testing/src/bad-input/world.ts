@@ -14,11 +14,23 @@ export interface World {
   known(name: string): unknown[] | undefined;
 }
 
+export const newPhone = (): string => `8${randomInt(1_000_000, 8_000_000)}`;
+
+export function signUpOnBirthday(demo: TestDemo): Promise<TestCustomer> {
+  return demo.signUp({ birthday: `2000${singaporeDate(demo.clock.now()).slice(4)}` });
+}
+
+/** Gives the id of the shipment. */
+export async function redeemGoods(demo: TestDemo, customer: TestCustomer): Promise<string> {
+  await demo.givePoints(customer, 50_000);
+  const params = { id: 'tote-bag' };
+  await asSupport(demo)(supportRewardsApi.setStock, { params, body: { stock: 100 } });
+  return (await customer.call(api.rewards.redeem, { params, body: { address: STOPS.orchard } })).id;
+}
+
 export async function buildWorld(demo: TestDemo): Promise<World> {
   const inviter = await demo.signUp();
-  const customer = await demo.signUp({
-    birthday: `2000${singaporeDate(demo.clock.now()).slice(4)}`,
-  });
+  const customer = await signUpOnBirthday(demo);
   const { call, user } = customer;
   const driver = new TestDriver(demo);
 
@@ -40,11 +52,6 @@ export async function buildWorld(demo: TestDemo): Promise<World> {
   const { celebration } = await call(api.celebrations.next);
   const { map } = await call(api.meta.get);
 
-  await demo.givePoints(customer, 50_000);
-  const params = { id: 'tote-bag' };
-  await asSupport(demo)(supportRewardsApi.setStock, { params, body: { stock: 100 } });
-  const shipment = await call(api.rewards.redeem, { params, body: { address: STOPS.orchard } });
-
   const address = await call(api.addresses.create, { body: { ...STOPS.orchard, label: 'Shop' } });
   const message = await asSupport(demo)(supportChatApi.send, {
     params: { id: user.id },
@@ -52,6 +59,7 @@ export async function buildWorld(demo: TestDemo): Promise<World> {
   });
   const notifications = await call(api.notifications.list, { query: {} });
 
+  const list = `Mei, 8123 4567, ${STOPS.orchard.line}`;
   const orders = [unpaid, searching, taken, carried, completed].map(({ id }) => id);
   const fixed: Record<string, unknown[]> = {
     orders,
@@ -70,7 +78,7 @@ export async function buildWorld(demo: TestDemo): Promise<World> {
     cards: cards.items.map(({ id }) => id),
     celebrations: [celebration?.id],
     rewards: ['voucher-300', 'tote-bag'],
-    shipments: [shipment.id],
+    shipments: [await redeemGoods(demo, customer)],
     token: links.items.map(({ url }) => url.split('/').at(-1)),
     pack: [map.id],
     zoom: [14],
@@ -84,17 +92,19 @@ export async function buildWorld(demo: TestDemo): Promise<World> {
     image: [drawProofPhoto(1)],
     password: [TEST_PASSWORD],
     birthday: [user.birthday],
+    month: [singaporeDate(demo.clock.now()).slice(0, 7)],
     referralCode: [inviter.user.referralCode],
     contactPhone: [STOPS.orchard.contactPhone],
     q: [STOPS.orchard.line],
-    text: [`Mei, 8123 4567, ${STOPS.orchard.line}`],
+    text: [list],
+    file: [btoa(list)],
     distanceKm: [5],
     currency: ['SGD'],
     code: ['000000'],
   };
   const fresh: Record<string, () => unknown[]> = {
     email: () => [user.email, `${randomUUID()}@example.com`],
-    phone: () => [`8${randomInt(1_000_000, 8_000_000)}`],
+    phone: () => [newPhone()],
     lat: () => [1.33 + randomInt(3000) / 1e5],
     lng: () => [103.84 + randomInt(3000) / 1e5],
     now: () => [demo.clock.now().toISOString()],

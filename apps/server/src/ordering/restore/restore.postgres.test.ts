@@ -2,6 +2,10 @@ import { api, DAY, dispatchApi, HOUR, MINUTE, sandboxApi, supportOrdersApi } fro
 import { asSupport, balanceOf, refund, startTestDemo, TestDriver } from '@hantar/testing';
 import { execa } from 'execa';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { readMarker, setMarker } from '../../platform/markers.ts';
+
+/** The demo keeps its clock in the database, but no restore turns a real clock back. */
+const CLOCK = 'demo_clock_offset';
 
 let demo, customer, support;
 beforeEach(async () => {
@@ -20,11 +24,14 @@ async function backUp() {
   });
   return async () => {
     await demo.advance(20 * MINUTE);
+    const { db } = demo.server.services;
+    const lead = await readMarker(db, CLOCK);
     await demo.restart(async () => {
       await execa('psql', [url, '-c', 'drop schema public, drizzle cascade; create schema public']);
       await execa('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${url}`], {
         input: dump.stdout,
       });
+      await setMarker(db, CLOCK, lead!);
     });
     await demo.advance(0);
   };

@@ -69,6 +69,7 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     ...options,
     ...CONNECTING,
     ...ANSWER_LIMIT,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, whatever its types say
     onConnect: (client) => client.query(SET_TIME_LIMITS),
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
