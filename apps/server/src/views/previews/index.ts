@@ -4,7 +4,7 @@ import { findInviter, limitCodeGuesses } from '../../customers/accounts/referral
 import { refusalFor } from '../../platform/http/errors.ts';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Services, Subject } from '../../platform/services.ts';
-import { previewTags, type Preview } from './tags.ts';
+import { previewTags, type Preview } from '../../platform/http/preview-tags.ts';
 
 const CALCULATOR: Preview = {
   title: 'What would this delivery cost?',

@@ -8,7 +8,7 @@ import {
   REFERRAL_WORTH,
   type Html,
 } from '@hantar/core';
-import { previewTags, type Preview } from '../previews/tags.ts';
+import { previewTags, type Preview } from '../../platform/http/preview-tags.ts';
 import { LINK_PATH } from './links.ts';
 import { frame } from './map.ts';
 import type { RecipientView, Stage } from './view.ts';
