@@ -108,7 +108,7 @@ test('18 cake orders with windows become a paid Saturday booking, each with its 
   for (const choice of ['Scheduled', /^Sat/, '10 am']) await radio(page, choice).click();
   await page.getByTestId('window-advice').getByRole('button').click();
   await button(page, 'Get the quote').click();
-  await button(page, /^Show all 19/).click();
+  await button(page, /^Show all 20/).click();
   await expect(page.getByTestId('quote').getByText(/^\d+:\d\d [ap]m$/)).toHaveCount(20);
   await button(page, /^Continue · /).click();
   await payByTestCard(page);

@@ -1,6 +1,7 @@
 import {
   countOf,
   formatMoney,
+  isRoundTrip,
   refundLabel,
   refundStates,
   VEHICLE_NAMES,
@@ -24,7 +25,8 @@ interface OrderCardProps {
 
 /** "Car, 3 drop-offs" */
 export function orderTitle({ vehicle, stops }: Order | Quote): string {
-  return `${VEHICLE_NAMES[vehicle]}, ${countOf(stops.length - 1, 'drop-off')}`;
+  const trip = isRoundTrip(stops) ? 'round trip' : countOf(stops.length - 1, 'drop-off');
+  return `${VEHICLE_NAMES[vehicle]}, ${trip}`;
 }
 
 export function OrderCard({ order, onPress, children }: OrderCardProps): ReactElement {

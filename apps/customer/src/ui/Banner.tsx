@@ -20,6 +20,9 @@ const KINDS = {
   success: { tone: 'green', icon: CircleCheck },
 } as const;
 
+/** A longer action would squeeze the message, so it goes underneath. */
+const LONGEST_ASIDE = 14;
+
 interface BannerProps {
   kind: keyof typeof KINDS;
   title?: string;
@@ -33,13 +36,13 @@ export function Banner({ kind, title, message, icon, action, testID }: BannerPro
   const { tint, onTint, border } = useTheme().colors[KINDS[kind].tone];
   const urgent = kind === 'error';
   useAnnouncement(urgent ? message : undefined);
-  const isCramped = useIsCramped();
+  const isStacked = useIsCramped() || (action?.label.length ?? 0) > LONGEST_ASIDE;
   const link = action && (
-    <Touchable onPress={action.onPress} style={[styles.action, !isCramped && styles.aside]}>
+    <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.aside]}>
       <Text
         variant="label"
         color={onTint}
-        align={isCramped ? 'left' : 'center'}
+        align={isStacked ? 'left' : 'center'}
         style={styles.link}
       >
         {action.label}
@@ -63,9 +66,9 @@ export function Banner({ kind, title, message, icon, action, testID }: BannerPro
         <Text variant="caption" color={onTint}>
           {message}
         </Text>
-        {isCramped && link}
+        {isStacked && link}
       </Stack>
-      {!isCramped && link}
+      {!isStacked && link}
     </Row>
   );
 }

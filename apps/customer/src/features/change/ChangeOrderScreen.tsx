@@ -9,7 +9,7 @@ import { useMeta } from '../../services/data/meta.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { serverNow } from '../../services/server/clock.ts';
 import { Button, EmptyState, Footer } from '../../ui/index.ts';
-import { AmendingContext, DraftContext } from '../booking/draft/store.ts';
+import { AmendingContext, DraftContext, offerUndo } from '../booking/draft/store.ts';
 import { DifferenceList } from './DifferenceList.tsx';
 import { isSamePlan } from './differences.ts';
 import { draftOf, wantedOf } from './plan.ts';
@@ -60,6 +60,12 @@ function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
     discardEdits(order.id);
   }
 
+  function discardWithUndo(): void {
+    const draft = store.getState();
+    discard();
+    offerUndo('Changes discarded', () => store.setState(draft));
+  }
+
   if (problem) {
     const [before, after] = [draftOf(order), store.getState()];
     const refund =
@@ -82,7 +88,7 @@ function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
           title={isSamePlan(before, after) ? 'Nothing can change now' : 'Too late for this change'}
           message={problem + refund}
         />
-        <DifferenceList title="Not changed" before={before} after={after} />
+        <DifferenceList refused before={before} after={after} />
       </Page>
     );
   }
@@ -98,7 +104,7 @@ function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
           }}
         >
           <Steps.Screen name="Stops">
-            {(step) => <StopsStep {...step} {...amending} onDiscard={discard} />}
+            {(step) => <StopsStep {...step} {...amending} onDiscard={discardWithUndo} />}
           </Steps.Screen>
           <Steps.Screen name="StopDetails">
             {(step) => <StopStep {...step} {...amending} />}

@@ -37,7 +37,7 @@ export const ChangeSummary = memo(function ChangeSummary({
           message={late.map(({ contactName }) => contactName).join(', ')}
         />
       )}
-      <DifferenceList title="What changes" before={draftOf(order)} after={draftOf(quote)} />
+      <DifferenceList before={draftOf(order)} after={draftOf(quote)} />
       <DifferenceCard quote={quote} />
       {isReplanned && (
         <Button variant="link" label="See the new times and price" onPress={() => setOpen(true)} />

@@ -8,7 +8,7 @@ function wordsFor(differenceCents: number): { label: string; note: string } {
   }
   return differenceCents < 0
     ? { label: 'Your refund', note: 'It goes back the way that you paid.' }
-    : { label: 'Nothing to pay', note: 'This change is free.' };
+    : { label: 'To pay', note: 'This change is free.' };
 }
 
 /** The old total, the new one and what lies between them. */

@@ -8,16 +8,21 @@ import type { Draft } from '../booking/draft/draft.ts';
 import { differencesOf, type Edit } from './differences.ts';
 
 interface DifferenceListProps {
-  title: string;
+  /** The change was not made, so what came before still stands. */
+  refused?: boolean;
   before: Draft;
   after: Draft;
 }
 
-export function DifferenceList({ title, before, after }: DifferenceListProps): ReactElement | null {
+export function DifferenceList({
+  refused,
+  before,
+  after,
+}: DifferenceListProps): ReactElement | null {
   const differences = differencesOf(before, after);
   if (differences.length === 0) return null;
   return (
-    <MenuGroup title={title}>
+    <MenuGroup title={refused ? 'What you asked for' : 'What changes'}>
       {differences.map(({ subject, seq, edits }, index) => (
         <Row key={index} align="flex-start" testID="difference" style={styles.row}>
           {seq === undefined ? <IconBadge icon={Route} size={28} round /> : <StopBadge seq={seq} />}
@@ -26,7 +31,7 @@ export function DifferenceList({ title, before, after }: DifferenceListProps): R
               {subject}
             </Text>
             {edits.map((edit) => (
-              <EditLine key={edit.name} {...edit} />
+              <EditLine key={edit.name} {...edit} refused={refused} />
             ))}
           </Stack>
         </Row>
@@ -35,14 +40,14 @@ export function DifferenceList({ title, before, after }: DifferenceListProps): R
   );
 }
 
-function EditLine({ name, was, is }: Edit): ReactElement {
+function EditLine({ name, was, is, refused }: Edit & { refused?: boolean }): ReactElement {
   return (
     <Stack gap="none">
       <Text>
         <Text tone="secondary">{is ? `${name}: ` : `${name} removed`}</Text>
         {is}
       </Text>
-      {was ? <Text variant="small">{`Was ${was}`}</Text> : null}
+      {was ? <Text variant="small">{`${refused ? 'Still' : 'Was'} ${was}`}</Text> : null}
     </Stack>
   );
 }

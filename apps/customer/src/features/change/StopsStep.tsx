@@ -39,7 +39,7 @@ export function StopsStep({ navigation, order, scope, onDiscard }: StopsStepProp
       >
         <Banner
           kind="info"
-          message="It is on its way. You can still change the contact, unit and note of a stop that the driver has not reached."
+          message="It is on its way. Until the driver reaches a stop, tap it to change its contact, unit or note."
         />
         <Card padding="none" gap="none">
           {stopsOf(draft).map(

@@ -11,8 +11,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMeta } from '../../services/data/meta.ts';
-import { Banner, LinkRow, MenuGroup, RoundButton } from '../../ui/index.ts';
+import { iconSize, sizes, space } from '../../theme/index.ts';
+import { Banner, Icon, LinkRow, MenuGroup, Touchable } from '../../ui/index.ts';
 import { isSamePlan } from './differences.ts';
 import { draftOf } from './plan.ts';
 import { useChangeDraft } from './store.ts';
@@ -56,12 +58,13 @@ export function ChangeStopButton({
   if (useScope(order) === 'nothing' || stop.status !== 'pending') return null;
   const step = { screen: 'StopDetails', params: { stopId: stop.id } } as const;
   return (
-    <RoundButton
-      variant="plain"
-      icon={Pencil}
-      label={`Change ${stopName(stop.seq).toLowerCase()}`}
+    <Touchable
+      style={styles.pencil}
+      aria-label={`Change ${stopName(stop.seq).toLowerCase()}`}
       onPress={() => navigation.navigate('ChangeOrder', { orderId: order.id, ...step })}
-    />
+    >
+      <Icon icon={Pencil} size={iconSize.inline} tone="secondary" />
+    </Touchable>
   );
 }
 
@@ -101,3 +104,14 @@ export function ChangeNotice({ order }: { order: Order }): ReactElement | null {
     />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  // A full target that takes little of the row's width, level with its first line.
+  pencil: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    paddingTop: space.xxs,
+    marginHorizontal: -space.md,
+  },
+});

@@ -8,7 +8,7 @@ import { deliveryCaption, RETURN_TITLE } from '../stops/wording.ts';
 import { ArrivalTime } from '../time/ArrivalTime.tsx';
 
 /** A longer route starts folded, so that its price stays in view. */
-const MOST_UNFOLDED = 5;
+const MOST_UNFOLDED = 6;
 
 /** Each stop with its time. Folded, a route shows its two ends and any stop that would be late. */
 export function QuoteStops({
@@ -46,7 +46,7 @@ export function QuoteStops({
           small
           variant="soft"
           icon={ChevronsUpDown}
-          label={unfolded ? 'Show fewer' : `Show all ${last} drop-offs and times`}
+          label={unfolded ? 'Show fewer' : `Show all ${stops.length} stops and times`}
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
