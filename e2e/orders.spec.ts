@@ -96,7 +96,7 @@ test('an order shows its stops, proof, price, payment, points and refund', async
   await expect(page.getByRole('button', { name: /^Receipt ?Paid/ })).toContainText('PayNow');
 
   await demo.call(sandboxApi.refundOrder, { params: { id }, body: { amountCents: 525 } });
-  await expect(page.getByText('S$5.25')).toBeVisible();
+  await expect(page.getByRole('status').getByText('S$5.25')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Book again' }).click();

@@ -202,8 +202,10 @@ export function beginSearch({ now }: Work, file: OrderFile): void {
 
 export function reportSearch(work: Work, file: OrderFile): void {
   const search = searchOf(file.order);
-  if (search && search.from <= work.now && work.now < search.until)
-    report(work, file, 'start_search');
+  if (!search || work.now < search.from || work.now >= search.until) return;
+  report(work, file, 'start_search');
+  // The order itself is as it was, but it has moved from Scheduled to Active.
+  work.tell(file.customer.id, { type: 'stale', topics: ['orders'] });
 }
 
 export function failIfNoDriver(work: Work, file: OrderFile): void {
