@@ -205,7 +205,7 @@ export function reportSearch(work: Work, file: OrderFile): void {
   if (!search || work.now < search.from || work.now >= search.until) return;
   report(work, file, 'start_search');
   // The order itself is as it was, but it has moved from Scheduled to Active.
-  work.tell(file.customer.id, { type: 'stale', topics: ['orders'] });
+  work.markStale(file.customer.id, 'orders');
 }
 
 export function failIfNoDriver(work: Work, file: OrderFile): void {
