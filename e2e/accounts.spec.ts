@@ -1,6 +1,7 @@
 import { api, formatCode, MINUTE } from '@hantar/core';
 import {
   latestCode,
+  proveEmail,
   requestCode,
   requestResetToken,
   signUpByPhone,
@@ -162,7 +163,7 @@ test('a forgotten password is reset by mail, which signs other devices out', asy
   demo,
   openDevice,
 }) => {
-  const email = String(customer.user.email);
+  const email = await proveEmail(demo, customer);
   const phone = '+6581237788';
   await customer.call(api.auth.changePhone, {
     body: { phone, code: await requestCode(demo, phone) },

@@ -62,7 +62,7 @@ test('a bonus paid while the app was closed is celebrated once, and spent once o
   await spend.click();
   await expect(celebration).toContainText('could not be reached');
   await spend.click();
-  await fillStops(page, ['AMK Hub']);
+  await fillStops(page, ['ION Orchard', 'AMK Hub']);
   await page.goto('/book/quote');
   await expect(page.getByText('−S$2.00').first()).toBeVisible();
   expect(await balanceOf(customer)).toBe(20);

@@ -76,11 +76,13 @@ test('each screen shows that it is loading, has failed or is offline, and one ta
     '/profile/addresses',
     `/profile/addresses/${address.id}`,
     '/profile/cards',
+    '/profile/email',
     '/profile/delete',
   ];
   const visitorsPaths = [
     '/calculator',
     `/invite/${story.referralCode}`,
+    `/confirm-email?token=${story.proofToken}`,
     `/reset-password?token=${story.resetToken}`,
   ];
 

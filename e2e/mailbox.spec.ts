@@ -22,7 +22,7 @@ test('a mistyped email is noticed on Home, corrected, and confirmed on another d
   await expect(page.getByText('That is not your password.')).toBeVisible();
   await expectAccessible(page);
   await enter(page, 'Password', TEST_PASSWORD);
-  await expect(page.getByText('To confirm mei@example.com')).toBeVisible();
+  await expect(page.getByText('mei@example.com', { exact: true })).toBeVisible();
 
   const laptop = await openDevice();
   await laptop.goto(`/confirm-email?token=${await latestProofToken(demo, 'mei@example.com')}`);

@@ -69,7 +69,7 @@ export function ConfirmEmailScreen({ route }: ScreenProps<'ConfirmEmail'>): Reac
                 <Button label="Sign in to confirm" onPress={signInFirst} />
               )}
               {(!signedIn || isRefusal(prove.error, 'wrong_account')) && (
-                <ReleaseEmail token={token} email={email} onReleased={() => setIsReleased(true)} />
+                <ReleaseEmail token={token} onReleased={() => setIsReleased(true)} />
               )}
             </Stack>
           </>

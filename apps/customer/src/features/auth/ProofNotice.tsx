@@ -13,15 +13,14 @@ export function ProofNotice({ email }: { email: string }): ReactElement {
   return (
     <>
       <Text tone="strong">
-        To confirm {email}, open the link that we mail to it. Until then it gets no receipts or
-        reward news.
+        To confirm it, open the link that we mail to it. Until then it gets no receipts or reward
+        news.
       </Text>
       {request.isSuccess && (
         <Banner kind="success" message="A link is on its way. Look in your spam folder too." />
       )}
       {request.error && <Banner kind="error" message={messageOf(request.error)} />}
       <Button
-        variant="outline"
         label="Send a new link"
         busy={request.isPending}
         onPress={() => request.mutate(undefined)}

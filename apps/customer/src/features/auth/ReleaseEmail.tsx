@@ -9,12 +9,11 @@ import { useLeaveLink } from './use-leave-link.ts';
 
 interface ReleaseEmailProps {
   token: string;
-  email: string;
   onReleased: () => void;
 }
 
 /** Lets a mailbox's owner take their address off the account of someone who mistyped it. */
-export function ReleaseEmail({ token, email, onReleased }: ReleaseEmailProps): ReactElement {
+export function ReleaseEmail({ token, onReleased }: ReleaseEmailProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const release = useApiMutation(api.auth.releaseEmail, { onSuccess: onReleased });
   return (
@@ -25,7 +24,7 @@ export function ReleaseEmail({ token, email, onReleased }: ReleaseEmailProps): R
         danger
         icon={MailX}
         title="Take your email off it?"
-        message={`The account stays with whoever made it, and ${email} no longer opens it. If the account is yours after all, you may lose your way in.`}
+        message="The account stays with whoever made it, and your address no longer opens it. If the account is yours after all, you may lose your way in."
         confirmLabel="Take it off"
         busy={release.isPending}
         error={release.error ? messageOf(release.error) : undefined}

@@ -68,9 +68,7 @@ export function ResetPasswordScreen({
                 onEnd={setOutcome}
               />
             )}
-            {questions && (
-              <ReleaseEmail token={token} email={email} onReleased={() => setOutcome('released')} />
-            )}
+            {questions && <ReleaseEmail token={token} onReleased={() => setOutcome('released')} />}
           </>
         )}
       </QueryState>

@@ -45,7 +45,7 @@ async function signUp(details: SignUpDetails): Promise<Outcome> {
   if (details.method === 'email') {
     signInNewcomer(await call(api.auth.signUp, { body: details }));
     showToast({
-      message: `To get receipts, confirm the link that we are sending to ${details.email}.`,
+      message: `To get receipts, open the link that we are sending to ${details.email}.`,
     });
     return 'signed_in';
   }

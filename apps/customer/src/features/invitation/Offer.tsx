@@ -16,7 +16,7 @@ export function Offer({ inviterName, children }: OfferProps): ReactElement {
       <GiftHero
         other={inviterName}
         title={`${inviterName} invited you to Hantar`}
-        message={`Send a parcel anywhere in Singapore. Once it is delivered, you each get ${REFERRAL_POINTS} points: ${REFERRAL_WORTH} off your next.`}
+        message={`Send a parcel anywhere in Singapore. Once it is delivered, you each get ${REFERRAL_WORTH} off your next, as ${REFERRAL_POINTS} points.`}
       />
       {children}
       <MenuGroup>

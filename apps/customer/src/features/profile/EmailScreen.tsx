@@ -27,7 +27,12 @@ export function EmailScreen(): ReactElement {
       offlineNote="Changes need a connection."
       footer={
         <Footer>
-          <Button label={task} disabled={!online || !me.data} onPress={() => setIsEditing(true)} />
+          <Button
+            variant="outline"
+            label={task}
+            disabled={!online || !me.data}
+            onPress={() => setIsEditing(true)}
+          />
         </Footer>
       }
     >
@@ -65,17 +70,24 @@ function Mailbox({ user }: { user: User }): ReactElement {
   }
   return (
     <>
-      <Card gap="sm">
-        <Text variant="cardTitle">{user.email}</Text>
-        <Row>
-          {user.isEmailProved ? (
-            <Pill tone="green" label="Confirmed" />
-          ) : (
-            <Pill tone="amber" label="Not confirmed" />
-          )}
-        </Row>
-      </Card>
+      <Address email={user.email} isProved={user.isEmailProved} />
+      {user.pendingEmail && <Address email={user.pendingEmail} isProved={false} />}
       {waiting && <ProofNotice key={waiting} email={waiting} />}
     </>
+  );
+}
+
+function Address({ email, isProved }: { email: string; isProved: boolean }): ReactElement {
+  return (
+    <Card gap="sm">
+      <Text variant="cardTitle">{email}</Text>
+      <Row>
+        {isProved ? (
+          <Pill tone="green" label="Confirmed" />
+        ) : (
+          <Pill tone="amber" label="Not confirmed" />
+        )}
+      </Row>
+    </Card>
   );
 }

@@ -46,19 +46,20 @@ const STYLES = {
   foot: 'padding:16px 4px;color:#616875;font-size:12px;text-align:center',
 };
 
+/** A table of its own, so that one long label does not squeeze every value. */
 function lineHtml({ label, value, total }: Section['lines'][number]): Html {
   const style = total ? STYLES.total : STYLES.line;
-  return html`<tr>
-    <td style="${style};${STYLES.label}">${label}</td>
-    <td align="right" style="${style}">${value}</td>
-  </tr>`;
+  return html`<table role="presentation" width="100%" cellspacing="0">
+    <tr>
+      <td style="${style};${STYLES.label}">${label}</td>
+      <td align="right" style="${style}">${value}</td>
+    </tr>
+  </table>`;
 }
 
 function sectionHtml({ title, lines }: Section): Html {
   return html`<h2 style="${STYLES.overline}">${title}</h2>
-    <table width="100%" cellspacing="0" style="${STYLES.block}">
-      ${lines.map(lineHtml)}
-    </table>`;
+    <div style="${STYLES.block}">${lines.map(lineHtml)}</div>`;
 }
 
 function asHtml(letter: Letter, { publicUrl, sender, unsubscribeUrl }: Frame): string {

@@ -6,7 +6,7 @@ import {
   worthOf,
 } from '@hantar/core';
 import { defineMailing } from '../../customers/mail/post.ts';
-import { balanceSentence, BOOK } from '../rewards/mail.ts';
+import { balanceSentence, SPEND_POINTS } from '../rewards/mail.ts';
 
 export const birthdayMail = defineMailing(
   'birthday',
@@ -22,7 +22,7 @@ export const birthdayMail = defineMailing(
         `Your gift of ${BIRTHDAY_POINTS} points is in your balance, and there is no hurry to spend it.`,
         await balanceSentence(db, user),
       ],
-      action: BOOK,
+      action: SPEND_POINTS,
     };
   },
 );

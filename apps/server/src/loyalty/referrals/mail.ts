@@ -1,6 +1,6 @@
 import { inviteLink, REFERRAL_POINTS, REFERRAL_WORTH } from '@hantar/core';
 import { defineMailing } from '../../customers/mail/post.ts';
-import { balanceSentence, BOOK } from '../rewards/mail.ts';
+import { balanceSentence, SPEND_POINTS } from '../rewards/mail.ts';
 import { firstNamesOf } from '../rewards/members.ts';
 import { findReferral } from './store.ts';
 
@@ -26,7 +26,7 @@ export const referralMail = defineMailing(
         `Thanks to ${other ?? 'your friend'}, your referral reward of ${REFERRAL_POINTS} points is in.`,
         await balanceSentence(db, user),
       ],
-      action: BOOK,
+      action: SPEND_POINTS,
       smallPrint: `Each friend whom you invite earns you both another ${REFERRAL_WORTH}. Your link is ${inviteLink(services.publicUrl(), user.referralCode)}`,
     };
   },

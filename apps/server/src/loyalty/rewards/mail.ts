@@ -21,7 +21,7 @@ import { standingOf } from './standing.ts';
 const REMINDER_DAYS = 7;
 const BATCH_SIZE = 200;
 
-export const BOOK = { label: 'Book a delivery', path: '/book' };
+export const SPEND_POINTS = { label: 'Spend my points', path: '/rewards' };
 
 export async function balanceSentence(db: Db, user: UserRow): Promise<string> {
   const outlook = voucherOutlook(VOUCHER_REWARDS, await standingOf(db, user));
@@ -61,7 +61,7 @@ export const expiryMail = defineMailing(
           })),
         },
       ],
-      action: BOOK,
+      action: { label: 'Book a delivery', path: '/book' },
     };
   },
 );

@@ -18,6 +18,7 @@ const OPEN_TO_ALL = [
   'GET /map/{pack}/{z}/{x}/{y}',
   'GET /meta',
   'GET /places',
+  'GET /places/locate',
   'GET /places/nearest',
   'GET /rewards',
   'POST /auth/email/release',
@@ -168,6 +169,7 @@ test('every route that takes an id hides a record from a stranger, and finds it 
       (answer) => answer && expect.objectContaining(answer).asymmetricMatch(json),
     );
 
+  await demo.server.runDueTimers();
   const before = await everyRow(demo.server.services.db);
   for (const route of owned) {
     if (route.hasIdInBody) expect(Object.keys(BODIES)).toContain(route.name);
