@@ -4,6 +4,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
+import { SECOND } from '@hantar/core';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { MIGRATIONS, type Database } from '../platform/database/database.ts';
@@ -54,19 +55,24 @@ const EMPTY_EVERYTHING = `do $$ declare name text; begin
 end $$`;
 
 let snapshot: Promise<Blob> | undefined;
-const spareClients: PGlite[] = [];
+/** An open database would keep its process alive, so a spare one does not wait for ever. */
+const SPARE_LIFE = 5 * SECOND;
+const spares = new Map<PGlite, NodeJS.Timeout>();
 
 /** Loading takes a second or two, so a closed database is emptied for the process's next test. */
 async function borrowEmbedded(): Promise<Database> {
   snapshot ??= loadSnapshot();
-  const client = spareClients.pop() ?? (await PGlite.create({ loadDataDir: await snapshot }));
+  const [client = await PGlite.create({ loadDataDir: await snapshot })] = spares.keys();
+  clearTimeout(spares.get(client));
+  spares.delete(client);
   const database = await databaseOn(client);
   let isReturned = false;
   async function close(): Promise<void> {
     if (isReturned) return;
     isReturned = true;
     await database.transaction((tx) => tx.execute(EMPTY_EVERYTHING));
-    spareClients.push(client);
+    const expire = (): unknown => spares.delete(client) && client.close();
+    spares.set(client, setTimeout(expire, SPARE_LIFE));
   }
   return { ...database, close };
 }
