@@ -14,14 +14,15 @@ export function searchOrder(metres: number[][]): number[] {
   const draw = seededDraw();
   const randomPlace = (): number => draw(tour.size);
   const kept = new Int32Array(tour.size);
+  const deadEnds = new Set<number>();
   let best = { length: Infinity, order: [...metres.keys()] };
 
   for (let start = 0; start < STARTS; start++) {
     let keptLength = Infinity;
     for (let kicks = 0; kicks < KICKS_PER_START; kicks++) {
       kick(tour, randomPlace);
-      tour.improve(MAX_PASSES);
-      const length = tour.length();
+      const length = tour.improve(MAX_PASSES, deadEnds);
+      deadEnds.add(length);
       if (length > keptLength) {
         tour.restore(kept);
       } else {

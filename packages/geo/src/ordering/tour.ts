@@ -27,7 +27,7 @@ export class Tour {
     this.unsettled = new Uint8Array(this.size).fill(1);
   }
 
-  length(): number {
+  private length(): number {
     let length = 0;
     for (let place = 1; place < this.size; place++) length += this.hop(place - 1, place);
     return length;
@@ -62,50 +62,64 @@ export class Tour {
     this.reverse(first, last);
   }
 
-  /** Makes shortening moves until none is left, or `maxPasses` are used. */
-  improve(maxPasses: number): void {
+  /**
+   * Makes shortening moves until none is left, or `maxPasses` are used, and gives the new length.
+   * Finding that none is left is most of the work, so it also stops at a length in `deadEnds`.
+   */
+  improve(maxPasses: number, deadEnds: ReadonlySet<number>): number {
+    let length = this.length();
     for (let pass = 0; pass < maxPasses; pass++) {
-      let swapped = false;
+      const before = length;
       for (let stop = 0; stop < this.size; stop++) {
         if (!this.unsettled[stop]) continue;
         this.unsettled[stop] = 0;
-        if (this.swapRunsAfter(stop)) swapped = true;
+        const gain = this.swapRunsAfter(stop);
+        length -= gain;
+        if (gain > 0 && deadEnds.has(length)) {
+          this.unsettled.fill(0);
+          return length;
+        }
       }
-      if (!swapped && !this.reverseBestRun()) return;
+      if (length === before) length -= this.reverseBestRun();
+      if (length === before) break;
     }
+    return length;
   }
 
   /**
    * Or-3opt, which keeps every run's direction. A move that gains must gain at each of its steps
-   * when started from the right cut, so only the few nearer stops are tried.
+   * when started from the right cut, so only the few nearer stops are tried. Gives the gain.
    */
-  private swapRunsAfter(a: number): boolean {
-    const { size } = this;
+  private swapRunsAfter(a: number): number {
+    const { size, stops, nearest, between } = this;
     const aPlace = this.places[a] ?? 0;
-    const afterA = this.stopAt(aPlace + 1);
-    for (let i = 0; i < size - 1; i++) {
-      const afterB = this.nearest[a * (size - 1) + i] ?? 0;
-      const firstGain = this.way(a, afterA) - this.way(a, afterB);
+    const afterA = stops[aPlace + 1] ?? 0;
+    const firstCut = between[a * size + afterA] ?? 0;
+    for (let i = a * (size - 1), iEnd = i + size - 1; i < iEnd; i++) {
+      const afterB = nearest[i] ?? 0;
+      const firstGain = firstCut - (between[a * size + afterB] ?? 0);
       if (firstGain <= 0) break;
       const bPlace = this.placeBefore(afterB);
-      const b = this.stopAt(bPlace);
-      for (let j = 0; j < size - 1; j++) {
-        const afterC = this.nearest[b * (size - 1) + j] ?? 0;
-        const secondGain = firstGain + this.way(b, afterB) - this.way(b, afterC);
+      const b = stops[bPlace] ?? 0;
+      const secondCut = firstGain + (between[b * size + afterB] ?? 0);
+      for (let j = b * (size - 1), jEnd = j + size - 1; j < jEnd; j++) {
+        const afterC = nearest[j] ?? 0;
+        const secondGain = secondCut - (between[b * size + afterC] ?? 0);
         if (secondGain <= 0) break;
         const cPlace = this.placeBefore(afterC);
-        const c = this.stopAt(cPlace);
-        if (!isInTurn(aPlace, bPlace, cPlace)) continue;
-        if (secondGain + this.way(c, afterC) - this.way(c, afterA) < MIN_GAIN) continue;
+        const c = stops[cPlace] ?? 0;
+        const gain =
+          secondGain + (between[c * size + afterC] ?? 0) - (between[c * size + afterA] ?? 0);
+        if (gain < MIN_GAIN || !isInTurn(aPlace, bPlace, cPlace)) continue;
         this.swapRuns(aPlace, bPlace, cPlace);
-        return true;
+        return gain;
       }
     }
-    return false;
+    return 0;
   }
 
-  /** 2-opt, counting that a reversed run has a length of its own. */
-  private reverseBestRun(): boolean {
+  /** 2-opt, counting that a reversed run has a length of its own. Gives the gain. */
+  private reverseBestRun(): number {
     const { size, stops, between } = this;
     let bestGain = MIN_GAIN;
     let bestBefore = 0;
@@ -129,8 +143,9 @@ export class Tour {
         first = outside;
       }
     }
-    if (bestLast > 0) this.reverse(bestBefore, bestLast);
-    return bestLast > 0;
+    if (bestLast === 0) return 0;
+    this.reverse(bestBefore, bestLast);
+    return bestGain;
   }
 
   private way(from: number, to: number): number {
