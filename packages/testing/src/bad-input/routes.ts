@@ -23,9 +23,11 @@ export function nameOf([, segment = '', parameter = '']: readonly string[]): str
 }
 
 function describe(
-  { method, url, schema, config, bodyLimit }: RouteOptions,
+  { method: methods, url: pattern, schema, config, bodyLimit }: RouteOptions,
   app: FastifyInstance,
 ): Route {
+  const method = [methods].flat().find((each) => each !== 'HEAD') ?? 'HEAD';
+  const url = pattern.replace('/*', '/:rest');
   const names = [...url.matchAll(PARAMETER)].map(nameOf);
   const parts = {
     params:
@@ -38,8 +40,8 @@ function describe(
   };
   const given = Object.entries(parts).filter(([, part]) => part instanceof z.ZodType);
   return {
-    name: `${String(method)} ${url}`,
-    method: String(method),
+    name: `${method} ${url}`,
+    method,
     url,
     access: config?.access ?? /^\/partner\/(\w+)/.exec(url)?.[1],
     input: z.object(Object.fromEntries(given)),

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { clientEventSchema, sandboxApi, SOCKET_PATH } from '@hantar/core';
 import { createLog, readConfig } from '@hantar/server';
 import { seededRandom } from '@hantar/stand-ins';
@@ -9,6 +10,8 @@ import { STAGES, type Scene } from './scenes.ts';
 import { BAD_TEXTS, type Spoiler } from './values.ts';
 import { buildWorld, type World } from './world.ts';
 
+/** Enough of the web app for its pages to have routes. */
+const WEB_ROOT = join(import.meta.dirname, '../../../../apps/customer/public');
 const OVERSIZE_EVENT = 'a'.repeat(100_000);
 const SHOWN = 300;
 /** Values are drawn field by field, so a call may take several draws to be valid as a whole. */
@@ -154,6 +157,7 @@ export async function runBadInput(
   const log = createLog(readConfig({ LOG_LEVEL: 'error' }), { write: (line) => logged.push(line) });
   const { demo, routes } = await startWatchedDemo({
     log,
+    webRoot: WEB_ROOT,
     environment: { RATE_LIMIT_SCALE: '1000000' },
   });
   try {

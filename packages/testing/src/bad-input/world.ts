@@ -80,6 +80,7 @@ export async function buildWorld(demo: TestDemo): Promise<World> {
     rewards: ['voucher-300', 'tote-bag'],
     shipments: [await redeemGoods(demo, customer)],
     token: links.items.map(({ url }) => url.split('/').at(-1)),
+    rest: ['index.html', inviter.user.referralCode],
     pack: [map.id],
     zoom: [14],
     z: [9],
