@@ -77,6 +77,16 @@ describe('the same three stops', () => {
         '03/06/2027, 08:09 - Haf: Devi, 83330003, 238839, Fragile',
         '03/06/2027, 08:10 - Shop: Total: 3 hampers',
       ],
+      'numbered lines with tabs': [
+        '1. Mei Ling\t91110001\t78 Airport Blvd #B1-201\tRing twice, then wait',
+        '2. Hafiz\t62220002\t1 HarbourFront Walk #02-33',
+        '3. Devi\t83330003\t68 Orchard Road\tFragile',
+      ],
+      'labels along each line': [
+        'Name: Mei Ling | HP: 91110001 | Address: 78 Airport Blvd #B1-201 | Note: Ring twice, then wait',
+        'Name: Hafiz | HP: 62220002 | Address: 1 HarbourFront Walk #02-33',
+        'Full name: Devi Delivery address: 68 Orchard Road Mobile no.: 83330003 Special instructions: Fragile',
+      ],
       'a Markdown table': [
         '| Name | Phone | Postal code | Unit | Note |',
         '|---|---|---|---|---|',

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal, type ColumnChoices, type ColumnRole } from '@hantar/core';
 import { UNCLEAR_ROW } from '../text/assemble.ts';
+import { isTypedEntry } from '../text/lines.ts';
 import { entryOfLine } from '../text/read.ts';
 import { hasPlace, type Entry, type Reading } from '../words/entry.ts';
 import { isTotal, plainNumber } from '../words/plain.ts';
@@ -64,6 +65,8 @@ function requireNarrow(rows: Row[]): Row[] {
 function hasColumns(rows: Row[]): boolean {
   const wide = rows.filter(({ cells }) => cells.size > 2);
   if (wide.length < 2 || wide.length < rows.length / 2) return false;
+  const typed = wide.filter(({ cells: [first] }) => first && isTypedEntry(first[1]));
+  if (typed.length > wide.length / 2) return false;
   const table = tableOf(undefined, requireNarrow(wide), {});
   const count = (wanted: ColumnRole): number =>
     table.columns.filter(({ role }) => role === wanted).length;

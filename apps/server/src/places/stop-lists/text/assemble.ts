@@ -92,7 +92,7 @@ export function assemble(lines: Line[], divided: DividedEntry, habits: Habits): 
     likelyNames: [sender, ...textsOf(rest, 'name', 'words', 'premises'), company?.text ?? ''],
     likelyPhones: [...notes.flatMap((note) => note.match(/\d{4} ?\d{4}/g) ?? []), sender],
     doubts: [
-      ...(divided.isUnclear ? [UNCLEAR_ROW] : []),
+      ...(divided.isUnclear && (name || divided.phone) ? [UNCLEAR_ROW] : []),
       ...(unitOrHours ? askedAbout(unitOrHours) : []),
     ],
   };

@@ -135,11 +135,18 @@ function readingsOf(
         ? 'address'
         : undefined;
     };
+    const isLate =
+      name?.kind === 'words'
+        ? name !== loose[0]
+        : run.some(
+            (line) => name && line.pieces.includes(name) && line.pieces.find(mayName) !== name,
+          );
     const missing = [name, phone, address].filter((part) => !part).length;
     const cost =
       (isLone ? COST.loneName : missing * COST.missingPart) +
       (address && !street ? COST.placeName : 0) +
-      (name?.kind === 'words' ? COST.unknownName + (name === loose[0] ? 0 : COST.lateName) : 0) +
+      (name?.kind === 'words' ? COST.unknownName : 0) +
+      (isLate ? COST.lateName : 0) +
       costOfTheRest(run, partOf, leading);
     const elsewhere = run.filter((line) => name && !line.pieces.includes(name));
     const hasSpareName = linesWith(elsewhere, (piece) => mayName(piece) && !partOf(piece)) > 0;

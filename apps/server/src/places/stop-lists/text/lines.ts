@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { requireFewLines } from '../words/entry.ts';
+import { roleNamed } from '../words/labels.ts';
 import { piecesOf } from '../words/line.ts';
 import { isKind, textsOf, type Piece } from '../words/piece.ts';
 import { hasWords } from '../words/plain.ts';
@@ -65,6 +66,13 @@ export async function linesOf(text: string): Promise<Line[]> {
     signature.pieces = [{ kind: 'talk', text: signature.source }];
   }
   return lines;
+}
+
+/** Whether text opens as an entry of a typed list does: with a number, a bullet or a label. */
+export function isTypedEntry(text: string): boolean {
+  const rest = text.replace(BULLET, '').replace(NUMBERING, '');
+  const [label = '', value] = text.split(':');
+  return (rest !== text && hasWords(rest)) || Boolean(value && roleNamed(label));
 }
 
 /** A number with no full stop after it counts the entries if it is the next one, and is no block. */

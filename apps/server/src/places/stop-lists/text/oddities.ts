@@ -1,4 +1,4 @@
-import { isKind, type Piece } from '../words/piece.ts';
+import { isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
 import { wordsIn } from '../words/plain.ts';
 import { INSTRUCTIONS, NAME_WORDS } from '../words/vocabulary.ts';
 import type { Candidate } from './candidates.ts';
@@ -12,14 +12,20 @@ type Trait = (entry: Candidate, lines: Line[]) => boolean;
 const standsAlone: Trait = ({ name }, lines) =>
   lines.some(({ pieces }) => pieces.length === 1 && pieces[0] === name);
 
+/** One entry that lacks its end and the next its start look like one, with a stray name inside. */
+const hasStrayName: Trait = ({ name, isFramed }, lines) =>
+  !isFramed &&
+  lines.some(({ pieces }, at) => {
+    if (name && pieces.includes(name)) return false;
+    if (pieces.some(isFirm)) return pieces.some((piece) => isKind(piece, 'name', 'words'));
+    const isInner = at > 0 && at < lines.length - 1;
+    const isOddBuilding = isKind(pieces[0], 'premises') && !isAddress(lines[at + 1]?.pieces[0]);
+    return isInner && (isOddBuilding || isKind(pieces[0], 'name', 'words'));
+  });
+
 /** Signs that an entry which looks whole has borrowed its name. */
 const TRAITS: Trait[] = [
-  // One entry that lacks its end and the next its start look like one, with a stray name inside.
-  ({ name, isFramed }, lines) =>
-    !isFramed &&
-    lines
-      .slice(1, -1)
-      .some(({ pieces: [first] }) => first !== name && isKind(first, 'name', 'words')),
+  hasStrayName,
   // "eggless" may be the note of the entry above.
   (entry, lines) =>
     !entry.isFramed && standsAlone(entry, lines) && /^\p{Ll}/u.test(entry.name?.text ?? ''),
@@ -46,7 +52,7 @@ function hasUnfamiliarName({ name }: Candidate): boolean {
   return name.kind === 'words' || name.isInferred || !end.some((word) => NAME_WORDS.has(word));
 }
 
-/** The entries that break a habit of their list, and whose name rests on nothing but its place. */
+/** The entries that break a habit of their list, and whose name is unfamiliar or has a rival. */
 function outOfHabit(entries: Candidate[], lines: Line[]): Candidate[] {
   const whole = entries.filter(({ name, phone, address }) => name && phone && address);
   return HABITS.flatMap((habit) => {
@@ -54,7 +60,11 @@ function outOfHabit(entries: Candidate[], lines: Line[]): Candidate[] {
     const usual = [...new Set(ways)].find(
       (way) => ways.filter((other) => other === way).length > Math.max(2, ways.length * USUAL),
     );
-    return usual ? whole.filter((entry, at) => ways[at] !== usual && hasUnfamiliarName(entry)) : [];
+    return usual
+      ? whole.filter(
+          (entry, at) => ways[at] !== usual && (hasUnfamiliarName(entry) || entry.hasSpareName),
+        )
+      : [];
   });
 }
 

@@ -7,9 +7,9 @@ import { scan } from './scan.ts';
 /** No stop needs more. What follows is kept as its note, without being sorted. */
 const MAX_SORTED_LENGTH = 1000;
 
-/** A label opens the line or follows a separator; elsewhere only its last word is taken for it. */
+/** A label opens the line or follows a separator; elsewhere it is one word or a set phrase. */
 const LABEL =
-  /(?:^|[\t,;|]| [-/] )[^\p{L}\d\t,;|]{0,8}(\p{L}[\p{L} ./#'’()]{0,30}?) ?(?::| [-=] )|\s((?:contact|postal|unit|order|phone) (?:no\.?|code|number)|[\p{L}/]{2,12}) ?:/giu;
+  /(?:^|[\t,;|]| [-/] )[^\p{L}\d\t,;|]{0,8}(\p{L}[\p{L} ./#'’()]{0,30}?) ?(?::| [-=] )|\s((?:(?:full|delivery|shipping|special|recipient|customer|contact) )?(?:(?:contact|postal|unit|order|phone|mobile|hp|tel) (?:no\.?|code|number)|[\p{L}/]{2,12})) ?:/giu;
 
 /** Sorts a line into pieces: by its labels ("HP: …") where it has them, and else by its words. */
 export function piecesOf(line: string, namesRecipients = false): Piece[] {

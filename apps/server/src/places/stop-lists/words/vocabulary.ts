@@ -83,7 +83,8 @@ export const TITLES = setOf(`
 /** A phrase that ends in one of these is a building's name, unless it is as short as a person's. */
 export const BUILDING_ENDINGS = setOf(`
   city court crest estate garden gardens green grove heights hill house lodge loft park place point
-  ridge spring square station mrt terminal terrace vale view villa villas village ville vista`);
+  ridge spring square station mrt terminal terrace vale view villa villas village ville vista
+  depot factory warehouse woods`);
 
 export const CHINESE_SURNAMES =
   '陈陳林黄黃李王张張吴吳刘劉蔡杨楊郑鄭许許谢謝郭洪曾周何梁罗羅苏蘇叶葉赵趙孙孫朱胡高马馬徐沈卢潘庄方余江冯邓萧';
