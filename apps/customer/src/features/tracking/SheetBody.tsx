@@ -1,4 +1,4 @@
-import { countOf, formatCode, type Order, type Phase } from '@hantar/core';
+import { formatCode, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LinkRow, MenuGroup } from '../../ui/index.ts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '@hantar/core';
+import released from '@hantar/testing/releases/0.2.0/device.json';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import released from '../../../../../packages/testing/releases/0.2.0/device.json';
 import { getCached, keyOf, PAGED, queryClient, refresh, refreshPaths, setCached } from './cache.ts';
 import { keepCachePerUser } from './offline-cache.ts';
 import { storeOrder, watchOrders } from './orders.ts';
@@ -151,7 +151,7 @@ describe('live updates', () => {
   });
 
   test('a refresh during a fetch keeps what the socket brought', async () => {
-    const { fetches, result } = watch(keyOf(api.orders.get, ORDER_INPUT));
+    const { fetches } = watch(keyOf(api.orders.get, ORDER_INPUT));
     storeOrder(order(3));
     refresh(api.orders.get);
     await waitFor(() => expect(fetches).toHaveLength(2));
