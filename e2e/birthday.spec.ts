@@ -1,6 +1,6 @@
 import { api, SECOND, startOfDate } from '@hantar/core';
 import { balanceOf, deliver } from '@hantar/testing';
-import { fillStops } from './support/booking.ts';
+import { fillStops, getQuote } from './support/booking.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
 import { loseReply } from './support/network.ts';
 
@@ -63,7 +63,7 @@ test('a bonus paid while the app was closed is celebrated once, and spent once o
   await expect(celebration).toContainText('could not be reached');
   await spend.click();
   await fillStops(page, ['ION Orchard', 'AMK Hub']);
-  await page.goto('/book/quote');
+  await getQuote(page);
   await expect(page.getByText('−S$2.00').first()).toBeVisible();
   expect(await balanceOf(customer)).toBe(20);
 });

@@ -1,4 +1,3 @@
-import { api } from '@hantar/core';
 import { latestProofToken, requestResetToken, TEST_PASSWORD } from '@hantar/testing';
 import { signInByEmail } from './support/accounts.ts';
 import { button, enter, field, heading } from './support/forms.ts';

@@ -2,7 +2,7 @@ import { api } from '@hantar/core';
 import { deliver, TEST_PASSWORD, TestCustomer } from '@hantar/testing';
 import { expect, expectAccessible, test } from './support/index.ts';
 import { signUpByEmail } from './support/accounts.ts';
-import { fillStops, searchFor } from './support/booking.ts';
+import { fillStops, getQuote, searchFor } from './support/booking.ts';
 
 test.use({ customerDetails: { name: 'Aisha Rahman' } });
 
@@ -56,7 +56,7 @@ test('a customer takes the code from a link, and is told why a second or their o
   await expect(page.getByText('S$3 is waiting for you')).toBeVisible();
   await page.goto('/book');
   await fillStops(page, ['ION Orchard', 'AMK Hub']);
-  await page.goto('/book/quote');
+  await getQuote(page);
   await expect(page.getByTestId('referral-promise').filter({ visible: true })).toBeVisible();
 
   await page.goto(`/invite/${(await demo.signUp()).user.referralCode}`);

@@ -168,7 +168,11 @@ describe('a code', () => {
     const down = () => Promise.reject(new Error('The webhook is down'));
     for (let i = 0; i < 6; i++) {
       await expect(
-        sendCode(demo.server.services, { sendSms: down, sendMail: down }, phone, '127.0.0.1'),
+        sendCode(
+          { ...demo.server.services, senders: { sendSms: down, sendMail: down } },
+          phone,
+          '127.0.0.1',
+        ),
       ).rejects.toThrow('The webhook is down');
     }
     expect((await verify(phone, code)).user.phone).toBe(phone);

@@ -54,7 +54,7 @@ async function setNextBonus(work: Work, userId: string, dueOn: string): Promise<
     .insert(nextBonuses)
     .values({ userId, dueOn })
     .onConflictDoUpdate({ target: nextBonuses.userId, set: { dueOn } });
-  await work.schedule(bonusTimer, userId, startOfDate(dueOn));
+  work.schedule(bonusTimer, userId, startOfDate(dueOn));
   work.markStale(userId, 'rewards');
 }
 

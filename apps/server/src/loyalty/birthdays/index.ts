@@ -69,7 +69,7 @@ export const birthdaysSubject: Subject = {
     async 'account.deleting'(work, { user }) {
       await work.db.delete(nextBonuses).where(eq(nextBonuses.userId, user.id));
       // The timer's date gives the birthday away. Run now, it finds nobody and is removed.
-      if (user.birthday) await work.schedule(bonusTimer, user.id);
+      if (user.birthday) work.schedule(bonusTimer, user.id);
     },
   },
 };

@@ -35,7 +35,7 @@ function withRightAnswer(
 ): Promise<void> {
   const { code, contactPhone, cardEnding } = answer;
   const judge = (isRight: boolean, field: keyof Answer, message: string): Promise<void> =>
-    guess<void>(services, WRONG_ANSWERS, attempt, async (work) =>
+    guess(services, WRONG_ANSWERS, attempt, async (work) =>
       isRight ? act(work) : new Refusal('wrong_answer', message, field),
     );
 
