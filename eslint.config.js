@@ -24,9 +24,17 @@ const OUTSIDE_WORLD = {
     'react-native-maps',
     'leaflet',
     'expo-location',
+    'expo-media-library',
+    'expo-notifications',
     '@sentry/*',
   ],
-  message: 'Only src/services talks to the network, storage, maps, location and Sentry.',
+  message: 'Only src/services talks to the network, storage, maps, the device and Sentry.',
+};
+
+const MODAL = {
+  regex: '^react-native$',
+  importNames: ['Modal'],
+  message: 'Two at once can freeze iOS. Use Sheet, Dialog or Cover.',
 };
 
 const NODE = {
@@ -45,7 +53,7 @@ const forbidImports = (files, patterns, ignores = []) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
-const APP_IMPORTS = [ICON_BARREL, NODE];
+const APP_IMPORTS = [ICON_BARREL, MODAL, NODE];
 
 export default defineConfig(
   globalIgnores([

@@ -5,6 +5,7 @@ import { version } from '../../package.json';
 
 const BRAND_RED = '#D62828';
 const MARK = './assets/mark.png';
+const SAVING_A_CODE = 'Hantar saves a PayNow code to your photos, for your bank app to scan.';
 
 const buildNumber = process.env.BUILD_NUMBER || '1';
 const linkHost = process.env.EXPO_PUBLIC_LINK_HOST;
@@ -41,7 +42,7 @@ export default {
     // Expo's template and modules ask for these, and the app uses none of them.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
     intentFilters: linkHost
@@ -77,9 +78,19 @@ export default {
           'Hantar uses your location to fill in an address when you ask it to.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Apple refuses an upload that links a framework without its text, used or not.
+        motionUsagePermission: 'Hantar does not need your motion activity to find an address.',
       },
     ],
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: SAVING_A_CODE,
+        photosPermission: SAVING_A_CODE,
+        granularPermissions: [],
+      },
+    ],
+    ['expo-notifications', { icon: MARK, color: BRAND_RED }],
     // It uploads source maps during a store build, which fails without an account at Sentry.
     ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
   ],

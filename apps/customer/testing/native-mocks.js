@@ -1,4 +1,5 @@
-// Stand-ins for the modules whose native halves do not exist under Node.
+// Stand-ins for the modules whose native halves do not exist under Node. Each throws where
+// the real one would fail, freeze or silently lose what it was given.
 
 global.WebSocket = require('ws');
 
@@ -29,31 +30,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('react-native-maps', () => {
-  const { Component, createElement } = require('react');
-  class MapView extends Component {
-    animateCamera() {}
-    setCamera() {}
-    async getCamera() {
-      return this.props.initialCamera;
-    }
-    render() {
-      return createElement('MapView', this.props);
-    }
-  }
-  return {
-    __esModule: true,
-    default: MapView,
-    Marker: 'Marker',
-    Polyline: 'Polyline',
-    PROVIDER_GOOGLE: 'google',
-  };
-});
+jest.mock('react-native/Libraries/AppState/AppState', () => require('./app-state.js'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal.js'));
+jest.mock('react-native-maps', () => require('./maps.js'));
+jest.mock('expo-media-library', () => require('./photos.js'));
+jest.mock('expo-notifications', () => require('./notifications.js'));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: {
+    open: jest.fn(({ mode }) => {
+      if (mode === 'datetime') throw new Error('Android picks a date or a time, not both.');
+    }),
+    dismiss: jest.fn(),
+  },
 }));
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
@@ -66,7 +57,11 @@ jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    async setItemAsync(key, value) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`The keychain refuses the key ${key}.`);
+      if (value.length > 2048) throw new Error('Some keychains refuse a value of over 2 KB.');
+      keychain.set(key, value);
+    },
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });

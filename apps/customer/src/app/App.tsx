@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../services/data/cache.ts';
 import { useSession } from '../services/session/session.ts';
 import { startServices } from '../services/start/start.ts';
-import { ToastHost } from '../ui/index.ts';
+import { LayerHost, ToastHost } from '../ui/index.ts';
 import { CrashBoundary } from './CrashBoundary.tsx';
 import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation.tsx';
@@ -24,10 +24,12 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <CrashBoundary>
-            <Navigation />
-          </CrashBoundary>
-          <ToastHost />
+          <LayerHost>
+            <CrashBoundary>
+              <Navigation />
+            </CrashBoundary>
+            <ToastHost />
+          </LayerHost>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>

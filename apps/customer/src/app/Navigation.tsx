@@ -9,6 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { STACK_OPTIONS } from '../components/stack-options.ts';
 import { awaitedCode } from '../features/auth/visitor.ts';
 import { useEnding } from '../services/data/endings.ts';
 import { takeDestination } from '../services/session/after-sign-in.ts';
@@ -83,10 +84,7 @@ export function Navigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
       onReady={begin}
     >
-      <Stack.Navigator
-        screenLayout={guardScreen}
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-      >
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
         {/* The key drops every open screen, public ones too, when the user changes. */}
         <Stack.Group navigationKey={userId ?? 'visitor'}>
           {screensFor(signedIn ? 'signedIn' : 'signedOut')}

@@ -2,9 +2,11 @@ import { api, encodeLine, metresBetween } from '@hantar/core';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import GoogleMap from 'react-native-maps';
+import { Platform, useColorScheme } from 'react-native';
+import GoogleMap, { Marker } from 'react-native-maps';
 import { createStore } from 'zustand/vanilla';
 import { queryClient, setCached } from '../services/data/cache.ts';
+import { googleEngine } from '../services/map/google/engine.tsx';
 import { lightColors } from '../theme/index.ts';
 import { PinMap } from './PinMap.tsx';
 import { TripMap } from './TripMap.tsx';
@@ -27,8 +29,23 @@ function setGoogleKey(present) {
   Constants.expoConfig.extra = { googleMaps: { ios: present, android: present } };
 }
 
+const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
+const tellMap = (...event) => fireEvent(screen.getByTestId('google-map'), ...event);
+const nativeMap = () => screen.UNSAFE_getByType(GoogleMap).instance;
+const at = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+/** Moves the map by hand, through these points and zooms. */
+async function gesture(...frames) {
+  const regions = frames.map(([point, zoom]) => ({ ...at(point), longitudeDelta: 2 ** -zoom }));
+  tellMap('regionChangeStart', regions[0], { isGesture: true });
+  regions.forEach((region) => tellMap('regionChange', region));
+  const [point, zoom] = frames.at(-1);
+  nativeMap().camera = { center: at(point), zoom };
+  await act(async () => tellMap('regionChangeComplete', regions.at(-1)));
+}
+
 function show(map) {
-  render(<QueryClientProvider client={queryClient}>{map}</QueryClientProvider>);
+  render(map, { wrapper });
   const layout = { width: 390, height: 600 };
   fireEvent(screen.getByTestId(/^(route|pin)-map$/), 'layout', { nativeEvent: { layout } });
 }
@@ -125,6 +142,7 @@ describe('with a Google key', () => {
   test('the camera follows until the customer pans, and again after Recentre', () => {
     const setCamera = jest.spyOn(GoogleMap.prototype, 'setCamera');
     const report = showTracking();
+    tellMap('mapReady');
     const wholeRoute = setCamera.mock.lastCall[0];
     report(MIDWAY);
     expect(setCamera.mock.lastCall[0].zoom).toBeGreaterThan(wholeRoute.zoom);
@@ -138,11 +156,62 @@ describe('with a Google key', () => {
     expect(metresTo(setCamera.mock.lastCall[0].center, TOA_PAYOH)).toBeLessThan(10);
   });
 
-  test('a tap puts the pin there', () => {
+  test('a move that comes before the map is ready is made once it is', () => {
+    show(<PinMap />);
+    screen.rerender(<PinMap point={NEX} />);
+    tellMap('mapReady');
+    expect(metresTo(nativeMap().camera.center, NEX)).toBeLessThan(1);
+  });
+
+  test.each([
+    ['the ground', 'press'],
+    ['a point of interest', 'poiClick'],
+  ])('a tap on %s puts the pin there', (_what, event) => {
     const onChange = jest.fn();
     show(<PinMap onChange={onChange} />);
-    const coordinate = { latitude: NEX.lat, longitude: NEX.lng };
-    fireEvent.press(screen.getByTestId('google-map'), { nativeEvent: { coordinate } });
+    tellMap(event, { nativeEvent: { coordinate: at(NEX) } });
     expect(onChange.mock.calls).toEqual([[{ lat: NEX.lat, lng: NEX.lng }]]);
+  });
+
+  test('a drag moves the pin, and the pinch that follows does not', async () => {
+    const onChange = jest.fn();
+    show(<PinMap point={NEX} onChange={onChange} />);
+    tellMap('mapReady');
+    expect(screen.getByTestId('google-map')).toHaveProp('scrollDuringRotateOrZoomEnabled', false);
+    const underFingers = Platform.OS === 'ios' ? ORCHARD : TOA_PAYOH;
+    await gesture([NEX, 14], [TOA_PAYOH, 14], [underFingers, 16]);
+
+    expect(metresBetween(onChange.mock.lastCall[0], TOA_PAYOH)).toBeLessThan(1);
+    expect(metresTo(nativeMap().camera.center, TOA_PAYOH)).toBeLessThan(1);
+    expect(nativeMap().camera.zoom).toBe(16);
+  });
+
+  test('the map turns dark with the phone, and stays where it was put', async () => {
+    show(<TripMap interactive stops={STOPS} />);
+    tellMap('mapReady');
+    await gesture([ORCHARD, 13], [NEX, 13]);
+    useColorScheme.mockReturnValue('dark');
+    screen.rerender(<TripMap interactive stops={STOPS} />);
+    tellMap('mapReady');
+
+    expect(nativeMap().scheme).toBe('dark');
+    expect(metresTo(nativeMap().camera.center, NEX)).toBeLessThan(1);
+    useColorScheme.mockReturnValue('light');
+  });
+
+  test('only a marker that is animated keeps being drawn', () => {
+    jest.useFakeTimers();
+    const redraw = jest.spyOn(Marker.prototype, 'redraw');
+    function isDrawnAgain() {
+      redraw.mockClear();
+      act(() => jest.advanceTimersByTime(1000));
+      if (Platform.OS === 'android') return redraw.mock.calls.length > 0;
+      return screen.UNSAFE_getByType(Marker).props.tracksViewChanges;
+    }
+    render(<googleEngine.Marker at={NEX} animated />);
+    expect(isDrawnAgain()).toBe(true);
+    screen.rerender(<googleEngine.Marker at={NEX} />);
+    expect(isDrawnAgain()).toBe(false);
+    jest.useRealTimers();
   });
 });

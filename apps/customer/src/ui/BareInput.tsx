@@ -10,6 +10,7 @@ import {
   useEnlarged,
   useTheme,
 } from '../theme/index.ts';
+import { useEcho } from './use-echo.ts';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -21,11 +22,13 @@ export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
   const { colors } = useTheme();
   const limit = growthLimitOf('input');
   const look = useEnlarged([styles.input, style], limit);
+  const entry = useEcho(rest);
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       maxFontSizeMultiplier={limit}
       {...rest}
+      {...entry}
       style={look}
     />
   );

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Animated, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, OnDarkContext, space } from '../theme/index.ts';
-import { ToastHost } from './ToastHost.tsx';
+import { makeStyles, space } from '../theme/index.ts';
+import { AboveKeyboard } from './AboveKeyboard';
+import { Cover } from './Cover.tsx';
 import { useAnimatedNumber } from './use-animated-number.ts';
 
 interface OverlayProps {
@@ -13,25 +14,17 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal layer under a Sheet or a Dialog. It is open for as long as it is mounted. */
+/** The scrim under a Sheet or a Dialog. */
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const shade = useAnimatedNumber(1, 0);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
+    <Cover label={label} onBack={onClose}>
+      <AboveKeyboard
         style={[styles.layer, { justifyContent: position, paddingTop: top + space.xxl }]}
       >
-        <OnDarkContext value={false}>{children}</OnDarkContext>
+        {children}
         {/* The scrim follows the content, so that focus starts in the content. */}
         <Animated.View
           aria-hidden
@@ -39,9 +32,8 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         >
           <Pressable tabIndex={-1} onPress={onClose} style={styles.layer} />
         </Animated.View>
-        <ToastHost />
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Cover>
   );
 }
 

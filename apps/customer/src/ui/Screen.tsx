@@ -7,15 +7,10 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, sizes, space, useHasTwoPanes, useTheme, type Space } from '../theme/index.ts';
+import { AboveKeyboard } from './AboveKeyboard';
 import { column } from './column.ts';
 
 /** For a page that directs its own scrolling, as it must while something on it is dragged. */
@@ -78,8 +73,7 @@ export function Screen({
   }, [topKey]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       testID={testID}
       style={[
         styles.page,
@@ -124,7 +118,7 @@ export function Screen({
         )}
         {footer}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

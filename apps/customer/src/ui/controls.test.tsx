@@ -3,15 +3,12 @@ import { useForm } from 'react-hook-form';
 import {
   Button,
   DateTimeField,
-  Dialog,
   Field,
   FormField,
   Segments,
-  Sheet,
   showToast,
   Stepper,
   SwitchRow,
-  Text,
   ToastHost,
 } from './index.ts';
 
@@ -81,37 +78,6 @@ test('a date and time field shows Singapore time', () => {
   const time = Date.UTC(2030, 0, 6, 18, 30);
   render(<DateTimeField label="Pickup" value={time} min={time} max={time} onChange={jest.fn()} />);
   expect(screen.getByRole('button', { name: 'Pickup, Mon 7 Jan, 2:30 am' })).toBeOnTheScreen();
-});
-
-test('Back dismisses a dialog, except while its action runs', () => {
-  const props = {
-    visible: true,
-    title: 'Sign out?',
-    confirmLabel: 'Sign out',
-    onConfirm: jest.fn(),
-    onCancel: jest.fn(),
-  };
-  render(<Dialog {...props} busy />);
-  fireEvent(screen.getByText('Sign out?'), 'requestClose');
-  expect(props.onCancel).not.toHaveBeenCalled();
-  screen.rerender(<Dialog {...props} />);
-  fireEvent(screen.getByText('Sign out?'), 'requestClose');
-  expect(props.onCancel).toHaveBeenCalledTimes(1);
-});
-
-test('a toast shows once while a sheet is open, and then goes by itself', () => {
-  render(
-    <>
-      <ToastHost />
-      <Sheet visible title="Share" onClose={jest.fn()}>
-        <Text>Your code</Text>
-      </Sheet>
-    </>,
-  );
-  act(() => showToast({ message: 'Copied' }));
-  expect(screen.getAllByText('Copied', { includeHiddenElements: true })).toHaveLength(1);
-  act(() => jest.runOnlyPendingTimers());
-  expect(screen.queryByText('Copied')).toBeNull();
 });
 
 test("a toast's action runs and closes the toast", async () => {

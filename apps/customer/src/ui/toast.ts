@@ -30,7 +30,7 @@ export function addToastHost(id: string): () => void {
     useToastStore.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
 }
 
-/** Whether a sheet or a dialog is over the screen. Each brings a host, on top of the app's own. */
+/** Whether a sheet, a dialog or a picker is over the screen. Each brings a host, on top of the app's own. */
 export function useIsOverlayOpen(): boolean {
   return useToastStore(({ hosts }) => hosts.length > 1);
 }

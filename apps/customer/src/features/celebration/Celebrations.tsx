@@ -57,6 +57,11 @@ function Claimed({ celebration, onDone }: ClaimedProps): ReactElement | null {
     if (isLost) onDone();
   }, [isLost, onDone]);
 
-  if (!claim.data?.granted || !me) return null;
+  // The moment may pass while the claim is on its way.
+  const isGoodMoment = useIsGoodMoment();
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && isGoodMoment && claim.data?.granted && me) setOpen(true);
+
+  if (!isOpen || !me) return null;
   return <CelebrationSheet celebration={celebration} me={me} onClose={onDone} />;
 }

@@ -5,6 +5,7 @@ import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import type { ChangeSteps, ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
+import { STACK_OPTIONS } from '../../components/stack-options.ts';
 import { useMeta } from '../../services/data/meta.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { serverNow } from '../../services/server/clock.ts';
@@ -96,13 +97,7 @@ function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
   return (
     <DraftContext value={store}>
       <AmendingContext value={amending}>
-        <Steps.Navigator
-          screenOptions={{
-            headerShown: false,
-            animation: 'slide_from_right',
-            title: 'Change order',
-          }}
-        >
+        <Steps.Navigator screenOptions={{ ...STACK_OPTIONS, title: 'Change order' }}>
           <Steps.Screen name="Stops">
             {(step) => <StopsStep {...step} {...amending} onDiscard={discardWithUndo} />}
           </Steps.Screen>

@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { OrderCard } from '../../components/OrderCard.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
+import { useShowTab } from '../../components/use-show-tab.ts';
 import { Card, IconBadge, ListRow, BlockHeading } from '../../ui/index.ts';
 import { OrderNote } from '../orders/OrderNote.tsx';
 import { useOrders } from '../orders/use-orders.ts';
@@ -20,6 +21,7 @@ function byUrgency(a: Order, b: Order): number {
 /** The orders under way and those to come or, with none of either, the last one. */
 export function HomeOrders(): ReactElement {
   const navigation = useNavigation();
+  const showTab = useShowTab();
   const active = useOrders('active');
   const scheduled = useOrders('scheduled');
   const last = useOrders('past').data?.[0];
@@ -40,7 +42,7 @@ export function HomeOrders(): ReactElement {
         title={showsLast ? 'Your last order' : 'Active orders'}
         action={{
           label: 'See all',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }),
+          onPress: () => showTab('Orders'),
         }}
       />
       <QueryState query={{ ...active, data: active.data && shown }} empty={<NoOrders />}>

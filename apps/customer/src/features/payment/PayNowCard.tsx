@@ -2,6 +2,7 @@ import { api, formatCountdown, formatMoney, type Order, type PayNowQr } from '@h
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { call } from '../../services/server/api.ts';
 import { messageOf } from '../../services/server/failures.ts';
 import { payWithTestBank } from '../../services/payments/index.ts';
@@ -19,6 +20,15 @@ import {
 } from '../../ui/index.ts';
 
 const onError = (error: Error): void => showToast({ message: messageOf(error) });
+
+const AFTER_SAVING = {
+  photos: { message: 'Saved to your photos. Open it from your bank app.' },
+  downloads: { message: 'Downloaded. Open it from your bank app.' },
+  refused: {
+    message: 'Allow Hantar to add photos, or take a screenshot of the QR.',
+    action: { label: 'Settings', onPress: () => void Linking.openSettings() },
+  },
+};
 
 interface PayNowCardProps {
   qr: PayNowQr;
@@ -67,8 +77,9 @@ export function SaveQrButton({ order }: { order: Order }): ReactElement {
   const save = useMutation({
     async mutationFn() {
       const { pngBase64 } = await call(api.payments.qrImage, { params: { id: order.id } });
-      await savePicture(`paynow-${order.reference}.png`, pngBase64);
+      return savePicture(`paynow-${order.reference}.png`, pngBase64);
     },
+    onSuccess: (savedTo) => showToast(AFTER_SAVING[savedTo]),
     onError,
   });
   return (

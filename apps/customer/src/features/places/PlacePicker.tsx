@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
 import { useMapPack } from '../../services/map/index.ts';
+import { Cover } from '../../ui/index.ts';
 import { isUnfinished, settled, type PickedPlace } from './picked-place.ts';
 import { PinStep } from './picker/PinStep.tsx';
 import type { PinStart } from './picker/pinned.ts';
@@ -60,7 +60,7 @@ function Steps({
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={goBack}>
+    <Cover label={title} onBack={goBack}>
       {!step ? (
         <SearchStep
           title={title}
@@ -76,6 +76,6 @@ function Steps({
       ) : (
         <WordingStep key={later.length} start={step.wording} onChoose={choose} onBack={goBack} />
       )}
-    </Modal>
+    </Cover>
   );
 }

@@ -1,7 +1,7 @@
 import { countOf } from '@hantar/core';
-import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
+import { useShowTab } from '../../components/use-show-tab.ts';
 import { useMe } from '../../services/data/account.ts';
 import { Card, IconBadge, ListRow, Pill } from '../../ui/index.ts';
 import { nextTierLine } from './tier-words.ts';
@@ -10,12 +10,12 @@ const TIER_TONES = { Bronze: 'orange', Silver: 'neutral', Gold: 'amber' } as con
 
 /** The balance and tier, which opens Rewards. */
 export function PointsCard(): ReactElement | null {
-  const navigation = useNavigation();
+  const showTab = useShowTab();
   const me = useMe().data;
   if (!me) return null;
   const tone = TIER_TONES[me.tier];
   return (
-    <Card testID="points-card" onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}>
+    <Card testID="points-card" onPress={() => showTab('Rewards')}>
       <ListRow
         leading={<IconBadge icon={Award} tone={tone} />}
         title={countOf(me.pointsBalance, 'point')}

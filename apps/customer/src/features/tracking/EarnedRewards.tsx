@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { useShowTab } from '../../components/use-show-tab.ts';
 import { Banner, Button, Card, IconBadge, ListRow } from '../../ui/index.ts';
 import { useUnscratchedCards } from '../rewards/scratch/use-unscratched-cards.ts';
 
 /** What a completed order earned, with its scratch card for as long as that is unscratched. */
 export function EarnedRewards({ order }: { order: Order }): ReactElement | null {
   const navigation = useNavigation();
+  const showTab = useShowTab();
   const card = useUnscratchedCards().find(({ orderId }) => orderId === order.id);
   const points = order.pointsEarned > 0 && countOf(order.pointsEarned, 'point');
 
@@ -35,7 +37,7 @@ export function EarnedRewards({ order }: { order: Order }): ReactElement | null 
       message={`You earned ${points}.`}
       action={{
         label: 'See rewards',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Rewards' }),
+        onPress: () => showTab('Rewards'),
       }}
     />
   );

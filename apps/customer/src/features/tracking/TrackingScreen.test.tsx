@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { queryClient, setCached } from '../../services/data/cache.ts';
 import { noteDriverLocation, useDriverLocations } from '../../services/data/driver-locations.ts';
 import { storeOrder } from '../../services/data/orders.ts';
-import { hideToast, ToastHost } from '../../ui/index.ts';
+import { hideToast, LayerHost, ToastHost } from '../../ui/index.ts';
 import { TrackingScreen } from './TrackingScreen.tsx';
 
 const Stack = createNativeStackNavigator();
@@ -71,6 +71,7 @@ async function show(order) {
       </NavigationContainer>
       <ToastHost />
     </QueryClientProvider>,
+    { wrapper: LayerHost },
   );
   return screen.findByTestId('next-stop-eta');
 }

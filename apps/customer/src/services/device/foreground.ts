@@ -1,12 +1,16 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribe(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
+/** False while the app, or its tab in a browser, is out of sight. */
+export function isForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export function onForegroundChange(listener: (isForeground: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', () => listener(isForeground()));
   return () => subscription.remove();
 }
 
-/** False while the app, or its tab in a browser, is out of sight. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(onForegroundChange, isForeground);
 }

@@ -1,7 +1,7 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Platform } from 'react-native';
 import type { MapEngine } from './engine.ts';
-import { googleEngine } from './google-engine.tsx';
+import { googleEngine } from './google/engine.tsx';
 import { sketchEngine } from './sketch/engine.tsx';
 
 /** Google's map crashes the app when it mounts without a key, so the choice comes first. */

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { probeServer } from '../server/api.ts';
 import { isOnline, onOnlineChange, watchConnection } from '../server/connection.ts';
 import { startCrashReports } from '../crash/index.ts';
@@ -6,6 +6,7 @@ import { followEndings } from '../data/endings.ts';
 import { holdFirstReads, releaseReads } from '../data/first-reads.ts';
 import { applyLiveUpdates } from '../data/live-updates.ts';
 import { keepCachePerUser } from '../data/offline-cache.ts';
+import { onForegroundChange } from '../device/foreground.ts';
 import { keepPageOffline } from '../device/offline-page';
 import { ANSWER_MS } from '../server/socket-link.ts';
 import { followOtherTabs } from './other-tabs';
@@ -19,6 +20,7 @@ export function startServices(): () => void {
     setOnline(isOnline());
     return onOnlineChange(setOnline);
   });
+  focusManager.setEventListener(onForegroundChange);
   const stops = [
     startCrashReports(),
     watchConnection(probeServer),
