@@ -234,6 +234,19 @@ describe('a list without gaps', () => {
     expect(codesOf(rows[1])).toContain('unclear_row');
   });
 
+  it('gives no bulleted name to the address above it unasked', async () => {
+    const rows = await rowsOf(
+      `• ${first} 91110001`,
+      '• Ben Ong',
+      `${second} 91110002`,
+      '• Ann Lee',
+      `${third} 91110003`,
+      '• Mary Tan',
+    );
+    const ready = rows.filter(({ problems }) => problems.length === 0);
+    expect(pairsOf(ready)).not.toContainEqual(['Ben Ong', '238839']);
+  });
+
   it('asks when it can be divided in two ways, and takes the answer', async () => {
     const text = [first, 'Ann 91110001', second, 'Ben 91110002', third].join('\n');
     const asked = await paste(text);

@@ -10,7 +10,7 @@ import { messageStart } from './chat.ts';
 const NUMBERING =
   /^(?!\s*\(65\))\s*\*?(?:[([#]?\d{1,3}(?:[)\]]|[.:](?!\d\d\b|\d\d[ap]m)|\ufe0f?\u20e3)|#\d{1,2}(?= \p{L}|$)|(?:stop|drop|order|delivery) ?#?\d{1,2}(?: ?[.:)-]|\*?$))\*?\s*/iu;
 const BARE_NUMBER = /^\d{1,3}(?=[\t ,;|]|$)/;
-const BULLET = /^\s*(?:[-*>] |[•·▪◦] ?)/;
+export const BULLET = /^\s*(?:[-*>] |[•·▪◦] ?)/;
 const SIGN_OFF = /^(thanks|thank you|(best |kind |warm )?regards|cheers|best)\W*$/i;
 const RECIPIENT_LABEL = /\b(recipient|receiver)('s)?( name)?\*? ?:/i;
 

@@ -2,7 +2,7 @@ import { isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
 import { wordsIn } from '../words/plain.ts';
 import { INSTRUCTIONS, NAME_WORDS } from '../words/vocabulary.ts';
 import type { Candidate } from './candidates.ts';
-import type { Line } from './lines.ts';
+import { BULLET, type Line } from './lines.ts';
 
 /** The share of a list's entries that makes a habit. */
 const USUAL = 0.55;
@@ -84,10 +84,23 @@ export function oddEntries(entries: Candidate[], lines: Line[]): Candidate[] {
       standsAlone(entry, own.slice(0, 1)),
   );
   const places = having(({ name }) => name?.isPlace === true);
+  // A bullet before a name most likely opens the next entry.
+  const bulleted = having(
+    ({ name, isFramed }, own) =>
+      !isFramed &&
+      own.slice(1).some(({ source, pieces }) => name && pieces[0] === name && BULLET.test(source)),
+  );
   // An address on both sides of a contact may be two addresses.
   const parted = having(
     ({ parts, isFramed }) => !isFramed && parts.filter(({ part }) => part === 'address').length > 1,
   );
   const strays = parted.length <= entries.length / 2 ? parted : [];
-  return [...rare.flat(), ...titled, ...places, ...strays, ...outOfHabit(entries, lines)];
+  return [
+    ...rare.flat(),
+    ...titled,
+    ...places,
+    ...bulleted,
+    ...strays,
+    ...outOfHabit(entries, lines),
+  ];
 }
