@@ -34,6 +34,9 @@ test('a leap-day birthday is confirmed in words, and arrives at midnight while R
   await expectAccessible(page);
   await celebration.getByRole('button', { name: 'Later' }).click();
   await expect(page.getByText('200 points added today')).toBeVisible();
+  await demo.jumpTo(startOfDate('2027-03-01').getTime() - 3 * SECOND);
+  await page.reload();
+  await expect(page.getByText(/^200 points on 29 Feb/)).toBeVisible();
   await page.getByRole('button', { name: /^Birthday bonus/ }).click();
   await expect(page.getByText('2027 bonus')).toBeVisible();
   await expect(page.getByText('arrives on 29 February 2028')).toBeVisible();

@@ -38,11 +38,17 @@ test('a referral goes from link to payout, live in both browsers', async ({
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/^Hi Daniel, your S\$3/);
 
-  await deliver(demo, new TestCustomer(demo.url, await demo.call(api.auth.signIn, { body })));
+  const order = await deliver(
+    demo,
+    new TestCustomer(demo.url, await demo.call(api.auth.signIn, { body })),
+  );
   await expect(friendPage.getByRole('dialog')).toContainText('You now have 320 points');
   await expect(page.getByRole('dialog')).toContainText('Daniel sent a first parcel!');
   await page.getByRole('button', { name: 'Later' }).click();
   await expect(page.getByTestId('friend')).toContainText('+S$3');
+
+  await friendPage.goto(`/track/${order.id}`);
+  await expect(friendPage.getByText('Invite a friend: S$3 each')).toBeVisible();
 });
 
 test('a customer takes the code from a link, and is told why a second or their own earns nothing', async ({

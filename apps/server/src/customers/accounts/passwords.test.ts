@@ -126,7 +126,10 @@ describe('a reset', () => {
     }
     const replies = await repliesFor('member@example.com');
     expect(await repliesFor('stranger@example.com')).toEqual(replies);
-    expect(replies.at(-1)).toMatchObject({ code: 'rate_limited' });
+    expect(replies.at(-1)).toMatchObject({
+      code: 'rate_limited',
+      message: expect.stringMatching(/^No email was sent.* again in 1 h/),
+    });
     const mails = await mailsTo('stranger@example.com');
     expect(mails).toHaveLength(3);
     expect(mails[0]?.text).toMatch(/no account uses it/);
