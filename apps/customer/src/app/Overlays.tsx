@@ -4,7 +4,7 @@ import { useEndPaidDraft } from '../features/booking/use-end-paid-draft.ts';
 import { discardEndedEdits } from '../features/change/store.ts';
 import { useChatFlow } from '../features/chat/use-chat-flow.ts';
 import { Celebrations } from '../features/celebration/Celebrations.tsx';
-import { notificationService } from '../services/push/push.ts';
+import { Alerts } from '../features/notifications/Alerts.tsx';
 
 /**
  * What floats above every screen, or runs beside them, while someone is signed in. It is mounted
@@ -14,11 +14,11 @@ export function Overlays(): ReactElement {
   useEndPaidDraft();
   useEffect(() => discardEndedEdits(), []);
   useChatFlow();
-  useEffect(() => void notificationService.register(), []);
   return (
     <>
       <ExistingAccountNotice />
       <Celebrations />
+      <Alerts />
     </>
   );
 }

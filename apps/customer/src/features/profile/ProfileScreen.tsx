@@ -35,6 +35,7 @@ import {
 } from '../../ui/index.ts';
 import { ChangePhoneForm } from '../auth/ChangePhoneForm.tsx';
 import { ChatRow } from '../chat/ChatRow.tsx';
+import { AlertsRow } from '../notifications/AlertsOffer.tsx';
 import { NameForm } from './NameForm.tsx';
 import { RewardMailSwitch } from './RewardMailSwitch.tsx';
 
@@ -64,6 +65,7 @@ export function ProfileScreen(): ReactElement {
             onPress={() => navigate('PaymentMethods')}
           />
         )}
+        <AlertsRow />
         <LinkRow icon={Gift} title="Invite friends" onPress={() => navigate('Invite')} />
         <ChatRow title="Support chat" threadId={SUPPORT_THREAD} />
       </MenuGroup>

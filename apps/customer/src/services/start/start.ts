@@ -8,6 +8,7 @@ import { applyLiveUpdates } from '../data/live-updates.ts';
 import { keepCachePerUser } from '../data/offline-cache.ts';
 import { onForegroundChange } from '../device/foreground.ts';
 import { keepPageOffline } from '../device/offline-page';
+import { notificationService } from '../push/push.ts';
 import { ANSWER_MS } from '../server/socket-link.ts';
 import { followOtherTabs } from './other-tabs';
 import { retryRevocations, revoke } from '../server/revocations.ts';
@@ -34,6 +35,7 @@ export function startServices(): () => void {
     }),
     followOtherTabs(),
     followEndings(),
+    notificationService.start(),
   ];
   keepPageOffline();
   void restoreSession(revoke);
