@@ -1,10 +1,11 @@
 import { MINUTE } from '@hantar/core';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { arrive } from './tour/arrive.ts';
 import { layoutFaults, LOOKS, saveWholeScreen, wear } from './tour/layout.ts';
 import { routeNames } from './tour/routes.ts';
 import { LONG_DETAILS, tellStory } from './tour/story.ts';
-import { arrive, customersTour, visitorsTour, type Visit } from './tour/visits.ts';
+import { customersTour, visitorsTour, type Visit } from './tour/visits.ts';
 
 const { TOUR_PICTURES } = process.env;
 /** The colour of text in the light scheme. */

@@ -1,4 +1,3 @@
-import { expect, type Page } from '@playwright/test';
 import type { Story } from './story.ts';
 
 export interface Visit {
@@ -106,22 +105,4 @@ export function customersTour({
     { name: 'NewAddress', path: '/profile/addresses/new', shows: 'Favourites' },
     { name: 'PaymentMethods', path: '/profile/cards', shows: 'Visa ending 4242' },
   ];
-}
-
-export async function arrive(
-  page: Page,
-  { path, fill = {}, press = [], shows }: Visit,
-): Promise<void> {
-  if (path) await page.goto(path);
-  for (const [name, text] of Object.entries(fill))
-    await page.getByRole('textbox', { name }).fill(text);
-  for (const name of press) {
-    await page
-      .getByRole('button', { name })
-      .or(page.getByRole('tab', { name }))
-      .or(page.getByRole('radio', { name }))
-      .last()
-      .click();
-  }
-  await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
 }
