@@ -76,8 +76,8 @@ test('stops that are added in two tabs are all kept, with their windows', async 
   for (const tab of [page, other]) {
     await expect(tab.getByTestId('stop-row')).toContainText([
       /Sengkang/,
-      /Jewel.*2 pm – 4 pm/,
-      /Nex.*2 pm – 4 pm/,
+      /Jewel.*2\spm\s–\s4\spm/,
+      /Nex.*2\spm\s–\s4\spm/,
     ]);
   }
 });

@@ -1,4 +1,5 @@
 import { placeOf } from '../../places/saved-address.ts';
+import released from '@hantar/testing/releases/0.2.0/device.json';
 import { quoteRequestOf, stopsProblem } from './checks.ts';
 import {
   addDrops,
@@ -33,6 +34,17 @@ test('a draft that was stored with one weight and size opens with them as its pa
   const opened = draftSchema.parse({ ...stored, parcel });
   expect(opened).toMatchObject({ ...stored, parcels: [{ ...parcel, count: 1 }] });
   expect(quoteRequestOf(opened, 0)).toBeNull();
+});
+
+test('the draft that 0.2.0 left on a device opens whole, ready to quote', () => {
+  const [, text = ''] =
+    Object.entries(released).find(([key]) => key.endsWith('/booking-draft')) ?? [];
+  const { parcel, ...rest } = JSON.parse(text);
+  const opened = draftSchema.parse(JSON.parse(text));
+  expect(opened).toMatchObject({ ...rest, parcels: [parcel] });
+  expect(quoteRequestOf(opened, 0)?.parcels).toMatchObject([
+    { weightKg: 12, sizeCm: [60, 40, 30] },
+  ]);
 });
 
 test('a return stays last as drop-offs are added and moved, and follows the pickup', () => {

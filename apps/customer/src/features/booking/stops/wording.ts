@@ -1,5 +1,5 @@
 import { formatTimeWindow } from '@hantar/core';
-import { joinParts } from '../../../components/captions.ts';
+import { joinParts, unbroken } from '../../../components/captions.ts';
 import type { DraftStop } from '../draft/draft.ts';
 
 export const RETURN_TITLE = 'Back to the pickup';
@@ -10,5 +10,9 @@ export function deliveryCaption({
   reference,
   item,
 }: Pick<DraftStop, 'window' | 'reference' | 'item'>): string {
-  return joinParts((window?.from ?? window?.to) && formatTimeWindow(window), reference, item);
+  return joinParts(
+    (window?.from ?? window?.to) && unbroken(formatTimeWindow(window)),
+    reference,
+    item,
+  );
 }
