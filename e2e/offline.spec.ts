@@ -5,15 +5,11 @@ import type { Page } from '@playwright/test';
 import { signInByEmail, signOut } from './support/accounts.ts';
 import { bodiesIn, composer, messages, write } from './support/chat.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { pageKept } from './support/offline.ts';
 
 const banner = (page: Page) => page.getByTestId('offline-banner');
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-/** Waits until the browser can load the page without the server. */
-async function pageKept(page: Page) {
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
-}
 
 test('Acceptance 12: offline, Orders shows its saved list under a banner, and Book is disabled', async ({
   demo,

@@ -1,10 +1,11 @@
 // The app as an operator runs it: in production mode, with the stand-ins as outside parties.
-import { api, formatTotal, LEGAL_PAGES } from '@hantar/core';
+import { api, formatTotal, LEGAL_PAGES, sandboxApi } from '@hantar/core';
 import { payerApi, TEST_CARDS } from '@hantar/core/test-payer';
 import { signUpAt, startTestProduction, submitCard, trip } from '@hantar/testing';
 import { WEB_ROOT } from '../scripts/lib/web-build.ts';
 import { giveContact, searchFor } from './support/booking.ts';
 import { test as demoTest, expect, expectTracking } from './support/index.ts';
+import { screensLoaded } from './support/offline.ts';
 import { signedInState } from './support/session.ts';
 
 const test = demoTest.extend({
@@ -17,15 +18,21 @@ const test = demoTest.extend({
 });
 
 const TEST_SHEET_TRACES = [TEST_CARDS.succeeds, payerApi.confirm.path, 'Security code'];
+const CONTROLS_TRACES = ['Demo controls', sandboxApi.clock.path];
+const OUTBOX_TRACE = 'Demo outbox';
+const DEMO_TRACES = [...TEST_SHEET_TRACES, ...CONTROLS_TRACES, OUTBOX_TRACE];
 
-/** Gives a way to ask which traces of the test sheet are in the scripts that the page has loaded. */
+/** Gives a way to ask which traces of the demo are in the scripts that the page has loaded. */
 function watchScripts(page) {
   const urls = new Set<string>();
-  page.on('request', (request) => request.resourceType() === 'script' && urls.add(request.url()));
+  // The context also sees what the service worker fetches.
+  page
+    .context()
+    .on('request', (request) => request.url().endsWith('.js') && urls.add(request.url()));
   return async () => {
     const scripts = await Promise.all([...urls].map(async (url) => (await fetch(url)).text()));
     expect(scripts).not.toEqual([]);
-    return TEST_SHEET_TRACES.filter((trace) => scripts.some((script) => script.includes(trace)));
+    return DEMO_TRACES.filter((trace) => scripts.some((script) => script.includes(trace)));
   };
 }
 
@@ -43,7 +50,7 @@ async function openPayment(page, customer) {
 
 const button = (page, name) => page.getByRole('button', { name });
 
-test('a card is taken and saved on the processor’s page, with none of the test sheet loaded', async ({
+test('a card is taken and saved on the processor’s page, with none of the demo’s code loaded', async ({
   page,
   baseURL,
 }) => {
@@ -86,6 +93,8 @@ test('a card is taken and saved on the processor’s page, with none of the test
   }
 
   expect(sentToUs.join()).not.toContain(TEST_CARDS.succeeds);
+  await page.goto('/profile/email');
+  await screensLoaded(page.context());
   expect(await tracesLoaded()).toEqual([]);
 });
 
@@ -116,14 +125,23 @@ test('a change to a paid order outlasts leaving for the processor’s page', asy
   expect(await customer.order(id)).toMatchObject({ revision: 2, payments: [{}, {}] });
 });
 
-demoTest('the demo loads its test sheet when Pay is pressed', async ({ customer }) => {
-  const { page } = customer;
-  const tracesLoaded = watchScripts(page);
-  await openPayment(page, customer);
-  await page.getByTestId('pay').click();
-  await expect(page.getByLabel('Security code')).toBeVisible();
-  expect(await tracesLoaded()).toEqual(TEST_SHEET_TRACES);
-});
+demoTest(
+  'the demo loads its test sheet, controls and outbox as each is shown',
+  async ({ customer }) => {
+    const { page } = customer;
+    const tracesLoaded = watchScripts(page);
+    await openPayment(page, customer);
+    await page.getByTestId('pay').click();
+    await expect(page.getByLabel('Security code')).toBeVisible();
+    expect(await tracesLoaded()).toEqual(expect.arrayContaining(TEST_SHEET_TRACES));
+
+    await page.goto(`/track/${(await customer.bookPaid()).id}`);
+    await expect(page.getByTestId('demo-controls')).toBeVisible();
+    await page.goto('/profile/email');
+    await expect(page.getByText(OUTBOX_TRACE)).toBeVisible();
+    expect(await tracesLoaded()).toEqual(DEMO_TRACES);
+  },
+);
 
 test.describe('with only PayNow and mail', () => {
   test.use({ settings: { PROCESSOR_URL: '', SMS_WEBHOOK_URL: '' } });

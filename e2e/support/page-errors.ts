@@ -1,4 +1,5 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
+import { screensLoaded } from './offline.ts';
 
 /** Chromium logs these itself, whether or not the app handles the failure. */
 const NETWORK_LOG = [
@@ -11,7 +12,7 @@ const API_CALLS = ['fetch', 'xhr'];
 
 /** Whatever kept the service worker from fetching a script, the page is told only this. */
 function isFailedScript(message: ConsoleMessage): boolean {
-  return message.text().endsWith('net::ERR_FAILED') && message.location().url.includes('/_expo/');
+  return message.text().endsWith('net::ERR_FAILED') && message.location().url.includes('/assets/');
 }
 
 /** Collects the console errors, uncaught exceptions and missing assets of one test's pages. */
@@ -23,7 +24,8 @@ export class PageErrors {
     // Playwright has no event for going offline. A failure may be logged after coming back.
     let hasBeenOffline = false;
     const setOffline = context.setOffline.bind(context);
-    context.setOffline = (offline) => {
+    context.setOffline = async (offline) => {
+      if (offline) await screensLoaded(context);
       hasBeenOffline ||= offline;
       return setOffline(offline);
     };

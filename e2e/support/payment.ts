@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { api } from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 import { submitCard, type TestCustomer } from '@hantar/testing';
@@ -18,6 +19,7 @@ export async function payByTestCard(page: Page, name?: string): Promise<void> {
 /** Pays an order without the app, and leaves the customer with a saved card. */
 export async function payAndSaveCard({ call }: TestCustomer, orderId: string): Promise<void> {
   const { sheet } = await call(api.payments.create, { body: { orderId, method: 'card' } });
+  assert(sheet);
   await submitCard(sheet, TEST_CARDS.succeeds, true);
   await call(api.payments.check, { params: { id: orderId } });
 }

@@ -37,9 +37,10 @@ export async function exportWeb(): Promise<void> {
   const record = path.join(WEB_ROOT, FINGERPRINT_FILE);
   if (existsSync(record) && readFileSync(record, 'utf8') === wanted) return;
 
-  console.log('Building the web app (a minute or two the first time, then seconds)…');
-  const args = ['export', '--platform', 'web', '--output-dir', UNFINISHED];
-  if (!(await run('expo', args, { cwd: APP }))) fail('The web app did not build: see above.');
+  console.log('Building the web app…');
+  const args = ['build', '--outDir', UNFINISHED];
+  if (!(await run('vite', args, { cwd: APP, env: { NODE_ENV: 'production' } })))
+    fail('The web app did not build: see above.');
   writeFileSync(path.join(UNFINISHED, FINGERPRINT_FILE), wanted);
   rmSync(WEB_ROOT, { recursive: true, force: true });
   renameSync(UNFINISHED, WEB_ROOT);

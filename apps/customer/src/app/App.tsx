@@ -10,6 +10,7 @@ import { LayerHost, ToastHost } from '../ui/index.ts';
 import { CrashBoundary } from './CrashBoundary.tsx';
 import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation.tsx';
+import { useLoadAhead } from './parts/index.ts';
 
 // The splash stays until the navigator has its first screen.
 void preventAutoHideAsync();
@@ -17,6 +18,7 @@ void preventAutoHideAsync();
 export function App(): ReactElement | null {
   const restored = useSession((session) => session.restored);
   useEffect(() => startServices(), []);
+  useLoadAhead();
   if (!restored) return null;
 
   return (

@@ -9,18 +9,20 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { HomeScreen } from '../features/home/HomeScreen.tsx';
-import { OrdersScreen } from '../features/orders/OrdersScreen.tsx';
-import { ProfileScreen } from '../features/profile/ProfileScreen.tsx';
-import { RewardsScreen } from '../features/rewards/RewardsScreen.tsx';
 import { iconSize, sizes, space, typography, useTheme } from '../theme/index.ts';
 import { haptic } from '../ui/index.ts';
 import { guardScreen } from './CrashBoundary.tsx';
+import { account, orders } from './parts/index.ts';
 import type { TabRoutes } from './routes.ts';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are behind.
 if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const OrdersScreen = orders.component('OrdersScreen');
+const ProfileScreen = account.component('ProfileScreen');
+const RewardsScreen = account.component('RewardsScreen');
 
 const BAR_HEIGHT = 64;
 

@@ -1,42 +1,7 @@
 import type { ComponentType } from 'react';
-import { ConfirmEmailScreen } from '../features/auth/ConfirmEmailScreen.tsx';
-import { EnterCodeScreen } from '../features/auth/EnterCodeScreen.tsx';
-import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen.tsx';
-import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen.tsx';
-import { SignInScreen } from '../features/auth/SignInScreen.tsx';
-import { SignUpScreen } from '../features/auth/SignUpScreen.tsx';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen.tsx';
-import { PasteListScreen } from '../features/booking/PasteListScreen.tsx';
-import { QuoteScreen } from '../features/booking/QuoteScreen.tsx';
-import { StopDetailsScreen } from '../features/booking/StopDetailsScreen.tsx';
-import { StopsScreen } from '../features/booking/StopsScreen.tsx';
-import { VehicleScreen } from '../features/booking/VehicleScreen.tsx';
-import { CalculatorScreen } from '../features/calculator/CalculatorScreen.tsx';
-import { ChangeOrderScreen } from '../features/change/ChangeOrderScreen.tsx';
-import { ChatScreen } from '../features/chat/ChatScreen.tsx';
-import { NotificationsScreen } from '../features/notifications/NotificationsScreen.tsx';
-import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
-import { StatementScreen } from '../features/orders/StatementScreen.tsx';
-import { PaymentDetailScreen } from '../features/payment/PaymentDetailScreen.tsx';
-import { ReceiptScreen } from '../features/payment/receipt/ReceiptScreen.tsx';
-import { PaymentMethodsScreen } from '../features/payment/PaymentMethodsScreen.tsx';
-import { PaymentScreen } from '../features/payment/PaymentScreen.tsx';
-import { AddressesScreen } from '../features/profile/addresses/AddressesScreen.tsx';
-import { EditAddressScreen } from '../features/profile/addresses/EditAddressScreen.tsx';
-import { NewAddressScreen } from '../features/profile/addresses/NewAddressScreen.tsx';
-import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen.tsx';
-import { EmailScreen } from '../features/profile/EmailScreen.tsx';
-import { BirthdayScreen } from '../features/birthday/BirthdayScreen.tsx';
-import { RecipientsScreen } from '../features/recipients/RecipientsScreen.tsx';
 import { InviteLandingScreen } from '../features/invitation/InviteLandingScreen.tsx';
-import { InviteScreen } from '../features/referral/InviteScreen.tsx';
-import { RedeemGoodsScreen } from '../features/rewards/goods/RedeemGoodsScreen.tsx';
-import { ShipmentScreen } from '../features/rewards/goods/ShipmentScreen.tsx';
-import { PointsHistoryScreen } from '../features/rewards/PointsHistoryScreen.tsx';
-import { RedeemedScreen } from '../features/rewards/RedeemedScreen.tsx';
-import { RewardRulesScreen } from '../features/rewards/RewardRulesScreen.tsx';
-import { ScratchCardScreen } from '../features/rewards/scratch/ScratchCardScreen.tsx';
-import { TrackingScreen } from '../features/tracking/TrackingScreen.tsx';
+import { account, booking, orders, signingIn } from './parts/index.ts';
 import type { Routes, ScreenProps } from './routes.ts';
 import { Tabs } from './Tabs.tsx';
 
@@ -70,63 +35,123 @@ export const screens: { [Name in keyof Routes]: Screen<ScreenProps<Name>> } = {
 
   // Auth
   Welcome: signedOut('welcome', 'Welcome', WelcomeScreen),
-  SignIn: signedOut('sign-in', 'Sign in', SignInScreen),
-  SignUp: signedOut('sign-up', 'Create an account', SignUpScreen),
-  EnterCode: signedOut('enter-code', 'Enter your code', EnterCodeScreen),
-  ForgotPassword: anyone('forgot-password', 'Forgot your password?', ForgotPasswordScreen),
-  ResetPassword: anyone('reset-password', 'Reset password', ResetPasswordScreen),
-  ConfirmEmail: anyone('confirm-email', 'Confirm your email', ConfirmEmailScreen),
+  SignIn: signedOut('sign-in', 'Sign in', signingIn.component('SignInScreen')),
+  SignUp: signedOut('sign-up', 'Create an account', signingIn.component('SignUpScreen')),
+  EnterCode: signedOut('enter-code', 'Enter your code', signingIn.component('EnterCodeScreen')),
+  ForgotPassword: anyone(
+    'forgot-password',
+    'Forgot your password?',
+    signingIn.component('ForgotPasswordScreen'),
+  ),
+  ResetPassword: anyone(
+    'reset-password',
+    'Reset password',
+    signingIn.component('ResetPasswordScreen'),
+  ),
+  ConfirmEmail: anyone(
+    'confirm-email',
+    'Confirm your email',
+    signingIn.component('ConfirmEmailScreen'),
+  ),
 
   // Calculator
-  Calculator: anyone('calculator', 'Price calculator', CalculatorScreen),
+  Calculator: anyone('calculator', 'Price calculator', booking.component('CalculatorScreen')),
 
   // Booking
-  Stops: signedIn('book', 'Stops', StopsScreen),
-  StopDetails: signedIn('book/stops/:stopId', 'Stop details', StopDetailsScreen),
-  PasteList: signedIn('book/paste', 'Paste a list', PasteListScreen),
-  Vehicle: signedIn('book/vehicle', 'Vehicle and time', VehicleScreen),
-  Quote: signedIn('book/quote', 'Your quote', QuoteScreen),
+  Stops: signedIn('book', 'Stops', booking.component('StopsScreen')),
+  StopDetails: signedIn(
+    'book/stops/:stopId',
+    'Stop details',
+    booking.component('StopDetailsScreen'),
+  ),
+  PasteList: signedIn('book/paste', 'Paste a list', booking.component('PasteListScreen')),
+  Vehicle: signedIn('book/vehicle', 'Vehicle and time', booking.component('VehicleScreen')),
+  Quote: signedIn('book/quote', 'Your quote', booking.component('QuoteScreen')),
 
   // Change
-  ChangeOrder: signedIn('change/:orderId', 'Change order', ChangeOrderScreen),
+  ChangeOrder: signedIn('change/:orderId', 'Change order', booking.component('ChangeOrderScreen')),
 
   // Payment
-  Payment: signedIn('pay', 'Payment', PaymentScreen),
-  PaymentDetail: signedIn('payments/:paymentId', 'Your payment', PaymentDetailScreen),
-  PaymentMethods: signedIn('profile/cards', 'Payment methods', PaymentMethodsScreen),
+  Payment: signedIn('pay', 'Payment', orders.component('PaymentScreen')),
+  PaymentDetail: signedIn(
+    'payments/:paymentId',
+    'Your payment',
+    orders.component('PaymentDetailScreen'),
+  ),
+  PaymentMethods: signedIn(
+    'profile/cards',
+    'Payment methods',
+    orders.component('PaymentMethodsScreen'),
+  ),
 
   // Tracking
-  Tracking: signedIn('track/:orderId', 'Tracking', TrackingScreen),
-  Recipients: signedIn('track/:orderId/recipients', 'Tell recipients', RecipientsScreen),
+  Tracking: signedIn('track/:orderId', 'Tracking', orders.component('TrackingScreen')),
+  Recipients: signedIn(
+    'track/:orderId/recipients',
+    'Tell recipients',
+    orders.component('RecipientsScreen'),
+  ),
 
   // Chat
-  Chat: signedIn('chat/:threadId', 'Chat', ChatScreen),
+  Chat: signedIn('chat/:threadId', 'Chat', orders.component('ChatScreen')),
 
   // Orders
-  OrderDetail: signedIn('orders/:orderId', 'Order', OrderDetailScreen),
-  Receipt: signedIn('orders/:orderId/receipt', 'Receipt', ReceiptScreen),
-  Statement: signedIn('statement', 'Monthly total', StatementScreen),
+  OrderDetail: signedIn('orders/:orderId', 'Order', orders.component('OrderDetailScreen')),
+  Receipt: signedIn('orders/:orderId/receipt', 'Receipt', orders.component('ReceiptScreen')),
+  Statement: signedIn('statement', 'Monthly total', orders.component('StatementScreen')),
 
   // Notifications
-  Notifications: signedIn('notifications', 'Notifications', NotificationsScreen),
+  Notifications: signedIn(
+    'notifications',
+    'Notifications',
+    orders.component('NotificationsScreen'),
+  ),
 
   // Rewards
-  Invite: signedIn('rewards/invite', 'Invite friends', InviteScreen),
+  Invite: signedIn('rewards/invite', 'Invite friends', account.component('InviteScreen')),
   InviteLanding: anyone('invite/:code', 'Invitation', InviteLandingScreen),
-  Birthday: signedIn('rewards/birthday', 'Birthday bonus', BirthdayScreen),
-  PointsHistory: signedIn('rewards/history', 'Points history', PointsHistoryScreen),
-  Redeemed: signedIn('rewards/redeemed', 'Your rewards', RedeemedScreen),
-  RedeemGoods: signedIn('rewards/goods/:rewardId', 'Merchandise', RedeemGoodsScreen),
-  Shipment: signedIn('rewards/redeemed/:shipmentId', 'Your merchandise', ShipmentScreen),
-  RewardRules: anyone('rewards/rules', 'How rewards work', RewardRulesScreen),
-  ScratchCard: signedIn('rewards/cards/:cardId', 'Scratch card', ScratchCardScreen),
+  Birthday: signedIn('rewards/birthday', 'Birthday bonus', account.component('BirthdayScreen')),
+  PointsHistory: signedIn(
+    'rewards/history',
+    'Points history',
+    account.component('PointsHistoryScreen'),
+  ),
+  Redeemed: signedIn('rewards/redeemed', 'Your rewards', account.component('RedeemedScreen')),
+  RedeemGoods: signedIn(
+    'rewards/goods/:rewardId',
+    'Merchandise',
+    account.component('RedeemGoodsScreen'),
+  ),
+  Shipment: signedIn(
+    'rewards/redeemed/:shipmentId',
+    'Your merchandise',
+    account.component('ShipmentScreen'),
+  ),
+  RewardRules: anyone('rewards/rules', 'How rewards work', account.component('RewardRulesScreen')),
+  ScratchCard: signedIn(
+    'rewards/cards/:cardId',
+    'Scratch card',
+    account.component('ScratchCardScreen'),
+  ),
 
   // Profile
-  Email: signedIn('profile/email', 'Email', EmailScreen),
-  Addresses: signedIn('profile/addresses', 'Addresses', AddressesScreen),
-  NewAddress: signedIn('profile/addresses/new', 'New address', NewAddressScreen),
-  EditAddress: signedIn('profile/addresses/:addressId', 'Edit address', EditAddressScreen),
-  DeleteAccount: signedIn('profile/delete', 'Delete account', DeleteAccountScreen),
+  Email: signedIn('profile/email', 'Email', account.component('EmailScreen')),
+  Addresses: signedIn('profile/addresses', 'Addresses', account.component('AddressesScreen')),
+  NewAddress: signedIn(
+    'profile/addresses/new',
+    'New address',
+    account.component('NewAddressScreen'),
+  ),
+  EditAddress: signedIn(
+    'profile/addresses/:addressId',
+    'Edit address',
+    account.component('EditAddressScreen'),
+  ),
+  DeleteAccount: signedIn(
+    'profile/delete',
+    'Delete account',
+    account.component('DeleteAccountScreen'),
+  ),
 };
 
 export const screenNames = Object.keys(screens) as (keyof Routes)[];

@@ -14,7 +14,8 @@ import { EndingNotice } from './EndingNotice.tsx';
 import { EMAIL_INPUT, MOBILE_INPUT, PASSWORD_INPUT } from './inputs.ts';
 import { MethodSwitch } from './MethodSwitch.tsx';
 import { useSendCode } from './send-code.ts';
-import { keepSentCode, useKeepTyped, useTyped, type Method } from './visitor.ts';
+import { useKeepTyped } from './use-keep-typed.ts';
+import { keepSentCode, useTyped, type Method } from './visitor.ts';
 
 const fields = z.discriminatedUnion('method', [
   api.auth.signIn.body.extend({ method: z.literal('email') }),

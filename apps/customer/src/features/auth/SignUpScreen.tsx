@@ -14,7 +14,8 @@ import { refusedField } from './form-refusals.ts';
 import { EMAIL_INPUT, MOBILE_INPUT, NEW_PASSWORD_INPUT } from './inputs.ts';
 import { MethodSwitch } from './MethodSwitch.tsx';
 import { signUpFields, useSignUp, type SignUpDetails } from './use-sign-up.ts';
-import { useKeepTyped, useSentCode, useTyped, type Method } from './visitor.ts';
+import { useKeepTyped } from './use-keep-typed.ts';
+import { useSentCode, useTyped, type Method } from './visitor.ts';
 
 const FIELDS = ['name', 'email', 'password', 'phone', 'birthday', 'referralCode'] as const;
 

@@ -1,12 +1,10 @@
 import { PHONE_CODE, type Newcomer } from '@hantar/core';
-import { useEffect } from 'react';
-import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { serverNow } from '../../services/server/clock.ts';
 import { createStoredStore } from '../../services/session/stored-store.ts';
 import type { CodeRequest } from './send-code.ts';
 
-const typedSchema = z.object({
+export const typedSchema = z.object({
   method: z.enum(['email', 'phone']),
   name: z.string(),
   email: z.string(),
@@ -25,16 +23,6 @@ export const useTyped = createStoredStore({
   schema: typedSchema,
   initial: { method: 'email', name: '', email: '', phone: '', birthday: '' },
 });
-
-/** Copies a form's entries to `useTyped` as they change. */
-export function useKeepTyped<Values extends FieldValues, Output>(
-  control: Control<Values, unknown, Output>,
-): void {
-  const values = useWatch({ control });
-  useEffect(() => {
-    useTyped.setState((typed) => typedSchema.parse({ ...typed, ...values }));
-  }, [values]);
-}
 
 const sentCodeSchema = z.object({
   phone: z.string(),

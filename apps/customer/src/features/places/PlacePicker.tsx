@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useMapPack } from '../../services/map/index.ts';
 import { Cover } from '../../ui/index.ts';
 import { isUnfinished, settled, type PickedPlace } from './picked-place.ts';
-import { PinStep } from './picker/PinStep.tsx';
+import { PinStep, WordingStep } from './picker/part.ts';
 import type { PinStart } from './picker/pinned.ts';
 import { SearchStep } from './picker/SearchStep.tsx';
-import { WordingStep } from './picker/WordingStep.tsx';
 import { wordingOfPlace, wordingOfText, type Wording } from './picker/wording.ts';
 
 export type { PickedPlace };

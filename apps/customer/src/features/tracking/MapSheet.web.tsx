@@ -9,7 +9,7 @@ const DRAG_TO_START = 4;
 /** A flick carries on for this many milliseconds. */
 const MOMENTUM = 150;
 
-/** The phones' sheet library would add Reanimated to the browser's first load. */
+/** The phones' sheet library would add Reanimated to the browser's download. */
 export function MapSheet({ height, rest, onRest, header, children }: MapSheetProps): ReactElement {
   const styles = useSheetStyles();
   const restHeight = heightAt(rest, height);

@@ -1,13 +1,14 @@
 import { formatCode, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { onDemand } from '../../components/on-demand.tsx';
+import { useIsDemo } from '../../services/data/meta.ts';
 import { LinkRow, MenuGroup } from '../../ui/index.ts';
 import { ChangeNotice, ChangeOrderRow } from '../change/entries.tsx';
 import { UnsentNotice } from '../chat/UnsentNotice.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { InviteCard } from '../referral/InviteCard.tsx';
-import { DemoControls } from './DemoControls.tsx';
 import { DriverCard } from './DriverCard.tsx';
 import { EarnedRewards } from './EarnedRewards.tsx';
 import { NextAction } from './NextAction.tsx';
@@ -15,8 +16,11 @@ import { SearchCountdown } from './SearchCountdown.tsx';
 import { StopProgress } from './StopProgress.tsx';
 import { Timeline } from './Timeline.tsx';
 
+const DemoControls = onDemand(() => import('./DemoControls.tsx')).component('DemoControls');
+
 export function SheetBody({ order, phase }: { order: Order; phase: Phase }): ReactElement {
   const navigation = useNavigation();
+  const isDemo = useIsDemo();
   return (
     <>
       {phase.kind === 'searching' && order.matchingStartsAt && (
@@ -32,7 +36,7 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       <ChangeOrderRow order={order} />
       <StopProgress order={order} />
       <CancelOrderButton order={order} />
-      <DemoControls order={order} phase={phase} />
+      {isDemo && <DemoControls order={order} phase={phase} />}
       <Timeline order={order} />
       <MenuGroup>
         <LinkRow

@@ -35,14 +35,14 @@ function useEnclosingMap(): { engine: MapEngine; zoom: number } {
 }
 
 /** A map that fills its parent. Its children are `MapMarker`s and `MapLine`s. */
-export function MapView(props: MapViewProps): ReactElement | null {
+export function MapView(props: MapViewProps): ReactElement {
   const { camera, free = false } = props;
   const engine = useMapEngine();
   const surface = useRef<SurfaceHandle>(null);
   const reducedMotion = useReducedMotion();
   const [settledZoom, setSettledZoom] = useState<number>();
   const zoom = settledZoom ?? camera.zoom;
-  const context = useMemo(() => engine && { engine, zoom }, [engine, zoom]);
+  const context = useMemo(() => ({ engine, zoom }), [engine, zoom]);
 
   // Lines are not redrawn during a flight, so a still map would show new stops without their route.
   const flies = !reducedMotion && props.mode !== 'still';
@@ -50,7 +50,6 @@ export function MapView(props: MapViewProps): ReactElement | null {
     if (!free) surface.current?.moveTo(camera, flies);
   }, [camera, free, flies]);
 
-  if (!engine) return null;
   return (
     <MapContext value={context}>
       <engine.Surface

@@ -5,7 +5,7 @@ import { googleEngine } from './google/engine.tsx';
 import { sketchEngine } from './sketch/engine.tsx';
 
 /** Google's map crashes the app when it mounts without a key, so the choice comes first. */
-export function useMapEngine(): MapEngine | null {
+export function useMapEngine(): MapEngine {
   const hasKey = Constants.expoConfig?.extra?.googleMaps?.[Platform.OS] === true;
   // Expo Go is built without this app's key.
   const inExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;

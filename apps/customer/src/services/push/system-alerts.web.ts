@@ -1,4 +1,4 @@
-/** Phones' browsers show notifications only from a service worker: see `public/alerts.js`. */
+/** Phones' browsers show notifications only from a worker: see `service-worker/alerts.js`. */
 import {
   subjectSchema,
   warnOfAlertFailure,

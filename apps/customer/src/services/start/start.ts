@@ -7,7 +7,6 @@ import { holdFirstReads, releaseReads } from '../data/first-reads.ts';
 import { applyLiveUpdates } from '../data/live-updates.ts';
 import { keepCachePerUser } from '../data/offline-cache.ts';
 import { onForegroundChange } from '../device/foreground.ts';
-import { keepPageOffline } from '../device/offline-page';
 import { notificationService } from '../push/push.ts';
 import { ANSWER_MS } from '../server/socket-link.ts';
 import { followOtherTabs } from './other-tabs';
@@ -37,7 +36,6 @@ export function startServices(): () => void {
     followEndings(),
     notificationService.start(),
   ];
-  keepPageOffline();
   void restoreSession(revoke);
   retryRevocations();
   return () => stops.forEach((stop) => stop());

@@ -26,7 +26,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
-      const isFingerprinted = path.includes(`${sep}_expo${sep}`);
+      const isFingerprinted = path.startsWith(join(root, 'assets', sep));
       response.setHeader(
         'cache-control',
         isFingerprinted ? 'max-age=31536000, immutable' : 'no-cache',

@@ -1,22 +1,32 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { useAnimatedNumber } from '../../../ui/index.ts';
 import { Foil, type FoilProps } from './Foil.tsx';
+import type { Point } from './scratches.ts';
+import { useScratching } from './use-scratching.ts';
 
-/** What shows until the gesture libraries arrive, or if they never do. The Reveal button needs neither. */
-function StillFoil({ isCleared }: FoilProps): ReactElement | null {
-  return isCleared ? null : <Foil />;
+/** A finger on the foil must not scroll the page. */
+const HOLDS_TOUCH = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
+
+function pointOf({ nativeEvent }: GestureResponderEvent): Point {
+  return { x: nativeEvent.locationX, y: nativeEvent.locationY };
 }
 
-const LoadedFoil = lazy(() =>
-  import('./GestureFoil.tsx').then(
-    ({ GestureFoil }) => ({ default: GestureFoil }),
-    () => ({ default: StillFoil }),
-  ),
-);
-
+/** The phones' gesture libraries would be a megabyte of script in a browser. */
 export function ScratchFoil(props: FoilProps): ReactElement {
+  const { path, rub, onLayout } = useScratching(props);
+  const opacity = useAnimatedNumber(props.isCleared ? 0 : 1);
   return (
-    <Suspense fallback={<StillFoil {...props} />}>
-      <LoadedFoil {...props} />
-    </Suspense>
+    <Animated.View
+      testID="scratch-foil"
+      style={[StyleSheet.absoluteFill, HOLDS_TOUCH, { opacity }]}
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => rub(pointOf(event), 'start')}
+      onResponderMove={(event) => rub(pointOf(event))}
+    >
+      <Foil scratches={path} />
+    </Animated.View>
   );
 }

@@ -1,6 +1,6 @@
 import { SCRATCH_WIDTH } from './Foil.tsx';
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }

@@ -1,0 +1,15 @@
+export { BirthdayScreen } from '../../features/birthday/BirthdayScreen.tsx';
+export { DeleteAccountScreen } from '../../features/profile/DeleteAccountScreen.tsx';
+export { EmailScreen } from '../../features/profile/EmailScreen.tsx';
+export { ProfileScreen } from '../../features/profile/ProfileScreen.tsx';
+export { AddressesScreen } from '../../features/profile/addresses/AddressesScreen.tsx';
+export { EditAddressScreen } from '../../features/profile/addresses/EditAddressScreen.tsx';
+export { NewAddressScreen } from '../../features/profile/addresses/NewAddressScreen.tsx';
+export { InviteScreen } from '../../features/referral/InviteScreen.tsx';
+export { PointsHistoryScreen } from '../../features/rewards/PointsHistoryScreen.tsx';
+export { RedeemedScreen } from '../../features/rewards/RedeemedScreen.tsx';
+export { RewardRulesScreen } from '../../features/rewards/RewardRulesScreen.tsx';
+export { RewardsScreen } from '../../features/rewards/RewardsScreen.tsx';
+export { RedeemGoodsScreen } from '../../features/rewards/goods/RedeemGoodsScreen.tsx';
+export { ShipmentScreen } from '../../features/rewards/goods/ShipmentScreen.tsx';
+export { ScratchCardScreen } from '../../features/rewards/scratch/ScratchCardScreen.tsx';

@@ -1,0 +1,2 @@
+export { PinStep } from './PinStep.tsx';
+export { WordingStep } from './WordingStep.tsx';
