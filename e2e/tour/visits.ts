@@ -83,7 +83,7 @@ export function customersTour({
       press: ['Review'],
       shows: 'This change is free.',
     },
-    { name: 'Recipients', path: `/track/${underWay}/recipients`, shows: /^From .*about/ },
+    { name: 'Recipients', path: `/track/${underWay}/recipients`, shows: /^From .*Follow/ },
     { name: 'Chat', path: `/chat/${underWay}`, shows: /stand-in driver/ },
     { name: 'Chat report', press: ['Report to support'], shows: /^Reporting order/ },
 

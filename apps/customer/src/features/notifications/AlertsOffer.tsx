@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 import { askForAlerts, useAlertPermission } from '../../services/push/permission.ts';
 import { createStoredStore } from '../../services/session/stored-store.ts';
-import { Button, Card, LinkRow, ListRow, Row, showToast, Stack } from '../../ui/index.ts';
+import { Button, Card, LinkRow, ListRow, Row, showToast } from '../../ui/index.ts';
 
 const IN_BROWSER = Platform.OS === 'web';
 
@@ -47,12 +47,8 @@ export function AlertsOffer(): ReactElement | null {
     <Card gap="md" testID="alerts-offer">
       <ListRow icon={Bell} {...OFFER} />
       <Row stacks>
-        <Stack grow>
-          <Button label="Not now" variant="outline" onPress={endOffer} />
-        </Stack>
-        <Stack grow>
-          <Button label="Turn on" variant="soft" onPress={turnOn} />
-        </Stack>
+        <Button grow label="Not now" variant="outline" onPress={endOffer} />
+        <Button grow label="Turn on" variant="soft" onPress={turnOn} />
       </Row>
     </Card>
   );

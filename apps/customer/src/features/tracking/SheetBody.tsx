@@ -1,4 +1,4 @@
-import { formatCode, type Order, type Phase } from '@hantar/core';
+import { formatCode, hasEnded, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { onDemand } from '../../components/on-demand.tsx';
@@ -6,6 +6,7 @@ import { useIsDemo } from '../../services/data/meta.ts';
 import { LinkRow, MenuGroup } from '../../ui/index.ts';
 import { ChangeNotice, ChangeOrderRow } from '../change/entries.tsx';
 import { UnsentNotice } from '../chat/UnsentNotice.tsx';
+import { AlertsOffer } from '../notifications/AlertsOffer.tsx';
 import { CancelOrderButton } from '../payment/CancelOrderButton.tsx';
 import { RefundNotice } from '../payment/RefundNotice.tsx';
 import { InviteCard } from '../referral/InviteCard.tsx';
@@ -33,6 +34,7 @@ export function SheetBody({ order, phase }: { order: Order; phase: Phase }): Rea
       <NextAction order={order} phase={phase} />
       {phase.kind === 'delivered' && <InviteCard />}
       {order.driver && phase.kind !== 'cancelled' && <DriverCard driver={order.driver} />}
+      {order.status !== 'pending_payment' && !hasEnded(order.status) && <AlertsOffer />}
       <ChangeOrderRow order={order} />
       <StopProgress order={order} />
       <CancelOrderButton order={order} />
