@@ -86,6 +86,22 @@ export const PROOFS_SENT: Limits = {
   each: [{ per: 'identity', max: 5, window: HOUR }],
 };
 
+/**
+ * In these two the identity is the inbox, which outlasts any account and has endless `+tag`
+ * spellings. Resets are counted for each caller, so that no stranger can use up the owner's.
+ */
+export const PROOFS_TO_INBOX: Limits = {
+  name: 'proofs_to_inbox',
+  reason: RESETS_SENT.reason,
+  each: [{ per: 'identity', max: 10, window: DAY }],
+};
+
+export const RESETS_TO_INBOX: Limits = {
+  name: 'resets_to_inbox',
+  reason: RESETS_SENT.reason,
+  each: [{ per: 'pair', max: 6, window: RESET_LINK_LIFE }],
+};
+
 /** The identity is the account. Four digits are soon guessed, so new links bring no new tries. */
 export const WRONG_ANSWERS: Limits = {
   name: 'wrong_answers',

@@ -7,7 +7,7 @@ import { hashNewPassword, isPassword } from '../accounts/passwords.ts';
 import type { UserRow } from '../accounts/tables.ts';
 import { getUser, saveUser } from '../accounts/users.ts';
 import { defineMailing, post } from '../mail/post.ts';
-import { moveMailbox, proofMail, requireFreeEmail } from './proof.ts';
+import { countProofTo, moveMailbox, proofMail, requireFreeEmail } from './proof.ts';
 
 /** Goes to the proved address that is being replaced. */
 export const changeWarning = defineMailing('email_change', 'account', (_, { pendingEmail }) =>
@@ -62,6 +62,7 @@ export async function changeEmail(
   await services.transact((work) => spend(work, PROOFS_SENT, { identity: userId, address }));
 
   return services.transact(async (work) => {
+    await countProofTo(work, email);
     const user = await getUser(work.db, userId, 'lock');
     // The password may have been reset while it was being checked.
     if (user.passwordHash !== seen.passwordHash) throw wrongPassword();

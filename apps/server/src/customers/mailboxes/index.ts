@@ -1,4 +1,4 @@
-import { addressToProve, api, DONE, Refusal } from '@hantar/core';
+import { addressToProve, api, DONE, isRefusal, Refusal } from '@hantar/core';
 import { eq } from 'drizzle-orm';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
@@ -7,7 +7,14 @@ import { PROOFS_SENT } from '../accounts/limits.ts';
 import { proofLinks } from '../accounts/tables.ts';
 import { getUser, presentUser } from '../accounts/users.ts';
 import { changeEmail, changeWarning } from './change.ts';
-import { findProofLink, linkExpired, proofMail, proveMailbox, statusOf } from './proof.ts';
+import {
+  countProofTo,
+  findProofLink,
+  linkExpired,
+  proofMail,
+  proveMailbox,
+  statusOf,
+} from './proof.ts';
 
 /** Which mailbox an account has, and whether it is really its user's. */
 export const mailboxesSubject: Subject = {
@@ -21,12 +28,14 @@ export const mailboxesSubject: Subject = {
     router.handle(api.auth.requestProof, ({ userId, request }) =>
       transact(async (work) => {
         await spend(work, PROOFS_SENT, { identity: userId, address: addressOf(request) });
-        if (!addressToProve(await getUser(work.db, userId))) {
+        const email = addressToProve(await getUser(work.db, userId));
+        if (!email) {
           throw new Refusal(
             'invalid',
             'This account has no email that is waiting to be confirmed.',
           );
         }
+        await countProofTo(work, email);
         work.schedule(proofMail, userId);
         return DONE;
       }),
@@ -47,7 +56,14 @@ export const mailboxesSubject: Subject = {
 
   reactions: {
     async 'account.created'(work, { user }) {
-      if (user.email) work.schedule(proofMail, user.id);
+      if (!user.email) return;
+      try {
+        await countProofTo(work, user.email);
+        work.schedule(proofMail, user.id);
+      } catch (error) {
+        // The sign-up goes on without its mail, which the customer can ask for later.
+        if (!isRefusal(error, 'rate_limited')) throw error;
+      }
     },
 
     async 'account.deleting'(work, { user }) {

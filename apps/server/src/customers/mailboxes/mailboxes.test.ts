@@ -1,4 +1,4 @@
-import { api, PROOF_LINK_LIFE } from '@hantar/core';
+import { api, DAY, PROOF_LINK_LIFE } from '@hantar/core';
 import {
   latestProofToken,
   proveEmail,
@@ -59,6 +59,33 @@ describe('a proof', () => {
     );
     await proveEmail(demo, customer);
     expect((await customer.me()).isEmailProved).toBe(true);
+  });
+});
+
+describe('one inbox, under any spelling', () => {
+  it('gets ten proof links a day, however many accounts come and go', async () => {
+    const email = 'pestered@example.com';
+    for (let i = 0; i < 11; i++) {
+      const customer = await demo.signUp({ email });
+      await demo.server.runDueTimers();
+      await customer.call(api.me.remove);
+    }
+    const tagged = await demo.signUp({ email: 'pestered+1@example.com' });
+    expect(await sentTo(demo, email)).toHaveLength(10);
+    expect(await sentTo(demo, tagged.user.email)).toEqual([]);
+    await expect(tagged.call(api.auth.requestProof)).rejects.toThrow(/^No email was sent/);
+    await expect(change(await demo.signUp(), email)).rejects.toThrow(/^No email was sent/);
+
+    await demo.advance(DAY);
+    await tagged.call(api.auth.requestProof);
+    expect(await sentTo(demo, tagged.user.email)).toHaveLength(1);
+  });
+
+  it('gets six reset mails an hour from one caller', async () => {
+    const ask = (tag: number) =>
+      demo.call(api.auth.requestReset, { body: { email: `nagged+${tag}@example.com` } });
+    for (let tag = 0; tag < 6; tag++) await ask(tag);
+    await expect(ask(6)).rejects.toThrow(/^No email was sent/);
   });
 });
 

@@ -1,10 +1,12 @@
-import { addressToProve, PROOF_LINK_DAYS, PROOF_LINK_LIFE, Refusal } from '@hantar/core';
+import { addressToProve, mailboxOf, PROOF_LINK_DAYS, PROOF_LINK_LIFE, Refusal } from '@hantar/core';
 import { and, eq, gt, ne, or } from 'drizzle-orm';
 import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { hashToken, newToken } from '../../platform/secrets.ts';
 import type { Timer } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
+import { spend } from '../accounts/attempts.ts';
+import { PROOFS_TO_INBOX } from '../accounts/limits.ts';
 import { proofLinks, resetLinks, users, type UserRow } from '../accounts/tables.ts';
 import { getUser, lockUserBy, saveUser } from '../accounts/users.ts';
 import { sendLetter, type Letter } from '../mail/letter.ts';
@@ -36,6 +38,11 @@ function proofLetter(token: string): Letter {
     action: { label: 'Confirm my email', path: `/confirm-email?token=${token}` },
     smallPrint: `The link works for ${PROOF_LINK_DAYS} days. If you have no Hantar account, someone mistyped their address, and the same link lets you take yours off their account.`,
   };
+}
+
+/** Refuses once an inbox has had its share, whoever asks. No network address is spared as familiar. */
+export async function countProofTo(work: Work, email: string): Promise<void> {
+  await spend(work, PROOFS_TO_INBOX, { identity: mailboxOf(email), address: '' });
 }
 
 export const proofMail: Timer = {

@@ -1,7 +1,7 @@
-import { MINUTE, RESET_LINK_LIFE } from '@hantar/core';
+import { mailboxOf, MINUTE, RESET_LINK_LIFE } from '@hantar/core';
 import { and, eq, gt } from 'drizzle-orm';
 import { sendWithin } from '../../customers/accounts/guarded.ts';
-import { RESETS_SENT } from '../../customers/accounts/limits.ts';
+import { RESETS_SENT, RESETS_TO_INBOX } from '../../customers/accounts/limits.ts';
 import { resetLinks, users } from '../../customers/accounts/tables.ts';
 import { lockUserBy } from '../../customers/accounts/users.ts';
 import { sendLetter, type Letter } from '../../customers/mail/letter.ts';
@@ -52,10 +52,13 @@ async function issueToken(work: Work, email: string): Promise<string | null> {
  * takes then tell the caller nothing, and the mailbox's owner learns why no link came.
  */
 export function sendResetLink(services: Services, email: string, address: string): Promise<void> {
-  return sendWithin(services, RESETS_SENT, { identity: email, address }, async () => {
+  async function send(): Promise<void> {
     const token = await services.transact((work) => issueToken(work, email));
     await sendLetter(services, email, token ? resetLetter(token) : NO_ACCOUNT);
-  });
+  }
+  return sendWithin(services, RESETS_SENT, { identity: email, address }, () =>
+    sendWithin(services, RESETS_TO_INBOX, { identity: mailboxOf(email), address }, send),
+  );
 }
 
 export type GetLink = (db: Db, now: Date, token: string) => Promise<Link>;
