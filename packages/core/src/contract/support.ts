@@ -1,4 +1,4 @@
-/** How support finds what a customer is asking about. What it can change is with each subject. */
+/** How support finds a customer and lets them back in. Its other calls are with each subject. */
 import { z } from 'zod';
 import { parseCode } from '../codes.ts';
 import { emailField } from '../fields/email.ts';
@@ -42,5 +42,18 @@ export const supportLookUpApi = {
     access: 'support',
     summary: 'A customer’s orders, newest first',
     params: idParams,
+  },
+} as const satisfies Endpoints;
+
+export const supportAccountsApi = {
+  confirmEmail: {
+    method: 'PUT',
+    path: '/partner/support/customers/:id/email',
+    access: 'support',
+    summary:
+      'Give a confirmed email to a customer who has none, so that they can reset the password',
+    params: idParams,
+    body: z.object({ email: emailField }),
+    reply: userSchema,
   },
 } as const satisfies Endpoints;

@@ -6,6 +6,7 @@ import {
   MINUTE,
   OUTBOX_PAGE_PATH,
   sandboxApi,
+  supportAccountsApi,
   supportLookUpApi,
   supportOrdersApi,
   supportPaymentsApi,
@@ -53,6 +54,11 @@ const resetLinkWithPhone: Stage = async (demo) => {
   await customer.call(api.addresses.create, { body: { ...STOPS.orchard, label: 'Shop' } });
   await demo.advance(MINUTE);
   return { values: { token: await requestResetToken(demo, customer.user.email ?? '') } };
+};
+
+const unprovedEmail: Stage = async (demo) => {
+  const { user } = await demo.signUp();
+  return { values: { customers: user.id, email: user.email } };
 };
 
 const unsubscribeLink: Stage = async ({ server }, { user }) => ({
@@ -187,6 +193,7 @@ const ROUTES_BY_STAGE: [Stage, ...Pick<Endpoint, 'method' | 'path'>[]][] = [
   ],
   [fleetJob, sandboxApi.moveDriver, sandboxApi.playMishap],
   [quotedChange, orders.change],
+  [unprovedEmail, supportAccountsApi.confirmEmail],
   [pausedOrder, supportOrdersApi.settlePaused],
   [failedRefund, supportPaymentsApi.resolveRefund],
   [

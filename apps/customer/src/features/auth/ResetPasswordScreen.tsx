@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
+import { useMeta } from '../../services/data/meta.ts';
 import { useApi } from '../../services/data/queries.ts';
 import { Banner, IconBadge, Text } from '../../ui/index.ts';
 import { AuthPage } from './AuthPage.tsx';
@@ -68,10 +69,22 @@ export function ResetPasswordScreen({
                 onEnd={setOutcome}
               />
             )}
+            {questions && <AskSupport />}
             {questions && <ReleaseEmail token={token} onReleased={() => setOutcome('released')} />}
           </>
         )}
       </QueryState>
     </AuthPage>
+  );
+}
+
+/** Support can confirm the email of a customer who has no answer to give. */
+function AskSupport(): ReactElement | null {
+  const email = useMeta().data?.operator?.contacts.email;
+  if (!email) return null;
+  return (
+    <Text align="center" selectable>
+      No way to show that it is yours? Write to {email}, and we will help you back in.
+    </Text>
   );
 }

@@ -1,12 +1,14 @@
-import { api, DONE, Refusal } from '@hantar/core';
+import { api, DONE, Refusal, supportAccountsApi } from '@hantar/core';
 import { COSTLY } from '../../customers/accounts/limits.ts';
 import { sendCode } from '../../customers/accounts/phone-codes.ts';
+import { presentUser } from '../../customers/accounts/users.ts';
 import { addressOf } from '../../platform/http/rate-limit.ts';
 import type { Subject } from '../../platform/services.ts';
 import { getResetLink, sendResetLink } from './links.ts';
 import { releaseEmail } from './release.ts';
 import { resetPassword } from './reset.ts';
 import { questionsAbout, secretsOf } from './secrets.ts';
+import { vouchForEmail } from './vouch.ts';
 
 /** What the owner of a mailbox can do about the account that names it. */
 export const recoverySubject: Subject = {
@@ -59,5 +61,9 @@ export const recoverySubject: Subject = {
       await transact((work) => releaseEmail(work, body.token));
       return DONE;
     });
+
+    router.handle(supportAccountsApi.confirmEmail, async ({ params, body }) =>
+      presentUser(await transact((work) => vouchForEmail(work, params.id, body.email))),
+    );
   },
 };

@@ -1,6 +1,7 @@
-import { api, DAY, MINUTE } from '@hantar/core';
+import { api, DAY, MINUTE, supportAccountsApi } from '@hantar/core';
 import { TEST_CARDS } from '@hantar/core/test-payer';
 import {
+  asSupport,
   latestCode,
   latestProofToken,
   proveEmail,
@@ -14,7 +15,7 @@ import {
   type TestCustomer,
   type TestDemo,
 } from '@hantar/testing';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 const password = 'durians after midnight';
 
@@ -44,6 +45,8 @@ async function withPhone(phone: string) {
 }
 
 const release = (token: string) => demo.call(api.auth.releaseEmail, { body: { token } });
+const vouch = ({ user }: TestCustomer, email: string) =>
+  asSupport(demo)(supportAccountsApi.confirmEmail, { params: { id: user.id }, body: { email } });
 const endingOf = async ({ user, token }: TestCustomer) =>
   (await demo.call(api.auth.ending, { body: { userId: user.id, token } })).ending;
 
@@ -122,13 +125,54 @@ describe('a reset through a mailbox that was never proved', () => {
     expect((await link.signIn()).phone).toBe('+6581237790');
   });
 
-  it('does not open an account whose address has no number to ask about', async () => {
+  it('does not wait for a code that cannot be sent, once SMS is off', async () => {
+    const customer = await withPhone('81237791');
+    const { outbound } = demo.server.services.config;
+    const { SMS_WEBHOOK_URL } = outbound;
+    onTestFinished(() => void Object.assign(outbound, { SMS_WEBHOOK_URL }));
+    outbound.SMS_WEBHOOK_URL = undefined;
+    const link = await openLink(customer);
+    await link.reset();
+    expect((await link.signIn()).phone).toBe('+6581237791');
+  });
+
+  it('takes support’s word where an address has no number to ask about', async () => {
     const customer = await demo.signUp();
     const { line, lat, lng } = STOPS.orchard;
     await customer.call(api.addresses.create, { body: { line, lat, lng, label: 'Home' } });
     const link = await openLink(customer);
     expect(link.questions).toEqual([]);
     await expect(link.reset()).rejects.toMatchObject({ code: 'answer_needed' });
+    await vouch(customer, link.email);
+    await link.reset();
+    expect((await link.signIn()).id).toBe(customer.user.id);
+  });
+});
+
+describe('support', () => {
+  it('lets in a customer with no address, phone or session left', async () => {
+    const customer = await demo.signUp();
+    await customer.bookPaid();
+    await release(await latestProofToken(demo, customer.user.email));
+    await customer.call(api.auth.signOut);
+    await vouch(customer, 'Right@example.com');
+    const link = await openLink({ user: await vouch(customer, 'right@example.com') });
+    await link.reset();
+    expect((await link.signIn()).id).toBe(customer.user.id);
+  });
+
+  it('voids the links of a mistyped address that it corrects', async () => {
+    const customer = await demo.signUp();
+    const strangers = await openLink(customer);
+    await vouch(customer, 'corrected@example.com');
+    await expect(strangers.reset()).rejects.toMatchObject({ code: 'link_expired' });
+  });
+
+  it('can neither replace a confirmed email nor give away a taken one', async () => {
+    const customer = await demo.signUp();
+    const email = await proveEmail(demo, customer);
+    await expect(vouch(customer, 'thief@example.com')).rejects.toThrow(/Only the customer/);
+    await expect(vouch(await demo.signUp(), email)).rejects.toMatchObject({ code: 'email_taken' });
   });
 });
 

@@ -40,15 +40,16 @@ async function contactsOf(db: Db, userId: string): Promise<(string | null)[]> {
 
 /**
  * Null if the mailbox is enough for a reset: it is proved, or the account has nothing to guard. A
- * phone number counts, since it would otherwise be lost, or stay as a way into a stranger's account.
+ * phone that can sign in counts, since it would be lost, or stay as a way into a stranger's account.
  */
 export async function secretsOf(services: Services, user: UserRow): Promise<Secrets | null> {
   if (user.isEmailProved) return null;
   const contacts = await contactsOf(services.db, user.id);
   const cards = (await services.gateways.processor?.listCards(user.id)) ?? [];
-  if (contacts.length === 0 && cards.length === 0 && user.phone === null) return null;
+  const phone = services.config.outbound.SMS_WEBHOOK_URL ? user.phone : null;
+  if (contacts.length === 0 && cards.length === 0 && phone === null) return null;
   return {
-    phone: services.config.outbound.SMS_WEBHOOK_URL ? user.phone : null,
+    phone,
     contactPhones: contacts.filter((phone) => phone !== null),
     cardEndings: cards.map(({ last4 }) => last4),
   };
