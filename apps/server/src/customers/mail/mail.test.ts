@@ -1,4 +1,13 @@
-import { api, DAY, formatTotal, HOUR, MINUTE, OUTBOX_PAGE_PATH, singaporeDate } from '@hantar/core';
+import {
+  api,
+  DAY,
+  formatTotal,
+  HOUR,
+  MINUTE,
+  OUTBOX_PAGE_PATH,
+  sandboxApi,
+  singaporeDate,
+} from '@hantar/core';
 import {
   deliver,
   proveEmail,
@@ -110,14 +119,26 @@ describe('order mail', () => {
     expect(mails[2].text).toMatch(/Receipt number: R-\d{6}/);
   });
 
-  it('says that an order failed, and what comes back', async () => {
+  it('says in one mail that an order failed, with the receipt of what comes back', async () => {
     const customer = await proved();
     const { totalCents } = (await customer.bookPaid()).price;
     await demo.advance(10 * MINUTE);
-    expect(await mailsTo(customer, /^No driver found/)).toMatchObject([
-      { text: expect.stringContaining('We have started your full refund.') },
+    const mails = await mailsTo(customer, /^No driver found|refund/);
+    expect(mails).toMatchObject([
+      { text: expect.stringMatching(/We have started your full refund.*Receipt number/s) },
     ]);
-    expect((await mailsTo(customer, /refund/))[0].text).toContain(formatTotal(totalCents));
+    expect(mails[0].text).toContain(`Refund: ${formatTotal(-totalCents)}`);
+  });
+
+  it('says in one mail that late money came and goes back, with both receipts', async () => {
+    const customer = await proved();
+    const body = { orderId: (await customer.book()).id, method: 'paynow' };
+    const params = await customer.call(api.payments.create, { body });
+    await demo.advance(HOUR);
+    await demo.call(sandboxApi.settlePayment, { params, body: { outcome: 'succeeded' } });
+    const mails = await mailsTo(customer, /order/);
+    expect(mails).toMatchObject([{ text: expect.stringContaining('after the 15 minutes to pay') }]);
+    expect(mails[0].text.match(/Receipt number/g)).toHaveLength(2);
   });
 });
 

@@ -1,10 +1,9 @@
 import { divideHalfUp, type IssuedReceipt } from '@hantar/core';
-import { post } from '../../customers/mail/post.ts';
 import { issuedReceipts, type PaymentRow, type RefundRow } from '../../money/payments/tables.ts';
 import { onlyRow } from '../../platform/database/database.ts';
 import type { Work } from '../../platform/work.ts';
 import type { PaymentFile } from './file.ts';
-import { receiptKey, receiptMail } from './mail.ts';
+import { postReceipt } from './mail.ts';
 
 /** Money that came in for `reason`, or with a `refund` went back. A voucher alone has no payment. */
 interface Movement {
@@ -49,5 +48,5 @@ export function issueReceipt(work: Work, file: PaymentFile, movement: Movement):
     issuedAt: work.now,
   };
   work.writes.insert(issuedReceipts, receipt);
-  post(work, file.customer, receiptMail, receiptKey(receipt));
+  postReceipt(work, file.customer, receipt);
 }
