@@ -1,5 +1,6 @@
 import { api, HOUR } from '@hantar/core';
 import { startCluster, TestCustomer, type Cluster } from '@hantar/testing';
+import { execa } from 'execa';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startProduction } from '../production.ts';
 import { systemClock } from './clock.ts';
@@ -39,6 +40,17 @@ test('a server whose clock is 8 hours fast changes nothing and says why, until i
   await expect.poll(() => healthOf(fast)).toEqual({ status: 'ok' });
   expect(await customer.order(order.id)).toEqual(order);
   expect(await there.call(api.orders.cancel, { params })).toMatchObject({ status: 'cancelled' });
+});
+
+test('a server that cannot tell whether its database was restored does not pass for healthy', async () => {
+  const psql = (command: string) => execa('psql', [cluster.databaseUrl, '-c', command]);
+  await psql('alter function pg_control_system rename to withheld');
+  onTestFinished(
+    async () => void (await psql('alter function withheld rename to pg_control_system')),
+  );
+  expect(await healthOf(await addServer())).toMatchObject({
+    message: expect.stringContaining('refuses this server’s checks'),
+  });
 });
 
 test('another SECRET is refused until the operator names the one that it replaces', async () => {

@@ -1,8 +1,11 @@
 import { SECOND } from '@hantar/core';
 import type { Bus } from './bus.ts';
+import { isOutage } from './database/outage.ts';
 import type { Log } from './log.ts';
 
 const CHECK_INTERVAL = 5 * SECOND;
+
+const UNCHECKED = 'The database refuses this server’s checks on it. The log says why.';
 
 /** Says why this process must change nothing for now, if anything is wrong. */
 type FindTrouble = () => Promise<string | undefined>;
@@ -49,14 +52,19 @@ export class Health {
 
   async #look(): Promise<boolean> {
     try {
-      const trouble = await this.#findTrouble();
-      if (trouble && !this.#trouble) this.#log.error(`Changes and timers are stopped. ${trouble}`);
-      if (!trouble && this.#trouble) this.#log.warn('Changes and timers run again');
-      this.#trouble = trouble;
+      this.#setTrouble(await this.#findTrouble());
       return true;
     } catch (err) {
       this.#log.warn({ err }, 'Could not check on the database');
+      // No timer runs without an answer, and unlike an outage this would show nowhere else.
+      if (!isOutage(err)) this.#setTrouble(UNCHECKED);
       return false;
     }
+  }
+
+  #setTrouble(trouble: string | undefined): void {
+    if (trouble && !this.#trouble) this.#log.error(`Changes and timers are stopped. ${trouble}`);
+    if (!trouble && this.#trouble) this.#log.warn('Changes and timers run again');
+    this.#trouble = trouble;
   }
 }

@@ -20,12 +20,14 @@ const ANSWER_LIMIT = { query_timeout: 12 * SECOND };
 const SET_TIME_LIMITS = `set statement_timeout = '10s'; set idle_in_transaction_session_timeout = '30s'`;
 
 /**
- * A dump is restored into new tables, perhaps of another cluster. Recovering from an archive, or
- * promoting a standby, starts a new timeline, which opens the names of the log's files.
+ * A dump is restored into new tables, perhaps of another cluster, and a copy made by template is a
+ * new database. Recovering from an archive, or promoting a standby, starts a new timeline, which
+ * opens the names of the log's files. A restart, a crash or a minor upgrade changes none of these.
  */
 const IDENTITY = sql`concat_ws(
   ':',
   (select system_identifier from pg_control_system()),
+  (select oid from pg_database where datname = current_database()),
   'markers'::regclass::oid,
   left(pg_walfile_name(pg_current_wal_lsn()), 8)
 )`;
