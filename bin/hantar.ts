@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 // The package's command. In a clone, `npm start` and `npm run geo:import` run this same file.
-import { applySettingsFile } from '@hantar/server/settings-file';
+import { applySettingsFile, SETTINGS_FILE } from '@hantar/server/settings-file';
 import { version } from '../package.json';
 
 const USAGE = `Usage: hantar [COMMAND]
@@ -47,7 +47,13 @@ function refuse(reason: string): void {
   process.exitCode = 2;
 }
 
-applySettingsFile(process.env);
+try {
+  applySettingsFile(process.env);
+} catch (error) {
+  const reason = error instanceof Error ? error.message : String(error);
+  console.error(`${SETTINGS_FILE} cannot be read as UTF-8 text.\n${reason}`);
+  process.exit(1);
+}
 
 const words = process.argv.slice(2);
 const [command = 'start', ...args] = words;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@hantar/core';
 import { startTestProduction } from '@hantar/testing';
+import { execa } from 'execa';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { after } from '../../platform/clock.ts';
 import { createPostgresDatabase } from '../../testing/index.ts';
@@ -12,11 +13,11 @@ afterAll(close);
 const RECIPIENTS = { mailTo: 'mei@example.com', smsTo: '+6581234567' };
 
 async function check(changes = {}, options = {}, clock?) {
-  const [well, toMend] = [{}, {}];
+  const found = { ok: {}, warn: {}, mend: {} };
   for await (const finding of checkInstallation({ ...settings, ...changes }, options, clock)) {
-    (finding.isWell ? well : toMend)[finding.subject] = finding.text;
+    found[finding.verdict][finding.subject] = finding.text;
   }
-  return { well, toMend };
+  return { well: found.ok, warnings: found.warn, toMend: found.mend };
 }
 
 test('a sound installation passes, with messages sent and both bridges conforming', async () => {
@@ -51,6 +52,19 @@ test('each fault is named with what to mend, and no key is shown', async () => {
     PayNow: expect.stringMatching(/not what the protocol describes.*BANK_URL/s),
   });
   expect(JSON.stringify(toMend)).not.toContain(wrong);
+});
+
+test('with SMS off, it warns of the accounts that only a code opens', async () => {
+  const withoutSms = () => check({ SMS_WEBHOOK_URL: '' });
+  expect((await withoutSms()).well.SMS).toContain('by email only');
+  await execa('psql', [
+    settings.DATABASE_URL,
+    `--command=insert into users (id, name, phone, referral_code, created_at)
+      values (gen_random_uuid(), 'Mei', '+6581234567', 'K7M4QX94', now())`,
+  ]);
+  const { warnings, toMend } = await withoutSms();
+  expect(warnings).toEqual({ SMS: expect.stringContaining('1 account with a phone number') });
+  expect([toMend, (await check()).warnings]).toEqual([{}, {}]);
 });
 
 test('it changes no database, whether new or in use', async () => {

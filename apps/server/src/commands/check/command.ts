@@ -21,6 +21,7 @@ const FLAGS = {
 
 const recipientsSchema = z.object({ 'mail-to': emailField, 'sms-to': mobileField }).partial();
 
+const MARKS = { ok: 'ok  ', warn: 'WARN', mend: 'MEND' };
 const TEXT_COLUMN = 19;
 
 function readOptions(args: string[]): CheckOptions & { help?: boolean } {
@@ -45,10 +46,10 @@ export async function checkCommand(args: string[]): Promise<number> {
   }
 
   let isReady = true;
-  for await (const { subject, isWell, text } of checkInstallation(process.env, options)) {
-    const label = `${isWell ? 'ok  ' : 'MEND'}  ${subject}`.padEnd(TEXT_COLUMN);
+  for await (const { subject, verdict, text } of checkInstallation(process.env, options)) {
+    const label = `${MARKS[verdict]}  ${subject}`.padEnd(TEXT_COLUMN);
     console.log(label + text.replaceAll('\n', `\n${' '.repeat(TEXT_COLUMN)}`));
-    isReady &&= isWell;
+    isReady &&= verdict !== 'mend';
   }
   console.log(isReady ? '\nAll is ready.' : '\nMend these, and check again.');
   return isReady ? 0 : 1;

@@ -1,5 +1,7 @@
+import { and, isNotNull, isNull } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
+import { users } from '../../customers/accounts/tables.ts';
 import { whyClockIsWrong } from '../../platform/clock-check.ts';
 import type { Clock } from '../../platform/clock.ts';
 import type { Config } from '../../platform/config.ts';
@@ -54,6 +56,15 @@ export function tryDatabase(config: Config): Promise<string> {
     if (isUsed) await requireSameInstallation(drizzle(client, DRIZZLE_OPTIONS), config);
     return `PostgreSQL ${version}, ${isUsed ? 'in use' : 'ready for the first start'}.`;
   });
+}
+
+export function countPhoneOnlyAccounts(config: Config): Promise<number> {
+  return look(config, (client) =>
+    drizzle(client, DRIZZLE_OPTIONS).$count(
+      users,
+      and(isNull(users.email), isNotNull(users.phone)),
+    ),
+  );
 }
 
 export async function tryClock(config: Config, clock: Clock): Promise<string> {

@@ -18,7 +18,7 @@ export interface CheckOptions {
 
 export interface Finding {
   subject: string;
-  isWell: boolean;
+  verdict: 'ok' | 'warn' | 'mend';
   text: string;
 }
 
@@ -47,13 +47,16 @@ export async function* checkInstallation(
   try {
     config = readConfig({ ...environment, NODE_ENV: 'production' });
   } catch (error) {
-    yield { subject: 'Settings', isWell: false, text: reasonOf(error) };
+    yield { subject: 'Settings', verdict: 'mend', text: reasonOf(error) };
     return;
   }
   for (const [subject, trial] of Object.entries(trialsOf(config, options, clock))) {
     yield await trial().then(
-      (text) => ({ subject, isWell: true, text }),
-      (error: unknown) => ({ subject, isWell: false, text: reasonOf(error) }),
+      (found): Finding =>
+        typeof found === 'string'
+          ? { subject, verdict: 'ok', text: found }
+          : { subject, verdict: 'warn', text: found.warning },
+      (error: unknown): Finding => ({ subject, verdict: 'mend', text: reasonOf(error) }),
     );
   }
 }

@@ -1,7 +1,8 @@
-import { SECOND } from '@hantar/core';
+import { countOf, SECOND } from '@hantar/core';
 import type { Config } from '../../platform/config.ts';
 import { mailTransport, postSms } from '../../platform/outbound/senders.ts';
-import { advising } from './trial.ts';
+import { countPhoneOnlyAccounts } from './database.ts';
+import { advising, type Warning } from './trial.ts';
 
 const TEXT = 'This is a test from Hantar.';
 const MAIL_ADVICE =
@@ -16,9 +17,19 @@ export async function tryMail(config: Config, to: string | undefined): Promise<s
   return `The server took a mail for ${to}.`;
 }
 
-export async function trySms({ outbound }: Config, to: string | undefined): Promise<string> {
+async function withoutSms(config: Config): Promise<string | Warning> {
+  // A new database has no accounts, and one that cannot be read has its own finding.
+  const stranded = await countPhoneOnlyAccounts(config).catch(() => 0);
+  if (stranded === 0) return 'Not set up, so customers sign up by email only.';
+  return {
+    warning: `Not set up, so ${countOf(stranded, 'account')} with a phone number and no email cannot sign in.\nSet SMS_WEBHOOK_URL, or have support give each one an email.`,
+  };
+}
+
+export async function trySms(config: Config, to: string | undefined): Promise<string | Warning> {
+  const { outbound } = config;
   const url = outbound.SMS_WEBHOOK_URL;
-  if (!url) return 'Not set up, so customers sign up by email only.';
+  if (!url) return withoutSms(config);
   if (!to) {
     const signal = AbortSignal.timeout(10 * SECOND);
     await fetch(url, { method: 'HEAD', redirect: 'manual', signal }).catch(advising(SMS_ADVICE));

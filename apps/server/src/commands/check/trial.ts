@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
+/** What harms some customers, but may be meant, so it does not fail the check. */
+export interface Warning {
+  warning: string;
+}
+
 /** Resolves to what it found, or throws what to mend. */
-export type Trial = () => Promise<string>;
+export type Trial = () => Promise<string | Warning>;
 
 /** The first cause, since the errors that wrap it are worded for customers. */
 export function reasonOf(error: unknown): string {

@@ -93,6 +93,20 @@ describe('filled in', () => {
     expect(start()).toEqual(config);
   });
 
+  test.each(['~', 'null', '""', '\t'])(
+    '%j is a blank, and is never shown to customers',
+    (blank) => {
+      const { operator } = start();
+      edit('operator.yaml', /(phone|photos|includes):/g, `$& ${blank}`);
+      expect(start().operator).toEqual(operator);
+    },
+  );
+
+  test('settings saved as UTF-16 are refused, and do not start the demo', () => {
+    writeFileSync(join(folder, 'hantar.env'), `\uFEFF${read('hantar.env')}`, 'utf16le');
+    expect(start).toThrow(/utf-8/);
+  });
+
   test.each([
     ['photos:', '$& 0', /whole number.*photos/s],
     ['photos:', '$& 3 months', /whole number.*photos/s],

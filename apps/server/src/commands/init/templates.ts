@@ -56,6 +56,9 @@ DATABASE_URL=
 PUBLIC_URL=
 # The addresses of the load balancers in front, or the word none.
 TRUSTED_PROXIES=
+# Where to listen. A load balancer on another machine needs 0.0.0.0, or this one's own address.
+HOST=127.0.0.1
+PORT=4000
 
 # Keep SECRET with your backups. Give the keys to your fleet and your support console.
 SECRET=${newToken()}

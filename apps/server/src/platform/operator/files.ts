@@ -28,10 +28,10 @@ function load<T extends object>(file: string, kind: FileKind<T>): T | string {
   return `${kind.setting}: ${file} is not a valid ${kind.noun}.\n${z.prettifyError(parsed.error)}`;
 }
 
-/** Every value is text, and a blank one is left out. */
+/** Every value is text, and one that is blank, `null` or `~` is left out. */
 function parseYaml(text: string): unknown {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { schema: 'failsafe', lineCounter });
+  const document = parseDocument(text, { schema: 'failsafe', customTags: ['null'], lineCounter });
   if (document.errors[0]) throw document.errors[0];
   visit(document, {
     Scalar(_, { comment, range }) {
@@ -42,7 +42,7 @@ function parseYaml(text: string): unknown {
       );
     },
   });
-  return document.toJS({ reviver: (_, value) => (value === '' ? undefined : value) });
+  return document.toJS({ reviver: (_, value) => value || undefined });
 }
 
 const RATE_CARD: FileKind<RateCard> = {
