@@ -69,6 +69,7 @@ export type StopListInput = z.infer<typeof stopListInputSchema>;
 export const stopListProblemSchema = z.object({
   code: z.enum([
     'no_name',
+    'unclear_name',
     'no_phone',
     'bad_phone',
     'several_phones',
@@ -84,6 +85,7 @@ export const stopListProblemSchema = z.object({
     'too_long',
     'bad_window',
     'unclear_row',
+    'second_thoughts',
   ]),
   /** The field to fix, or `row` when the customer must say that its fields belong together. */
   field: z.enum([

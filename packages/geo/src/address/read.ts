@@ -84,7 +84,8 @@ export function joinInside(parts: AddressPart[]): string | undefined {
   const joined = parts.map((part, at) => {
     const before = parts[at - 1];
     if (!before) return part.value;
-    const runsOn = before.kind === part.kind && before.end + 1 === part.start;
+    const areDetails = before.kind === 'detail' && part.kind === 'detail';
+    const runsOn = areDetails && before.end + 1 === part.start;
     return `${runsOn ? '' : ','} ${part.value}`;
   });
   return joined.join('') || undefined;

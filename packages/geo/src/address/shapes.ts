@@ -62,7 +62,7 @@ export const DETAIL = shape(
 );
 
 export const COUNTRY = raw`(?:(?:republic of )?singapore|s['’]?pore|sgp?)`;
-const POSTAL_MARKER = raw`\b(?:${COUNTRY}|s|post(?:al)? ?code|postal|zip(?: code)?)[ :.,-]{0,3}`;
+const POSTAL_MARKER = raw`(?:\b(?:${COUNTRY}|s|post(?:al)? ?code|postal|poskod|zip(?: code)?)|邮[区编])[ :.,-]{0,3}`;
 const OTHER_NUMBER = raw`\b${anyOf(
   raw`acct? account awb code id inv invoice job order otp passcode pin po receipt ref reference sku
   so tracking`,

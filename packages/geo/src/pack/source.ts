@@ -47,6 +47,8 @@ export interface NamedPlace extends LatLng {
 /** The middle of the postal codes that start with two digits. */
 export interface PostalSector extends LatLng {
   prefix: string;
+  /** Its far parts, if it is long or wide. */
+  outskirts?: LatLng[];
 }
 
 /** Everything a pack is built from. The importer and the starter map both produce one. */

@@ -25,6 +25,8 @@ export interface Atlas {
   byPostalCode: ReadonlyMap<string, StreetAddress>;
   /** A point for a postal code that the map lacks, if its sector exists. */
   guessPoint(postalCode: string): LatLng | undefined;
+  /** The far parts of a postal code's sector. */
+  outskirtsOf(postalCode: string): LatLng[];
   rank(query: Query): Ranked[];
 }
 
@@ -44,5 +46,7 @@ export function createAtlas(source: AtlasSource): Atlas {
   const around = createSurroundings(addresses, places, roads, byPostalCode);
   const entries = [...roads, ...places, ...buildingEntries(addresses)];
   const rank = createRanker(entries, around, { hasEveryRoad });
-  return { hasEveryRoad, around, byPostalCode, guessPoint: guess, rank };
+  const outskirtsOf = (postalCode: string): LatLng[] =>
+    source.sectors.find(({ prefix }) => postalCode.startsWith(prefix))?.outskirts ?? [];
+  return { hasEveryRoad, around, byPostalCode, guessPoint: guess, outskirtsOf, rank };
 }

@@ -92,7 +92,7 @@ export function checkUnknownCode(
       `${streetLine(street.address)} has postal code ${street.address.postalCode}.`,
     );
   }
-  const far = farFrom(point, matches, () => DISTRICT_METRES);
+  const far = farFrom([point, ...atlas.outskirtsOf(postalCode)], matches, () => DISTRICT_METRES);
   if (far && area) {
     return conflicting(
       `Postal code ${postalCode} is near ${area}, far from ${titleCase(far.entry.name)}.`,
@@ -131,7 +131,7 @@ function wordsAgree(address: StreetAddress, query: Query, matches: Ranked[]): bo
     matches.some((match) => match.entry.kind === 'road' && isSpelledOut(match) && !match.isNearby)
   )
     return false;
-  return !farFrom(address, matches, ({ entry }) =>
+  return !farFrom([address], matches, ({ entry }) =>
     isArea(entry) ? DISTRICT_METRES : BUILDING_METRES,
   );
 }
@@ -143,14 +143,19 @@ function sharesName(road: string, address: StreetAddress): boolean {
     .some((word) => weightOf(word) === 1 && !isNumber(word) && known.includes(word));
 }
 
-/** The leading name typed, if the text names places and none is within its reach of the point. */
+/** The leading name typed, if the text names places and none is within its reach of any point. */
 function farFrom(
-  point: LatLng,
+  points: LatLng[],
   matches: Ranked[],
   reachOf: (match: Ranked) => number,
 ): Ranked | undefined {
-  const whole = matches.filter(({ named }) => named === 1);
-  if (whole.some((match) => metresFrom(match.entry, point) <= reachOf(match))) return undefined;
+  // A part of an unknown name that only resembles a known one says nothing of where it is.
+  const whole = matches.filter((match) =>
+    match.isNearby ? isSpelledOut(match) : match.named === 1,
+  );
+  const isNear = (match: Ranked): boolean =>
+    points.some((point) => metresFrom(match.entry, point) <= reachOf(match));
+  if (whole.some(isNear)) return undefined;
   const [best, second] = whole;
   // A chain's name fits branches that the map lacks, so it contradicts no postal code.
   const isChain =

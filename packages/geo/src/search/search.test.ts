@@ -261,6 +261,15 @@ describe('search on the starter pack', () => {
     });
   });
 
+  it.each([
+    ['5 Figaro Street 649999', 'postal_code_mismatch'],
+    ['5 Figaro Street 459999', 'found'],
+    ['5 Tuas South Boulevard 639999', 'found'],
+    ['5 Jalan Tampinis Baru 649999', 'found'],
+  ])('weighs a code against its whole sector, and no look-alike: "%s" is %s', (text, outcome) => {
+    expect(starter.locate(text).outcome).toBe(outcome);
+  });
+
   it('does not take a Malaysian postal code for one that lost its zero', () => {
     expect(starter.locate('KLCC, Kuala Lumpur 50088').question).toContain('outside Singapore');
   });

@@ -1,5 +1,5 @@
 import type { LatLng } from '@hantar/core';
-import type { NamedPlace, PackSource, Road } from '../pack/source.ts';
+import type { NamedPlace, PackSource, PostalSector, Road } from '../pack/source.ts';
 import { ESTATES, NEIGHBOURHOODS, TOWNS } from './areas.ts';
 import { CONDOMINIUMS, TOWERS } from './buildings.ts';
 import { HOUSING_STREETS } from './housing-streets.ts';
@@ -7,6 +7,7 @@ import { joinLines } from './junctions.ts';
 import { OTHER_STREETS } from './other-streets.ts';
 import { ISLANDS } from './outline.ts';
 import { CAMPUSES, HOSPITALS, LANDMARKS, MALLS } from './places.ts';
+import { PRIVATE_STREETS } from './private-streets.ts';
 import { ROAD_TABLES } from './roads.ts';
 import { SECTORS } from './sectors.ts';
 import { STATIONS } from './stations.ts';
@@ -24,15 +25,24 @@ const PLACE_TABLES: [NamedPlace['kind'], string][] = [
 
 /** The small, approximate map that serves until an operator imports a full one. */
 export function starterSource(): PackSource {
+  const places = starterPlaces();
   return {
     kind: 'starter',
     credits: ["Hantar's own approximate starter map"],
     land: ISLANDS,
     roads: starterRoads(),
     addresses: [],
-    places: starterPlaces(),
-    sectors: readRows(SECTORS).map(([prefix = '', point]) => ({ prefix, ...readPoint(point) })),
+    places,
+    sectors: readRows(SECTORS).map((row) => sectorOf(row, places)),
   };
+}
+
+/** A sector also reaches every place that has one of its codes. */
+function sectorOf([prefix = '', middle, , far]: string[], places: NamedPlace[]): PostalSector {
+  const coded = places
+    .filter(({ postalCode }) => postalCode?.startsWith(prefix))
+    .map(({ lat, lng }) => ({ lat, lng }));
+  return { prefix, ...readPoint(middle), outskirts: [...(far ? readLine(far) : []), ...coded] };
 }
 
 type NamedPoint = LatLng & { name: string };
@@ -52,8 +62,9 @@ export function starterNames(): {
     const middle = course[Math.floor(course.length / 2)];
     return middle ? { name, ...middle } : [];
   });
+  const undrawn = namedPoints(HOUSING_STREETS + OTHER_STREETS + PRIVATE_STREETS);
   return {
-    streets: [...namedPoints(HOUSING_STREETS + OTHER_STREETS), ...drawn].map((street) => ({
+    streets: [...undrawn, ...drawn].map((street) => ({
       ...street,
       course: courses.get(street.name) ?? [],
     })),

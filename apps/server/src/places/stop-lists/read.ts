@@ -1,11 +1,11 @@
-import { MAX_STOP_LIST_ROWS, Refusal, STOP_LIST_TOO_LONG, type StopListInput } from '@hantar/core';
+import { Refusal, type StopListInput } from '@hantar/core';
 import type { Geo } from '@hantar/geo';
 import { openFile } from './files/file.ts';
 import type { Sheet } from './files/workbook.ts';
 import { readTables } from './tables/read.ts';
 import { isChat } from './text/chat.ts';
 import { readText } from './text/read.ts';
-import { hasPlace, type Reading } from './words/entry.ts';
+import { hasPlace, requireFewStops, type Reading } from './words/entry.ts';
 import { plainList } from './words/plain.ts';
 
 type Atlas = Pick<Geo, 'locate'>;
@@ -29,9 +29,7 @@ export async function readList(input: StopListInput, atlas: Atlas): Promise<Read
       field,
     );
   }
-  if (reading.entries.filter(({ closedAs }) => !closedAs).length > MAX_STOP_LIST_ROWS) {
-    throw new Refusal('too_large', STOP_LIST_TOO_LONG, field);
-  }
+  requireFewStops(reading.entries.filter(({ closedAs }) => !closedAs).length, field);
   return reading;
 }
 

@@ -69,8 +69,18 @@ function reviewStop(entry: Entry, atlas: Atlas): StopListRow {
     window: entry.window?.from || entry.window?.to ? entry.window : null,
     unused: entry.unused,
     ...place.value,
-    problems: [...problems, ...new Set(entry.doubts)],
+    problems: [...problems, ...new Set(entry.doubts), ...secondThoughts(entry)],
   };
+}
+
+const RETRACTION =
+  /\b(cancel\w*|batal|postpone\w*|self[ -]?collect\w*|(wrong|change(d| of)?|old) (address|unit|number))\b|取消/i;
+
+/** A remark that takes back what the row says is for the sender to act on, not the driver. */
+function secondThoughts({ name, notes, items, unused }: Entry): StopListProblem[] {
+  const remark = [name, ...notes, ...items, ...unused].find((text) => RETRACTION.test(text));
+  const message = `This says “${remark}”. Do these details still hold?`;
+  return remark ? [{ code: 'second_thoughts', field: 'row', message }] : [];
 }
 
 function suggested(values: string[]): string[] | undefined {

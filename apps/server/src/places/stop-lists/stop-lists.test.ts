@@ -1,5 +1,5 @@
 import { api, isSamePoint, STOP_LIST_TOO_LARGE, STOP_LIST_TOO_LONG } from '@hantar/core';
-import { startTestDemo, type TestCustomer, type TestDemo } from '@hantar/testing';
+import { startTestDemo, trip, type TestCustomer, type TestDemo } from '@hantar/testing';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { workbookOf } from './testing/workbook.ts';
@@ -186,6 +186,18 @@ describe('a doubtful row', () => {
     expect(row).toMatchObject({ note, problems: [{ code: 'long_note', field: 'note' }] });
   });
 
+  it.each([
+    ['pls cancel my order', 'second_thoughts'],
+    ['sorry unit is #03-06', 'bad_unit'],
+    ['78 Airport Blvd 819666', 'unclear_row'],
+  ])('is held when its sender goes on to write “%s”', async (message, code) => {
+    const [row] = await rowsOf(
+      '03/06/2027, 08:01 - Ann: Ann 91110001 68 Orchard Road #03-04 238839',
+      `03/06/2027, 08:02 - Ann: ${message}`,
+    );
+    expect(codesOf(row)).toEqual([code]);
+  });
+
   it('does not borrow from the row beside it', async () => {
     const rows = await rowsOf('Ann, 9111 0001, same as last week', 'Ben, 68 Orchard Road');
     expect(rows.map(codesOf)).toEqual([['address_not_found'], ['no_phone']]);
@@ -247,6 +259,14 @@ describe('a list without gaps', () => {
     expect(pairsOf(ready)).not.toContainEqual(['Ben Ong', '238839']);
   });
 
+  it.each([
+    ['a signature', ['91110001', first, 'Ben', '91110002', second, 'Regards, Amy']],
+    ['two slips', ['Ann', first, 'Ben', '91110002', 'Mary', third, '91110003']],
+    ['a slip at each end', ['91110002', 'Ben', first, '91110003', 'Mary', second, 'Ann']],
+  ])('shifts no name to the address above because of %s', async (_, lines) => {
+    expect(pairsOf(await rowsOf(...lines))).not.toContainEqual(['Ben', '238839']);
+  });
+
   it('asks when it can be divided in two ways, and takes the answer', async () => {
     const text = [first, 'Ann 91110001', second, 'Ben 91110002', third].join('\n');
     const asked = await paste(text);
@@ -285,7 +305,31 @@ describe('a phrase that could be taken for another', () => {
       (rest, at) => `9111000${at} 238839\n${rest}\n`,
     );
     const rows = await rowsOf(...others, '91110009 819666\nYusheng');
-    expect(rows.map(codesOf)).toEqual([[], [], [], ['unclear_row']]);
+    expect(rows.map(codesOf)).toEqual([[], [], [], ['unclear_name']]);
+  });
+
+  it.each([
+    ['a known product', ['Siti Kueh Lapis 91110001 238839'], 'Siti'],
+    ['an unknown product', ['Raj Kumar Yuzu Madeleines 91110001 238839'], 'Raj Kumar'],
+    ['a building', ['Ivy Fernlea 68 Orchard Road 91110001'], 'Ivy'],
+    ['what another ordered', ['Ann Kefir 91110001 238839', 'Ben Kefir 91110002 819666'], 'Ann'],
+    [
+      'a word where another has a product',
+      ['Kefir Ann Lee 91110001 238839', 'Sourdough Loaf Ben Ong 91110002 819666'],
+      'Ann Lee',
+    ],
+  ])('is questioned where a name runs on into %s', async (_, lines, name) => {
+    const [{ problems }] = await rowsOf(...lines);
+    expect(problems).toMatchObject([{ code: 'unclear_name', field: 'contactName' }]);
+    expect(problems[0].suggestions[0]).toBe(name);
+  });
+
+  it('passes for an unfamiliar name where the list suggests nothing else', async () => {
+    const names = ['Oluwaseun Adeyemi', 'Funmi Adeyemi', 'Zeph', 'Lee Kah Wai, Desmond'];
+    const rows = await rowsOf(...names.map((name, at) => `${name} / 9111000${at} / 238839`));
+    expect(rows.map((row) => [row.contactName, ...codesOf(row)])).toEqual(
+      names.map((name) => [name]),
+    );
   });
 });
 
@@ -387,6 +431,14 @@ describe('a table', () => {
       window: { to: '15:00' },
       problems: [],
     });
+  });
+
+  it('takes no window from the time at which an order was made', async () => {
+    const rows = await rowsOf(
+      'createTime;shippingName;shippingPhone;shippingPostCode',
+      '05 Jan 2027 10:11;Ann;6591110001;238839',
+    );
+    expect(rows).toMatchObject([{ window: null, problems: [] }]);
   });
 
   it('questions a unit and a window that a spreadsheet turned into dates', async () => {
@@ -494,6 +546,18 @@ describe('a pasted list', () => {
     });
   });
 
+  it.each([
+    'Ann 91110001 109684',
+    'Ann, 91110001, #04-05 S(109684)',
+    'Name,Phone,Address,Postal\nAnn,91110001,109684,109684',
+  ])('gives more than a number as the address of %j, through to the order', async (text) => {
+    const [{ place, contactName, contactPhone }] = await rowsOf(text);
+    const order = await customer.bookPaid({
+      stops: [trip().stops[0], { ...place, contactName, contactPhone }],
+    });
+    expect(order.stops[1].line).toBe('Singapore 109684, near Telok Blangah');
+  });
+
   it('puts one building at one point, however it is written', async () => {
     const [a, b] = await rowsOf('Ann, 9111 0001, Plaza Singapura', 'Ben, 9111 0002, 238839');
     expect(isSamePoint(a.place, b.place)).toBe(true);
@@ -535,6 +599,12 @@ describe('a pasted list', () => {
       code: 'too_large',
       message: STOP_LIST_TOO_LONG,
     });
+  });
+
+  it('is refused for a cell that no spreadsheet could hold', async () => {
+    await expect(paste('Name,Phone,Address', `Ann,91110001,${'a'.repeat(32_768)}`)).rejects.toThrow(
+      'has a cell longer',
+    );
   });
 
   it('is refused when it is empty, over 100 KB or from a visitor', async () => {

@@ -3,7 +3,7 @@ import { Refusal, type ColumnChoices, type ColumnRole } from '@hantar/core';
 import { UNCLEAR_ROW } from '../text/assemble.ts';
 import { isTypedEntry } from '../text/lines.ts';
 import { entryOfLine } from '../text/read.ts';
-import { hasPlace, type Entry, type Reading } from '../words/entry.ts';
+import { hasPlace, requireFewStops, type Entry, type Reading } from '../words/entry.ts';
 import { isTotal, plainNumber } from '../words/plain.ts';
 import { isHeadingRow, roleOfCell, tableOf, type Table } from './columns.ts';
 import { rowsOf, type Row } from './grid.ts';
@@ -12,6 +12,8 @@ import { entryOfRow } from './row.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_COLUMNS = 200;
+/** As in Excel. */
+const MAX_CELL_LENGTH = 32_767;
 
 /** For each sort of cell that cannot be mistaken, the columns in which it is out of place. */
 const MISPLACED_IN: Partial<Record<ColumnRole, ColumnRole[]>> = {
@@ -56,6 +58,13 @@ function headedWidth(rows: Row[]): number {
 }
 
 function requireNarrow(rows: Row[]): Row[] {
+  if (rows.some(({ cells }) => [...cells.values()].some((cell) => cell.length > MAX_CELL_LENGTH))) {
+    throw new Refusal(
+      'too_large',
+      'That list has a cell longer than a spreadsheet allows.',
+      'text',
+    );
+  }
   if (new Set(rows.flatMap(({ cells }) => [...cells.keys()])).size <= MAX_COLUMNS) return rows;
   const message = `That list has over ${MAX_COLUMNS} columns. Remove those that a driver does not need.`;
   throw new Refusal('too_large', message, 'text');
@@ -91,6 +100,7 @@ function sectionsOf(rows: Row[]): Section[] {
 async function readSections(sections: Section[], choices: ColumnChoices): Promise<Reading> {
   const [entries, headings]: [Entry[], string[]] = [[], []];
   const tables = new Map<string, Table>();
+  const recipients = new Set<string>();
   for (const section of sections) {
     const isPreface = !section.headings && sections.length > 1;
     const body = section.rows.filter(({ cells }) => cells.size > 1);
@@ -103,10 +113,15 @@ async function readSections(sections: Section[], choices: ColumnChoices): Promis
       const entry =
         table && fits(row, table, choices)
           ? entryOfRow(row, table.columns)
-          : strayEntry(row, table);
+          : await strayEntry(row, table);
       const mayBeAside = isPreface || isTotal(row.source);
       if (entry && (!mayBeAside || (hasPlace(entry) && hasPhone(entry)))) found.push(entry);
       else headings.push(row.source);
+      if (entry && !mayBeAside && hasPlace(entry) && !entry.closedAs) {
+        requireFewStops(
+          recipients.add(entry.reference || [entry.phones, entry.address].join()).size,
+        );
+      }
       await setImmediate();
     }
     for (const entry of byOrder(found)) {
@@ -138,8 +153,11 @@ function fits({ cells }: Row, { key, columns }: Table, choices: ColumnChoices): 
 }
 
 /** Reads a row by its words alone, which cannot tell a buyer from a recipient, or a letterhead from a stop. */
-function strayEntry({ source, cells }: Row, table: Table | undefined): Entry | undefined {
-  const entry = entryOfLine([...cells.values()].map(plainNumber).join('\t'));
+async function strayEntry(
+  { source, cells }: Row,
+  table: Table | undefined,
+): Promise<Entry | undefined> {
+  const entry = await entryOfLine([...cells.values()].map(plainNumber).join('\t'));
   const isUnclear = table?.columns.some(({ role }) => /^(buyer|status)/.test(role)) ?? true;
   return (
     entry && { ...entry, source, doubts: isUnclear ? [...entry.doubts, UNCLEAR_ROW] : entry.doubts }

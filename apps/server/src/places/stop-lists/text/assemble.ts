@@ -3,6 +3,7 @@ import type { Entry } from '../words/entry.ts';
 import { isAddress, isKind, textsOf, type Piece } from '../words/piece.ts';
 import type { DividedEntry } from './divide.ts';
 import type { Line } from './lines.ts';
+import { nameWithin } from './names.ts';
 
 export const UNCLEAR_ROW: StopListProblem = {
   code: 'unclear_row',
@@ -12,7 +13,7 @@ export const UNCLEAR_ROW: StopListProblem = {
 };
 
 /** What the list as a whole does, which settles what one entry cannot. */
-export interface Habits {
+interface Habits {
   /** Its contacts are companies, not people. */
   namesCompanies: boolean;
   /** It writes units with no "#", and not straight after the street. */
@@ -33,9 +34,8 @@ export function habitsOf(lines: Line[], entries: DividedEntry[]): Habits {
 }
 
 /** Puts each piece of an entry into a field, or among the words not used. */
-export function assemble(lines: Line[], divided: DividedEntry, habits: Habits): Entry {
-  const run = lines.slice(divided.from, divided.to);
-  const all = run.flatMap((line) => line.pieces);
+export function assemble(divided: DividedEntry, habits: Habits): Entry {
+  const { lines, pieces: all } = divided;
   const company = all.find(
     (piece) =>
       piece !== divided.address &&
@@ -74,9 +74,9 @@ export function assemble(lines: Line[], divided: DividedEntry, habits: Habits): 
   const notes = rest
     .filter((piece) => piece !== time && !isKind(piece, 'reference', 'item', 'talk', 'phone'))
     .map((piece) => piece.phrase ?? piece.text);
-  const sender = run[0]?.sender ?? '';
+  const sender = lines[0]?.sender ?? '';
   return {
-    source: run.map((line) => line.source).join('\n'),
+    source: lines.map((line) => line.source).join('\n'),
     name: name?.text.replace(/^[^\p{L}\d]+/u, '') ?? '',
     phones: textsOf(pieces, 'phone'),
     address: joined(pieces.filter((piece) => isInAddress(piece) && !isApart(piece))),
@@ -89,11 +89,17 @@ export function assemble(lines: Line[], divided: DividedEntry, habits: Habits): 
     items: textsOf(rest, 'item'),
     window: (time !== unitOrHours && parseTimeWindow(time?.text ?? '')) || undefined,
     unused: textsOf(rest, 'talk'),
-    likelyNames: [sender, ...textsOf(rest, 'name', 'words', 'premises'), company?.text ?? ''],
+    likelyNames: [
+      sender,
+      ...textsOf(rest, 'name', 'words', 'premises'),
+      company?.text ?? '',
+      ...[...textsOf(rest, 'item'), ...notes].map(nameWithin),
+    ],
     likelyPhones: [...notes.flatMap((note) => note.match(/\d{4} ?\d{4}/g) ?? []), sender],
     doubts: [
       ...(divided.isUnclear && (name || divided.phone) ? [UNCLEAR_ROW] : []),
-      ...(unitOrHours ? askedAbout(unitOrHours) : []),
+      ...(divided.isNameUnclear && name ? [askedAboutName(name, sender)] : []),
+      ...(unitOrHours ? askedAboutPair(unitOrHours) : []),
     ],
   };
 }
@@ -104,7 +110,13 @@ function joined(pieces: Piece[]): string {
     .join('');
 }
 
-function askedAbout({ text }: Piece): StopListProblem[] {
+function askedAboutName({ text }: Piece, sender: string): StopListProblem {
+  const names = [nameWithin(text), text, sender].filter((name) => /\p{L}/u.test(name));
+  const message = `Is “${text}” the contact’s name? It may hold an item or a building.`;
+  return { code: 'unclear_name', field: 'contactName', message, suggestions: [...new Set(names)] };
+}
+
+function askedAboutPair({ text }: Piece): StopListProblem[] {
   const message = `“${text}” could be a unit or a delivery window.`;
   return [
     { code: 'bad_unit', field: 'unit', message, suggestions: [`#${text}`] },

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { StopPart } from '@hantar/core';
 import { hasBlock, isAddress, isFirm, isKind, type Piece, type PieceKind } from '../words/piece.ts';
 import { COST, TIE_BREAK } from './costs.ts';
@@ -13,11 +14,15 @@ const MAX_NAMES = 4;
 export interface Candidate {
   from: number;
   to: number;
+  lines: Line[];
+  pieces: Piece[];
   name?: Piece;
   phone?: Piece;
   /** The first piece of its address. */
   address?: Piece;
   parts: Placed[];
+  /** The same for entries that have the same parts in the same places. */
+  layout: string;
   /** The writer marked where it starts and ends, so the order inside says little. */
   isFramed: boolean;
   /** Another of its lines has words that could be a name. */
@@ -25,11 +30,18 @@ export interface Candidate {
   cost: number;
 }
 
+export function isWhole({ name, phone, address }: Candidate): boolean {
+  return Boolean(name && phone && address);
+}
+
+type Reading = Omit<Candidate, 'from' | 'to' | 'isFramed'>;
 type PartOf = (piece: Piece) => StopPart | undefined;
 
 const mayName = (piece: Piece): boolean => isKind(piece, 'name', 'words');
 const hasPart = ({ pieces }: Line): boolean =>
   pieces.some((piece) => isFirm(piece) || piece.kind === 'name');
+const isTalk = ({ pieces }: Line): boolean =>
+  pieces.length > 0 && pieces.every(({ kind }) => kind === 'talk');
 const linesWith = (run: Line[], test: (piece: Piece) => boolean): number =>
   run.filter(({ pieces }) => pieces.some(test)).length;
 
@@ -46,33 +58,46 @@ export function skipCosts(lines: Line[]): number[] {
 }
 
 /** Every run of lines that could be an entry, with each of the names that it could have. */
-export function candidatesIn(lines: Line[]): Candidate[] {
+export async function candidatesIn(lines: Line[]): Promise<Candidate[]> {
   const leading = leadingKinds(lines);
-  return lines.flatMap((first, from) => {
-    const found: Candidate[] = [];
+  const found: Candidate[] = [];
+  for (const [from, first] of lines.entries()) {
+    // Small talk is an entry's edge only where it is a paragraph's.
+    if (isTalk(first) && !first.opensParagraph) continue;
     const cut = continuesAddress(first, lines[from - 1]) ? COST.brokenAddress : 0;
-    for (let to = from + 1; to <= Math.min(from + MAX_ENTRY_LINES, lines.length); to++) {
+    for (const [count, last] of lines.slice(from, from + MAX_ENTRY_LINES).entries()) {
+      const to = from + count + 1;
       const run = lines.slice(from, to);
-      if (run.at(-1)?.sender !== first.sender || isTooMuch(run)) break;
-      const isWhole = first.opensParagraph && (lines[to]?.opensParagraph ?? true);
-      const gaps = run.slice(1).filter((line) => line.opensParagraph).length;
-      const morePhones = Math.max(0, linesWith(run, ({ kind }) => kind === 'phone') - 1);
-      const cost =
-        gaps * (isWhole ? TIE_BREAK.gap : COST.brokenParagraph) +
-        cut +
-        morePhones * COST.secondPhone;
+      if (last.sender !== first.sender || isTooMuch(run)) break;
+      const endsParagraph = lines[to]?.opensParagraph ?? true;
+      if (isTalk(last) && !endsParagraph) continue;
       for (const reading of readingsOf(run, leading)) {
-        const isOneLine = reading.parts.every(({ line }) => line === 0);
-        // In a chat, people send one stop as several messages.
-        const isOneOrder = gaps === 0 || (first.sender !== undefined && !reading.hasSpareName);
-        const isFramed = isOneLine || (isWhole && isOneOrder);
-        const crowding =
-          morePhones > 0 && reading.hasSpareName && !isWhole ? COST.secondContact : 0;
-        found.push({ ...reading, from, to, isFramed, cost: cost + reading.cost + crowding });
+        const { isFramed, cost } = framingOf(reading, first.opensParagraph && endsParagraph);
+        found.push(Object.assign(reading, { from, to, isFramed, cost: reading.cost + cost + cut }));
       }
     }
-    return found;
-  });
+    await setImmediate();
+  }
+  return found;
+}
+
+/** How an entry lies among the gaps that its writer left. */
+function framingOf(
+  { lines, parts, hasSpareName }: Reading,
+  fillsParagraphs: boolean,
+): Pick<Candidate, 'isFramed' | 'cost'> {
+  const gaps = lines.slice(1).filter((line) => line.opensParagraph).length;
+  const morePhones = Math.max(0, linesWith(lines, ({ kind }) => kind === 'phone') - 1);
+  const isOneLine = parts.every(({ line }) => line === 0);
+  // In a chat, people send one stop as several messages.
+  const isOneOrder = gaps === 0 || (lines[0]?.sender !== undefined && !hasSpareName);
+  return {
+    isFramed: isOneLine || (fillsParagraphs && isOneOrder),
+    cost:
+      gaps * (fillsParagraphs ? TIE_BREAK.gap : COST.brokenParagraph) +
+      morePhones * COST.secondPhone +
+      (morePhones > 0 && hasSpareName && !fillsParagraphs ? COST.secondContact : 0),
+  };
 }
 
 /** What this list puts above each entry, as the lines over its first and under its last show. */
@@ -105,10 +130,7 @@ function isTooMuch(run: Line[]): boolean {
   );
 }
 
-function readingsOf(
-  run: Line[],
-  leading: Set<PieceKind>,
-): Omit<Candidate, 'from' | 'to' | 'isFramed'>[] {
+function readingsOf(run: Line[], leading: Set<PieceKind>): Reading[] {
   const pieces = run.flatMap((line) => line.pieces);
   const phone = pieces.find(({ kind }) => kind === 'phone');
   const street = pieces.find((piece) => isKind(piece, 'street', 'postalCode'));
@@ -150,7 +172,9 @@ function readingsOf(
       costOfTheRest(run, partOf, leading);
     const elsewhere = run.filter((line) => name && !line.pieces.includes(name));
     const hasSpareName = linesWith(elsewhere, (piece) => mayName(piece) && !partOf(piece)) > 0;
-    return { name, phone, address, parts: partsOf(run, partOf), hasSpareName, cost };
+    const parts = partsOf(run, partOf);
+    const layout = parts.map(({ part, line }) => `${part} ${line}`).join();
+    return { lines: run, pieces, name, phone, address, parts, layout, hasSpareName, cost };
   });
 }
 
@@ -184,7 +208,8 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
   const hasSpareOpening =
     openings.length > 1 && openings.some((piece) => piece.kind === 'words' && !partOf(piece));
   let cost = hasSpareOpening ? COST.spareOpening : 0;
-  for (const [at, { pieces }] of run.entries()) {
+  for (const [at, line] of run.entries()) {
+    const { pieces } = line;
     const isOutside = at < first || at > last;
     for (const spare of pieces.filter((piece) => piece.kind === 'name' && !partOf(piece))) {
       // Where a name opens a line of details, another such line is another person's.
@@ -192,8 +217,7 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
       cost += COST.spareName[isOutside ? 'outside' : isBeside ? 'beside' : 'between'];
     }
     if (!isOutside || pieces.length === 0) continue;
-    const isTalk = pieces.every(({ kind }) => kind === 'talk');
-    if (isTalk || pieces.some(leads) !== at < first) cost += TIE_BREAK.wrongSide;
+    if (isTalk(line) || pieces.some(leads) !== at < first) cost += TIE_BREAK.wrongSide;
   }
   return cost;
 }

@@ -36,3 +36,9 @@ export const TIE_BREAK = {
 
 /** A reading that costs less than this beyond the best is about as likely, so the customer is asked. */
 export const DOUBT = 0.8;
+
+/**
+ * The same for another shape, which shifts every row. A name that the best reading leaves over is
+ * cheap, as it may be a signature, but it is also just what a shifted list would leave.
+ */
+export const SHAPE_DOUBT = { tidy: 2.6, nameLeftOver: 6.4 };

@@ -1,11 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import type { StopPart } from '@hantar/core';
 import { candidatesIn, skipCosts, type Candidate } from './candidates.ts';
-import { COST, DOUBT } from './costs.ts';
+import { COST, DOUBT, SHAPE_DOUBT } from './costs.ts';
 import type { Line } from './lines.ts';
+import { doubtfulNames } from './names.ts';
 import { oddEntries } from './oddities.ts';
 import { fitOf, NO_SHAPE, SHAPES, type Shape } from './shape.ts';
 
-export type DividedEntry = Candidate & { isUnclear: boolean };
+export type DividedEntry = Candidate & { isUnclear: boolean; isNameUnclear: boolean };
 
 interface Division {
   entries: DividedEntry[];
@@ -21,14 +23,18 @@ type Step = Candidate | { from: number; to: number; cost: number; parts?: undefi
  * cheapest reading wins, so an entry that lacks a part does not take its neighbour's. An entry is
  * unclear if a reading that is nearly as cheap gives its address another name or phone.
  */
-export function divide(lines: Line[], opensWith?: StopPart): Division {
-  const candidates = candidatesIn(lines);
+export async function divide(lines: Line[], opensWith?: StopPart): Promise<Division> {
+  const candidates = await candidatesIn(lines);
   const skips = skipCosts(lines).map((cost, from) => ({ from, to: from + 1, cost }));
   const steps: Step[] = [...candidates, ...skips].sort((a, b) => a.from - b.from);
   const shapes = opensWith
     ? SHAPES.filter(([first]) => first?.part === opensWith)
     : [...SHAPES, NO_SHAPE];
-  const paths = shapes.map((shape) => cheapestPath(shape, steps, lines.length));
+  const paths: Path[] = [];
+  for (const shape of shapes) {
+    paths.push(cheapestPath(shape, steps, lines.length));
+    await setImmediate();
+  }
   const best = paths.reduce((a, b) => (b.cost < a.cost ? b : a));
 
   const chosen = new Map(best.entries.map((entry) => [entry.address, entry]));
@@ -37,19 +43,34 @@ export function divide(lines: Line[], opensWith?: StopPart): Division {
     return entry && (entry.name !== rival.name || entry.phone !== rival.phone) ? [entry] : [];
   };
   const isLikely = (cost: number): boolean => cost < best.cost + DOUBT;
-  const likely = paths.filter(({ cost }) => isLikely(cost));
-  const unclear = new Set(
-    likely.flatMap(({ costWith }) =>
-      candidates.filter((rival) => isLikely(costWith(rival))).flatMap(contested),
-    ),
+  const nearlyAsCheap = paths
+    .filter(({ cost }) => isLikely(cost))
+    .flatMap(({ costWith }) => candidates.filter((rival) => isLikely(costWith(rival))));
+  const margin = SHAPE_DOUBT[best.entries.some(leavesNameOver) ? 'nameLeftOver' : 'tidy'];
+  const rivals = paths.filter(({ cost, entries }) =>
+    entries
+      .flatMap(contested)
+      .some(({ isFramed }) => cost < best.cost + (isFramed ? DOUBT : margin)),
   );
-  for (const entry of oddEntries(best.entries, lines)) unclear.add(entry);
-  const rivals = likely.filter(({ entries }) => entries.flatMap(contested).length > 0);
+  const unclear = new Set([
+    ...[...nearlyAsCheap, ...rivals.flatMap(({ entries }) => entries)].flatMap(contested),
+    ...oddEntries(best.entries),
+  ]);
+  const misnamed = new Set(doubtfulNames(best.entries));
   const openings = [...new Set([best, ...rivals].flatMap(({ shape }) => shape[0]?.part ?? []))];
   return {
-    entries: best.entries.map((entry) => ({ ...entry, isUnclear: unclear.has(entry) })),
+    entries: best.entries.map((entry) => ({
+      ...entry,
+      isUnclear: unclear.has(entry),
+      isNameUnclear: misnamed.has(entry),
+    })),
     openings: openings.length > 1 ? openings : [],
   };
+}
+
+function leavesNameOver({ name, parts, pieces, isFramed }: Candidate): boolean {
+  if (parts.length === 1) return name !== undefined;
+  return !isFramed && pieces.some((piece) => piece.kind === 'name' && piece !== name);
 }
 
 interface Path {
@@ -60,32 +81,32 @@ interface Path {
   costWith: (entry: Candidate) => number;
 }
 
+function costUnder(shape: Shape, step: Step): number {
+  if (!step.parts) return step.cost;
+  const fit = shape === NO_SHAPE ? 'shapeless' : fitOf(step.parts, shape);
+  if (step.isFramed) return step.cost + COST.framed[fit];
+  const crowding = fit !== 'exact' && step.hasSpareName ? COST.secondContact : 0;
+  return step.cost + COST.unframed[fit] + crowding;
+}
+
 /** Searches from each end, which also gives the cheapest path through any one step. */
 function cheapestPath(shape: Shape, steps: Step[], end: number): Path {
-  const costOf = (step: Step): number => {
-    if (!step.parts) return step.cost;
-    const fit = shape === NO_SHAPE ? 'shapeless' : fitOf(step.parts, shape);
-    if (step.isFramed) return step.cost + COST.framed[fit];
-    return (
-      step.cost +
-      COST.unframed[fit] +
-      (fit !== 'exact' && step.hasSpareName ? COST.secondContact : 0)
-    );
-  };
-  const before = new Map([[0, (shape[0]?.part ?? 'name') === 'name' ? 0 : COST.notNameFirst]]);
-  const after = new Map([[end, 0]]);
-  const upTo = (line: number): number => before.get(line) ?? Infinity;
-  const onFrom = (line: number): number => after.get(line) ?? Infinity;
+  const before = new Float64Array(end + 1).fill(Infinity);
+  const after = before.slice();
+  before[0] = (shape[0]?.part ?? 'name') === 'name' ? 0 : COST.notNameFirst;
+  after[end] = 0;
+  const upTo = (line: number): number => before[line] ?? Infinity;
+  const onFrom = (line: number): number => after[line] ?? Infinity;
 
   const arrivals = new Map<number, Step>();
   for (const step of steps) {
-    const cost = upTo(step.from) + costOf(step);
+    const cost = upTo(step.from) + costUnder(shape, step);
     if (cost >= upTo(step.to)) continue;
-    before.set(step.to, cost);
+    before[step.to] = cost;
     arrivals.set(step.to, step);
   }
   for (const step of steps.toReversed()) {
-    after.set(step.from, Math.min(onFrom(step.from), costOf(step) + onFrom(step.to)));
+    after[step.from] = Math.min(onFrom(step.from), costUnder(shape, step) + onFrom(step.to));
   }
 
   const entries: Candidate[] = [];
@@ -96,6 +117,6 @@ function cheapestPath(shape: Shape, steps: Step[], end: number): Path {
     shape,
     cost: upTo(end),
     entries: entries.reverse(),
-    costWith: (entry) => upTo(entry.from) + costOf(entry) + onFrom(entry.to),
+    costWith: (entry) => upTo(entry.from) + costUnder(shape, entry) + onFrom(entry.to),
   };
 }

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import { requireFewLines } from '../words/entry.ts';
+import { requireFewLines, requireFewStops } from '../words/entry.ts';
 import { roleNamed } from '../words/labels.ts';
 import { piecesOf } from '../words/line.ts';
-import { isKind, textsOf, type Piece } from '../words/piece.ts';
+import { hasBlock, isKind, textsOf, type Piece } from '../words/piece.ts';
 import { hasWords } from '../words/plain.ts';
 import { messageStart } from './chat.ts';
 
@@ -11,7 +11,9 @@ const NUMBERING =
   /^(?!\s*\(65\))\s*\*?(?:[([#]?\d{1,3}(?:[)\]]|[.:](?!\d\d\b|\d\d[ap]m)|\ufe0f?\u20e3)|#\d{1,2}(?= \p{L}|$)|(?:stop|drop|order|delivery) ?#?\d{1,2}(?: ?[.:)-]|\*?$))\*?\s*/iu;
 const BARE_NUMBER = /^\d{1,3}(?=[\t ,;|]|$)/;
 export const BULLET = /^\s*(?:[-*>] |[•·▪◦] ?)/;
-const SIGN_OFF = /^(thanks|thank you|(best |kind |warm )?regards|cheers|best)\W*$/i;
+/** A farewell at the very end, and the writer's name beside or below it. */
+const SIGN_OFF =
+  /(?:^|\n)(?:thanks|thank you|tq|(?:best |kind |warm )?regards|rgds|cheers|sincerely|best(?=,))\b(?:[^\w\n]*\n)?[^\d\n]*$/i;
 const RECIPIENT_LABEL = /\b(recipient|receiver)('s)?( name)?\*? ?:/i;
 
 export interface Line {
@@ -33,6 +35,8 @@ export async function linesOf(text: string): Promise<Line[]> {
   const bySender = new Map<string | undefined, (Line & { gap: number })[]>();
   let [at, counted, gap] = [0, 0, Infinity];
   let sender: string | undefined;
+  // No stop has two lines with a postal code, or two with a block.
+  let [codes, blocks] = [0, 0];
   for (const row of typed) {
     const message = messageStart(row);
     if (message) [sender, gap] = [message.sender, Infinity];
@@ -51,6 +55,8 @@ export async function linesOf(text: string): Promise<Line[]> {
       lines.push({ at, source, pieces, gap, opensParagraph: false, sender });
       gap = 0;
       requireFewLines(++at);
+      if (pieces.some(({ kind }) => kind === 'postalCode')) requireFewStops(++codes);
+      if (pieces.some(hasBlock)) requireFewStops(++blocks);
       await setImmediate();
     }
   }
@@ -61,9 +67,10 @@ export async function linesOf(text: string): Promise<Line[]> {
   const usual = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 10)] ?? 0;
   for (const line of lines) line.opensParagraph = line.gap > usual;
 
-  const [farewell, signature] = lines.slice(-2);
-  if (signature && SIGN_OFF.test(farewell?.source ?? '') && !/\d/.test(signature.source)) {
-    signature.pieces = [{ kind: 'talk', text: signature.source }];
+  const ending = lines.slice(-2);
+  const [signOff] = SIGN_OFF.exec(ending.map(({ source }) => source).join('\n')) ?? [];
+  for (const line of signOff ? ending.slice(-signOff.trim().split('\n').length) : []) {
+    line.pieces = [{ kind: 'talk', text: line.source }];
   }
   return lines;
 }

@@ -1,20 +1,11 @@
-import { isAddress, isFirm, isKind, type Piece } from '../words/piece.ts';
-import { wordsIn } from '../words/plain.ts';
-import { INSTRUCTIONS, NAME_WORDS } from '../words/vocabulary.ts';
-import type { Candidate } from './candidates.ts';
-import { BULLET, type Line } from './lines.ts';
+import { isAddress, isFirm, isKind } from '../words/piece.ts';
+import { isWhole, type Candidate } from './candidates.ts';
+import { BULLET } from './lines.ts';
 
-/** The share of a list's entries that makes a habit. */
-const USUAL = 0.55;
-
-type Trait = (entry: Candidate, lines: Line[]) => boolean;
-
-const standsAlone: Trait = ({ name }, lines) =>
-  lines.some(({ pieces }) => pieces.length === 1 && pieces[0] === name);
+type Trait = (entry: Candidate) => boolean;
 
 /** One entry that lacks its end and the next its start look like one, with a stray name inside. */
-const hasStrayName: Trait = ({ name, isFramed }, lines) =>
-  !isFramed &&
+const hasStrayName: Trait = ({ name, lines }) =>
   lines.some(({ pieces }, at) => {
     if (name && pieces.includes(name)) return false;
     if (pieces.some(isFirm)) return pieces.some((piece) => isKind(piece, 'name', 'words'));
@@ -23,84 +14,60 @@ const hasStrayName: Trait = ({ name, isFramed }, lines) =>
     return isInner && (isOddBuilding || isKind(pieces[0], 'name', 'words'));
   });
 
-/** Signs that an entry which looks whole has borrowed its name. */
-const TRAITS: Trait[] = [
-  hasStrayName,
-  // "eggless" may be the note of the entry above.
-  (entry, lines) =>
-    !entry.isFramed && standsAlone(entry, lines) && /^\p{Ll}/u.test(entry.name?.text ?? ''),
-];
+/** "eggless" may be the note of the entry above. */
+const hasLowerCaseName: Trait = ({ name, lines }) =>
+  /^\p{Ll}/u.test(name?.text ?? '') &&
+  lines.some(({ pieces }) => pieces.length === 1 && pieces[0] === name);
 
-/** What most entries of a list may have in common. One that lacks its name differs in one of them. */
-const HABITS: ((entry: Candidate, lines: Line[]) => string | boolean)[] = [
-  ({ parts }) => parts.map(({ part, line }) => `${part} ${line}`).join(),
-  // Where each entry has an item, a lone unknown phrase is more likely the item than the name.
-  ({ name }, lines) =>
-    lines.some(({ pieces }) => pieces.some((piece) => piece !== name && mayBeItem(piece))),
-];
+/** A bullet before a name most likely opens the next entry. */
+const hasInnerBullet: Trait = ({ name, lines }) =>
+  lines.slice(1).some(({ source, pieces }) => name && pieces[0] === name && BULLET.test(source));
 
-function mayBeItem(piece: Piece): boolean {
-  if (piece.kind !== 'note') return isKind(piece, 'item', 'words', 'name');
-  const words = wordsIn(piece.text);
-  return words.length > 1 && !words.some((word) => INSTRUCTIONS.has(word));
-}
-
-/** Its end counts, as an item may run on from a familiar name. */
-function hasUnfamiliarName({ name }: Candidate): boolean {
-  if (!name || name.isLabelled) return false;
-  const end = wordsIn(name.text).slice(-2);
-  return name.kind === 'words' || name.isInferred || !end.some((word) => NAME_WORDS.has(word));
-}
-
-/** The entries that break a habit of their list, and whose name is unfamiliar or has a rival. */
-function outOfHabit(entries: Candidate[], lines: Line[]): Candidate[] {
-  const whole = entries.filter(({ name, phone, address }) => name && phone && address);
-  return HABITS.flatMap((habit) => {
-    const ways = whole.map((entry) => habit(entry, lines.slice(entry.from, entry.to)));
-    const usual = [...new Set(ways)].find(
-      (way) => ways.filter((other) => other === way).length > Math.max(2, ways.length * USUAL),
-    );
-    return usual
-      ? whole.filter(
-          (entry, at) => ways[at] !== usual && (hasUnfamiliarName(entry) || entry.hasSpareName),
-        )
-      : [];
-  });
-}
-
-/** The entries with a suspect trait that is rare in their list. */
-export function oddEntries(entries: Candidate[], lines: Line[]): Candidate[] {
-  const having = (trait: Trait): Candidate[] =>
-    entries.filter((entry) => trait(entry, lines.slice(entry.from, entry.to)));
-  const rare = TRAITS.map(having).filter((some) => some.length < entries.length / 4);
-  // Unknown words on the very first line may be a title.
-  const areNamesKnown =
-    having(({ name }) => name?.kind === 'name').length > Math.max(2, entries.length / 2);
-  const titled = having(
-    (entry, own) =>
-      areNamesKnown &&
-      entry.from === 0 &&
-      entry.name?.kind === 'words' &&
-      standsAlone(entry, own.slice(0, 1)),
-  );
-  const places = having(({ name }) => name?.isPlace === true);
-  // A bullet before a name most likely opens the next entry.
-  const bulleted = having(
-    ({ name, isFramed }, own) =>
-      !isFramed &&
-      own.slice(1).some(({ source, pieces }) => name && pieces[0] === name && BULLET.test(source)),
-  );
-  // An address on both sides of a contact may be two addresses.
-  const parted = having(
-    ({ parts, isFramed }) => !isFramed && parts.filter(({ part }) => part === 'address').length > 1,
-  );
-  const strays = parted.length <= entries.length / 2 ? parted : [];
+/** The entries that look whole, and yet may be made of two people's parts. */
+export function oddEntries(entries: Candidate[]): Candidate[] {
+  const unframed = entries.filter(({ isFramed }) => !isFramed);
+  const rare = [hasStrayName, hasLowerCaseName]
+    .map((trait) => unframed.filter(trait))
+    .filter((some) => some.length === 1 || some.length < entries.length / 4);
   return [
     ...rare.flat(),
-    ...titled,
-    ...places,
-    ...bulleted,
-    ...strays,
-    ...outOfHabit(entries, lines),
+    ...unframed.filter(hasInnerBullet),
+    ...entries.filter(({ name }) => name?.isPlace),
+    ...outOfStep(entries),
+    ...underTitle(entries),
+    ...readdressed(entries),
   ];
+}
+
+/** Only its layout says where an unframed entry ends, so that must be the list's usual one. */
+function outOfStep(entries: Candidate[]): Candidate[] {
+  const whole = entries.filter(isWhole);
+  const usual = [...new Set(whole.map(({ layout }) => layout))].find(
+    (one) => whole.filter(({ layout }) => layout === one).length > whole.length / 2,
+  );
+  return whole.filter(
+    ({ isFramed, hasSpareName, layout }) =>
+      layout !== usual && (!isFramed || (usual && hasSpareName)),
+  );
+}
+
+/** Unknown words alone on the very first line may be a title, where other names are known. */
+function underTitle(entries: Candidate[]): Candidate[] {
+  const known = entries.filter(({ name }) => name?.kind === 'name');
+  if (known.length <= Math.max(2, entries.length / 2)) return [];
+  return entries.filter(
+    ({ from, name, lines: [first] }) =>
+      from === 0 &&
+      name?.kind === 'words' &&
+      first?.pieces.length === 1 &&
+      first.pieces[0] === name,
+  );
+}
+
+/** In a chat, a bare address after a sender's order may be a correction of it. */
+function readdressed(entries: Candidate[]): Candidate[] {
+  return entries.filter(({ lines: [first] }, at) => {
+    const next = entries[at + 1];
+    return first?.sender && next?.lines[0]?.sender === first.sender && !next.name && !next.phone;
+  });
 }

@@ -22,21 +22,22 @@ export async function readText(
 }
 
 /** Reads text that holds one stop at most. */
-export function entryOfLine(source: string): Entry | undefined {
-  return readLines([{ at: 0, source, pieces: piecesOf(source), opensParagraph: true }]).entries[0];
+export async function entryOfLine(source: string): Promise<Entry | undefined> {
+  const line = { at: 0, source, pieces: piecesOf(source), opensParagraph: true };
+  return (await readLines([line])).entries[0];
 }
 
-function readLines(lines: Line[], opensWith?: StopPart): Reading {
+async function readLines(lines: Line[], opensWith?: StopPart): Promise<Reading> {
   settle(lines);
   learnFromSlots(lines);
-  const { entries, openings } = divide(lines, opensWith);
+  const { entries, openings } = await divide(lines, opensWith);
   const habits = habitsOf(lines, entries);
-  const used = new Set(entries.flatMap(({ from, to }) => lines.slice(from, to)));
+  const used = new Set(entries.flatMap((entry) => entry.lines));
   const placeOf = ({ from }: { from: number }): number => lines[from]?.at ?? 0;
   return {
     entries: entries
       .sort((a, b) => placeOf(a) - placeOf(b))
-      .map((entry) => assemble(lines, entry, habits)),
+      .map((entry) => assemble(entry, habits)),
     headings: lines
       .filter((line) => !used.has(line))
       .sort((a, b) => a.at - b.at)

@@ -83,7 +83,7 @@ function kindBetween(
       if (piece.isLabelled || /^(at|in|and|is)\b/i.test(piece.text)) return piece.kind;
       if (lacksRoad && piece.runsOn) return 'street';
       if (isOpen && goesOn && isOneLine) return 'premises';
-      return piece.kind === 'talk' && isOneLine && isAddress(after) && saysMore(piece)
+      return piece.kind === 'talk' && (isOneLine || before) && isAddress(after) && saysMore(piece)
         ? 'note'
         : piece.kind;
     default:

@@ -1,4 +1,5 @@
 import {
+  MAX_STOP_LIST_ROWS,
   Refusal,
   STOP_LIST_TOO_LONG,
   type StopList,
@@ -37,6 +38,11 @@ export interface Reading extends Pick<StopList, 'headings' | 'tables' | 'workboo
 
 export function hasPlace({ address, postalCodes }: Entry): boolean {
   return address !== '' || postalCodes.length > 0;
+}
+
+/** A reader calls this as it goes, so that it stops at the first stop too many. */
+export function requireFewStops(stops: number, field = 'text'): void {
+  if (stops > MAX_STOP_LIST_ROWS) throw new Refusal('too_large', STOP_LIST_TOO_LONG, field);
 }
 
 /** Leaves room for stops of many lines, and for the small talk and closed orders between them. */

@@ -9,7 +9,10 @@ const LABELS: [ColumnRole, RegExp][] = [
   ['unused', /\b(province|country|state|city|currency|method|terms|risk|vendor|timestamp)\b/],
   ['unused', /^(line ?)?item (no$|id|requires|taxable|fulfil)|^(s ?n|s no|no|序号)$/],
   ['status', /\bstatus\b|^(cancell?ed|fulfill?ed|refunded|delivered)( at| on| date)?$|状态/],
-  ['unused', /\b(payment|paid|created|creation|updated|submitted|completion|order (date|time))\b/],
+  [
+    'unused',
+    /\b(payment|paid|created|creation|updated|submitted|completion|(order|create|update|complete|ship) (date|time)|sla)\b/,
+  ],
   ['address', /\baddress (and |unit |postal |no |number |code )*(and|postal) .*code$/],
   ['postalCode', /\b(post(al)? ?code|postal|zip ?code|zip|poskod)\b|邮编|邮区|邮政/],
   ['note', /\b(notes?|remarks?|rmks?|instructions?|comments?|memo|requests?|anything else)\b|备注/],

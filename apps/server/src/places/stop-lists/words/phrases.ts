@@ -5,10 +5,9 @@ import { hasWords, isBlank, isTotal, wordsIn } from './plain.ts';
 import {
   ALSO_IN_NAMES,
   BUILDING_ENDINGS,
-  CHINESE_SURNAMES,
-  GOODS,
   INSTRUCTIONS,
-  NAME_WORDS,
+  isGoodsWord,
+  isNameWord,
   SMALL_TALK,
   TITLES,
 } from './vocabulary.ts';
@@ -22,15 +21,11 @@ const DATE = new RegExp(
   String.raw`\b(?:(?:\d{1,2}(?:st|nd|rd|th)? ?${MONTH}|${MONTH} \d{1,2})(?: \d{4})?|\d{1,2}/\d{1,2}(?:/\d{2,4})?)\b`,
   'gi',
 );
-const CHINESE_NAME = new RegExp(
-  String.raw`^[${CHINESE_SURNAMES}]\p{sc=Han}{1,2}$|^\p{sc=Han}{1,3}(?:先生|小姐|太太|女士)$`,
-  'u',
-);
 const GREETING =
   /^(?:hi+|hello|hey|dear|good (?:morning|afternoon|evening|day)|thanks?|thank you)\b|^(?:你好|您好|谢谢|早安|好的)/i;
 /** "Please send 2 cakes to my mum at", in its three parts. */
 const REQUEST =
-  /^(.*?\b(?:send|deliver|ship|bring|order|want)(?: to (?:send|order))?)\b(.*?)(?:\b(?:to|for)\b(.*))?$/i;
+  /^(.*?\b(?:send|deliver|ship|bring|order|want|hantar)(?: to (?:send|order))?)\b(.*?)(?:\b(?:to|for|kat|ke|kepada)\b(.*))?$/i;
 const INTRODUCTION =
   /^(.*?)\b(name is|name's|name|this is|i am|i['’]?m|(?:recipient|receiver) is|contact(?: person)?(?: is)?|attn|(?:look|ask) for|call|pass to|to|for|my \p{L}+(?<! name)) (.+)$/iu;
 const TRAILER =
@@ -48,10 +43,8 @@ function kindOf(text: string): PieceKind {
 
   const words = wordsIn(text.replace(DATE, ''));
   const has = (known: Set<string>): boolean => words.some((word) => known.has(word));
-  const [isNamed, hasDigits] = [has(NAME_WORDS), /\d/.test(words.join(''))];
-  const isGoods = words.some((word) =>
-    [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => GOODS.has(form)),
-  );
+  const [isNamed, hasDigits] = [words.some(isNameWord), /\d/.test(words.join(''))];
+  const isGoods = words.some(isGoodsWord);
   const isCounted = /^\d{1,3} ?[x×] |\b[x×] ?\d{1,3}$|\d ?(kg|g|ml|pcs?|inch)\b/i.test(text);
 
   if (isBlank(text) || isTotal(text) || words.every((word) => SMALL_TALK.has(word))) return 'talk';
@@ -62,16 +55,17 @@ function kindOf(text: string): PieceKind {
     return 'premises';
   if (has(INSTRUCTIONS) || /[请放门到勿]|电话/.test(text)) return 'note';
   if (has(TITLES) || GREETING.test(text) || text.endsWith('?')) return 'talk';
-  if (isGoods || /蛋糕|饼/.test(text))
+  const endsAsBuilding = BUILDING_ENDINGS.has(words.at(-1) ?? '');
+  if ((isGoods && !endsAsBuilding) || /蛋糕|饼/.test(text))
     return isNamed && words.length < 4 && !hasDigits ? 'words' : 'item';
   if (/^(no\.? ?)?\d{1,4}[a-z]? \p{L}/iu.test(text)) return 'counted';
   if (hasDigits || words.length > MAX_NAME_WORDS) return 'note';
-  const isBuilding = words[0] === 'the' || BUILDING_ENDINGS.has(words.at(-1) ?? '');
+  const isBuilding = words[0] === 'the' || endsAsBuilding;
   // "Grace Park" may be an estate or a person.
   if (isBuilding && words.length > 1) return isNamed && words.length === 2 ? 'words' : 'premises';
   const isProse = words.some((word) => SMALL_TALK.has(word) && !ALSO_IN_NAMES.has(word));
   if (isProse && !CAPITALISED.test(text)) return 'note';
-  return isNamed || CHINESE_NAME.test(words.join('')) ? 'name' : 'words';
+  return isNamed || isNameWord(words.join('')) ? 'name' : 'words';
 }
 
 /** Sorts a phrase, taking apart a sentence that names what to send or whom to meet. */

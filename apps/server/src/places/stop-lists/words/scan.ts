@@ -77,7 +77,8 @@ export function scan(text: string): Piece[] {
     const runsOn = last !== undefined && separator === undefined;
     const isNextSentence =
       last?.kind === 'note' && token.kind === 'note' && /[.!:]/.test(separator ?? '');
-    if (last && (runsOn ? belongsTo(last, token) : isNextSentence)) {
+    const goesOn = isNextSentence || (separator === ',' && isGivenName(token, last));
+    if (last && (runsOn ? belongsTo(last, token) : goesOn)) {
       last.text += `${separator ?? ''} ${token.phrase ?? token.text}`;
     } else {
       // Unknown words in brackets are a remark on what precedes them.
@@ -88,6 +89,12 @@ export function scan(text: string): Piece[] {
     separator = undefined;
   }
   return pieces;
+}
+
+/** As an identity card has it: "Lee Kah Wai, Desmond". */
+function isGivenName({ kind, text, phrase }: Piece, last: Piece | undefined): boolean {
+  const followsFullName = last?.kind === 'name' && last.text.includes(' ');
+  return followsFullName && kind === 'name' && !(phrase ?? text).includes(' ');
 }
 
 function belongsTo(last: Piece, piece: Piece): boolean {

@@ -5,7 +5,7 @@
 const setOf = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
 
 /** Titles, and names that are common in Singapore. */
-export const NAME_WORDS = setOf(`
+const NAME_WORDS = setOf(`
   mr mrs ms miss mdm madam dr prof auntie aunty uncle encik cik puan kak haji hajjah bin binte binti bte
   ang aw bay chai chan chang cheah chee chen cheng cheong chew chia chin chng chong choo chow chua chung
   fong foo fu gan goh guo han heng ho hong hu huang khoo koh kok kong kwan kwek kwok lai lam lau lee leong
@@ -13,6 +13,8 @@ export const NAME_WORDS = setOf(`
   quek seah see seet seow sim sng soh song tan tang tay tee teng teo teoh tham ting toh tong wan wang wee
   wong woo wu xu yang yap yee yeo yeoh yip yong yu zhang zhao zheng zhou zhu ah bee beng boon eng fang fen
   hao hock hua huat hui jia jie jing jun kai keong kiat kim lian mei meng min ming pei ping qi seng shu
+  cheok choon chuan chun fai fatt guan hian hoe hoon huay hwa hwee kah keng kheng kian kiang kit kow
+  lan lay leng mui mun peng seok sheng shi soon suan swee teck thiam wah wai yen yew yin yoke yuan
   siew sze wei wen xiao xin xuan yan yi ying yun zhi
   abdul abdullah adam ahmad aini aisha aishah aisyah ali amin aminah amir aziz azlan azman faizal farah
   farhan farid fatimah fauzi firdaus hafiz hakim halim hamid hassan hidayah hussein ibrahim idris irfan
@@ -38,10 +40,10 @@ export const NAME_WORDS = setOf(`
   tran williams`);
 
 /** What small sellers send. */
-export const GOODS = setOf(`
+const GOODS = setOf(`
   bag bagel balloon basket bento biryani biscuit book bottle bouquet bread briyani brownie bun bundle cake
   candle carton cheesecake chicken chiffon chocolate coffee cookie croissant cupcake document donut dozen
-  dress dumpling durian envelope flower fruit gift hamper hoodie jar kit kueh kuih lapis laptop lemak lilies
+  dress dumpling durian envelope flower fruit gift hamper hoodie jar kueh kuih lapis laptop lemak lilies
   loaf loaves macaron mooncake mug muffin orchid pack packet pastries pastry pc pie pizza plant platter
   pudding puff rendang roll roses sambal sample satay scone set shirt shoe soap sourdough sunflower tart tea
   tin tiramisu toy tray tub tulip wine`);
@@ -49,6 +51,7 @@ export const GOODS = setOf(`
 /** One of these makes a phrase an instruction, or other prose for the driver. */
 export const INSTRUCTIONS = setOf(`
   after allergic allergy alt arrival arrive asap avoid baby before behind bell beside box boxes buzz call
+  cancel canceled cancelled postpone postponed wrong
   card care careful carpark cash chilled cod cold collect concierge counter dog don dont door doorbell
   doorstep else enter entrance fragile from frozen gate guard guardhouse handle helper home if inside
   intercom keep knock leave lift lobby maid msg near neighbor neighbour next no not office only opp opposite
@@ -67,11 +70,12 @@ export const SMALL_TALK = setOf(`
   ship sis so sorry south stay staying stays sure team tel thank thanks that the their them then there these
   they this thx tks tmr tmrw to today tomorrow tonight too tq ty u us very want we week welcome west
   whatsapp who will would yeah yep yes you your yup
+  boleh esok hantar kasih kat ke kepada salam sila terima tolong untuk
   mon monday tue tues tuesday wed wednesday thu thur thurs thursday fri friday sat saturday sun sunday`);
 
 /** Small talk that is also a part of some people's names. */
 export const ALSO_IN_NAMES = setOf(
-  'a am an and can day do go h he i m mon my north oh on p s see so sun to u west will',
+  'a am an and can day do go h he i kat ke m mon my north oh on p s salam see so sun to u west will',
 );
 
 /** One of these makes a phrase a title, a total or a notice. */
@@ -86,5 +90,18 @@ export const BUILDING_ENDINGS = setOf(`
   ridge spring square station mrt terminal terrace vale view villa villas village ville vista
   depot factory warehouse woods`);
 
-export const CHINESE_SURNAMES =
+const CHINESE_SURNAMES =
   '陈陳林黄黃李王张張吴吳刘劉蔡杨楊郑鄭许許谢謝郭洪曾周何梁罗羅苏蘇叶葉赵趙孙孫朱胡高马馬徐沈卢潘庄方余江冯邓萧';
+
+const CHINESE_NAME = new RegExp(
+  String.raw`^[${CHINESE_SURNAMES}]\p{sc=Han}{1,2}$|^\p{sc=Han}{1,3}(?:先生|小姐|太太|女士)$`,
+  'u',
+);
+
+export function isNameWord(word: string): boolean {
+  return NAME_WORDS.has(word) || CHINESE_NAME.test(word);
+}
+
+export function isGoodsWord(word: string): boolean {
+  return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => GOODS.has(form));
+}
