@@ -5,7 +5,7 @@ export { OrdersScreen } from '../../features/orders/OrdersScreen.tsx';
 export { StatementScreen } from '../../features/orders/StatementScreen.tsx';
 export { PaymentDetailScreen } from '../../features/payment/PaymentDetailScreen.tsx';
 export { PaymentMethodsScreen } from '../../features/payment/PaymentMethodsScreen.tsx';
-export { PaymentScreen } from '../../features/payment/PaymentScreen.tsx';
+export { PaymentScreen } from './PaymentScreen.tsx';
 export { ReceiptScreen } from '../../features/payment/receipt/ReceiptScreen.tsx';
 export { RecipientsScreen } from '../../features/recipients/RecipientsScreen.tsx';
 export { TrackingScreen } from '../../features/tracking/TrackingScreen.tsx';

@@ -1,7 +1,6 @@
 import { api, isRefusal, type Order } from '@hantar/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
@@ -12,12 +11,13 @@ import { useApi } from '../../services/data/queries.ts';
 import { useCloseWatch } from '../../services/server/socket.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { MapSheet } from './MapSheet';
-import { FIRST_REST, heightAt } from './sheet-layout.ts';
+import { FIRST_REST } from './sheet-layout.ts';
 import { SheetBody } from './SheetBody.tsx';
 import { SheetHeading } from './SheetHeading.tsx';
 import { SidePanel } from './SidePanel.tsx';
-import { TOP_BAR_HEIGHT, TopBar } from './TopBar.tsx';
+import { TopBar } from './TopBar.tsx';
 import { useApproach, useDriverFeed } from './use-live-driver.ts';
+import { useMapInsets } from './use-map-insets.ts';
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactElement {
   const order = useOrder(route.params.orderId);
@@ -41,11 +41,7 @@ function Tracking({ order }: { order: Order }): ReactElement {
   const isWide = useIsWide();
   const Details = isWide ? SidePanel : MapSheet;
   const [rest, setRest] = useState(FIRST_REST);
-
-  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
-  // The camera stays put under a full sheet, which leaves it nothing to frame.
-  const bottom = isWide ? 0 : heightAt(Math.min(rest, FIRST_REST), height);
-  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const insets = useMapInsets(height, rest);
 
   return (
     <View

@@ -1,5 +1,6 @@
 export {
   createFollower,
+  fitCamera,
   isSameCamera,
   ISLAND_CENTRE,
   type Camera,
@@ -8,4 +9,4 @@ export {
 } from './camera.ts';
 export { createDriverTrack, type DriverFeed, type DriverTrack } from './driver-track.ts';
 export { MapLine, MapMarker, MapView, useMapZoom } from './MapView.tsx';
-export { useMapPack } from './tiles.ts';
+export { loadTilesAhead, useMapPack } from './tiles.ts';

@@ -43,6 +43,13 @@ export function loadTile(pack: string, address: TileAddress): Promise<MapTile> {
   return queryClient.fetchQuery(tileQuery(pack, address));
 }
 
+/** Fetches the tiles that a map will need. One that fails is asked for again when it is shown. */
+export function loadTilesAhead(pack: string, camera: Camera, viewport: Viewport): void {
+  for (const { address } of squaresInView(camera, viewport)) {
+    void queryClient.prefetchQuery(tileQuery(pack, address));
+  }
+}
+
 /** Those of the tiles under a camera that have loaded. */
 export function useTilesInView(pack: string, camera: Camera, viewport: Viewport): TileInView[] {
   const squares = squaresInView(camera, viewport);
