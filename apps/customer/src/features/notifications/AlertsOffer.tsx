@@ -47,8 +47,8 @@ export function AlertsOffer(): ReactElement | null {
     <Card gap="md" testID="alerts-offer">
       <ListRow icon={Bell} {...OFFER} />
       <Row stacks>
-        <Button grow label="Not now" variant="outline" onPress={endOffer} />
-        <Button grow label="Turn on" variant="soft" onPress={turnOn} />
+        <Button grow label="Not now" variant="soft" onPress={endOffer} />
+        <Button grow label="Turn on" variant="outline" onPress={turnOn} />
       </Row>
     </Card>
   );
