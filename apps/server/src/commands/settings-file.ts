@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
+import { parse } from 'dotenv';
 import type { Environment } from '../platform/config.ts';
 
 export const SETTINGS_FILE = 'hantar.env';
@@ -10,8 +10,7 @@ export const SETTINGS_FILE = 'hantar.env';
  */
 export function applySettingsFile(environment: Environment, file = SETTINGS_FILE): void {
   if (!existsSync(file)) return;
-  const settings: Environment = {
-    ...parseEnv(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file))),
-  };
+  // Node's own `parseEnv` loses the setting that follows a line of spaces.
+  const settings = parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)));
   for (const [name, value] of Object.entries(settings)) environment[name] ||= value;
 }

@@ -102,6 +102,26 @@ describe('filled in', () => {
     },
   );
 
+  test.each([
+    ['\n\n', '\n  \n'],
+    ['\n', '\t\n'],
+    ['=', ' =\t'],
+    ['NODE_ENV', 'A stray note\nNODE_ENV'],
+  ])('no setting is lost or changed when %j is typed as %j', (from, to) => {
+    const config = start();
+    edit('hantar.env', new RegExp(from, 'g'), to);
+    expect(start()).toEqual(config);
+  });
+
+  test('a comment after a number or a quoted text is only a comment', () => {
+    edit('operator.yaml', 'photos:', '$& 90 # 3 months');
+    edit('operator.yaml', 'address:', '$& "1 Tan Road #05-01" #2027 lease');
+    expect(start().operator).toMatchObject({
+      contacts: { address: '1 Tan Road #05-01' },
+      retentionDays: { photos: 90 },
+    });
+  });
+
   test('settings saved as UTF-16 are refused, and do not start the demo', () => {
     writeFileSync(join(folder, 'hantar.env'), `\uFEFF${read('hantar.env')}`, 'utf16le');
     expect(start).toThrow(/utf-8/);
@@ -113,6 +133,8 @@ describe('filled in', () => {
     ['photos:', 'fotos: 30', /fotos/],
     ['& Sons', '& Son’s', /ASCII/],
     ['address:', '$& 1 Tan Road #05-01', /line \d+.*quotes/is],
+    ['address:', '$& 1 Tan Road # 05-01', /lose "# 05-01"/],
+    ['address:', '$& #b1-01 Tan Road', /lose "#b1-01 Tan Road"/],
   ])('%s changed to "%s" is refused with its cause', (from, to, cause) => {
     edit('operator.yaml', from, to);
     expect(start).toThrow(cause);

@@ -28,21 +28,24 @@ function load<T extends object>(file: string, kind: FileKind<T>): T | string {
   return `${kind.setting}: ${file} is not a valid ${kind.noun}.\n${z.prettifyError(parsed.error)}`;
 }
 
+/** To YAML, the unit in an address begins a comment. */
+const UNIT_AS_COMMENT = /^[ \t]*(# ?[a-z]?\d.*)/i;
+
 /** Every value is text, and one that is blank, `null` or `~` is left out. */
 function parseYaml(text: string): unknown {
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { schema: 'failsafe', customTags: ['null'], lineCounter });
   if (document.errors[0]) throw document.errors[0];
   visit(document, {
-    Scalar(_, { comment, range }) {
-      if (!/^B?\d/.test(comment ?? '')) return;
-      const { line } = lineCounter.linePos(range?.[0] ?? 0);
-      throw new Error(
-        `Line ${line} would lose "#${comment}" as a comment. Put its text in quotes.`,
-      );
+    Scalar(_, { type, value, range }) {
+      const end = range?.[1] ?? 0;
+      const lost = UNIT_AS_COMMENT.exec(text.slice(end))?.[1];
+      if (!lost || type !== 'PLAIN' || /^\d+$/.test(String(value))) return;
+      const { line } = lineCounter.linePos(end);
+      throw new Error(`Line ${line} would lose "${lost}" as a comment. Put its text in quotes.`);
     },
   });
-  return document.toJS({ reviver: (_, value) => value || undefined });
+  return document.toJS({ reviver: (_, value) => value || undefined }) ?? {};
 }
 
 const RATE_CARD: FileKind<RateCard> = {
