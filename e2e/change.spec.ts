@@ -122,18 +122,18 @@ test('edits on two devices both hold, and either can pay the difference', async 
   });
 });
 
-test('an unpaid change lapses, is paid by PayNow, or is overtaken by the driver', async ({
+test('an unpaid change lapses, is paid as its order was, is withdrawn, or is partly overtaken', async ({
   customer,
   demo,
 }) => {
   const { page } = customer;
-  const { id } = await customer.bookPaid({
+  const { id } = await customer.book({
     stops,
     type: 'scheduled',
     scheduledAt: new Date(demo.clock.now().getTime() + 45 * MINUTE).toISOString(),
   });
+  await customer.pay({ id }, 'paynow');
   async function showCode() {
-    await page.getByRole('radio', { name: 'PayNow' }).click();
     await button(page, 'Show PayNow QR').click();
     await expect(page.getByText(/^Reference/)).toBeVisible();
   }
@@ -153,13 +153,24 @@ test('an unpaid change lapses, is paid by PayNow, or is overtaken by the driver'
   await expectTracking(page);
 
   await askFor(/^Lorry/);
+  await button(page, 'Withdraw this change').click();
+  await expectTracking(page);
+  await expect(page.getByText(/^Your change is not/)).toBeHidden();
+
+  await button(page, 'Undo').click();
+  await button(page, 'Change drop-off 1').click();
+  await field(page, /^Note/).fill('Side gate');
+  await button(page, 'Review').click();
+  await showCode();
   await demo.drive(id, 'assigned');
   await expect(page.getByText(/^The vehicle cannot change once a driver.*refunded/)).toBeVisible();
-  await expect(page.getByTestId('difference')).toContainText('Lorry');
-  await button(page, 'Back to the order').click();
+  await expect(page.getByTestId('difference')).toContainText(['Lorry', 'Side gate']);
+  await button(page, 'Review the rest').click();
+  await button(page, 'Confirm the change').click();
   await expectTracking(page);
   expect(await customer.order(id)).toMatchObject({
     vehicle: 'van',
-    changes: [{ status: 'lapsed' }, { status: 'applied' }, { status: 'lapsed' }],
+    stops: [{}, { note: 'Side gate' }, {}],
+    changes: ['lapsed', 'applied', 'withdrawn', 'lapsed', 'applied'].map((status) => ({ status })),
   });
 });

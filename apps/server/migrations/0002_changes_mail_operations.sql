@@ -78,6 +78,7 @@ ALTER TABLE "quotes" ADD COLUMN "parcels" jsonb DEFAULT '[]'::jsonb NOT NULL;-->
 ALTER TABLE "quotes" ADD COLUMN "order_id" uuid;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "order_revision" integer;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "difference_cents" integer;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "driver_pickup_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD COLUMN "was_reminded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "proofs" ADD COLUMN "is_clean" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "proof_links" ADD CONSTRAINT "proof_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

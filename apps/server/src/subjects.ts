@@ -24,6 +24,7 @@ import { previewsSubject } from './views/previews/index.ts';
 import { profileSubject } from './views/profile/index.ts';
 import { recipientSubject } from './views/recipient/routes.ts';
 import { quotesSubject } from './ordering/quotes/index.ts';
+import { quotingSubject } from './views/quoting/index.ts';
 import { recoverySubject } from './views/recovery/index.ts';
 import { referralsSubject } from './loyalty/referrals/index.ts';
 import { rewardsSubject } from './loyalty/rewards/index.ts';
@@ -48,6 +49,7 @@ export const SUBJECTS: readonly Subject[] = [
   addressesSubject,
   paymentsSubject,
   quotesSubject,
+  quotingSubject,
   ordersSubject,
   orderMailSubject,
   checkoutSubject,

@@ -15,6 +15,11 @@ export interface Windowed {
   window?: DeliveryWindow;
 }
 
+interface Timed extends Windowed {
+  /** Once this is known, the later stops are timed from it. */
+  finishedAt?: Instant | null;
+}
+
 export interface RouteStop extends LatLng, Windowed {
   seq: number;
   status: 'pending' | 'arrived' | 'done' | 'failed';
@@ -47,12 +52,12 @@ function secondsToReach(stop: RouteStop, from: LatLng): number {
 }
 
 /** The one rule for every arrival time: drive, wait for the window to open, hand over, drive on. */
-function timetable(start: Instant, drives: readonly (Windowed & { seconds: number })[]): Arrival[] {
+function timetable(start: Instant, drives: readonly (Timed & { seconds: number })[]): Arrival[] {
   let leavesAt = epochOf(start);
-  return drives.map(({ seconds, window }) => {
+  return drives.map(({ seconds, window, finishedAt }) => {
     const reachedAt = leavesAt + seconds * SECOND;
     const at = Math.max(reachedAt, epochOf(window?.from ?? 0));
-    leavesAt = at + HANDOVER_SECONDS * SECOND;
+    leavesAt = finishedAt ? epochOf(finishedAt) : at + HANDOVER_SECONDS * SECOND;
     return {
       at,
       seconds: (at - epochOf(start)) / SECOND,
@@ -62,18 +67,22 @@ function timetable(start: Instant, drives: readonly (Windowed & { seconds: numbe
   });
 }
 
-/** The arrival at each stop before there is a driver. `stops` are in driving order, the pickup first. */
+/** The arrival at each stop, with no position to go by. `stops` are in driving order from the pickup. */
 export function planArrivals(
   pickupAt: Instant,
-  stops: readonly Windowed[],
+  stops: readonly Timed[],
   legs: readonly Pick<Leg, 'seconds'>[],
 ): Arrival[] {
-  const drives = stops.map(({ window }, seq) => ({ window, seconds: legs[seq - 1]?.seconds ?? 0 }));
+  const drives = stops.map(({ window, finishedAt }, seq) => ({
+    window,
+    finishedAt,
+    seconds: legs[seq - 1]?.seconds ?? 0,
+  }));
   return timetable(pickupAt, drives);
 }
 
 /** The stops of a quote or an order, as replies carry them. */
-export function withArrivals<Stop extends Windowed>(
+export function withArrivals<Stop extends Timed>(
   pickupAt: Instant,
   stops: readonly Stop[],
   legs: readonly Pick<Leg, 'seconds'>[],

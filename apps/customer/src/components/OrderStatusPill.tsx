@@ -7,6 +7,7 @@ import { usePhase } from './use-phase.ts';
 
 export const PHASE_TONES: Record<PhaseKind, Tone> = {
   unpaid: 'amber',
+  paused: 'amber',
   scheduled: 'blue',
   searching: 'blue',
   to_pickup: 'green',

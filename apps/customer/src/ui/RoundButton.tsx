@@ -31,7 +31,9 @@ export function RoundButton({
     <Touchable {...rest} aria-label={label} style={[styles.button, styles[variant]]}>
       <Icon icon={icon} color={variant === 'primary' ? colors.red.onFill : colors.text} />
       {badge === true && <View style={styles.dot} />}
-      {typeof badge === 'number' && <Count value={badge} tone="red" />}
+      {typeof badge === 'number' && (
+        <Count value={badge} tone={variant === 'primary' ? 'neutral' : 'red'} />
+      )}
     </Touchable>
   );
 }

@@ -45,7 +45,7 @@ export type Driver = z.infer<typeof driverSchema>;
 export const orderChangeSchema = z.object({
   id: idSchema,
   /** A dearer change is `pending` until its difference is paid. Any other is `applied` at once. */
-  status: z.enum(['pending', 'applied', 'lapsed']),
+  status: z.enum(['pending', 'applied', 'lapsed', 'withdrawn']),
   /** The order's total with this change. */
   totalCents: z.int(),
   differenceCents: z.int(),
@@ -68,6 +68,8 @@ export const orderSchema = termsSchema.extend({
   changes: z.array(orderChangeSchema).default([]),
   billing: billingSchema.default({}),
   status: orderStatusSchema,
+  /** A backup was restored, so `status` may be out of date until support has checked it. */
+  isPaused: z.boolean().default(false),
   stops: z.array(stopSchema),
   timeline: z.array(z.object({ move: orderMoveSchema, at: instantSchema })),
   createdAt: instantSchema,
@@ -127,6 +129,15 @@ export const ordersApi = {
     path: '/orders/:id/changes',
     access: 'customer',
     summary: 'Make a quoted change, or if it costs more start to. Safe to repeat',
+    params: idParams,
+    body: z.object({ quoteId: idSchema }),
+    reply: orderSchema,
+  },
+  withdrawChange: {
+    method: 'POST',
+    path: '/orders/:id/changes/withdraw',
+    access: 'customer',
+    summary: 'Withdraw a change that is not paid yet. Safe to repeat',
     params: idParams,
     body: z.object({ quoteId: idSchema }),
     reply: orderSchema,

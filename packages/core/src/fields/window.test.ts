@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { timesOf, windowOn } from '../orders/window.ts';
 import { formatTimeWindow, parseTimeWindow } from './window.ts';
 
 describe('a typed delivery window', () => {
@@ -16,6 +17,8 @@ describe('a typed delivery window', () => {
     ['930-1130', '09:30', '11:30'],
     ['between 10am and noon', '10:00', '12:00'],
     ['9pm-12am', '21:00', '23:59'],
+    ['10pm-1am', '22:00', '01:00'],
+    ['2330-0030', '23:30', '00:30'],
     ['before 11.30', undefined, '11:30'],
     ['by 5', undefined, '17:00'],
     ['after 6pm', '18:00', undefined],
@@ -29,8 +32,30 @@ describe('a typed delivery window', () => {
     expect(parseTimeWindow(formatTimeWindow({ from, to }))).toEqual({ from, to });
   });
 
-  it.each(['', '3', '4pm-2pm', '4-2', '25-26', '10:75-12', '05-67', '8123-4501', 'good morning'])(
-    'refuses "%s"',
-    (text) => expect(parseTimeWindow(text)).toBeNull(),
-  );
+  it.each([
+    '',
+    '3',
+    '4pm-2pm',
+    '4-2',
+    '25-26',
+    '10:75-12',
+    '05-67',
+    '20-03',
+    '8123-4501',
+    'good morning',
+  ])('refuses "%s"', (text) => expect(parseTimeWindow(text)).toBeNull());
+
+  it.each([
+    ['10pm-1am', '09T21:00', '09T22:00', '10T01:00'],
+    ['10pm-1am', '10T00:15', '09T22:00', '10T01:00'],
+    ['before 1am', '09T23:30', undefined, '10T01:00'],
+    ['after 12.30am', '09T23:30', '10T00:30', undefined],
+    ['before 1am', '10T00:15', undefined, '10T01:00'],
+    ['10-12', '09T23:30', '09T10:00', '09T12:00'],
+  ])('dates %s for a pickup on %s', (text, pickup, from, to) => {
+    const at = (time) => time && new Date(`2027-01-${time}+08:00`).toISOString();
+    const window = windowOn(at(pickup), parseTimeWindow(text));
+    expect(window).toEqual({ from: at(from), to: at(to) });
+    expect(timesOf(window)).toEqual(parseTimeWindow(text));
+  });
 });

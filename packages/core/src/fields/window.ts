@@ -7,6 +7,9 @@ const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const timeWindowSchema = z.object({ from: timeOfDay.optional(), to: timeOfDay.optional() });
 export type TimeWindow = z.infer<typeof timeWindowSchema>;
 
+/** A window may pass midnight only within these hours. */
+export const NIGHT = { from: '18:00', to: '06:00' };
+
 const HOUR = 60;
 const HALF_DAY = 12 * HOUR;
 const LAST_MINUTE = 24 * HOUR - 1;
@@ -61,6 +64,15 @@ function between(first: string, last: string): TimeWindow | null {
   return shortest ? { from: clock(shortest.from), to: clock(shortest.to) } : null;
 }
 
+/** "10pm-1am". A bare hour will not do for the end, since "20-03" is more likely a unit. */
+function overnight(first: string, last: string): TimeWindow | null {
+  const from = meaningsOf(first)
+    .map(clock)
+    .find((time) => time >= NIGHT.from);
+  const [to] = /^\d\d?$/.test(last) ? [] : meaningsOf(last).map(clock);
+  return from && to && to < NIGHT.to ? { from, to } : null;
+}
+
 function timeIn(pattern: RegExp, text: string): number | undefined {
   const time = pattern.exec(text)?.slice(1).find(Boolean);
   return time ? meaningsOf(time)[0] : undefined;
@@ -82,7 +94,7 @@ export function parseTimeWindow(typed: string): TimeWindow | null {
   const named = NAMED.find(([words]) => words.test(text));
   if (named) return { ...named[1] };
   const [, first, last] = BETWEEN.exec(text) ?? [];
-  if (first && last) return between(first, last);
+  if (first && last) return between(first, last) ?? overnight(first, last);
   const until = timeIn(UNTIL, text);
   if (until !== undefined) return { to: clock(until || LAST_MINUTE) };
   const from = timeIn(FROM, text);

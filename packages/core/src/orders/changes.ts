@@ -137,6 +137,15 @@ export function isSameRoute(a: readonly LatLng[], b: readonly LatLng[]): boolean
   return a.length === b.length && a.every((stop, seq) => isSamePoint(stop, b[seq] ?? stop));
 }
 
+/** Whether two plans give the optimiser the same task: the places, and how soon each is wanted. */
+export function isSameRound(a: WantedPlan, b: WantedPlan): boolean {
+  const limitsOf = ({ stops, scheduledAt }: WantedPlan): unknown[] =>
+    stops
+      .flatMap(({ window }) => [window?.from, window?.to])
+      .map((limit) => limit && epochOf(limit) - epochOf(scheduledAt ?? 0));
+  return isSameRoute(a.stops, b.stops) && isAlike(limitsOf(a), limitsOf(b));
+}
+
 interface PricedPlan {
   type: OrderType;
   vehicle: Vehicle;

@@ -7,6 +7,7 @@ import { tabOf } from './tabs.ts';
 
 export type PhaseKind =
   | 'unpaid'
+  | 'paused'
   | 'scheduled'
   | 'searching'
   | 'to_pickup'
@@ -49,6 +50,13 @@ const UNDELIVERED: Phase = {
   label: 'Not delivered',
   title: 'Not delivered',
   detail: 'No drop-off could be made. Support will help with your parcel and a refund.',
+};
+
+const PAUSED: Phase = {
+  kind: 'paused',
+  label: 'Paused',
+  title: 'We are checking this order',
+  detail: 'It may be out of date after a fault on our side. Support will put it right.',
 };
 
 /** "17 of 18 delivered", of a route that starts with its pickup. */
@@ -132,6 +140,7 @@ function completedPhase({ stops }: Order, endedAt: string): Phase {
 }
 
 export function phaseOf(order: Order, now: Instant): Phase {
+  if (order.isPaused) return PAUSED;
   const endedAt = formatDateTime(order.endedAt ?? now);
   const label = STATUS_NAMES[order.status];
   switch (order.status) {

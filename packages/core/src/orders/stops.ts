@@ -56,6 +56,18 @@ export const stopDetailsSchema = latLngSchema.extend({
     .optional(),
 }) satisfies z.ZodType<StopDetails>;
 
+/** Whether any of a stop's contacts has this number. */
+export function hasPhone(stop: StopDetails, phone: string): boolean {
+  return [stop, ...(stop.mergedContacts ?? [])].some(({ contactPhone }) => contactPhone === phone);
+}
+
+/** Whether anyone who could be reached about a stop still can, once it is changed. */
+export function keepsAContact(was: StopDetails, is: StopDetails): boolean {
+  return [was, ...(was.mergedContacts ?? [])].some(({ contactPhone }) =>
+    hasPhone(is, contactPhone),
+  );
+}
+
 /** "Pickup", "Drop-off 3" */
 export function stopName(seq: number): string {
   return seq === 0 ? 'Pickup' : `Drop-off ${seq}`;

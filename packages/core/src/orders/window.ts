@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../contract/endpoint.ts';
-import type { TimeWindow } from '../fields/window.ts';
-import { atTimeOfDay, epochOf, timeOfDay, type Instant } from '../time.ts';
+import { NIGHT, type TimeWindow } from '../fields/window.ts';
+import { atTimeOfDay, DAY, epochOf, timeOfDay, type Instant } from '../time.ts';
 
 /** When a recipient wants their parcel. It is a wish that the route is planned for, not a guarantee. */
 export const windowSchema = z.object({
@@ -22,9 +22,19 @@ function mapEnds(
   return from || to ? { from: from && convert(from), to: to && convert(to) } : undefined;
 }
 
-/** Times of day as instants, on the Singapore date of `day`. Any time is no window. */
-export function windowOn(day: Instant, times: TimeWindow | undefined): DeliveryWindow | undefined {
-  return mapEnds(times, (time) => new Date(atTimeOfDay(day, time)).toISOString());
+/**
+ * Times of day as instants, on the Singapore date of the pickup. A night counts as one, so 1 am comes
+ * after an evening's pickup. Any time is no window.
+ */
+export function windowOn(pickup: Instant, times: TimeWindow = {}): DeliveryWindow | undefined {
+  const { from = '', to = from } = times;
+  const [opening, pickupTime] = [from || to, timeOfDay(pickup)];
+  const opensTomorrow = pickupTime >= NIGHT.from && opening < NIGHT.to;
+  const openedYesterday = pickupTime < NIGHT.to && to < opening;
+  const day = epochOf(pickup) + (Number(opensTomorrow) - Number(openedYesterday)) * DAY;
+  return mapEnds(times, (time) =>
+    new Date(atTimeOfDay(time < opening ? day + DAY : day, time)).toISOString(),
+  );
 }
 
 /** A window without its date, to word it or to use it on another day. */

@@ -62,8 +62,16 @@ test.each([
   ['18 cakes in stacks', { ...CAKE, count: 18 }, 'mpv'],
   ['12 cakes side by side', { ...CAKE, count: 12, nothingOnTop: true }, 'mpv'],
   ['18 cakes side by side', { ...CAKE, count: 18, nothingOnTop: true }, 'van'],
+  ['3 cakes, two high', { ...CAKE, count: 3, nothingOnTop: true, stacksTo: 2 }, 'car'],
+  ['5 cakes, two high', { ...CAKE, count: 5, nothingOnTop: true, stacksTo: 2 }, 'mpv'],
 ])('the vehicle is chosen for %s', (_, parcel, vehicle) => {
   expect(fitFor(parcel)).toBe(vehicle);
+});
+
+test('a delicate pile carries only its own kind', () => {
+  const cakes = (count) => ({ ...CAKE, count, nothingOnTop: true, stacksTo: 2 });
+  expect(packsInto([26, 26, 50], [cakes(2)])).toBe(true);
+  expect(packsInto([26, 26, 50], [cakes(1), { sizeCm: [5, 5, 5], count: 1 }])).toBe(false);
 });
 
 test('things that each fit may not fit together, and a mattress stands beside a sofa', () => {

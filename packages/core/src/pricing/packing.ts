@@ -7,6 +7,7 @@ export interface Boxes {
   count: number;
   upright?: boolean;
   nothingOnTop?: boolean;
+  stacksTo?: number;
 }
 
 const WAYS_UP = 6;
@@ -30,9 +31,13 @@ function stancesOf({ sizeCm: [a, b, c], upright }: Boxes, first: number): SizeCm
   return [...allowed.slice(start), ...allowed.slice(0, start)];
 }
 
+function timesInto(room: number, side: number): number {
+  return Math.floor(room / side + 1e-9);
+}
+
 /** How many boxes go along, across and up a space. */
 function gridOf(space: SizeCm, box: SizeCm): SizeCm {
-  const along = (axis: 0 | 1 | 2): number => Math.floor(space[axis] / box[axis] + 1e-9);
+  const along = (axis: 0 | 1 | 2): number => timesInto(space[axis], box[axis]);
   return [along(0), along(1), along(2)];
 }
 
@@ -44,10 +49,14 @@ function fill(
 ): { placed: number; around: SizeCm[] } | null {
   const [length, width, height] = space;
   const capacityOf = (box: SizeCm): number => volumeOf(gridOf(space, box));
+  // A pile that can carry nothing else shares all the room above it among its boxes.
+  const roomFor = (h: number): number =>
+    boxes.nothingOnTop
+      ? height / Math.min(boxes.stacksTo ?? 1, boxes.count, timesInto(height, h))
+      : h;
   const [box] = stancesOf(boxes, firstStance)
     .filter((stance) => capacityOf(stance) > 0)
-    // A box that can carry nothing takes all the room above it.
-    .map(([l, w, h]): SizeCm => [l, w, boxes.nothingOnTop ? height : h])
+    .map(([l, w, h]): SizeCm => [l, w, roomFor(h)])
     .sort((a, b) => capacityOf(b) - capacityOf(a));
   if (!box) return null;
 

@@ -28,6 +28,8 @@ export const parcelSchema = z.object({
   /** It may be turned, but not tipped. */
   upright: z.boolean().optional(),
   nothingOnTop: z.boolean().optional(),
+  /** With `nothingOnTop`, how many of its own kind may still be piled. By default, one. */
+  stacksTo: z.int(COUNT).min(1, COUNT).max(MAX_PARCEL_COUNT, COUNT).optional(),
 });
 export type Parcel = z.infer<typeof parcelSchema>;
 

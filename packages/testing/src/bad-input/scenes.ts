@@ -123,6 +123,11 @@ const quotedChange: Stage = async (_, customer) => {
   return { values: { orders: order.id, quoteId: quote.id } };
 };
 
+const unpaidChange: Stage = async (_, customer) => {
+  const { id, changes } = await customer.change(await customer.bookPaid(), { vehicle: 'car' });
+  return { values: { orders: id, quoteId: changes[0]?.id } };
+};
+
 const pausedOrder: Stage = async ({ server }, customer) => {
   const { id } = await customer.bookPaid();
   await pauseOrder(server.services, id);
@@ -193,6 +198,7 @@ const ROUTES_BY_STAGE: [Stage, ...Pick<Endpoint, 'method' | 'path'>[]][] = [
   ],
   [fleetJob, sandboxApi.moveDriver, sandboxApi.playMishap],
   [quotedChange, orders.change],
+  [unpaidChange, orders.withdrawChange],
   [unprovedEmail, supportAccountsApi.confirmEmail],
   [pausedOrder, supportOrdersApi.settlePaused],
   [failedRefund, supportPaymentsApi.resolveRefund],

@@ -1,12 +1,4 @@
-import {
-  DAY,
-  epochOf,
-  isRoundTrip,
-  slotProblem,
-  suggestedSlot,
-  timesOf,
-  type Order,
-} from '@hantar/core';
+import { DAY, epochOf, slotProblem, suggestedSlot, timesOf, type Order } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import { continueAfterSignIn, defineErrand } from '../../services/session/after-sign-in.ts';
@@ -16,6 +8,7 @@ import {
   draftFields,
   draftStopSchema,
   EMPTY_DRAFT,
+  isReturnAt,
   stopsOf,
   withParcelList,
   withType,
@@ -85,10 +78,10 @@ function weekAfter(slot: number, now: number): number {
 /** The start for "Book again". */
 export function rebookingOf(order: Order): BookingStart {
   const { type, vehicle, optimised, scheduledAt, parcels, stops } = order;
-  const [pickup = null, ...drops] = stops.map((stop) => ({
+  const [pickup = null, ...drops] = stops.map((stop, seq) => ({
     ...stop,
     window: timesOf(stop.window),
-    isReturn: stop === stops.at(-1) && isRoundTrip(stops),
+    isReturn: isReturnAt(stops, seq),
   }));
   const { voucherId, plannedDrops } = EMPTY_DRAFT;
   return {

@@ -15,6 +15,7 @@ import { useApi } from '../../services/data/queries.ts';
 import { useNow } from '../../services/server/clock.ts';
 import { inserted } from './draft/draft.ts';
 import { repeatsAmong, type PlacedStop } from './draft/repeats.ts';
+import { useAmending } from './draft/store.ts';
 
 export interface RouteWish {
   /** In the order entered, the pickup first. */
@@ -61,6 +62,7 @@ function withNeighbours(route: PlannedRoute, neighbours: readonly number[]): Pla
  */
 export function useRouteEstimate({ stops, optimise, slot }: RouteWish): RouteEstimate {
   const now = useNow(30 * SECOND);
+  const { pickupAt = expectedPickup(slot, now) } = useAmending();
   const isRoutable = stops.length >= 2 && repeatsAmong(stops).length === 0;
   const points = stops.map(({ lat, lng, window }) => ({
     lat,
@@ -83,8 +85,6 @@ export function useRouteEstimate({ stops, optimise, slot }: RouteWish): RouteEst
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the list is new at each render
     [data, neighboursKey],
   );
-  const arrivals = route
-    ? planArrivals(expectedPickup(slot, now), inOrder(points, route.order), route.legs)
-    : [];
+  const arrivals = route ? planArrivals(pickupAt, inOrder(points, route.order), route.legs) : [];
   return { data: route, arrivals, error, isLoading, refetch };
 }

@@ -1,7 +1,6 @@
 import { changeProblem, changeScope, type Features, type Order } from '@hantar/core';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import Lock from 'lucide-react-native/icons/lock';
-import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import type { ChangeSteps, ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
@@ -9,15 +8,14 @@ import { STACK_OPTIONS } from '../../components/stack-options.ts';
 import { useMeta } from '../../services/data/meta.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { serverNow } from '../../services/server/clock.ts';
-import { Button, EmptyState, Footer } from '../../ui/index.ts';
-import { AmendingContext, DraftContext, offerUndo } from '../booking/draft/store.ts';
-import { DifferenceList } from './DifferenceList.tsx';
-import { isSamePlan } from './differences.ts';
-import { draftOf, wantedOf } from './plan.ts';
+import { DraftContext } from '../booking/draft/store.ts';
+import { AmendingProvider } from './AmendingProvider.tsx';
+import { wantedOf } from './plan.ts';
 import { ReviewStep } from './ReviewStep.tsx';
 import { StopsStep } from './StopsStep.tsx';
 import { StopStep } from './StopStep.tsx';
-import { discardEdits, useChangeDraft } from './store.ts';
+import { useChangeDraft } from './store.ts';
+import { TooLate } from './TooLate.tsx';
 import { VehicleStep } from './VehicleStep.tsx';
 
 const Steps = createNativeStackNavigator<ChangeSteps>();
@@ -27,9 +25,13 @@ export function ChangeOrderScreen({ route, navigation }: ScreenProps<'ChangeOrde
   const order = useOrder(orderId);
   const meta = useMeta();
   const leave = (): void => navigation.popTo('Tracking', { orderId });
+  const review = (): void =>
+    navigation.replace('ChangeOrder', { orderId, screen: 'Review', initial: false });
 
   if (order.data && meta.data) {
-    return <ChangeFlow order={order.data} fleet={meta.data.features} onLeave={leave} />;
+    return (
+      <ChangeFlow order={order.data} fleet={meta.data.features} onReview={review} onLeave={leave} />
+    );
   }
   return (
     <Page title="Change order">
@@ -41,65 +43,37 @@ export function ChangeOrderScreen({ route, navigation }: ScreenProps<'ChangeOrde
 interface ChangeFlowProps {
   order: Order;
   fleet: Features;
+  onReview: () => void;
   onLeave: () => void;
 }
 
 /** The booking's steps over a draft of this order, for as long as the order allows that draft. */
-function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
+function ChangeFlow({ order, fleet, onReview, onLeave }: ChangeFlowProps): ReactElement {
   const store = useChangeDraft(order);
-  const amending = useMemo(
-    () => ({ order, scope: changeScope(order.status, fleet) }),
-    [order, fleet],
-  );
+  const amending = { order, scope: changeScope(order.status, fleet) };
   const problem = useSyncExternalStore(
     store.subscribe,
     () => changeProblem(order, wantedOf(order, store.getState(), serverNow()), fleet)?.message,
   );
 
-  function discard(): void {
-    onLeave();
-    discardEdits(order.id);
-  }
-
-  function discardWithUndo(): void {
-    const draft = store.getState();
-    discard();
-    offerUndo('Changes discarded', () => store.setState(draft));
-  }
-
   if (problem) {
-    const [before, after] = [draftOf(order), store.getState()];
-    const refund =
-      order.changes.at(-1)?.status === 'lapsed'
-        ? ' Any money sent for the change is refunded.'
-        : '';
     return (
-      <Page
-        title="Change order"
-        onBack={discard}
-        footer={
-          <Footer>
-            <Button label="Back to the order" onPress={discard} />
-          </Footer>
-        }
-      >
-        <EmptyState
-          icon={Lock}
-          tone="amber"
-          title={isSamePlan(before, after) ? 'Nothing can change now' : 'Too late for this change'}
-          message={problem + refund}
-        />
-        <DifferenceList refused before={before} after={after} />
-      </Page>
+      <TooLate
+        {...amending}
+        store={store}
+        problem={problem}
+        onReview={onReview}
+        onLeave={onLeave}
+      />
     );
   }
 
   return (
     <DraftContext value={store}>
-      <AmendingContext value={amending}>
+      <AmendingProvider {...amending}>
         <Steps.Navigator screenOptions={{ ...STACK_OPTIONS, title: 'Change order' }}>
           <Steps.Screen name="Stops">
-            {(step) => <StopsStep {...step} {...amending} onDiscard={discardWithUndo} />}
+            {(step) => <StopsStep {...step} {...amending} onLeave={onLeave} />}
           </Steps.Screen>
           <Steps.Screen name="StopDetails">
             {(step) => <StopStep {...step} {...amending} />}
@@ -108,10 +82,10 @@ function ChangeFlow({ order, fleet, onLeave }: ChangeFlowProps): ReactElement {
             {(step) => <VehicleStep {...step} {...amending} />}
           </Steps.Screen>
           <Steps.Screen name="Review">
-            {(step) => <ReviewStep {...step} order={order} onApplied={onLeave} />}
+            {(step) => <ReviewStep {...step} order={order} onLeave={onLeave} />}
           </Steps.Screen>
         </Steps.Navigator>
-      </AmendingContext>
+      </AmendingProvider>
     </DraftContext>
   );
 }

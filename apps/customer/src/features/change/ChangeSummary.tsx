@@ -1,8 +1,16 @@
-import { countOf, isSameRoute, type Order, type Quote } from '@hantar/core';
+import {
+  countOf,
+  formatMoney,
+  isSameRoute,
+  planArrivals,
+  type Order,
+  type Quote,
+} from '@hantar/core';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState, type ReactElement } from 'react';
 import { PriceBreakdown } from '../../components/PriceBreakdown.tsx';
 import { Banner, Button, Divider, Sheet } from '../../ui/index.ts';
+import { useAmending } from '../booking/draft/store.ts';
 import { arrivalsOf } from '../booking/quote/arrivals.ts';
 import { QuoteStops } from '../booking/quote/QuoteStops.tsx';
 import { DifferenceCard } from './DifferenceCard.tsx';
@@ -20,9 +28,12 @@ export const ChangeSummary = memo(function ChangeSummary({
   quote,
 }: ChangeSummaryProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  // A quote times its stops from the pickup, which says nothing once that is past.
+  const { voucherLostCents } = quote.price;
+  const { pickupAt } = useAmending();
+  const arrivals = pickupAt ? planArrivals(pickupAt, quote.stops, quote.legs) : arrivalsOf(quote);
+  // After pickup, no change can make a stop later.
   const isTimed = !order.stops[0]?.finishedAt;
-  const late = isTimed ? quote.stops.filter(({ isLate }) => isLate) : [];
+  const late = quote.stops.filter((_, seq) => isTimed && arrivals[seq]?.lateSeconds);
   const isReplanned =
     quote.differenceCents !== 0 ||
     quote.scheduledAt !== order.scheduledAt ||
@@ -37,13 +48,19 @@ export const ChangeSummary = memo(function ChangeSummary({
           message={late.map(({ contactName }) => contactName).join(', ')}
         />
       )}
-      <DifferenceList before={draftOf(order)} after={draftOf(quote)} />
+      <DifferenceList title="What changes" before={draftOf(order)} after={draftOf(quote)} />
       <DifferenceCard quote={quote} />
+      {voucherLostCents > order.price.voucherLostCents && (
+        <Banner
+          kind="warning"
+          message={`The new price is less than your voucher, so ${formatMoney(voucherLostCents)} of it goes unused.`}
+        />
+      )}
       {isReplanned && (
         <Button variant="link" label="See the new times and price" onPress={() => setOpen(true)} />
       )}
       <Sheet visible={isOpen} title="After this change" onClose={() => setOpen(false)}>
-        <QuoteStops stops={quote.stops} arrivals={arrivalsOf(quote)} />
+        <QuoteStops stops={quote.stops} arrivals={arrivals} />
         <Divider />
         <PriceBreakdown price={quote.price} type={quote.type} total />
       </Sheet>

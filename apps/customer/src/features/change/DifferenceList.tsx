@@ -8,6 +8,7 @@ import type { Draft } from '../booking/draft/draft.ts';
 import { differencesOf, type Edit } from './differences.ts';
 
 interface DifferenceListProps {
+  title: string;
   /** The change was not made, so what came before still stands. */
   refused?: boolean;
   before: Draft;
@@ -15,6 +16,7 @@ interface DifferenceListProps {
 }
 
 export function DifferenceList({
+  title,
   refused,
   before,
   after,
@@ -22,7 +24,7 @@ export function DifferenceList({
   const differences = differencesOf(before, after);
   if (differences.length === 0) return null;
   return (
-    <MenuGroup title={refused ? 'What you asked for' : 'What changes'}>
+    <MenuGroup title={title}>
       {differences.map(({ subject, seq, edits }, index) => (
         <Row key={index} align="flex-start" testID="difference" style={styles.row}>
           {seq === undefined ? <IconBadge icon={Route} size={28} round /> : <StopBadge seq={seq} />}

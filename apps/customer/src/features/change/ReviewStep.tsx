@@ -2,6 +2,7 @@ import { api, isRefusal, type Order, type Quote } from '@hantar/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TimerOff from 'lucide-react-native/icons/timer-off';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import type { ChangeStepProps } from '../../app/routes.ts';
 import { QueryState } from '../../components/QueryState.tsx';
@@ -23,14 +24,14 @@ import { useChangeQuote } from './use-change-quote.ts';
 
 interface ReviewStepProps extends ChangeStepProps<'Review'> {
   order: Order;
-  onApplied: () => void;
+  onLeave: () => void;
 }
 
 /**
  * Quotes the draft until the customer sends it. From then on the route names that change, so a second
  * try or a reload repeats it, and only the order says what became of it.
  */
-export function ReviewStep({ navigation, route, order, onApplied }: ReviewStepProps): ReactElement {
+export function ReviewStep({ navigation, route, order, onLeave }: ReviewStepProps): ReactElement {
   const draft = useDraftWhileFocused();
   const changeId = route.params?.changeId ?? awaitedChangeId(order);
   useEffect(() => navigation.setParams({ changeId }), [navigation, changeId]);
@@ -50,7 +51,7 @@ export function ReviewStep({ navigation, route, order, onApplied }: ReviewStepPr
 
   const leave = useEffectEvent(() => {
     haptic('success');
-    onApplied();
+    onLeave();
     showToast({ message: 'Your order is changed' });
   });
   useEffect(() => {
@@ -76,6 +77,16 @@ export function ReviewStep({ navigation, route, order, onApplied }: ReviewStepPr
           title="This change has lapsed"
           message="It was not paid within 15 minutes, or another replaced it. Any money sent for it is refunded."
           action={{ label: 'Review it again', onPress: requote }}
+        />
+      );
+    }
+    if (change?.status === 'withdrawn') {
+      return (
+        <EmptyState
+          icon={Undo2}
+          title="This change was withdrawn"
+          message="Any money sent for it is refunded."
+          action={{ label: 'Back to the order', onPress: onLeave }}
         />
       );
     }
@@ -118,6 +129,7 @@ export function ReviewStep({ navigation, route, order, onApplied }: ReviewStepPr
       change={change}
       onSend={() => hold(quote)}
       onRequote={requote}
+      onLeave={onLeave}
     />
   );
 }

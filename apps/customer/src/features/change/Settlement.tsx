@@ -21,6 +21,7 @@ import { StepFooter } from '../booking/StepFooter.tsx';
 import { Checkout } from '../payment/Checkout.tsx';
 import { Overdue } from '../payment/Overdue.tsx';
 import { ChangeSummary } from './ChangeSummary.tsx';
+import { DiscardButton } from './DiscardButton.tsx';
 
 interface SettlementProps {
   order: Order;
@@ -29,11 +30,12 @@ interface SettlementProps {
   change: OrderChange | undefined;
   onSend: () => void;
   onRequote: () => void;
+  onLeave: () => void;
 }
 
 /** Shows a quoted change, and takes its difference by any method or, if none is due, a tap. */
 export function Settlement(props: SettlementProps): ReactElement {
-  const { order, quote, change, onSend, onRequote } = props;
+  const { order, quote, change, onSend, onRequote, onLeave } = props;
   const { id: quoteId, differenceCents = 0 } = quote;
   const now = Math.max(useNow(SECOND), serverNow());
 
@@ -68,8 +70,11 @@ export function Settlement(props: SettlementProps): ReactElement {
         place={send}
         leftMs={leftMs}
         onRequote={onRequote}
+        paidWith={order.payments.at(-1)}
         summary={summary}
-      />
+      >
+        <DiscardButton order={order} onDone={onLeave} />
+      </Checkout>
     );
   }
 

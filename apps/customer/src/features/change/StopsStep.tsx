@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ChangeStepProps } from '../../app/routes.ts';
 import { joinParts } from '../../components/captions.ts';
 import { VEHICLE_ICONS } from '../../components/vehicle-icons.ts';
-import { Banner, Button, Card, LinkRow, MenuGroup } from '../../ui/index.ts';
+import { Banner, Card, LinkRow, MenuGroup } from '../../ui/index.ts';
 import { BookingPage } from '../booking/BookingPage.tsx';
 import { isOptimised, stopsProblem } from '../booking/draft/checks.ts';
 import { stopsOf } from '../booking/draft/draft.ts';
@@ -13,14 +13,15 @@ import { StepFooter } from '../booking/StepFooter.tsx';
 import { StopRow } from '../booking/stops/StopRow.tsx';
 import { StopsPage } from '../booking/stops/StopsPage.tsx';
 import { isSamePlan } from './differences.ts';
+import { DiscardButton } from './DiscardButton.tsx';
 import { loadOf, timeOf } from './facets.ts';
 import { draftOf } from './plan.ts';
 
 interface StopsStepProps extends ChangeStepProps<'Stops'>, Amending {
-  onDiscard: () => void;
+  onLeave: () => void;
 }
 
-export function StopsStep({ navigation, order, scope, onDiscard }: StopsStepProps): ReactElement {
+export function StopsStep({ navigation, order, scope, onLeave }: StopsStepProps): ReactElement {
   const draft = useDraftWhileFocused();
   const isEdited = !isSamePlan(draftOf(order), draft) || (isOptimised(draft) && !order.optimised);
   const vehicle = draft.vehicle ?? order.vehicle;
@@ -29,7 +30,7 @@ export function StopsStep({ navigation, order, scope, onDiscard }: StopsStepProp
     disabled: !isEdited,
     onPress: () => navigation.navigate('Review'),
   };
-  const discard = isEdited && <Button variant="link" label="Discard changes" onPress={onDiscard} />;
+  const discard = isEdited && <DiscardButton order={order} onDone={onLeave} />;
 
   if (scope === 'contacts') {
     return (

@@ -14,8 +14,9 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMeta } from '../../services/data/meta.ts';
 import { iconSize, sizes, space } from '../../theme/index.ts';
-import { Banner, Icon, LinkRow, MenuGroup, Touchable } from '../../ui/index.ts';
+import { Banner, Icon, LinkRow, MenuGroup, Stack, Touchable } from '../../ui/index.ts';
 import { isSamePlan } from './differences.ts';
+import { DiscardButton } from './DiscardButton.tsx';
 import { draftOf } from './plan.ts';
 import { useChangeDraft } from './store.ts';
 
@@ -25,10 +26,10 @@ const CAPTIONS = {
   contacts: 'A contact, unit or note',
 };
 
-function useScope({ status, stops }: Order): ChangeScope {
+function useScope({ status, stops, isPaused }: Order): ChangeScope {
   const fleet = useMeta().data?.features;
   const hasStopsAhead = stops.some((stop) => stop.status === 'pending');
-  return fleet && hasStopsAhead ? changeScope(status, fleet) : 'nothing';
+  return fleet && hasStopsAhead && !isPaused ? changeScope(status, fleet) : 'nothing';
 }
 
 export function ChangeOrderRow({ order }: { order: Order }): ReactElement | null {
@@ -84,15 +85,19 @@ export function ChangeNotice({ order }: { order: Order }): ReactElement | null {
       initial: false,
     });
 
+  if (order.isPaused) return null;
   const last = order.changes.at(-1);
   if (last?.status === 'pending') {
     return (
-      <Banner
-        kind="warning"
-        title="Your change is not paid yet"
-        message={`Pay ${formatMoney(last.differenceCents)} by ${formatTime(last.payBy)}, or the order goes on as it was.`}
-        action={{ label: 'Pay', onPress: review(last.id) }}
-      />
+      <Stack gap="none">
+        <Banner
+          kind="warning"
+          title="Your change is not paid yet"
+          message={`Pay ${formatMoney(last.differenceCents)} by ${formatTime(last.payBy)}, or the order goes on as it was.`}
+          action={{ label: 'Pay', onPress: review(last.id) }}
+        />
+        <DiscardButton order={order} />
+      </Stack>
     );
   }
   return isEdited ? (

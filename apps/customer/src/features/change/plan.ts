@@ -1,6 +1,5 @@
 import {
   epochOf,
-  isRoundTrip,
   stopFields,
   timesOf,
   windowOn,
@@ -13,6 +12,7 @@ import { isOptimised, type QuoteRequest } from '../booking/draft/checks.ts';
 import {
   draftStopSchema,
   EMPTY_DRAFT,
+  isReturnAt,
   parcelsOf,
   slotOf,
   stopsOf,
@@ -33,7 +33,7 @@ export const draftOf = oncePer((trip: Order | Quote): Draft => {
       approximate: false,
       bookedAt: stop,
       window: timesOf(stop.window),
-      isReturn: seq === stops.length - 1 && isRoundTrip(stops),
+      isReturn: isReturnAt(stops, seq),
     }),
   );
   return {

@@ -1,4 +1,5 @@
 import { EMPTY_DRAFT, type Draft, type DraftStop } from '../booking/draft/draft.ts';
+import { stillAllowed } from './allowed.ts';
 import { differencesOf } from './differences.ts';
 import { rebased } from './rebase.ts';
 
@@ -32,6 +33,27 @@ test('edits to different fields of one stop on two devices both hold', () => {
     vehicle: 'van',
     drops: [{ note: 'Ring', unit: '#02-02' }],
   });
+});
+
+test('a driver who is assigned first leaves the new drop-offs, and the return at the old pickup', () => {
+  const elsewhere = { line: 'Elsewhere', lat: 1.4 };
+  const back = stop('P', { id: 'R', isReturn: true });
+  const mine: Draft = {
+    ...plan(a, b, { ...back, ...elsewhere }),
+    pickup: stop('P', { ...elsewhere, unit: '#01-01' }),
+    vehicle: 'van',
+  };
+  expect(differencesOf(plan(a, b, back), stillAllowed(plan(a, back), mine, 'drops', []))).toEqual(
+    [],
+  );
+});
+
+test('a pickup that comes first leaves new notes ahead, but no unit of another address', () => {
+  const note = 'Ring';
+  const mine = plan({ ...a, note }, { ...b, note }, { ...c, lat: 1.4, unit: '#09-09' }, stop('D'));
+  expect(stillAllowed(plan(a, b, c), mine, 'contacts', ['P', 'A'])).toEqual(
+    plan(a, { ...b, note }, c),
+  );
 });
 
 test('drop-offs added, removed or moved on either device stay so, and a return stays last', () => {

@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { watchOrders } from '../../services/data/orders.ts';
 import { createStoredStore } from '../../services/session/stored-store.ts';
+import { showToast } from '../../ui/index.ts';
 import { draftFields, type Draft } from '../booking/draft/draft.ts';
-import type { DraftStore } from '../booking/draft/store.ts';
+import { offerUndo, type DraftStore } from '../booking/draft/store.ts';
 import { oncePer } from '../booking/once-per.ts';
 import { isSamePlan } from './differences.ts';
 import { draftOf } from './plan.ts';
@@ -78,9 +79,16 @@ export function awaitedChangeId(order: Order): string | undefined {
   return asked && isSamePlan(asked, draft) ? last.id : undefined;
 }
 
-export function discardEdits(orderId: string): void {
+function discardEdits(orderId: string): void {
   const { [orderId]: discarded, ...others } = useEdits.getState();
   if (discarded) useEdits.setState(others, true);
+}
+
+export function discardEditsWithUndo(orderId: string, message: string): void {
+  const edits = useEdits.getState()[orderId];
+  discardEdits(orderId);
+  if (edits) offerUndo(message, () => useEdits.setState({ [orderId]: edits }));
+  else showToast({ message });
 }
 
 /** Forgets the edits of each order that ends, until the returned function is called. */

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button, Count } from '../../ui/index.ts';
+import { RoundButton } from '../../ui/index.ts';
 import { useUnread } from './use-unread.ts';
 
 /** Opens the thread with an order's driver. */
@@ -10,15 +9,12 @@ export function ChatButton({ orderId }: { orderId: string }): ReactElement {
   const navigation = useNavigation();
   const unread = useUnread(orderId);
   return (
-    <View>
-      <Button
-        small
-        icon={MessageCircle}
-        label="Chat"
-        aria-label={unread > 0 ? `Chat, ${unread} unread` : undefined}
-        onPress={() => navigation.navigate('Chat', { threadId: orderId })}
-      />
-      <Count value={unread} tone="neutral" />
-    </View>
+    <RoundButton
+      variant="primary"
+      icon={MessageCircle}
+      label={unread > 0 ? `Chat, ${unread} unread` : 'Chat'}
+      badge={unread}
+      onPress={() => navigation.navigate('Chat', { threadId: orderId })}
+    />
   );
 }

@@ -12,7 +12,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const offline = !useOnline();
   const orderId = order.id;
 
-  if (order.status === 'pending_payment') {
+  if (order.status === 'pending_payment' && !order.isPaused) {
     return (
       <Footer>
         <Button

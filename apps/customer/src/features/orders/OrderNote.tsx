@@ -16,7 +16,9 @@ import { NextStopEta } from '../tracking/NextStopEta.tsx';
 /** The one thing to know about an order now: its deadline, slot, arrival time or date. */
 export function OrderNote({ order }: { order: Order }): ReactElement {
   const now = useNow(MINUTE);
-  if (order.status === 'pending_payment') return <PaymentDeadline payBy={order.payBy} />;
+  if (order.status === 'pending_payment' && !order.isPaused) {
+    return <PaymentDeadline payBy={order.payBy} />;
+  }
   if (hasEnded(order.status)) {
     const at = order.endedAt ?? order.createdAt;
     return <Text variant="caption">{`${formatDate(at, now)}, ${formatTime(at)}`}</Text>;

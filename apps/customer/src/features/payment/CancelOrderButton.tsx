@@ -12,7 +12,7 @@ function whyTooLate(status: OrderStatus): string | null {
     : 'The driver has just picked up, so this order can no longer be cancelled.';
 }
 
-/** Disabled, with the reason, after pickup. Gone once the order has ended. */
+/** Disabled, with the reason, after pickup. Gone once the order has ended, or while it is paused. */
 export function CancelOrderButton({ order }: { order: Order }): ReactElement | null {
   const online = useOnline();
   const [isAsking, setAsking] = useState(false);
@@ -23,7 +23,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactElement | n
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the reason is given only once
     setAsking(false);
   }, [tooLate]);
-  if (hasEnded(order.status)) return null;
+  if (hasEnded(order.status) || order.isPaused) return null;
 
   const canCancel = canMove(order.status, 'cancel');
   return (

@@ -5,6 +5,7 @@ import {
   formatMoney,
   isRefusal,
   type Order,
+  type Payment,
   type RefusalCode,
 } from '@hantar/core';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
@@ -20,7 +21,7 @@ import { messageOf } from '../../services/server/failures.ts';
 import { Banner, Button, EmptyState, Footer, Pill, Row } from '../../ui/index.ts';
 import { CheckingPayment } from './CheckingPayment.tsx';
 import { rememberMethod, useLastMethod } from './last-method.ts';
-import { cardOptions, MethodChoices, PAYNOW_OPTION } from './MethodChoices.tsx';
+import { cardOptions, MethodChoices, optionKeyOf, PAYNOW_OPTION } from './MethodChoices.tsx';
 import { PayNowCard, SaveQrButton } from './PayNowCard.tsx';
 import { useCheckout, type Bill } from './use-checkout.ts';
 
@@ -31,6 +32,8 @@ interface CheckoutProps extends Pick<Bill, 'place'>, Pick<ComponentProps<typeof 
   /** Undefined until `place` has made the money due. */
   order: Order | undefined;
   leftMs: number;
+  /** An earlier payment for the order, whose method is the first choice. */
+  paidWith?: Payment;
   onRequote: () => void;
   /** What is being paid for. A PayNow code takes its place. */
   summary: ReactNode;
@@ -40,7 +43,7 @@ interface CheckoutProps extends Pick<Bill, 'place'>, Pick<ComponentProps<typeof 
 
 /** Takes an amount by any method. Its caller watches the order, and moves on once that is paid. */
 export function Checkout(props: CheckoutProps): ReactElement {
-  const { amountCents, order, place, leftMs, step, onRequote, summary, children } = props;
+  const { amountCents, order, place, leftMs, paidWith, step, onRequote, summary, children } = props;
   const online = useOnline();
   const sheet = usePaymentSheet();
   const meta = useMeta();
@@ -51,12 +54,20 @@ export function Checkout(props: CheckoutProps): ReactElement {
   const [chosenKey, setChosenKey] = useState<string>();
   const lastKey = useLastMethod().key;
 
+  const saved = cards.data?.items ?? [];
   const options = [
-    ...(offered?.cards ? cardOptions(cards.data?.items ?? [], sheet.wallets) : []),
+    ...(offered?.cards ? cardOptions(saved, sheet.wallets) : []),
     ...(offered?.paynow ? [PAYNOW_OPTION] : []),
   ];
-  const key = chosenKey ?? (attempt?.qr ? 'paynow' : lastKey);
-  const chosen = options.find((option) => option.key === key) ?? options[0];
+  const keys = [
+    chosenKey,
+    attempt?.qr && 'paynow',
+    paidWith && optionKeyOf(paidWith, saved),
+    lastKey,
+  ];
+  const [chosen = options[0]] = keys.flatMap((key) =>
+    options.filter((option) => option.key === key),
+  );
   const qr = chosen?.key === 'paynow' ? attempt?.qr : undefined;
   const amount = formatMoney(amountCents);
   const isFree = amountCents === 0;

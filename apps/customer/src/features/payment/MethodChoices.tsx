@@ -1,4 +1,4 @@
-import { cardName, METHOD_NAMES, type SavedCard } from '@hantar/core';
+import { cardName, METHOD_NAMES, type Payment, type SavedCard } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
@@ -45,6 +45,15 @@ export function cardOptions(cards: readonly SavedCard[], wallets: readonly Walle
       choice: { kind: 'wallet', wallet },
     })),
   ];
+}
+
+/** The option that would pay in the same way. A card that was not saved has none. */
+export function optionKeyOf(
+  { method, card }: Payment,
+  cards: readonly SavedCard[],
+): string | undefined {
+  if (method !== 'card') return method;
+  return cards.find((saved) => card && cardName(saved) === cardName(card))?.id;
 }
 
 interface MethodChoicesProps {

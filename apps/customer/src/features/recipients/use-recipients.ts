@@ -5,8 +5,8 @@ import {
   type RecipientLinks,
   type Stop,
 } from '@hantar/core';
+import { useLiveDriver } from '../../components/use-live-driver.ts';
 import { serverNow } from '../../services/server/clock.ts';
-import { useLiveDriver } from '../tracking/use-live-driver.ts';
 import { messageFor } from './message.ts';
 
 export interface Recipient extends Pick<Contact, 'contactName' | 'contactPhone'> {

@@ -57,6 +57,7 @@ export function NextAction({ order, phase }: { order: Order; phase: Phase }): Re
           onPress={() => startBooking(rebookingOf(order))}
         />
       );
+    case 'paused':
     case 'partly_delivered':
     case 'undelivered':
     case 'driver_lost':

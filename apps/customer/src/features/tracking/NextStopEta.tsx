@@ -1,8 +1,8 @@
 import { formatDuration, formatTime, nextStop, stopName, type Order } from '@hantar/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { usePhase } from '../../components/use-phase.ts';
+import { useLiveDriver } from '../../components/use-live-driver.ts';
 import { Text } from '../../ui/index.ts';
-import { useLiveDriver } from './use-live-driver.ts';
 
 interface NextStopEtaProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   order: Order;

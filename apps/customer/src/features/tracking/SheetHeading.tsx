@@ -1,4 +1,4 @@
-import { hasEnded, isUnderWay, type Order, type Phase } from '@hantar/core';
+import { hasEnded, isUnderWay, wasPaid, type Order, type Phase } from '@hantar/core';
 import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ const GROWTH = 1.25;
 export function SheetHeading({ order, phase }: { order: Order; phase: Phase }): ReactElement {
   const navigation = useNavigation();
   const isShareable =
-    order.status === 'completed' || (phase.kind !== 'unpaid' && !hasEnded(order.status));
+    order.status === 'completed' || (wasPaid(order) && !hasEnded(order.status) && !order.isPaused);
   const isCramped = useIsCramped();
   return (
     <>

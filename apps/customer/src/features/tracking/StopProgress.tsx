@@ -14,11 +14,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopBadge } from '../../components/StopBadge.tsx';
+import { useLiveDriver, type LiveDriver } from '../../components/use-live-driver.ts';
 import { sizes, space } from '../../theme/index.ts';
 import { Pill, Row, Stack, Text } from '../../ui/index.ts';
 import { ChangeStopButton } from '../change/entries.tsx';
 import { ProofPhoto } from './ProofPhoto.tsx';
-import { useLiveDriver, type LiveDriver } from './use-live-driver.ts';
 import { whenOf } from './when.ts';
 
 const LiveContext = createContext<LiveDriver | null>(null);

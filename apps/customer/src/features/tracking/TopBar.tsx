@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotificationBanner } from '../../components/NotificationBanner.tsx';
 import { PHASE_TONES } from '../../components/OrderStatusPill.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
+import { useLiveDriver } from '../../components/use-live-driver.ts';
 import { darkColors, makeStyles, radius, shadows, sizes, space } from '../../theme/index.ts';
 import { RoundButton, Row, Text } from '../../ui/index.ts';
-import { useLiveDriver } from './use-live-driver.ts';
 import { whenOf } from './when.ts';
 
 /** How much of the map the bar hides, below the status bar. */
@@ -19,15 +19,17 @@ const CAPSULE_TEXT = {
   variant: 'label',
   color: darkColors.text,
   maxFontSizeMultiplier: 1.2,
+  numberOfLines: 1,
 } as const;
 
 /** When the driver reaches the next stop or, if they have gone quiet, when they were last heard. */
-function CapsuleTime({ order }: { order: Order }): ReactElement | null {
+function CapsuleTime({ order, phase }: { order: Order; phase: Phase }): ReactElement | null {
   const styles = useStyles();
   const { dueAt, silentSince } = useLiveDriver(order);
   const stop = nextStop(order.stops);
   const due = stop?.status === 'pending' ? dueAt(stop) : null;
-  const arrival = due && `${stop?.kind === 'pickup' ? 'Pickup' : 'Arrives'} ${whenOf(due)}`;
+  const event = stop?.kind === 'pickup' ? 'Pickup' : 'Arrives';
+  const arrival = due && (phase.kind === 'scheduled' ? whenOf(due) : `${event} ${formatTime(due)}`);
   const text = silentSince ? `Last updated ${formatTime(silentSince)}` : arrival;
   if (!text) return null;
   return (
@@ -54,13 +56,13 @@ export function TopBar({ order, phase }: { order: Order; phase: Phase }): ReactE
   return (
     <Row style={[styles.bar, { top: top + space.md }]}>
       <RoundButton variant="floating" icon={ChevronLeft} label="Back" onPress={goBack} />
-      <Row grow justify="center" style={styles.title}>
+      <Row grow gap="none" justify="center" style={styles.title}>
         <Row gap="sm" style={styles.capsule}>
           <View style={[styles.dot, { backgroundColor: dot }]} />
           <Text {...CAPSULE_TEXT} role="status" testID="tracking-phase" style={styles.phase}>
             {phase.label}
           </Text>
-          <CapsuleTime order={order} />
+          <CapsuleTime order={order} phase={phase} />
         </Row>
         <View style={styles.balance} />
         <NotificationBanner />
@@ -88,6 +90,6 @@ const useStyles = makeStyles(() => ({
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
   phase: { flexShrink: 0 },
   divider: { width: 1, height: space.lg, backgroundColor: darkColors.fieldBorder },
-  // As wide as the back button, which centres the capsule, but the first to give way.
-  balance: { flexBasis: sizes.target, flexShrink: 10_000 },
+  // As wide as the back button, which centres the capsule, if there is room to spare.
+  balance: { flex: 1, maxWidth: sizes.target + space.md },
 }));

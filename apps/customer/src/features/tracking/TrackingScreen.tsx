@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../app/routes.ts';
 import { Page } from '../../components/Page.tsx';
 import { QueryState } from '../../components/QueryState.tsx';
 import { TripMap } from '../../components/TripMap.tsx';
+import { useApproach, useDriverFeed } from '../../components/use-live-driver.ts';
 import { usePhase } from '../../components/use-phase.ts';
 import { useOrder } from '../../services/data/orders.ts';
 import { useApi } from '../../services/data/queries.ts';
@@ -16,7 +17,6 @@ import { SheetBody } from './SheetBody.tsx';
 import { SheetHeading } from './SheetHeading.tsx';
 import { SidePanel } from './SidePanel.tsx';
 import { TopBar } from './TopBar.tsx';
-import { useApproach, useDriverFeed } from './use-live-driver.ts';
 import { useMapInsets } from './use-map-insets.ts';
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactElement {

@@ -125,10 +125,10 @@ export function refreshIdle(): void {
   void queryClient.invalidateQueries({ queryKey: ['GET'] }, { cancelRefetch: false });
 }
 
-/** Fetches again every GET on screen that failed, since most have no "Try again" of their own. */
+/** Fetches again every query on screen that failed, since most have no "Try again" of their own. */
 export function retryFailed(): void {
   void queryClient.refetchQueries(
-    { queryKey: ['GET'], type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
     { cancelRefetch: false },
   );
 }

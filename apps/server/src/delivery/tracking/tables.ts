@@ -13,11 +13,3 @@ export const proofs = pgTable('proofs', {
   /** False for one stored as it was sent, which is cleaned each time that it is served. */
   isClean: boolean().notNull().default(false),
 });
-
-export const recipientLinks = pgTable('recipient_links', {
-  stopId: uuid()
-    .primaryKey()
-    .references(() => stops.id, { onDelete: 'cascade' }),
-  /** Not hashed: the sender may ask for it again, and it opens less than this database holds. */
-  token: text().notNull().unique(),
-});

@@ -1,8 +1,21 @@
-import { api, DAY, dispatchApi, HOUR, MINUTE, sandboxApi, type Order } from '@hantar/core';
+import {
+  api,
+  DAY,
+  dispatchApi,
+  epochOf,
+  formatTime,
+  HOUR,
+  MINUTE,
+  phaseOf,
+  sandboxApi,
+  singaporeDate,
+  type Order,
+} from '@hantar/core';
 import { refund, startTestDemo, STOPS, submitCard, TestDriver, trip } from '@hantar/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { timers } from '../../platform/tables.ts';
+import { pauseOrder } from '../../testing/orders.ts';
 
 const { orchard, toaPayoh, serangoon, angMoKio, tampines } = STOPS;
 
@@ -34,6 +47,13 @@ const start = ({ id }, method = 'card') =>
   customer.call(api.payments.create, { body: { orderId: id, method } });
 const settle = ({ id }) =>
   demo.call(sandboxApi.settlePayment, { params: { id }, body: { outcome: 'succeeded' } });
+const withdraw = async ({ id }) => {
+  const quoteId = (await customer.order(id)).changes.at(-1).id;
+  return customer.call(api.orders.withdrawChange, { params: { id }, body: { quoteId } });
+};
+const linksOf = async ({ id }) =>
+  (await customer.call(api.tracking.links, { params: { id } })).items;
+const pageAt = async ({ url }) => (await fetch(url)).text();
 const fates = ({ changes }: Order) => changes.map(({ status }) => status);
 const receiptsOf = async ({ id }) =>
   (await customer.call(api.payments.receipts, { params: { id } })).items;
@@ -173,6 +193,19 @@ describe('an unpaid change', () => {
     );
   });
 
+  test('can be withdrawn until it is paid, and money that crosses with that goes back', async () => {
+    const order = await round();
+    const code = await start(await customer.change(order, plus(order)), 'paynow');
+    const { sheet } = await start(order);
+    await Promise.all([withdraw(order), withdraw(order)]);
+    await settle(code);
+    expect(await submitCard(sheet)).toEqual({ status: 'cancelled' });
+    expect(await netPaid()).toBe(order.totalCents);
+
+    expect(fates(await customer.changePaid(order, plus(order)))).toEqual(['withdrawn', 'applied']);
+    await expect(withdraw(order)).rejects.toEqual(refusal('wrong_status'));
+  });
+
   test('of vehicle lapses when a driver is assigned, and is not then reported as paid', async () => {
     const order = await round();
     await customer.change(order, { vehicle: 'van' });
@@ -295,7 +328,68 @@ describe('what may change', () => {
   });
 });
 
+describe('the times of a change', () => {
+  test('start from where the driver is, and are those that its recipient then sees', async () => {
+    const order = await round();
+    const driver = new TestDriver(demo);
+    await driver.take(order.id, tampines);
+    await demo.advance(20 * MINUTE);
+    await driver.report(order.id, orchard);
+    const quote = await customer.quoteChange(order, only(order, 0, 2));
+    expect(epochOf(quote.stops[0].arrivesAt)).toBeLessThan(epochOf(fromNow(MINUTE)));
+
+    const [link] = await linksOf(await accept(order, quote));
+    expect(await pageAt(link)).toContain(`about ${formatTime(quote.stops[1].arrivesAt)}`);
+  });
+
+  test('and of its order follow a late pickup, with no position to go by', async () => {
+    const { id } = await round();
+    await demo.drive(id, 'assigned');
+    await demo.advance(HOUR);
+    await demo.drive(id, 'picked_up');
+    const order = await customer.order(id);
+    const quote = await customer.quoteChange(order, edited(order, 3, { note: 'Ring' }));
+    expect(epochOf(order.stops[1].arrivesAt)).toBeGreaterThan(epochOf(order.stops[0].finishedAt));
+    expect(quote.stops[3].arrivesAt).toBe(order.stops[3].arrivesAt);
+  });
+
+  test('meet a new window, for which an optimised route is planned again', async () => {
+    const scheduledAt = fromNow(HOUR);
+    const stops = [orchard, toaPayoh, serangoon];
+    const order = await round({ stops, type: 'scheduled', scheduledAt, optimise: true });
+    const to = new Date(epochOf(order.stops[2].arrivesAt) - MINUTE).toISOString();
+    const wanted = { ...edited(order, 2, { window: { to } }), optimise: true };
+    expect((await customer.quoteChange(order, wanted)).stops[1]).toMatchObject({
+      id: order.stops[2].id,
+      isLate: false,
+    });
+  });
+});
+
 describe('the stops of a changed order', () => {
+  const { lat, lng, line } = tampines;
+  test.each([
+    ['stay when its recipient moves', { lat, lng, line }, true, true],
+    ['end when it goes to another person elsewhere', tampines, false, false],
+    ['end when they were sent to a wrong number', { contactPhone: '9123 4567' }, true, false],
+  ])('have a link and PIN, which %s', async (_, edits, isShared, isKept) => {
+    const order = await round({ stops: [orchard, { ...toaPayoh, needsPin: true }] });
+    const [old] = await linksOf(order);
+    const body = { stopId: old.stopId, contactPhone: toaPayoh.contactPhone };
+    if (isShared) await customer.call(api.tracking.markShared, { params: order, body });
+    const changed = await customer.changePaid(order, edited(order, 1, edits));
+
+    const [link] = await linksOf(order);
+    const pin = `<strong>${changed.stops[1].pin}<`;
+    expect(link).toMatchObject({
+      stopId: old.stopId,
+      sharedWith: isKept ? [expect.anything()] : [],
+    });
+    expect(await pageAt(link)).toContain(pin);
+    const page = await pageAt(old);
+    expect([page.includes(pin), page.includes(changed.stops[1].line)]).toEqual([isKept, isKept]);
+  });
+
   test('keep their ids, links and PINs, and a removed one’s link says why', async () => {
     const order = await round({
       stops: [orchard, { ...toaPayoh, needsPin: true }, serangoon, angMoKio],
@@ -387,6 +481,47 @@ test('each payment and refund has a receipt, which never changes', async () => {
     { kind: 'refund', amountCents: -backCents, gst: { cents: -Math.round((backCents * 9) / 109) } },
   ]);
   expect(new Set(all.map(({ number }) => number)).size).toBe(3);
+});
+
+test('receipts, the month and its CSV agree with the gateways after each of many changes', async () => {
+  const seller = await demo.signUp();
+  const params = { month: singaporeDate(demo.clock.now()).slice(0, 7) };
+  let order = await seller.bookPaid({
+    vehicle: 'car',
+    voucherId: (await demo.giveVoucher(seller, 1000)).id,
+  });
+  async function expectBooks(totalCents) {
+    const { text } = await seller.call(api.bookkeeping.csv, { params });
+    const rows = text.split('\r\n').slice(1);
+    const cents = rows.reduce((sum, row) => sum + Math.round(row.split(',').at(-1) * 100), 0);
+    const month = await seller.call(api.bookkeeping.statement, { params });
+    expect([await netPaid(), month.totalCents, cents]).toEqual(Array(3).fill(totalCents));
+  }
+  for (const [vehicle, method] of [
+    ['van', 'paynow'],
+    ['lorry', 'google_pay'],
+    ['mpv'],
+    ['motorcycle'],
+    ['van', 'card'],
+  ]) {
+    order = await seller.change(order, { vehicle });
+    if (method) order = await seller.pay(order, method);
+    await expectBooks(Math.max(0, order.priceCents - 1000));
+  }
+  await seller.call(api.orders.cancel, { params: order });
+  await expectBooks(0);
+  expect((await seller.call(api.vouchers.list, { query: {} })).items).toMatchObject([
+    { status: 'active' },
+  ]);
+});
+
+test('a paused order says so to its sender and its recipient, and promises no time', async () => {
+  const order = await round();
+  const [link] = await linksOf(order);
+  await pauseOrder(demo.server.services, order.id);
+  expect(phaseOf(await customer.order(order.id), demo.clock.now()).label).toBe('Paused');
+  expect(await pageAt(link)).toContain('We are checking this delivery');
+  expect(await pageAt(link)).not.toContain('about ');
 });
 
 test('an order keeps only the timers that can still matter', async () => {

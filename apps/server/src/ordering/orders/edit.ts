@@ -73,8 +73,6 @@ async function vacateRoute(
   const old = [...before.values()].flatMap(({ table, fields }) => (table === stops ? fields : []));
   if (old.every(({ id }, seq) => route[seq]?.id === id)) return;
 
-  const stopIds = old.map(({ id }) => id).filter((id) => !route.some((stop) => stop.id === id));
-  if (stopIds.length > 0) await work.raise('order.stops_removing', { order, stopIds });
   await work.db
     .update(stops)
     .set({ seq: sql`-1 - ${stops.seq}` })
@@ -116,7 +114,11 @@ export function editFile<T>(
     const file = await lockFile(work.db, key);
     if (!file) return undefined;
     const [before, waits] = [copyOf(file), [...waitsOf(file, work.now)]];
+    const [revision, route] = [file.order?.revision, file.stops.map((stop) => ({ ...stop }))];
     const result = await decide(work, file);
+    if (file.order && file.order.revision !== revision) {
+      await work.raise('order.changing', { before: route, after: file.stops });
+    }
     await save(work, file, before, waits);
     return result;
   });

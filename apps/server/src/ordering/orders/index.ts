@@ -1,8 +1,7 @@
 import { api, supportOrdersApi } from '@hantar/core';
 import type { Subject, Timer } from '../../platform/services.ts';
-import { draftBooking, getQuote, presentQuote, saveQuote } from '../quotes/quotes.ts';
+import { getQuote } from '../quotes/quotes.ts';
 import { book } from './booking.ts';
-import { draftChange } from './change-quotes.ts';
 import { editFile, editOrder, type Decision } from './edit.ts';
 import { hasOrder, readFile, type OrderFile } from './file.ts';
 import {
@@ -12,6 +11,7 @@ import {
   reportSearch,
   requestChange,
   reviewChange,
+  withdrawChange,
 } from './life.ts';
 import { listOrders } from './list.ts';
 import { legsOf, presentOrder } from './present.ts';
@@ -31,17 +31,6 @@ function orderTimer(kind: string, step: Decision<OrderFile, void>): Timer {
 export const ordersSubject: Subject = {
   mount(router, services) {
     const { db } = services;
-
-    router.handle(
-      api.quotes.create,
-      async ({ userId, body }) => {
-        const draft = body.orderId
-          ? await draftChange(services, await readFile(db, { id: body.orderId, userId }), body)
-          : await draftBooking(services, userId, body);
-        return presentQuote(await saveQuote(db, userId, draft));
-      },
-      { perMinute: 120, isCostly: true },
-    );
 
     router.handle(api.orders.create, async ({ userId, body }) =>
       presentOrder(await book(services, { ...body, userId })),
@@ -67,6 +56,13 @@ export const ordersSubject: Subject = {
         if (file.changes.some((change) => change.id === quoteId)) return;
         requestChange(work, file, await getQuote(work.db, userId, quoteId));
       });
+      return presentOrder(edited.file);
+    });
+
+    router.handle(api.orders.withdrawChange, async ({ userId, params: { id }, body }) => {
+      const edited = await editOrder(services, { id, userId }, (work, file) =>
+        withdrawChange(work, file, body.quoteId),
+      );
       return presentOrder(edited.file);
     });
 

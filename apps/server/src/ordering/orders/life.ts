@@ -31,7 +31,7 @@ import { hasOrder, type Customer, type OrderFile, type PaymentFile } from './fil
 import { giveUpOn, refundOrder, refundPayment } from './money.ts';
 import { issueReceipt } from './receipts.ts';
 import { layRoute, planOf } from './route.ts';
-import type { ChangeRow, OrderRow } from './tables.ts';
+import type { ChangeRow, OrderRow, StopRow } from './tables.ts';
 import { searchOf } from './waits.ts';
 
 /** `order` is as the transaction leaves it. A reaction may set its `pointsEarned`, which is saved. */
@@ -48,8 +48,8 @@ declare module '../../platform/work.ts' {
     'order.deleting': AboutOrder;
     /** One of the customer's changes has been applied. */
     'order.changed': AboutOrder;
-    /** A change is about to delete these stops, and whatever hangs on them. */
-    'order.stops_removing': { order: OrderRow; stopIds: string[] };
+    /** A change is about to be written. A stop that it removes takes whatever hangs on it. */
+    'order.changing': { before: StopRow[]; after: StopRow[] };
     /** Some of an ended order's total is being returned. `refundedCents` is all so far. */
     'order.refunded': AboutOrder & { refundedCents: number };
   }
@@ -249,7 +249,7 @@ function closeChange(
   work: Work,
   file: OrderFile,
   change: ChangeRow,
-  status: 'applied' | 'lapsed',
+  status: Exclude<ChangeRow['status'], 'pending'>,
 ): void {
   change.status = status;
   change.route = null;
@@ -274,6 +274,16 @@ function applyChange(work: Work, file: OrderFile, change: ChangeRow, payment?: P
   const refunds = shares.map((share) => refundPayment(work, file, share, { reason: 'change' }));
   work.raiseOnFlush('order.changed', { order, customer: file.customer });
   report(work, file, 'change', refunds);
+}
+
+/** Money that was already on its way for it goes back, as for one that lapsed. */
+export function withdrawChange(work: Work, file: OrderFile, changeId: string): void {
+  const change = file.changes.find(({ id }) => id === changeId);
+  if (!change) throw new Refusal('not_found', 'This order has no such change.');
+  if (change.status === 'applied') {
+    throw new Refusal('wrong_status', 'That change is already made. Change the order to undo it.');
+  }
+  if (change.status === 'pending') closeChange(work, file, change, 'withdrawn');
 }
 
 /** An unpaid change lapses at its deadline, or once the order has gone too far for it. */

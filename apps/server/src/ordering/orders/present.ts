@@ -63,6 +63,7 @@ export function presentOrder(file: OrderFile): Order {
     changes: file.changes.map(presentChange),
     billing: order.billing,
     status: order.status,
+    isPaused: order.isPaused,
     stops: presentStops(file),
     timeline: order.timeline,
     createdAt: order.createdAt.toISOString(),

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
   isSamePoint,
+  keepsAContact,
   PIN_LENGTH,
   type Leg,
   type StandingPlan,
@@ -32,7 +33,7 @@ function newStop(orderId: string, seq: number, details: StopDetails): StopRow {
   };
 }
 
-/** Gives an order these stops. One that stays keeps its row, and so its link and its PIN. */
+/** Gives an order these stops. One that stays keeps its row, and its PIN while a contact stays. */
 export function layRoute(
   file: OrderFile,
   { stops, legs }: { stops: WantedStop[]; legs: Leg[] },
@@ -46,6 +47,7 @@ export function layRoute(
       kept.details.line !== details.line ||
       !isSamePoint(kept.details, details);
     if (hasMoved && order.driverId) stop.movedIn = order.revision;
+    if (!keepsAContact(stop.details, details)) stop.pin = null;
     stop.seq = seq;
     stop.details = details;
     stop.leg = legs[seq - 1] ?? stop.leg;

@@ -15,7 +15,7 @@ const sweepQuotes: Timer = {
   },
 };
 
-/** A quote may be for a change to an order, so the call that makes one is in `orders`. */
+/** A quote may be for a change to an order, so the call that makes one is in `views/quoting`. */
 export const quotesSubject: Subject = {
   mount(router, services) {
     router.handle(api.estimates.create, ({ body }) => estimate(services, body), {

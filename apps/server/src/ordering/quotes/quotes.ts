@@ -38,6 +38,7 @@ interface Held {
   voucherValueCents: number;
   slot?: Date | null;
   stops?: readonly WantedStop[];
+  driverPickupAt?: number;
 }
 
 /** Planning takes a while, and without the lock a quote could outlive its customer's account. */
@@ -59,7 +60,8 @@ const selectQuote = prepared((db, { id, userId }: Pick<QuoteRow, 'id' | 'userId'
 
 export function presentQuote(row: QuoteRow): Quote {
   const { id, legs, expiresAt } = row;
-  const pickupAt = expectedPickup(row.scheduledAt, after(expiresAt, -QUOTE_LIFE));
+  const pickupAt =
+    row.driverPickupAt ?? expectedPickup(row.scheduledAt, after(expiresAt, -QUOTE_LIFE));
   const stops = withArrivals(pickupAt, row.stops, legs);
   return {
     ...presentTerms(row),
@@ -103,7 +105,8 @@ export async function draftQuote(
     throw new Refusal('invalid', message, 'vehicle');
   }
 
-  const wanted = { stops, optimise, pickupAt: expectedPickup(scheduledAt, now) };
+  const { driverPickupAt } = held;
+  const wanted = { stops, optimise, pickupAt: driverPickupAt ?? expectedPickup(scheduledAt, now) };
   const route = await planRoute(geo, wanted);
   const price = priceTrip(config.rateCard, {
     type,
@@ -128,6 +131,7 @@ export async function draftQuote(
     orderId: null,
     orderRevision: null,
     differenceCents: null,
+    driverPickupAt: driverPickupAt ? new Date(driverPickupAt) : null,
   };
 }
 

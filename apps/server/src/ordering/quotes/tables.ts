@@ -37,6 +37,8 @@ export const quotes = pgTable(
     orderId: uuid(),
     orderRevision: integer(),
     differenceCents: integer(),
+    /** When that order's driver reaches the pickup, if it has one. */
+    driverPickupAt: instant(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );

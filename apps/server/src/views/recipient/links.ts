@@ -1,4 +1,12 @@
-import { DAY, firstNameOf, Refusal, type RecipientLinks } from '@hantar/core';
+import {
+  DAY,
+  firstNameOf,
+  hasPhone,
+  isSamePoint,
+  keepsAContact,
+  Refusal,
+  type RecipientLinks,
+} from '@hantar/core';
 import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import { users } from '../../customers/accounts/tables.ts';
 import { getUser } from '../../customers/accounts/users.ts';
@@ -8,8 +16,7 @@ import { after } from '../../platform/clock.ts';
 import type { Db } from '../../platform/database/database.ts';
 import { newToken } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
-import { recipientLinks } from '../../delivery/tracking/tables.ts';
-import { linkShares, withdrawnLinks } from './tables.ts';
+import { linkShares, recipientLinks, withdrawnLinks } from './tables.ts';
 
 export const LINK_PATH = '/r';
 const LIFE_AFTER_END = 7 * DAY;
@@ -17,7 +24,7 @@ const TOKEN = /^[\w-]{43}$/;
 
 export interface LinkTarget {
   order: OrderRow;
-  /** Null once a change has removed it. */
+  /** Null once a change has taken it from the link's holder. */
   stop: StopRow | null;
 }
 
@@ -66,20 +73,39 @@ export async function markShared(
 ): Promise<void> {
   const order = await getOrder(db, key);
   const stop = (await getStops(db, order.id)).find(({ id }) => id === stopId)?.details;
-  const contacts = stop ? [stop, ...(stop.mergedContacts ?? [])] : [];
-  if (!contacts.some((contact) => contact.contactPhone === contactPhone)) {
+  if (!stop || !hasPhone(stop, contactPhone)) {
     throw new Refusal('not_found', 'This order has no such recipient.');
   }
   await db.insert(linkShares).values({ stopId, contactPhone }).onConflictDoNothing();
 }
 
-export async function withdrawLinks(db: Db, orderId: string, stopIds: string[]): Promise<void> {
-  const links = await db
-    .select()
-    .from(recipientLinks)
-    .where(inArray(recipientLinks.stopId, stopIds));
-  if (links.length === 0) return;
-  await db.insert(withdrawnLinks).values(links.map(({ token }) => ({ token, orderId })));
+/** Whether a changed stop is still for the people who have its link, which shows its place and PIN. */
+function isStillTheirs(
+  { details: was }: StopRow,
+  { details: is }: StopRow,
+  sentTo: string[],
+): boolean {
+  if (sentTo.length > 0) return sentTo.some((phone) => hasPhone(is, phone));
+  return keepsAContact(was, is) || was.contactName === is.contactName || isSamePoint(was, is);
+}
+
+/** Ends the links of the stops that a change removes, or gives to other people. */
+export async function withdrawLinks(db: Db, before: StopRow[], changed: StopRow[]): Promise<void> {
+  const stopIds = before.map(({ id }) => id);
+  const shares = await db.select().from(linkShares).where(inArray(linkShares.stopId, stopIds));
+  for (const was of before) {
+    const is = changed.find(({ id }) => id === was.id);
+    const sentTo = shares.flatMap((share) => (share.stopId === was.id ? share.contactPhone : []));
+    if (is && isStillTheirs(was, is, sentTo)) continue;
+
+    const [link] = await db
+      .delete(recipientLinks)
+      .where(eq(recipientLinks.stopId, was.id))
+      .returning();
+    if (!link) continue;
+    await db.delete(linkShares).where(eq(linkShares.stopId, was.id));
+    await db.insert(withdrawnLinks).values({ token: link.token, orderId: was.orderId });
+  }
 }
 
 async function followWithdrawnLink(db: Db, token: string): Promise<LinkTarget | undefined> {

@@ -28,6 +28,7 @@ const STAGES: Record<Stage, { title: string; steps: number; isFinal?: true }> = 
   arrived: { title: 'The driver is here', steps: 3 },
   done: { title: 'Delivered', steps: 4, isFinal: true },
   failed: { title: 'Not delivered', steps: 0, isFinal: true },
+  paused: { title: 'We are checking this delivery', steps: 0 },
   called_off: { title: 'This delivery is not going ahead', steps: 0, isFinal: true },
 };
 
@@ -135,7 +136,7 @@ export function recipientPage(
 
 export function removedPage(senderName: string): Html {
   const main = html`<h1>The sender changed this delivery</h1>
-    <p>This drop-off is no longer part of it. Please ask ${senderName}.</p>`;
+    <p>This link no longer follows it. Please ask ${senderName}.</p>`;
   return layout(main, '', true);
 }
 

@@ -80,6 +80,6 @@ function mount(router: Router, services: Services): void {
 export const recipientSubject: Subject = {
   mount,
   reactions: {
-    'order.stops_removing': ({ db }, { order, stopIds }) => withdrawLinks(db, order.id, stopIds),
+    'order.changing': ({ db }, { before, after }) => withdrawLinks(db, before, after),
   },
 };

@@ -1,8 +1,8 @@
 import {
   dueAt,
   epochOf,
-  estimateArrivals,
   isSamePoint,
+  liveArrivals,
   metresBetween,
   nextStop,
   silentSince,
@@ -15,7 +15,8 @@ import {
 
 const CLEARANCE_METRES = 300;
 
-export type Stage = 'booked' | 'collected' | 'next' | 'arrived' | 'done' | 'failed' | 'called_off';
+export type Stage =
+  'booked' | 'collected' | 'next' | 'arrived' | 'done' | 'failed' | 'called_off' | 'paused';
 
 /** All that a link's holder may know. The page is made from this and nothing else. */
 export interface RecipientView {
@@ -53,6 +54,7 @@ export function mayShowProof(stop: Pick<Stop, 'proofPhotoUrl' | 'mergedContacts'
 function stageOf({ order, stop }: Delivery): Stage {
   if (stop.status === 'done' || stop.status === 'failed') return stop.status;
   if (order.endedAt) return 'called_off';
+  if (order.isPaused) return 'paused';
   if (stop.status === 'arrived') return 'arrived';
   const next = nextStop(order.stops);
   if (next?.seq === 0) return 'booked';
@@ -70,10 +72,9 @@ function mayShowDriver({ order: { stops }, stop }: Delivery, fix: DriverLocation
 
 export function recipientView(delivery: Delivery, now: Date): RecipientView {
   const { order, stop, senderName, roads } = delivery;
-  const isAwaited = !stop.finishedAt && !order.endedAt;
+  const isAwaited = !stop.finishedAt && !order.endedAt && !order.isPaused;
   const fix = isAwaited ? delivery.fix : null;
-  const route = order.stops.map((each) => ({ ...each, leg: roads[each.seq] ?? null }));
-  const live = fix ? estimateArrivals(route, fix, order.scheduledAt).get(stop.seq) : undefined;
+  const live = liveArrivals(order, roads, fix).get(stop.seq);
   return {
     stage: stageOf(delivery),
     senderName,

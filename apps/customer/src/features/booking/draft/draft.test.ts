@@ -6,6 +6,7 @@ import {
   changeStop,
   draftSchema,
   EMPTY_DRAFT,
+  isReturnAt,
   moveDrop,
   relocated,
   returnTo,
@@ -53,6 +54,14 @@ test('a return stays last as drop-offs are added and moved, and follows the pick
   expect(draft.drops).toMatchObject([{ id: '2' }, { id: '1' }, { id: 'back', lat: 1.4 }]);
 });
 
+test('a return keeps a contact of its own, and a neighbour’s drop-off is no return', () => {
+  const back = { ...returnTo(stop(0)), id: 'back', contactName: 'Night shift' };
+  const moved = changeStop(draftOf(stop(1), back), '0', { lat: 1.4 });
+  expect(moved.drops[1]).toMatchObject({ lat: 1.4, contactName: 'Night shift' });
+  expect(isReturnAt([stop(0), stop(1), back], 2)).toBe(true);
+  expect(isReturnAt([stop(0), stop(1), { ...back, unit: '#09-01' }], 2)).toBe(false);
+});
+
 test('a favourite leaves nothing of the last contact, even in the same building', () => {
   const before = stop(1, { unit: '#05-67' });
   const blanks = { postalCode: null, unit: null, contactPhone: null };
@@ -98,6 +107,12 @@ test('merging keeps both units, contacts and notes', () => {
     note: 'Ring\nKnock',
     mergedContacts: [{ contactName: 'Contact 2', unit: '#02-02' }],
   });
+});
+
+test('merged stops share the part of their windows that passes midnight', () => {
+  const late = stop(1, { window: { from: '22:00', to: '01:00' } });
+  const later = stop(1, { window: { from: '23:00' } });
+  expect(merged(late, later).window).toEqual({ from: '23:00', to: '01:00' });
 });
 
 test('an unfinished address or a repeated place cannot be quoted, but a return can', () => {

@@ -1,4 +1,6 @@
 import {
+  formatPhone,
+  isRoundTrip,
   isSamePoint,
   latLngSchema,
   MAX_DROPS,
@@ -9,6 +11,7 @@ import {
   timeWindowSchema,
   vehicleSchema,
   type OrderType,
+  type StopDetails,
 } from '@hantar/core';
 import { z } from 'zod';
 import { guessParcels } from '../parcel/guess.ts';
@@ -130,9 +133,22 @@ export function changeStop(draft: Draft, id: string, changes: Partial<DraftStop>
   const pickup = draft.pickup && change(draft.pickup);
   const back = id === pickup?.id ? returnOf(draft) : undefined;
   const drops = draft.drops.map((drop) =>
-    pickup && drop === back ? { ...drop, ...returnTo(pickup) } : change(drop),
+    pickup && drop === back ? following(drop, draft.pickup, pickup) : change(drop),
   );
   return { ...draft, pickup, drops };
+}
+
+/** A return goes wherever the pickup does, but keeps a contact of its own. */
+function following(back: DraftStop, was: DraftStop | null, pickup: DraftStop): DraftStop {
+  const { contactName, contactPhone } = back;
+  const isSender =
+    contactName === was?.contactName && formatPhone(contactPhone) === formatPhone(was.contactPhone);
+  return { ...back, ...returnTo(pickup), ...(!isSender && { contactName, contactPhone }) };
+}
+
+/** Whether a booked route's stop is its return. A buyer in the pickup's block is at another unit. */
+export function isReturnAt(stops: readonly StopDetails[], seq: number): boolean {
+  return seq === stops.length - 1 && isRoundTrip(stops) && stops[seq]?.unit === stops[0]?.unit;
 }
 
 /** A return has the pickup's place and contact, and its own note and window. */

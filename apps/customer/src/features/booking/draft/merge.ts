@@ -1,4 +1,4 @@
-import { formatTimeWindow, type TimeWindow } from '@hantar/core';
+import { atTimeOfDay, formatTimeWindow, timesOf, windowOn, type TimeWindow } from '@hantar/core';
 import type { Draft, DraftStop } from './draft.ts';
 import { repeatsAmong } from './repeats.ts';
 
@@ -20,9 +20,15 @@ function joined(texts: Iterable<string | undefined>, separator: string): string 
 
 /** The times that suit both, or null if there are none. */
 function overlapOf(a: TimeWindow | undefined, b: TimeWindow | undefined): TimeWindow | null {
-  const from = [a?.from, b?.from].filter(Boolean).sort().at(-1);
-  const [to] = [a?.to, b?.to].filter(Boolean).sort();
-  return from && to && from >= to ? null : { from, to };
+  // Dating them puts the small hours after the evening.
+  const opening = [a?.from, b?.from].filter(Boolean).sort().at(-1) ?? '12:00';
+  const dated = [a, b].map((times) => windowOn(atTimeOfDay(0, opening), times));
+  const from = dated
+    .flatMap((window) => window?.from ?? [])
+    .sort()
+    .at(-1);
+  const [to] = dated.flatMap((window) => window?.to ?? []).sort();
+  return from && to && from >= to ? null : (timesOf({ from, to }) ?? {});
 }
 
 /** The first stop, now also holding all of the second's. A window that clashes goes into the note. */

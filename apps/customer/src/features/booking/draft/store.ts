@@ -31,12 +31,14 @@ export function useDraftStore(): DraftStore {
 export interface Amending {
   order: Order;
   scope: ChangeScope;
+  /** When its driver reaches the pickup, if it has one. */
+  pickupAt?: number;
 }
 
 export const AmendingContext = createContext<Amending | null>(null);
 
 /** A new booking has no order, and nothing about it is fixed. */
-export function useAmending(): { order?: Order; scope: ChangeScope } {
+export function useAmending(): Partial<Amending> & Pick<Amending, 'scope'> {
   return useContext(AmendingContext) ?? { scope: 'everything' };
 }
 

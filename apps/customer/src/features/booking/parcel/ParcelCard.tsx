@@ -40,7 +40,7 @@ interface ParcelCardProps extends ParcelProps {
 }
 
 function captionOf(typed: TypedParcel): string {
-  const { sizeCm, weightKg, upright, nothingOnTop } = parcelOf(typed);
+  const { sizeCm, weightKg, upright, nothingOnTop, stacksTo = 1, count } = parcelOf(typed);
   const isTypical = PRESETS.map(typedParcelOf).some(
     ({ name, size }) => name === typed.name && size === typed.size,
   );
@@ -48,7 +48,8 @@ function captionOf(typed: TypedParcel): string {
     sizeCm && `${isTypical ? 'Typically ' : ''}${formatSize(sizeCm)}`,
     weightKg !== undefined && unbroken(formatWeight(weightKg)),
     upright && 'upright',
-    nothingOnTop && 'nothing on top',
+    nothingOnTop &&
+      (Math.min(count, stacksTo) > 1 ? unbroken(`at most ${stacksTo} high`) : 'nothing on top'),
   );
 }
 
@@ -147,11 +148,23 @@ function Measures({ parcel, onChange }: ParcelProps): ReactElement {
           onChange={(upright) => change({ upright })}
         />
         <Checkbox
-          label="Nothing on top"
+          label="Nothing else on top"
           value={parcel.nothingOnTop}
           onChange={(nothingOnTop) => change({ nothingOnTop })}
         />
       </Row>
+      {parcel.nothingOnTop && count > 1 && (
+        <Row stacks justify="space-between">
+          <Text>Most in one pile</Text>
+          <Stepper
+            label="Most in one pile"
+            value={parcel.stacksTo ?? 1}
+            min={1}
+            max={MAX_PARCEL_COUNT}
+            onChange={(stacksTo) => change({ stacksTo })}
+          />
+        </Row>
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { formatSize, readSize, readWeight, type Parcel } from '@hantar/core';
+import { formatSize, parcelSchema, readSize, readWeight, type Parcel } from '@hantar/core';
 import { z } from 'zod';
 
 /** One kind of thing being sent, with its measures as typed. Either may be blank or unreadable. */
@@ -9,6 +9,7 @@ export const typedParcelSchema = z.object({
   size: z.string(),
   upright: z.boolean(),
   nothingOnTop: z.boolean(),
+  stacksTo: parcelSchema.shape.stacksTo,
 });
 export type TypedParcel = z.infer<typeof typedParcelSchema>;
 
@@ -19,9 +20,18 @@ export function typedParcelOf({
   sizeCm,
   upright = false,
   nothingOnTop = false,
+  stacksTo,
 }: Partial<Parcel>): TypedParcel {
   const size = sizeCm ? formatSize(sizeCm) : '';
-  return { name: name ?? '', count, weight: String(weightKg ?? ''), size, upright, nothingOnTop };
+  return {
+    name: name ?? '',
+    count,
+    weight: String(weightKg ?? ''),
+    size,
+    upright,
+    nothingOnTop,
+    ...(stacksTo && { stacksTo }),
+  };
 }
 
 export function nameOf({ name }: TypedParcel): string {
@@ -30,10 +40,18 @@ export function nameOf({ name }: TypedParcel): string {
 
 /** As much of the parcel as can be read. */
 export function parcelOf(typed: TypedParcel): Parcel {
-  const { count, upright, nothingOnTop } = typed;
+  const { count, upright, nothingOnTop, stacksTo } = typed;
   const size = readSize(typed.size).value;
   const weightKg = readWeight(typed.weight).value;
-  return { name: nameOf(typed), count, sizeCm: size && [...size], weightKg, upright, nothingOnTop };
+  return {
+    name: nameOf(typed),
+    count,
+    sizeCm: size && [...size],
+    weightKg,
+    upright,
+    nothingOnTop,
+    stacksTo,
+  };
 }
 
 /** Why a measure cannot be read, or null. No vehicle is chosen while there is a reason. */

@@ -60,6 +60,7 @@ export const PRESETS: Preset[] = [
     sizeCm: [26, 26, 15],
     weightKg: 1.5,
     ...DELICATE,
+    stacksTo: 2,
     phrase: endingIn('(cheese)?cakes?|kek|lapis|chiffon|蛋糕'),
   },
   {

@@ -1,9 +1,9 @@
 import {
   api,
   dueAt,
-  estimateArrivals,
   hasEnded,
   isUnderWay,
+  liveArrivals,
   MINUTE,
   SECOND,
   silentSince,
@@ -14,14 +14,14 @@ import {
   type Stop,
 } from '@hantar/core';
 import { useEffect, useMemo } from 'react';
-import { useNow } from '../../services/server/clock.ts';
+import { useNow } from '../services/server/clock.ts';
 import {
   locationFor,
   noteDriverLocation,
   useDriverLocations,
-} from '../../services/data/driver-locations.ts';
-import type { DriverFeed } from '../../services/map/index.ts';
-import { useApi } from '../../services/data/queries.ts';
+} from '../services/data/driver-locations.ts';
+import type { DriverFeed } from '../services/map/index.ts';
+import { useApi } from '../services/data/queries.ts';
 
 export interface LiveDriver {
   /** By `seq`. Empty until the driver's position is known. */
@@ -59,13 +59,8 @@ export function useLiveDriver(order: Order): LiveDriver {
   const minute = now - (now % MINUTE);
 
   return useMemo(() => {
-    const roads = [approach, ...(legs ?? [])];
-    const stops = order.stops.map((stop) => ({ ...stop, leg: roads[stop.seq] ?? null }));
-    const arrivals =
-      location && legs
-        ? estimateArrivals(stops, location, order.scheduledAt)
-        : new Map<number, Arrival>();
-    const isAwaited = wasPaid(order) && !hasEnded(order.status);
+    const arrivals = liveArrivals(order, [approach, ...(legs ?? [])], legs && location);
+    const isAwaited = wasPaid(order) && !hasEnded(order.status) && !order.isPaused;
     return {
       arrivals,
       dueAt: (stop) => (isAwaited ? dueAt(stop, arrivals.get(stop.seq), minute) : null),

@@ -2,16 +2,20 @@ import {
   changedPrice,
   changeProblem,
   changeScope,
-  isSameRoute,
+  driverPickupAt,
+  isSameRound,
+  liveArrivals,
   Refusal,
   stopName,
   type StandingPlan,
   type WantedStop,
 } from '@hantar/core';
+import { positionsOf } from '../../delivery/tracking/positions.ts';
+import type { OrderFile } from '../../ordering/orders/file.ts';
+import { presentOrder } from '../../ordering/orders/present.ts';
+import { planOf } from '../../ordering/orders/route.ts';
+import { draftQuote, type QuoteDraft, type QuoteRequest } from '../../ordering/quotes/quotes.ts';
 import type { Services } from '../../platform/services.ts';
-import { draftQuote, type QuoteDraft, type QuoteRequest } from '../quotes/quotes.ts';
-import type { OrderFile } from './file.ts';
-import { planOf } from './route.ts';
 
 /** Checks that each id names one of the order's drop-offs, once. The pickup is always the same stop. */
 function identify({ stops: [pickup, ...drops] }: StandingPlan, wanted: WantedStop[]): WantedStop[] {
@@ -22,6 +26,12 @@ function identify({ stops: [pickup, ...drops] }: StandingPlan, wanted: WantedSto
     const message = `${stopName(seq)} is not one of this order’s drop-offs, or is there twice.`;
     throw new Refusal('invalid', message, `stops.${seq}.id`);
   });
+}
+
+async function pickupByDriver(services: Services, file: OrderFile): Promise<number | undefined> {
+  const fix = await positionsOf(services).lastOf(file.order);
+  const [order, roads] = [presentOrder(file), file.stops.map(({ leg }) => leg)];
+  return driverPickupAt(order, liveArrivals(order, roads, fix), services.clock.now());
 }
 
 /** Prices what a paid order would become, as a booking of it would be priced. */
@@ -49,7 +59,7 @@ export async function draftChange(
   // Optimising a route again could reorder it, and so put a price on a change that should be free.
   const isSettled =
     changeScope(order.status, fleet) === 'contacts' ||
-    (order.optimised && isSameRoute(standing.stops, stops));
+    (order.optimised && isSameRound(standing, wanted));
   const draft = await draftQuote(
     services,
     { ...wanted, optimise: request.optimise && !isSettled },
@@ -58,6 +68,7 @@ export async function draftChange(
       voucherValueCents: order.price.voucherCents + order.price.voucherLostCents,
       slot: order.scheduledAt,
       stops: standing.stops,
+      driverPickupAt: await pickupByDriver(services, file),
     },
   );
   const price = changedPrice({ ...standing, price: order.price }, draft);
