@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
+import { launchOptions } from '../scripts/lib/chromium.ts';
 import { expect, test } from './support/index.ts';
+
+test.use({ launchOptions: launchOptions('whole') });
 
 /** Headless pages are always visible, so the page is only told that it is not. */
 async function setVisibility(page: Page, value: DocumentVisibilityState): Promise<void> {
