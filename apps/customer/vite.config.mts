@@ -27,17 +27,26 @@ const entryScript: Plugin = {
   },
 };
 
-/** Expo's modules are published as TypeScript, and this one holds only types. */
-const expoDeclarations: Plugin = {
-  name: 'expo-declarations',
-  load: { filter: { id: /expo-modules-core\/src\/ts-declarations\// }, handler: () => '' },
+/** Modules that their libraries import but the app never uses. */
+const UNUSED = [
+  // These hold only types, imported as if they were values.
+  /expo-modules-core\/src\/ts-declarations\//,
+  // Name-based UUIDs throw and catch as they load, which makes V8 parse the whole script again.
+  /expo-modules-core\/src\/uuid\/lib\//,
+  // Lists are FlashList's.
+  /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
+];
+
+const leaveOutUnused: Plugin = {
+  name: 'leave-out-unused',
+  load: { filter: { id: UNUSED }, handler: () => 'export default () => {}' },
 };
 
 export default defineConfig({
   root: path.join(APP, 'public'),
   publicDir: '.',
   logLevel: 'warn',
-  plugins: [entryScript, expoDeclarations, serviceWorker()],
+  plugins: [entryScript, leaveOutUnused, serviceWorker()],
   define: {
     __DEV__: false,
     global: 'globalThis',
