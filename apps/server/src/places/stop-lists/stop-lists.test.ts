@@ -267,6 +267,16 @@ describe('a list without gaps', () => {
     expect(pairsOf(await rowsOf(...lines))).not.toContainEqual(['Ben', '238839']);
   });
 
+  it('does not take the item above for a missing name', async () => {
+    const rows = await rowsOf('Ann', '91110001', first, 'Nian Gao', '91110002', second, '2 tarts');
+    expect(rows.map(codesOf)).toEqual([[], ['unclear_name']]);
+  });
+
+  it('gives an item to the entry below it, where the list opens with an unfamiliar one', async () => {
+    const rows = await rowsOf('Kefir', 'Ann 91110001', first, '2 tarts', 'Ben 91110002', second);
+    expect(rows.map(({ item, note }) => item ?? note)).toEqual(['Kefir', '2 tarts']);
+  });
+
   it('asks when it can be divided in two ways, and takes the answer', async () => {
     const text = [first, 'Ann 91110001', second, 'Ben 91110002', third].join('\n');
     const asked = await paste(text);
@@ -312,6 +322,8 @@ describe('a phrase that could be taken for another', () => {
     ['a known product', ['Siti Kueh Lapis 91110001 238839'], 'Siti'],
     ['an unknown product', ['Raj Kumar Yuzu Madeleines 91110001 238839'], 'Raj Kumar'],
     ['a building', ['Ivy Fernlea 68 Orchard Road 91110001'], 'Ivy'],
+    ['a building before a comma', ['Ivy Fernlea, 68 Orchard Road 91110001'], 'Ivy'],
+    ['a building named for its road', ['Ivy Orchard, 68 Orchard Road, 91110001'], 'Ivy'],
     ['what another ordered', ['Ann Kefir 91110001 238839', 'Ben Kefir 91110002 819666'], 'Ann'],
     [
       'a word where another has a product',

@@ -55,6 +55,7 @@ export function roleOfCell(cell: string): ColumnRole | undefined {
 /** Whether a row names columns, and is not a stop or a line of labelled values. */
 export function isHeadingRow({ cells }: Row): boolean {
   const texts = [...cells.values()];
+  if (texts.some((text) => /^\+?\d{6,}$/.test(text))) return false;
   const isValue = (text: string): boolean => /^[^(]*(\d{3}|: ?\S)/.test(text);
   if (texts.length < 2 || texts.filter(isValue).length > texts.length / 10) return false;
   const roles = new Set(texts.map(roleNamed));
@@ -67,9 +68,11 @@ export function isHeadingRow({ cells }: Row): boolean {
 /** What each column holds: by the customer's choice, else by its heading, else by its cells. */
 export function tableOf(headings: Row | undefined, rows: Row[], choices: ColumnChoices): Table {
   const samples = new Map([...(headings?.cells.keys() ?? [])].map((at) => [at, [] as string[]]));
-  for (const [at, cell] of rows.flatMap(({ cells }) => [...cells])) {
-    const seen = samples.get(at) ?? [];
-    if (seen.length < SAMPLES && !isBlank(cell)) samples.set(at, [...seen, cell]);
+  for (const { cells } of rows) {
+    cells.forEach((cell, at) => {
+      const seen = samples.get(at) ?? [];
+      if (seen.length < SAMPLES && !isBlank(cell)) samples.set(at, [...seen, cell]);
+    });
   }
   const columns = [...samples]
     .sort(([a], [b]) => a - b)

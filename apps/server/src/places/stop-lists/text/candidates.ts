@@ -34,6 +34,15 @@ export function isWhole({ name, phone, address }: Candidate): boolean {
   return Boolean(name && phone && address);
 }
 
+/** The whole entries that are laid out as most are, or none if the list has no such habit. */
+export function inUsualLayout(entries: Candidate[]): Candidate[] {
+  const whole = entries.filter(isWhole);
+  // A layout that over half of them have must be the middle one.
+  const middle = whole.map(({ layout }) => layout).sort()[Math.floor(whole.length / 2)];
+  const alike = whole.filter(({ layout }) => layout === middle);
+  return alike.length > whole.length / 2 ? alike : [];
+}
+
 type Reading = Omit<Candidate, 'from' | 'to' | 'isFramed'>;
 type PartOf = (piece: Piece) => StopPart | undefined;
 
@@ -100,11 +109,17 @@ function framingOf(
   };
 }
 
+/** Outside an entry's parts, unknown words are most likely what it ordered. */
+function kindOutside({ kind }: Piece): PieceKind {
+  return kind === 'words' ? 'item' : kind;
+}
+
 /** What this list puts above each entry, as the lines over its first and under its last show. */
 function leadingKinds(lines: Line[]): Set<PieceKind> {
   const kindsIn = (some: Line[]): PieceKind[] =>
-    some.flatMap(({ pieces }) => pieces.map(({ kind }) => kind));
-  const count = (wanted: PieceKind): number => linesWith(lines, ({ kind }) => kind === wanted);
+    some.flatMap(({ pieces }) => pieces.map(kindOutside));
+  const count = (wanted: PieceKind): number =>
+    linesWith(lines, (piece) => kindOutside(piece) === wanted);
   const above = new Set(kindsIn(lines.slice(0, Math.max(0, lines.findIndex(hasPart)))));
   const below = new Set(kindsIn(lines.slice(lines.findLastIndex(hasPart) + 1)));
   // One such line at the top may be a title. It is a habit only if most entries have one.
@@ -198,7 +213,7 @@ function costOfTheRest(run: Line[], partOf: PartOf, leading: Set<PieceKind>): nu
   const [first, last] = [holdsPart.indexOf(true), holdsPart.lastIndexOf(true)];
   const opensWithAddress = run[first]?.pieces.map(partOf).find(Boolean) === 'address';
   const leads = (piece: Piece): boolean =>
-    leading.has(piece.kind) || (opensWithAddress && isKind(piece, 'premises', 'detail'));
+    leading.has(kindOutside(piece)) || (opensWithAddress && isKind(piece, 'premises', 'detail'));
   const nameOpensDetails = run.some(
     ({ pieces }) => pieces.map(partOf)[0] === 'name' && pieces.some(isFirm),
   );

@@ -1,7 +1,7 @@
-import { isKind, type Piece } from '../words/piece.ts';
+import { isKind, textsOf, type Piece } from '../words/piece.ts';
 import { wordsIn } from '../words/plain.ts';
 import { INSTRUCTIONS, isGoodsWord, isNameWord } from '../words/vocabulary.ts';
-import { isWhole, type Candidate } from './candidates.ts';
+import { inUsualLayout, isWhole, type Candidate } from './candidates.ts';
 
 /** A name of more words than this, two of them unknown at one end, may be a name and something else. */
 const USUAL_NAME_WORDS = 3;
@@ -13,12 +13,14 @@ const USUAL_ITEMS = 1 / 3;
  * unknown words pass for one, but only while the list suggests nothing else that they could be.
  */
 export function doubtfulNames(entries: Candidate[]): Candidate[] {
-  const named = entries.filter(({ name }) => name);
+  const nameless = entries.filter(({ name }) => !name).length;
   const areItemsUsual = entries.filter(hasItem).length >= USUAL_ITEMS * entries.length;
-  const doItemsRunOn = entries.some(({ name }) => !name) && entries.some(hasNameInItem);
-  const recurring = recurringEnds(named);
+  const doItemsRunOn = nameless > 0 && entries.some(hasNameInItem);
+  const recurring = recurringEnds(entries);
+  const usual = inUsualLayout(entries);
+  const lacksItem = (entry?: Candidate): boolean => areItemsUsual && !!entry && !hasItem(entry);
 
-  return named.filter((entry) => {
+  return entries.filter((entry, at) => {
     const words = nameWordsOf(entry);
     const sender = wordsIn(entry.lines[0]?.sender ?? '');
     const isUnknown = (word: string): boolean => !isNameWord(word) && !sender.includes(word);
@@ -31,12 +33,13 @@ export function doubtfulNames(entries: Candidate[]): Candidate[] {
         recurring.has(end.join()) ||
         (end.length > 1 && words.length > USUAL_NAME_WORDS) ||
         (end.at(-1) === words.at(-1) && runsIntoHouseNumber(entry)));
-    return (
-      unknown.some(isGoodsWord) ||
-      (areItemsUsual && !hasItem(entry)) ||
-      endsOf(words).some(mayRunOn) ||
-      (unknown.length === words.length && !standsAsNamesDo(entry, named))
-    );
+    const isNoName = (word: string): boolean => isGoodsWord(word) || isInRoad(word, entry);
+    if (unknown.some(isNoName) || lacksItem(entry) || endsOf(words).some(mayRunOn)) return true;
+
+    const isUnfamiliar = unknown.length > words.length / 2;
+    const mayBeNeighbours = !entry.isFramed && [entries[at - 1], entries[at + 1]].some(lacksItem);
+    const isOutOfPlace = nameless > entries.length / 2 || !standsAsNamesDo(entry, usual);
+    return isUnfamiliar && isWhole(entry) && (mayBeNeighbours || isOutOfPlace);
   });
 }
 
@@ -74,23 +77,29 @@ function hasItem({ name, pieces }: Candidate): boolean {
 function mayBeItem(piece: Piece): boolean {
   if (piece.kind !== 'note') return isKind(piece, 'item', 'words');
   const words = wordsIn(piece.text);
-  return words.length > 1 && !words.some((word) => INSTRUCTIONS.has(word));
+  return words.length > 1 && !words.some((word) => INSTRUCTIONS.has(word) || /\d/.test(word));
 }
 
 function hasNameInItem({ pieces }: Candidate): boolean {
   return pieces.some(({ kind, text }) => kind === 'item' && wordsIn(text).some(isNameWord));
 }
 
-/** A private building's name often stands there: "Ivy Fernlea 8 Fern Road". */
-function runsIntoHouseNumber({ name, pieces }: Candidate): boolean {
+/** A private building's name often stands there, and spaces alone do not set it off: "Ivy Fernlea 8 Fern Road". */
+function runsIntoHouseNumber({ name, phone, lines }: Candidate): boolean {
+  const pieces = lines.find((line) => name && line.pieces.includes(name))?.pieces ?? [];
   const next = pieces[pieces.findIndex((piece) => piece === name) + 1];
-  return next?.kind === 'street' && next.runsOn === true && /^\d/.test(next.text);
+  const isSpaced = [name, phone, next].some((piece) => piece?.runsOn);
+  return isSpaced && next?.kind === 'street' && /^\d/.test(next.text);
 }
 
-/** Where the list's other names stand or, if it has no others, anywhere but in an item's place. */
-function standsAsNamesDo(entry: Candidate, named: Candidate[]): boolean {
-  if (!isWhole(entry)) return true;
-  const peers = named.filter((other) => other !== entry && isWhole(other));
-  if (peers.length === 0) return entry.parts.at(-1)?.part !== 'name' || hasItem(entry);
-  return 2 * peers.filter(({ layout }) => layout === entry.layout).length >= peers.length;
+/** "Fern Hills, 8 Fern Road". */
+function isInRoad(word: string, { pieces }: Candidate): boolean {
+  return wordsIn(textsOf(pieces, 'street').join()).includes(word);
+}
+
+/** Where the list's other names stand or, if it has no habit, anywhere but in an item's place. */
+function standsAsNamesDo(entry: Candidate, [usual, second]: Candidate[]): boolean {
+  const opensWithName = ({ parts }: Candidate): boolean => parts[0]?.part === 'name';
+  if (usual && second) return entry.layout === usual.layout || [entry, usual].every(opensWithName);
+  return entry.parts.at(-1)?.part !== 'name' || hasItem(entry);
 }

@@ -1,5 +1,5 @@
-import { isAddress, isFirm, isKind } from '../words/piece.ts';
-import { isWhole, type Candidate } from './candidates.ts';
+import { hasBlock, isAddress, isFirm, isKind } from '../words/piece.ts';
+import { inUsualLayout, isWhole, type Candidate } from './candidates.ts';
 import { BULLET } from './lines.ts';
 
 type Trait = (entry: Candidate) => boolean;
@@ -23,14 +23,26 @@ const hasLowerCaseName: Trait = ({ name, lines }) =>
 const hasInnerBullet: Trait = ({ name, lines }) =>
   lines.slice(1).some(({ source, pieces }) => name && pieces[0] === name && BULLET.test(source));
 
+/** A name straight after another phrase may be its end: "Bethel (Ang Mo Kio)". */
+const hasTrailingName: Trait = ({ name, lines }) =>
+  lines.some(
+    ({ pieces }) => name && isKind(pieces[pieces.indexOf(name) - 1], 'words', 'item', 'note'),
+  );
+
+const hasTwoAddresses: Trait = ({ parts, pieces }) =>
+  parts.filter(({ part }) => part === 'address').length > 1 && pieces.filter(hasBlock).length > 1;
+
 /** The entries that look whole, and yet may be made of two people's parts. */
 export function oddEntries(entries: Candidate[]): Candidate[] {
   const unframed = entries.filter(({ isFramed }) => !isFramed);
-  const rare = [hasStrayName, hasLowerCaseName]
-    .map((trait) => unframed.filter(trait))
-    .filter((some) => some.length === 1 || some.length < entries.length / 4);
+  const rare = [
+    unframed.filter(hasStrayName),
+    unframed.filter(hasLowerCaseName),
+    entries.filter(hasTrailingName),
+  ].filter((some) => some.length < entries.length / 4 || (some.length === 1 && !some[0]?.isFramed));
   return [
     ...rare.flat(),
+    ...entries.filter(hasTwoAddresses),
     ...unframed.filter(hasInnerBullet),
     ...entries.filter(({ name }) => name?.isPlace),
     ...outOfStep(entries),
@@ -41,14 +53,10 @@ export function oddEntries(entries: Candidate[]): Candidate[] {
 
 /** Only its layout says where an unframed entry ends, so that must be the list's usual one. */
 function outOfStep(entries: Candidate[]): Candidate[] {
-  const whole = entries.filter(isWhole);
-  const usual = [...new Set(whole.map(({ layout }) => layout))].find(
-    (one) => whole.filter(({ layout }) => layout === one).length > whole.length / 2,
-  );
-  return whole.filter(
-    ({ isFramed, hasSpareName, layout }) =>
-      layout !== usual && (!isFramed || (usual && hasSpareName)),
-  );
+  const usual = new Set(inUsualLayout(entries));
+  return entries
+    .filter((entry) => isWhole(entry) && !usual.has(entry))
+    .filter(({ isFramed, hasSpareName }) => !isFramed || (usual.size > 0 && hasSpareName));
 }
 
 /** Unknown words alone on the very first line may be a title, where other names are known. */

@@ -62,7 +62,8 @@ function kindOf(text: string): PieceKind {
   if (hasDigits || words.length > MAX_NAME_WORDS) return 'note';
   const isBuilding = words[0] === 'the' || endsAsBuilding;
   // "Grace Park" may be an estate or a person.
-  if (isBuilding && words.length > 1) return isNamed && words.length === 2 ? 'words' : 'premises';
+  if (isBuilding && words.length > 1)
+    return isNamed && text.split(' ').length === 2 ? 'words' : 'premises';
   const isProse = words.some((word) => SMALL_TALK.has(word) && !ALSO_IN_NAMES.has(word));
   if (isProse && !CAPITALISED.test(text)) return 'note';
   return isNamed || isNameWord(words.join('')) ? 'name' : 'words';
