@@ -79,24 +79,16 @@ export async function markShared(
   await db.insert(linkShares).values({ stopId, contactPhone }).onConflictDoNothing();
 }
 
-/** Whether a changed stop is still for the people who have its link, which shows its place and PIN. */
-function isStillTheirs(
-  { details: was }: StopRow,
-  { details: is }: StopRow,
-  sentTo: string[],
-): boolean {
-  if (sentTo.length > 0) return sentTo.some((phone) => hasPhone(is, phone));
+/** A stop with a new place, name and phone is another stop, which the old link must not show. */
+function stays({ details: was }: StopRow, { details: is }: StopRow): boolean {
   return keepsAContact(was, is) || was.contactName === is.contactName || isSamePoint(was, is);
 }
 
 /** Ends the links of the stops that a change removes, or gives to other people. */
 export async function withdrawLinks(db: Db, before: StopRow[], changed: StopRow[]): Promise<void> {
-  const stopIds = before.map(({ id }) => id);
-  const shares = await db.select().from(linkShares).where(inArray(linkShares.stopId, stopIds));
   for (const was of before) {
     const is = changed.find(({ id }) => id === was.id);
-    const sentTo = shares.flatMap((share) => (share.stopId === was.id ? share.contactPhone : []));
-    if (is && isStillTheirs(was, is, sentTo)) continue;
+    if (is && stays(was, is)) continue;
 
     const [link] = await db
       .delete(recipientLinks)
