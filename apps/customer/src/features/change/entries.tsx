@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
   pencil: {
     width: sizes.target,
     height: sizes.target,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     paddingTop: space.xxs,
-    marginHorizontal: -space.md,
+    marginLeft: -2 * space.md,
   },
 });
