@@ -453,6 +453,15 @@ describe('a table', () => {
     expect(rows).toMatchObject([{ window: null, problems: [] }]);
   });
 
+  it('questions an item that has slid into the column of names', async () => {
+    const rows = await rowsOf(
+      '238839 | 91110001 | Ann | Tarts | 2-4pm',
+      '819666 | 91110002 | Ben | 2 cakes | 2-4pm',
+      '098585 | 91110003 | Baju Kurung | 10-12',
+    );
+    expect(rows.map(codesOf)).toEqual([[], [], ['unclear_name']]);
+  });
+
   it('questions a unit and a window that a spreadsheet turned into dates', async () => {
     const [row] = await rowsOf('Name,Phone,Postal,Unit,Time', 'Ann,91110001,238839,12-May,10-Dec');
     expect(codesOf(row)).toEqual(['bad_unit', 'bad_window']);

@@ -143,6 +143,9 @@ function fits({ cells }: Row, { key, columns }: Table, choices: ColumnChoices): 
   const lastHeaded = columns.findLastIndex(({ heading }) => heading);
   return columns.every(({ at, role }, index) => {
     const cell = cells.get(at);
+    // With no headings, a row without its item may have closed up over a missing name.
+    const isGuessedItem = !key && !choices[key] && role === 'item';
+    if (isGuessedItem && (!cell || roleOfCell(cell) === 'window')) return false;
     if (!cell || choices[key]?.[index]) return true;
     if (key && index > lastHeaded) return !/\p{L}|\d\d-\d|\d{5}/u.test(cell) || columns.length > 8;
     const seeming = role === 'unused' && key ? undefined : roleOfCell(cell);
