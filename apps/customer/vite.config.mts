@@ -31,8 +31,6 @@ const entryScript: Plugin = {
 const UNUSED = [
   // These hold only types, imported as if they were values.
   /expo-modules-core\/src\/ts-declarations\//,
-  // Name-based UUIDs throw and catch as they load, which makes V8 parse the whole script again.
-  /expo-modules-core\/src\/uuid\/lib\//,
   // Lists are FlashList's.
   /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
 ];
@@ -60,7 +58,11 @@ export default defineConfig({
     ),
   },
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: {
+      'react-native': 'react-native-web',
+      // Its compiled form is CommonJS, which would keep every part of React Native Web.
+      '@shopify/flash-list': '@shopify/flash-list/src/FlashList.ts',
+    },
     extensions: [...ENDINGS.map((ending) => `.web${ending}`), ...ENDINGS, '.json'],
   },
   build: {
