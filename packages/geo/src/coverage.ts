@@ -1,5 +1,5 @@
 import { metresBetween, type LatLng } from '@hantar/core';
-import { nearestOnSegment, segmentsOf, type Segment } from './segments.ts';
+import { nearestOnSegment, segmentsOf } from './segments.ts';
 import { readLine } from './starter/table.ts';
 
 /** The outlines are approximate, and piers and new land reach past them. */

@@ -42,7 +42,6 @@ export { BlockHeading } from './BlockHeading.tsx';
 export { Segments } from './Segments.tsx';
 export { Sheet } from './Sheet.tsx';
 export { Stack } from './Stack.tsx';
-export { StatTile } from './StatTile.tsx';
 export { Stepper } from './Stepper.tsx';
 export { SummaryLine } from './SummaryLine.tsx';
 export { SwitchRow } from './SwitchRow.tsx';

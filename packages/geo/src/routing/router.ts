@@ -4,7 +4,7 @@ import { pointAt } from '../pack/roads.ts';
 import { ACCESS_RULES, type AccessRules } from './access.ts';
 import { Climber, descend, type Climb, type Cost, type Seed, type Summit } from './climb.ts';
 import { arcOf, unpack } from './hierarchy.ts';
-import { linkAt, secondsToDrive } from './network.ts';
+import { secondsToDrive } from './network.ts';
 import { createSnapper, type Snap, type Snapper } from './snap.ts';
 import { Turns } from './turns.ts';
 

@@ -55,10 +55,6 @@ export async function getUser(db: Db, id: string, lock?: 'lock'): Promise<UserRo
   return user;
 }
 
-export async function hasLeft(db: Db, id: string): Promise<boolean> {
-  return (await selectUser(db, { id })).length === 0;
-}
-
 /** The account with this id, email address or phone number, held to the end of the transaction. */
 export async function lockUserBy(
   { db }: Work,
