@@ -1,8 +1,10 @@
 import { seededDraw } from './seeded.ts';
 import { Tour } from './tour.ts';
 
-const STARTS = 6;
-const KICKS_PER_START = 35;
+const MAX_STARTS = 12;
+/** This many runs that end at the same best length are taken as enough. */
+const AGREEING_STARTS = 4;
+const KICKS_PER_START = 20;
 const MAX_PASSES = 100;
 
 /**
@@ -16,8 +18,9 @@ export function searchOrder(metres: number[][]): number[] {
   const kept = new Int32Array(tour.size);
   const deadEnds = new Set<number>();
   let best = { length: Infinity, order: [...metres.keys()] };
+  let agreeing = 0;
 
-  for (let start = 0; start < STARTS; start++) {
+  for (let start = 0; start < MAX_STARTS && agreeing < AGREEING_STARTS; start++) {
     let keptLength = Infinity;
     for (let kicks = 0; kicks < KICKS_PER_START; kicks++) {
       kick(tour, randomPlace);
@@ -30,7 +33,11 @@ export function searchOrder(metres: number[][]): number[] {
         tour.saveTo(kept);
       }
     }
-    if (keptLength < best.length) best = { length: keptLength, order: [...kept] };
+    if (keptLength === best.length) agreeing++;
+    if (keptLength < best.length) {
+      best = { length: keptLength, order: [...kept] };
+      agreeing = 1;
+    }
     for (let kicks = 0; kicks < tour.size; kicks++) kick(tour, randomPlace);
   }
   return best.order;
