@@ -13,6 +13,8 @@ const LONGEST_REST = 2 * SECOND;
 const LONGEST_WAIT = 5 * SECOND;
 /** More than the tiles of a large map. */
 const LONGEST_LINE = 64;
+/** In milliseconds. Requests that come closer together than this are one volley. */
+const VOLLEY_GAP = 10;
 const CALLERS_KEPT = 20_000;
 
 interface Line {
@@ -20,7 +22,11 @@ interface Line {
   jobs: Promise<unknown>[];
   /** When the next may start. The further in the past, the more of the burst is left. */
   readyAt: number;
+  /** When the newest job came. */
+  joinedAt: number;
 }
+
+const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 const tooMuch = (): Refusal =>
   new Refusal('rate_limited', 'That is too much at once. Please try again in a few seconds.');
@@ -32,7 +38,7 @@ const tooMuch = (): Refusal =>
 export class Turns {
   readonly #lines = new LRUCache<string, Line>({
     max: CALLERS_KEPT,
-    memoMethod: () => ({ jobs: [], readyAt: -Infinity }),
+    memoMethod: () => ({ jobs: [], readyAt: -Infinity, joinedAt: -Infinity }),
   });
   readonly #scale: number;
   readonly #atOnce: number;
@@ -53,15 +59,20 @@ export class Turns {
     }
     const job = this.#run(line, work);
     line.jobs.push(job);
+    line.joinedAt = performance.now();
     return job.finally(() => line.jobs.splice(line.jobs.indexOf(job), 1));
   }
 
   async #run<T>(line: Line, work: () => T | Promise<T>): Promise<T> {
     const deadline = performance.now() + LONGEST_WAIT;
     await Promise.allSettled([line.jobs.at(-this.#atOnce)]);
+    // A volley is heard out before any more of it is served, since it may turn out to be a flood.
+    while (line.jobs.length > this.#atOnce + 1 && performance.now() < line.joinedAt + VOLLEY_GAP) {
+      await sleep(VOLLEY_GAP);
+    }
     if (line.readyAt > deadline) throw tooMuch();
     const rest = line.readyAt - performance.now();
-    if (rest > 0) await new Promise((resolve) => setTimeout(resolve, rest));
+    if (rest > 0) await sleep(rest);
     // One start in each turn of the event loop, so that other requests are served in between.
     await (this.#latestStart = this.#latestStart.then(() => setImmediate()));
 
