@@ -34,7 +34,7 @@ export function createSnapper({ roads, network }: Pack, rules: AccessRules): Sna
   for (const link of joinable) index.add(...boundsOf(roads, linkAt(network, link)));
   index.finish();
 
-  return (stop) => {
+  function snap(stop: LatLng): Snap[] {
     const snapTo = (item: number): Snap => project(stop, roads, network, joinable[item] ?? 0);
     // The index ranks bounding boxes, so its nearest only tells how far there is to look.
     const [guess = 0] = index.neighbors(stop.lng, stop.lat, 1);
@@ -46,6 +46,14 @@ export function createSnapper({ roads, network }: Pack, rules: AccessRules): Sna
       .sort((a, b) => a.gapMetres - b.gapMetres);
     const furthest = (snaps[0]?.gapMetres ?? 0) + rules.slackMetres;
     return snaps.filter((snap) => snap.gapMetres <= furthest).slice(0, rules.maxLinks);
+  }
+
+  // A stop is asked about twice: whether a road reaches it, and then for its route.
+  const known = new WeakMap<LatLng, Snap[]>();
+  return (stop) => {
+    const snaps = known.get(stop) ?? snap(stop);
+    known.set(stop, snaps);
+    return snaps;
   };
 }
 
