@@ -1,4 +1,5 @@
 import { metresBetween, stopFields, type LatLng, type Place } from '@hantar/core';
+import { ABROAD } from '../address/shapes.ts';
 import type { StreetAddress } from '../pack/source.ts';
 import type { Atlas } from './atlas.ts';
 import { isArea, isMinor, type Entry } from './entries.ts';
@@ -27,6 +28,10 @@ export function describeMatch(match: Match, query: Query, atlas: Atlas): Place {
       ? describeGuess(entry, block, atlas)
       : describeEntry(entry, atlas);
   const place = withRest(named, query, tokensIn(match));
+  // Many a road has a namesake across the border.
+  if (ABROAD.test(place.line) && !ABROAD.test(named.line)) {
+    return { ...place, doubt: 'What you typed seems to be outside Singapore.' };
+  }
   if (atlas.hasEveryRoad) return place;
 
   // What looks like a slip, a gap or an extra word may be the right name of a place that is missing.

@@ -274,6 +274,15 @@ describe('search on the starter pack', () => {
     expect(starter.locate('KLCC, Kuala Lumpur 50088').question).toContain('outside Singapore');
   });
 
+  it.each(['50 Jalan Ampang, Kuala Lumpur', '12 Armenian Street, Penang', '8 Jalan Besar JB'])(
+    'is not sure of a namesake of "%s"',
+    (text) => {
+      const { outcome, candidates } = starter.locate(text);
+      expect(outcome).not.toBe('found');
+      expect(candidates[0].doubt).toContain('outside Singapore');
+    },
+  );
+
   it('gives each code of a sector its own repeatable point', () => {
     const again = createGazetteer({ ...starterSource(), roadNames: [] });
     const codes = Array.from({ length: 10_000 }, (_, end) => String(230_000 + end));
