@@ -41,13 +41,16 @@ const [card] = await savedCards();
 const voucher = await demo.giveVoucher(owner, 300);
 const [unpaid, searching] = known('orders');
 const { stops } = await owner.order(searching);
-const change = await owner.call(api.quotes.create, { body: trip({ orderId: searching, stops }) });
+const change = await owner.call(api.quotes.create, {
+  body: trip({ orderId: searching, stops, vehicle: 'car' }),
+});
 
 /** The bodies of the routes that need one to get as far as the check of ownership. */
 const BODIES = {
   'POST /quotes': trip({ voucherId: voucher.id }),
   'POST /orders': { quoteId: known('quotes')[0] },
   'POST /orders/{id}/changes': { quoteId: change.id },
+  'POST /orders/{id}/changes/withdraw': { quoteId: change.id },
   'POST /orders/{id}/links/shared': { stopId: stops[1].id, contactPhone: stops[1].contactPhone },
   'POST /payments': { orderId: unpaid, method: 'paynow' },
   'PATCH /addresses/{id}': { label: 'Taken' },
