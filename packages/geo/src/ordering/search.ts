@@ -4,7 +4,7 @@ import { Tour } from './tour.ts';
 const MAX_STARTS = 12;
 /** This many runs that end at the same best length are taken as enough. */
 const AGREEING_STARTS = 4;
-const KICKS_PER_START = 20;
+const KICKS_PER_START = 25;
 const MAX_PASSES = 100;
 
 /**
