@@ -70,7 +70,7 @@ test('the demo serves the app, takes a booking, and keeps it across a map import
 
   const page = await fetch(`${first.url}/orders`, { headers: { accept: 'text/html' } });
   expect(page.headers.get('cache-control')).toBe('no-cache');
-  const script = /<script src="([^"]+)"/.exec(await page.text())![1];
+  const script = /<script [^>]*src="([^"]+)"/.exec(await page.text())![1];
   const { status, headers } = await fetch(first.url + script, {
     headers: { 'accept-encoding': 'br, gzip' },
   });
