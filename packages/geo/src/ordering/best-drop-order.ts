@@ -12,7 +12,7 @@ const MAX_EXACT_DROPS = 12;
  * `metres[a][b]` is the way from `a` to `b`, which may differ from the way back.
  *
  * The same input always gives the same order, and the entered order stands unless another is
- * better. Without windows it is optimal up to 12 drops; otherwise it is the best of a bounded number
+ * better. Without windows it is optimal up to 12 drops; otherwise it is the best of a fixed number
  * of tries.
  */
 export function bestDropOrder(metres: number[][], limits?: OrderLimits): number[] {

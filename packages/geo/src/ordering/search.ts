@@ -1,10 +1,8 @@
 import { seededDraw } from './seeded.ts';
 import { Tour } from './tour.ts';
 
-const MAX_STARTS = 12;
-/** This many runs that end at the same best length are taken as enough. */
-const AGREEING_STARTS = 4;
-const KICKS_PER_START = 25;
+const STARTS = 6;
+const KICKS_PER_START = 35;
 const MAX_PASSES = 100;
 
 /**
@@ -18,9 +16,8 @@ export function searchOrder(metres: number[][]): number[] {
   const kept = new Int32Array(tour.size);
   const deadEnds = new Set<number>();
   let best = { length: Infinity, order: [...metres.keys()] };
-  let agreeing = 0;
 
-  for (let start = 0; start < MAX_STARTS && agreeing < AGREEING_STARTS; start++) {
+  for (let start = 0; start < STARTS; start++) {
     let keptLength = Infinity;
     for (let kicks = 0; kicks < KICKS_PER_START; kicks++) {
       kick(tour, randomPlace);
@@ -33,11 +30,7 @@ export function searchOrder(metres: number[][]): number[] {
         tour.saveTo(kept);
       }
     }
-    if (keptLength === best.length) agreeing++;
-    if (keptLength < best.length) {
-      best = { length: keptLength, order: [...kept] };
-      agreeing = 1;
-    }
+    if (keptLength < best.length) best = { length: keptLength, order: [...kept] };
     for (let kicks = 0; kicks < tour.size; kicks++) kick(tour, randomPlace);
   }
   return best.order;

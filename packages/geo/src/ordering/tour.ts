@@ -18,12 +18,13 @@ export class Tour {
     this.size = all.length;
     this.stops = Int32Array.from([...all, 0]);
     this.places = Int32Array.from(all);
-    this.between = Float64Array.from(metres.flat());
-    this.nearest = Int32Array.from(
-      all.flatMap((from) =>
-        all.filter((to) => to !== from).sort((a, b) => this.way(from, a) - this.way(from, b)),
-      ),
-    );
+    this.between = new Float64Array(this.size * this.size);
+    this.nearest = new Int32Array(this.size * (this.size - 1));
+    metres.forEach((row, from) => {
+      this.between.set(row, from * this.size);
+      const others = all.toSpliced(from, 1).sort((a, b) => (row[a] ?? 0) - (row[b] ?? 0));
+      this.nearest.set(others, from * others.length);
+    });
     this.unsettled = new Uint8Array(this.size).fill(1);
   }
 
