@@ -31,9 +31,7 @@ export function createGeo(pack: Pack): Geo {
       places: [...pack.places, ...places],
     }),
     whyUnserved(point) {
-      const offLand = whyOffLand(land, point);
-      if (offLand) return offLand;
-      if (whyOffLand(DRIVABLE_ISLANDS, point)) return 'island';
+      if (whyOffLand(DRIVABLE_ISLANDS, point)) return whyOffLand(land, point) ?? 'island';
       // The starter map has main roads only, so distance from them says nothing.
       if (info.kind === 'starter') return null;
       return router.metresToRoad(point) > MAX_METRES_FROM_ROAD ? 'no_road' : null;

@@ -41,6 +41,15 @@ export async function writePack(dir: string, pack: Pack): Promise<void> {
   }
 }
 
+/** It has no turn restrictions, and its hierarchy numbers junctions as its network does. */
+function fromFormat1({ network, hierarchy, ...rest }: Pack): Pack {
+  return {
+    ...rest,
+    network: { ...network, approaches: [] },
+    hierarchy: { ...hierarchy, numbering: Int32Array.from(Array(network.junctionCount).keys()) },
+  };
+}
+
 export async function readPack(dir: string): Promise<Pack> {
   if (!hasPack(dir)) {
     throw new MapError(`${dir} holds no map pack. Write one with the geo:import command.`);
@@ -52,10 +61,7 @@ export async function readPack(dir: string): Promise<Pack> {
   } catch (cause) {
     throw new MapError(`The map pack in ${dir} is damaged. ${IMPORT_AGAIN}`, { cause });
   }
-  // Format 1 differs only in having no turn restrictions.
-  if (stored.version === 1) {
-    return { ...stored.pack, network: { ...stored.pack.network, approaches: [] } };
-  }
+  if (stored.version === 1) return fromFormat1(stored.pack);
   if (stored.version !== PACK_VERSION) {
     throw new MapError(
       `The map pack in ${dir} has format ${stored.version}, and this release reads formats 1 to ${PACK_VERSION}. ${IMPORT_AGAIN}`,

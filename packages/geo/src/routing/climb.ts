@@ -33,13 +33,8 @@ export class Climber {
   private readonly upward: ArcTable;
   private readonly opposite: ArcTable;
   private readonly queue = new FlatQueue<number>();
-  /**
-   * Where each junction that the present climb has reached stands in the arrays below. These stay
-   * small enough for the processor's cache. Place 0 is for all the others.
-   */
-  private readonly placeOf: Int32Array;
-  private reached = 1;
-  private readonly junction: Int32Array;
+  /** These are by junction, and serve one call at a time. */
+  private readonly stepOf: Int32Array;
   private readonly seconds: Float64Array;
   private readonly below: Int32Array;
   private readonly row: Int32Array;
@@ -48,9 +43,8 @@ export class Climber {
     const { length } = upward.start;
     this.upward = upward;
     this.opposite = opposite;
-    this.placeOf = new Int32Array(length);
-    this.junction = new Int32Array(length);
-    this.seconds = new Float64Array(length).fill(Infinity, 0, 1);
+    this.stepOf = new Int32Array(length).fill(-1);
+    this.seconds = new Float64Array(length).fill(Infinity);
     this.below = new Int32Array(length);
     this.row = new Int32Array(length);
   }
@@ -58,16 +52,22 @@ export class Climber {
   climb<S extends Seed>(seeds: readonly S[]): Climb<S> {
     const { upward, queue } = this;
     const climb: Climb<S> = { seeds, junction: [], seconds: [], metres: [], below: [], arc: [] };
-    seeds.forEach((seed, index) => this.offer(seed.junction, seed.seconds, -1, index));
+    const reached: number[] = [];
+    seeds.forEach(({ junction, seconds }, index) => {
+      if (seconds >= (this.seconds[junction] ?? 0)) return;
+      this.seconds[junction] = seconds;
+      this.enqueue(junction, -1, index);
+    });
 
     while (queue.length > 0) {
       const seconds = queue.peekValue() ?? 0;
-      const place = queue.pop() ?? 0;
-      const junction = this.junction[place] ?? 0;
-      if (this.seconds[place] !== seconds || this.isFasterFromAbove(junction, seconds)) continue;
+      const junction = queue.pop() ?? 0;
+      if (seconds > (this.seconds[junction] ?? 0)) continue;
+      reached.push(junction);
+      if (this.isFasterFromAbove(junction, seconds)) continue;
 
-      const below = this.below[place] ?? 0;
-      const via = this.row[place] ?? 0;
+      const below = this.below[junction] ?? 0;
+      const via = this.row[junction] ?? 0;
       const step = climb.junction.push(junction) - 1;
       climb.seconds.push(seconds);
       climb.below.push(below);
@@ -79,23 +79,27 @@ export class Climber {
       );
       const end = upward.start[junction + 1] ?? 0;
       for (let row = upward.start[junction] ?? 0; row < end; row++) {
-        this.offer(upward.higher[row] ?? 0, seconds + (upward.seconds[row] ?? 0), step, row);
+        const higher = upward.higher[row] ?? 0;
+        const total = seconds + (upward.seconds[row] ?? 0);
+        if (total >= (this.seconds[higher] ?? 0)) continue;
+        this.seconds[higher] = total;
+        this.enqueue(higher, step, row);
       }
     }
-    while (this.reached > 1) this.placeOf[this.junction[--this.reached] ?? 0] = 0;
+    for (const junction of reached) this.seconds[junction] = Infinity;
     return climb;
   }
 
   /** Where one of this climber's climbs meets each of the opposite climber's. */
   summits(outward: Climb<unknown>, inwards: readonly Climb<unknown>[]): Summit[] {
-    const { placeOf } = this;
-    outward.junction.forEach((junction, step) => (placeOf[junction] = step + 1));
+    const { stepOf } = this;
+    outward.junction.forEach((junction, step) => (stepOf[junction] = step));
     const summits = inwards.map(({ junction, seconds, metres }) => {
       let fastest = Infinity;
       let up = -1;
       let down = -1;
       for (let step = 0; step < junction.length && (seconds[step] ?? 0) < fastest; step++) {
-        const other = (placeOf[junction[step] ?? 0] ?? 0) - 1;
+        const other = stepOf[junction[step] ?? 0] ?? -1;
         if (other < 0) continue;
         const total = (outward.seconds[other] ?? 0) + (seconds[step] ?? 0);
         if (total >= fastest) continue;
@@ -110,29 +114,22 @@ export class Climber {
         down,
       };
     });
-    for (const junction of outward.junction) placeOf[junction] = 0;
+    for (const junction of outward.junction) stepOf[junction] = -1;
     return summits;
   }
 
-  private offer(junction: number, seconds: number, below: number, row: number): void {
-    let place = this.placeOf[junction] ?? 0;
-    if (seconds >= (this.seconds[place] ?? 0)) return;
-    if (place === 0) {
-      place = this.placeOf[junction] = this.reached++;
-      this.junction[place] = junction;
-    }
-    this.seconds[place] = seconds;
-    this.below[place] = below;
-    this.row[place] = row;
-    this.queue.push(place, seconds);
+  private enqueue(junction: number, below: number, row: number): void {
+    this.below[junction] = below;
+    this.row[junction] = row;
+    this.queue.push(junction, this.seconds[junction] ?? 0);
   }
 
   /** Such a junction is on no fastest route, so the climb need not go on from it. */
   private isFasterFromAbove(junction: number, seconds: number): boolean {
-    const { opposite, placeOf } = this;
+    const { opposite } = this;
     const end = opposite.start[junction + 1] ?? 0;
     for (let row = opposite.start[junction] ?? 0; row < end; row++) {
-      const above = this.seconds[placeOf[opposite.higher[row] ?? 0] ?? 0] ?? Infinity;
+      const above = this.seconds[opposite.higher[row] ?? 0] ?? Infinity;
       if (above + (opposite.seconds[row] ?? 0) < seconds) return true;
     }
     return false;

@@ -31,6 +31,8 @@ export function contract(network: Network): Hierarchy {
   const junctions = connectJunctions(network);
   const firstShortcut = 2 * network.linkCount;
   const halves: number[] = [];
+  const ranked: Junction[] = [];
+  const numbering = new Int32Array(junctions.length);
   const queue = new FlatQueue<Junction>();
   for (const junction of junctions) queue.push(junction, importance(junction, bypasses(junction)));
 
@@ -43,6 +45,7 @@ export function contract(network: Network): Hierarchy {
       continue;
     }
     remove(junction);
+    numbering[junction.id] = ranked.push(junction) - 1;
     for (const [first, second] of needed) {
       addArc({
         id: firstShortcut + halves.length / 2,
@@ -56,8 +59,9 @@ export function contract(network: Network): Hierarchy {
   }
 
   return {
-    leaving: tabulate(junctions, 'leaving', 'to'),
-    arriving: tabulate(junctions, 'arriving', 'from'),
+    numbering,
+    leaving: tabulate(ranked, 'leaving', ({ to }) => numbering[to.id] ?? 0),
+    arriving: tabulate(ranked, 'arriving', ({ from }) => numbering[from.id] ?? 0),
     firstShortcut,
     halves: Int32Array.from(halves),
   };
@@ -151,14 +155,14 @@ function remove(junction: Junction): void {
 function tabulate(
   junctions: readonly Junction[],
   side: 'leaving' | 'arriving',
-  higherEnd: 'from' | 'to',
+  higherEnd: (arc: Arc) => number,
 ): ArcTable {
   const arcs = junctions.flatMap((junction) => junction[side]);
   const start = new Int32Array(junctions.length + 1);
   junctions.forEach((junction, i) => (start[i + 1] = (start[i] ?? 0) + junction[side].length));
   return {
     start,
-    higher: Int32Array.from(arcs, (arc) => arc[higherEnd].id),
+    higher: Int32Array.from(arcs, higherEnd),
     arc: Int32Array.from(arcs, (arc) => arc.id),
     seconds: Float64Array.from(arcs, (arc) => arc.seconds),
     metres: Float64Array.from(arcs, (arc) => arc.metres),

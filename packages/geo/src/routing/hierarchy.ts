@@ -7,6 +7,8 @@
  * direction), or a shortcut, numbered from `firstShortcut`.
  */
 export interface Hierarchy {
+  /** Each junction's number in the tables. They go by rank, so the much-used top is close in memory. */
+  numbering: Int32Array;
   /** The arcs that leave each junction for a higher one. */
   leaving: ArcTable;
   /** The arcs that arrive at each junction from a higher one. */

@@ -12,16 +12,15 @@ export async function planTrip(
 ): Promise<Trip> {
   const stops = points.map((point) => router.waypoint(point));
   let order = [...stops.keys()];
-  // Each stage takes a few milliseconds. Sockets and other requests run between them.
-  await yieldToEvents();
   if (optimise) {
+    // One request may plan several trips. Sockets and other requests run between them.
+    await yieldToEvents();
     const costs = stops.map((from) => router.costs(from, stops));
     const metres = costs.map((row) => row.map((cost) => Math.round(cost.metres)));
     const seconds = costs.map((row) =>
       row.map((cost) => HANDOVER_SECONDS + Math.round(cost.seconds)),
     );
     order = bestDropOrder(metres, { seconds, windows, keepLast });
-    await yieldToEvents();
   }
 
   const legs = consecutive(order.flatMap((i) => stops[i] ?? [])).map(([from, to]): Leg => {

@@ -14,12 +14,14 @@ interface Gate extends Seed {
   end: 'from' | 'to';
 }
 
-/** A stop with its searches done. The route between any two then costs next to nothing. */
+/** A stop, which keeps its two searches. Once they are done, a route costs next to nothing. */
 export interface Waypoint {
   point: LatLng;
   snaps: Snap[];
-  outward: Climb<Gate>;
-  inward: Climb<Gate>;
+  exits: Gate[];
+  entries: Gate[];
+  outward: Climb<Gate> | null;
+  inward: Climb<Gate> | null;
 }
 
 export interface Route extends Cost {
@@ -70,18 +72,13 @@ export class Router {
         }
       }
     }
-    return {
-      point,
-      snaps,
-      outward: this.outward.climb(exits),
-      inward: this.inward.climb(entries),
-    };
+    return { point, snaps, exits, entries, outward: null, inward: null };
   }
 
   route(from: Waypoint, to: Waypoint): Route {
     const overTheTop = this.outward
-      .summits(from.outward, [to.inward])
-      .map((top): Route => ({ ...top, via: () => this.pointsOver(top, from, to) }));
+      .summits(this.leaving(from), [this.reaching(to)])
+      .map((top): Route => ({ via: () => this.pointsOver(top, from, to), ...top }));
     return [...overTheTop, ...this.shortWays(from, to)].reduce(faster);
   }
 
@@ -89,10 +86,18 @@ export class Router {
   costs(from: Waypoint, stops: readonly Waypoint[]): Cost[] {
     return this.outward
       .summits(
-        from.outward,
-        stops.map((to) => to.inward),
+        this.leaving(from),
+        stops.map((to) => this.reaching(to)),
       )
       .map((top, i) => this.shortWays(from, stops[i] ?? from).reduce<Cost>(faster, top));
+  }
+
+  private leaving(stop: Waypoint): Climb<Gate> {
+    return (stop.outward ??= this.outward.climb(stop.exits));
+  }
+
+  private reaching(stop: Waypoint): Climb<Gate> {
+    return (stop.inward ??= this.inward.climb(stop.entries));
   }
 
   /** The routes that pass no junction. */
@@ -109,8 +114,8 @@ export class Router {
 
   private pointsOver(top: Summit, from: Waypoint, to: Waypoint): LatLng[] {
     const { hierarchy, network, roads } = this.pack;
-    const up = descend(from.outward, top.up);
-    const down = descend(to.inward, top.down);
+    const up = descend(this.leaving(from), top.up);
+    const down = descend(this.reaching(to), top.down);
     const points = this.pointsToJunction(up.seed);
     for (const { link, backwards } of unpack(hierarchy, [...up.arcs.reverse(), ...down.arcs])) {
       const first = network.firstPoint[link] ?? 0;
@@ -142,7 +147,8 @@ export class Router {
   private gate(snap: Snap, end: Gate['end'], junction: number, turnSeconds: number): Gate {
     const onLink = portion(snap.link, end === 'from' ? snap.share : 1 - snap.share);
     const { seconds, metres } = total(this.offRoad(snap.gapMetres), onLink);
-    return { junction, seconds: seconds + turnSeconds, metres, snap, end };
+    const numbered = this.pack.hierarchy.numbering[junction] ?? 0;
+    return { junction: numbered, seconds: seconds + turnSeconds, metres, snap, end };
   }
 
   private offRoad(straightMetres: number): Cost {

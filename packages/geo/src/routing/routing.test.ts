@@ -86,7 +86,7 @@ describe('on random street grids', () => {
 
   it('finds the same times between junctions as Floyd and Warshall', () => {
     fc.assert(
-      fc.property(grids, ({ network, hierarchy: { leaving, arriving } }) => {
+      fc.property(grids, ({ network, hierarchy: { numbering, leaving, arriving } }) => {
         const junctions = [...new Set([...network.from, ...network.to])];
         const best = Array.from({ length: network.junctionCount }, (_, a) =>
           Array.from({ length: network.junctionCount }, (_, b) => (a === b ? 0 : Infinity)),
@@ -103,7 +103,9 @@ describe('on random street grids', () => {
 
         const outward = new Climber(leaving, arriving);
         const inward = new Climber(arriving, leaving);
-        const seed = (junction: number) => [{ junction, seconds: 0, metres: 0 }];
+        const seed = (junction: number) => [
+          { junction: numbering[junction], seconds: 0, metres: 0 },
+        ];
         const wrong = junctions.flatMap((a) =>
           junctions.filter((b) => {
             const [summit] = outward.summits(outward.climb(seed(a)), [inward.climb(seed(b))]);
