@@ -9,6 +9,7 @@ import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import type { Database } from './platform/database/database.ts';
 import { isOutage } from './platform/database/outage.ts';
+import { Writes } from './platform/database/writes.ts';
 import { Health } from './platform/health.ts';
 import { createHttpApp, drain } from './platform/http/app.ts';
 import { unavailable } from './platform/http/errors.ts';
@@ -72,8 +73,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   async function commit<T>(run: (work: Work) => Promise<T>): Promise<T> {
     let hasNews = false;
     const { work, result } = await database
-      .transaction(async (tx) => {
-        const work = new Work(tx, clock.now(), config, reactions);
+      .transaction(async (tx, unawaited) => {
+        const work = new Work(tx, new Writes(tx, unawaited), clock.now(), config, reactions);
         const result = await run(work);
         await work.flush();
         hasNews = work.signals.length > 0;

@@ -3,6 +3,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openTestDatabase } from '../testing/index.ts';
 import type { Database } from './database/database.ts';
+import { Writes } from './database/writes.ts';
 import type { Services, Timer } from './services.ts';
 import { timers } from './tables.ts';
 import { TimerRunner } from './timer-runner.ts';
@@ -28,9 +29,11 @@ function runnerOf(timer: Timer | Timer[], config: object = { databaseUrl: 'postg
 }
 
 function set(timer: Timer, key: string, at = now) {
-  const work = new Work(database.db, new Date(at), undefined, []);
-  work.schedule(timer, key);
-  return work.flush();
+  return database.transaction((tx, unawaited) => {
+    const work = new Work(tx, new Writes(tx, unawaited), new Date(at), undefined, []);
+    work.schedule(timer, key);
+    return work.flush();
+  });
 }
 const rows = () => database.db.select().from(timers);
 

@@ -2,7 +2,7 @@ import type { ServerEvent, Topic } from '@hantar/core';
 import type { Signal } from './bus.ts';
 import type { Config } from './config.ts';
 import type { Db } from './database/database.ts';
-import { Writes } from './database/writes.ts';
+import type { Writes } from './database/writes.ts';
 import { timers } from './tables.ts';
 
 /**
@@ -32,9 +32,9 @@ export class Work {
   readonly #reactions: readonly Reactions[];
   readonly #unraised: (() => Promise<void>)[] = [];
 
-  constructor(db: Db, now: Date, config: Config, reactions: readonly Reactions[]) {
+  constructor(db: Db, writes: Writes, now: Date, config: Config, reactions: readonly Reactions[]) {
     this.db = db;
-    this.writes = new Writes(db);
+    this.writes = writes;
     this.now = now;
     this.config = config;
     this.#reactions = reactions;
@@ -50,7 +50,7 @@ export class Work {
   }
 
   async flush(): Promise<void> {
-    await this.writes.send();
+    this.writes.send();
     if (this.#unraised.length === 0) return;
     for (const raise of this.#unraised.splice(0)) await raise();
     await this.flush();

@@ -22,9 +22,9 @@ export function queueNews(work: Work, userId: string, news: News): Notification 
 }
 
 /** Stores a notification at once, so that the rest of the transaction can read it. */
-export async function notify(work: Work, userId: string, news: News): Promise<Notification> {
+export function notify(work: Work, userId: string, news: News): Notification {
   const notification = queueNews(work, userId, news);
-  await work.writes.send();
+  work.writes.send();
   return notification;
 }
 

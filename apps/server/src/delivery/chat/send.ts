@@ -71,7 +71,7 @@ async function announce(work: Work, message: MessageRow): Promise<void> {
   const link = chatPath(threadId);
   const title = senderRole === 'driver' ? 'Message from your driver' : 'Message from support';
   await withdrawNews(work, userId, link);
-  await notify(work, userId, { title, body, link, orderId: orderId ?? undefined });
+  notify(work, userId, { title, body, link, orderId: orderId ?? undefined });
 }
 
 async function requireCalm({ db, now, config }: Work, userId: string): Promise<void> {

@@ -73,7 +73,7 @@ async function payFrom(work: Work, user: UserRow, birthday: string, first: strin
 
   const points = await postPoints(work, userId, ...dates.map(bonusOn));
   await celebrate(work, userId, { kind: 'birthday', points, dueOn: latest });
-  await notify(work, userId, {
+  notify(work, userId, {
     title: `${birthdayGreeting(latest, today)}!`,
     body: `We have added ${countOf(points, 'point')} to your balance.`,
     link: BIRTHDAY_PATH,

@@ -28,7 +28,7 @@ async function correctBirthday(work: Work, userId: string, birthday: string): Pr
   if (!before) throw new Refusal('not_found', 'There is no such customer.');
   if (before.birthday === birthday) return;
   await work.db.update(users).set({ birthday }).where(eq(users.id, userId));
-  await notify(work, userId, {
+  notify(work, userId, {
     title: 'Birthday corrected',
     body: `Support changed your birthday to ${formatPlainDate(birthday)}.`,
     link: BIRTHDAY_PATH,

@@ -37,7 +37,7 @@ export async function tellReferrer(
   const nameOf = await firstNamesOf(work.db, [refereeId, referrerId]);
   if (nameOf(referrerId) === null) return;
   const news = { ...wordingOf(event, nameOf(refereeId) ?? NAMELESS), link: INVITE_PATH };
-  const { id: notificationId } = await notify(work, referrerId, news);
+  const { id: notificationId } = notify(work, referrerId, news);
   await saveReferral(work, referral, { mentions: [...mentions, { notificationId, event }] });
 }
 

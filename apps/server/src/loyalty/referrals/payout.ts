@@ -26,7 +26,7 @@ export async function reviewReferral(work: Work, userId: string): Promise<Referr
   const breach = await breachOf(work, referral);
   if (!breach) return referral;
   await saveReferral(work, referral, { status: 'void' });
-  await notify(work, userId, {
+  notify(work, userId, {
     title: 'Your referral code no longer applies',
     body: breach.message,
     link: INVITE_PATH,
@@ -45,7 +45,7 @@ export async function payReward(work: Work, { id: orderId, userId }: OrderRow): 
 
   await postPoints(work, userId, { delta: REFERRAL_POINTS, cause });
   await celebrate(work, userId, { ...bonus, kind: 'welcome', friendId: referrerId });
-  await notify(work, userId, {
+  notify(work, userId, {
     title: `You earned ${REFERRAL_POINTS} points`,
     body: 'That is your referral reward for completing your first delivery.',
     link: HISTORY_PATH,
@@ -77,7 +77,7 @@ export async function reverseReward(work: Work, { userId }: OrderRow): Promise<v
   await postPoints(work, userId, { delta: -REFERRAL_POINTS, cause });
   await withdrawCelebration(work, userId, referrerId);
   if (referee) {
-    await notify(work, userId, {
+    notify(work, userId, {
       title: 'Referral reward taken back',
       body: `Your delivery was refunded. Your next one earns the ${REFERRAL_POINTS} points again.`,
       link: HISTORY_PATH,

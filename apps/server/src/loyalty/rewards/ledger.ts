@@ -59,7 +59,7 @@ export async function postPoints(
 
   const tier = tierOf(lifetimePoints);
   if (tier !== tierOf(lifetimePoints - earned) && !deletedAt) {
-    await notify(work, userId, {
+    notify(work, userId, {
       title: earned > 0 ? `Welcome to ${tier}` : `You are back at ${tier}`,
       body: `Deliveries now earn points ${formatMultiplier(tier)}.`,
       link: '/rewards',

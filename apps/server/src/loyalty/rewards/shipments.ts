@@ -115,7 +115,7 @@ export async function settleShipment(work: Work, id: string, status: Outcome): P
           title: 'Reward cancelled',
           body: `${title} will not be sent. Your ${countOf(costPoints, 'point')} are back.`,
         };
-  await notify(work, userId, { ...news, link: REDEEMED_PATH });
+  notify(work, userId, { ...news, link: REDEEMED_PATH });
   work.markStale(userId, 'rewards');
   return presentShipment(await close(work, shipment, status));
 }

@@ -5,9 +5,12 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 /** A database or a transaction, on either engine. */
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+/** Sends a statement that later ones see and the commit waits for, though its sender does not. */
+export type Unawaited = (send: () => Promise<unknown>) => void;
+
 export interface Database {
   db: Db;
-  transaction<T>(run: (tx: Db) => Promise<T>): Promise<T>;
+  transaction<T>(run: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T>;
   /** Names this very database. A restored copy of it gives another name. */
   identify(): Promise<string>;
   whyUnwritable(): Promise<string | undefined>;

@@ -4,8 +4,16 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartupError } from '../startup-error.ts';
-import { DRIZZLE_OPTIONS, MIGRATIONS, valueOf, type Database, type Db } from './database.ts';
+import {
+  DRIZZLE_OPTIONS,
+  MIGRATIONS,
+  valueOf,
+  type Database,
+  type Db,
+  type Unawaited,
+} from './database.ts';
 import { isOutage } from './outage.ts';
+import { withUnawaited } from './unawaited.ts';
 
 /** Covers the wait for a turn in the pool too. */
 const CONNECTING = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
@@ -64,6 +72,19 @@ async function migrateOnce(url: string): Promise<void> {
   }
 }
 
+/** All that is sent before this process next waits goes out as one packet. */
+function gather({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+/** Throws a failure of the driver's as Drizzle would, which is how an outage is known. */
+function failing(statement: string): (cause: Error) => never {
+  return (cause) => {
+    throw new DrizzleQueryError(statement, [], cause);
+  };
+}
+
 export async function openPostgres(url: string, poolSize: number): Promise<Database> {
   await migrateOnce(url);
   const options = { connectionString: url, application_name: 'hantar', max: poolSize };
@@ -71,6 +92,7 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     ...options,
     ...CONNECTING,
     ...ANSWER_LIMIT,
+    pipeline: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, whatever its types say
     onConnect: (client) => client.query(SET_TIME_LIMITS),
   });
@@ -79,18 +101,27 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
   // A connection keeps its handle, and with it the queries that have been prepared on it.
   const handles = new WeakMap<pg.PoolClient, Db>();
 
-  // Given the pool, Drizzle never returns a connection whose BEGIN fails, and outages would empty it.
-  async function transaction<T>(run: (tx: Db) => Promise<T>): Promise<T> {
-    const client = await pool.connect().catch((cause: Error) => {
-      throw new DrizzleQueryError('begin', [], cause);
-    });
+  /** BEGIN travels with the first statement, and COMMIT with those that were not awaited. */
+  async function transaction<T>(run: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T> {
+    const client = await pool.connect().catch(failing('begin'));
     const db = handles.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
     handles.set(client, db);
     let isBroken = false;
     try {
-      return await db.transaction(run);
+      return await withUnawaited(async (unawaited) => {
+        gather(client);
+        // Nothing more may run on a connection that is not in its transaction.
+        client.query('begin').catch(() => client.connection.stream.destroy());
+        const result = await run(db, (send) => {
+          gather(client);
+          unawaited(send);
+        });
+        await client.query('commit').catch(failing('commit'));
+        return result;
+      });
     } catch (error) {
       isBroken = isOutage(error);
+      if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
       throw error;
     } finally {
       client.release(isBroken);

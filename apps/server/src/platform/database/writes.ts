@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Db } from './database.ts';
+import type { Db, Unawaited } from './database.ts';
 
 type Verb = 'insert' | 'upsert' | 'update' | 'delete';
 type Fields<T extends PgTable> = Partial<T['$inferSelect']>;
@@ -65,10 +65,12 @@ function textOf(groups: Group[]): string {
  */
 export class Writes {
   readonly #db: Db;
+  readonly #unawaited: Unawaited;
   readonly #waiting = new Map<string | symbol, Write>();
 
-  constructor(db: Db) {
+  constructor(db: Db, unawaited: Unawaited) {
     this.#db = db;
+    this.#unawaited = unawaited;
   }
 
   /** Rows of one table that name the same fields are stored in the order given. */
@@ -88,13 +90,13 @@ export class Writes {
     this.#add({ verb: 'delete', table, key, values: {} });
   }
 
-  async send(): Promise<void> {
+  send(): void {
     if (this.#waiting.size === 0) return;
     const groups = new Map<string, Group>();
     for (const write of this.#waiting.values()) {
       const shape = shapeOf(write);
       const group = groups.get(shape) ?? { first: write, rows: [] };
-      group.rows.push({ ...write.key, ...write.values });
+      group.rows.push(Object.assign({}, write.key, write.values));
       groups.set(shape, group);
     }
     this.#waiting.clear();
@@ -105,7 +107,8 @@ export class Writes {
     }
     const { name, text = textOf([...groups.values()]) } = statements.get(pattern) ?? {};
     const params = [...groups.values()].map(({ rows }) => JSON.stringify(rows));
-    await this.#db._.session.prepareQuery({ sql: text, params }, undefined, name, false).execute();
+    const query = this.#db._.session.prepareQuery({ sql: text, params }, undefined, name, false);
+    this.#unawaited(() => query.execute());
   }
 
   #add(write: Write): void {

@@ -27,7 +27,7 @@ export async function releaseEmail(work: Work, token: string): Promise<void> {
   await (status === 'pending'
     ? saveUser(work, user, { pendingEmail: null })
     : moveMailbox(work, user, { email: null, isEmailProved: false }));
-  await notify(work, user.id, {
+  notify(work, user.id, {
     title: 'Check your email address',
     body: `The owner of ${email} says that it is not yours, so we took it off your account. Give the right one in Profile.`,
     link: '/profile',

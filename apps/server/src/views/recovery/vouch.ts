@@ -17,7 +17,7 @@ export async function vouchForEmail(work: Work, userId: string, email: string): 
     throw new Refusal('wrong_status', 'Only the customer can change a confirmed email.');
   }
   await requireFreeEmail(work.db, userId, email);
-  await notify(work, userId, {
+  notify(work, userId, {
     title: 'Support confirmed your email',
     body: `${email} can now reset your password. Tell us at once if you did not ask for this.`,
     link: '/profile',
