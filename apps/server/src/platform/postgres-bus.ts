@@ -17,6 +17,10 @@ const BEAT_MS = 2 * SECOND;
 const SILENT_BEATS = 4;
 /** The sender, the number of pieces still to come, and a piece of the batch's JSON. */
 const PAYLOAD = /^(\S+) (\d+) (.*)$/s;
+const NOTIFY = {
+  name: 'notify',
+  text: `select pg_notify('${CHANNEL}', line) from unnest(string_to_array($1, chr(10))) line`,
+};
 
 interface Batch {
   signals: Signal[];
@@ -153,7 +157,7 @@ export class PostgresBus implements Bus {
       (piece, index, { length }) => `${this.#id} ${length - 1 - index} ${piece}`,
     );
     await client
-      .query(`select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) piece`, [payloads])
+      .query({ ...NOTIFY, values: [payloads.join('\n')] })
       .catch((error: unknown) => this.#lose(client, error));
   }
 

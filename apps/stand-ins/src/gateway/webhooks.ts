@@ -1,5 +1,6 @@
 import { SECOND, type GatewayNotice } from '@hantar/core';
 import { SIGNATURE_HEADER, signNotice, type Clock } from '@hantar/server';
+import { request } from 'undici';
 import type { Faults } from './faults.ts';
 
 const TIMEOUT = 30 * SECOND;
@@ -56,11 +57,15 @@ export class Webhooks {
     if (!this.url) return false;
     const signature = signNotice(this.#secret, body, this.#clock.now());
     const headers = { 'content-type': 'application/json', [SIGNATURE_HEADER]: signature };
-    const signal = AbortSignal.timeout(TIMEOUT);
     try {
-      const response = await fetch(this.url, { method: 'POST', headers, body, signal });
-      await response.text();
-      return response.ok;
+      const reply = await request(this.url, {
+        method: 'POST',
+        headers,
+        body,
+        headersTimeout: TIMEOUT,
+      });
+      await reply.body.dump();
+      return reply.statusCode < 300;
     } catch {
       return false;
     }

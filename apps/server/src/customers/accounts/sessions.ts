@@ -1,6 +1,7 @@
 import { DAY, type Session } from '@hantar/core';
+import DataLoader from 'dataloader';
 import { and, eq } from 'drizzle-orm';
-import { prepared } from '../../platform/database/prepared.ts';
+import { isAnyOf, prepared } from '../../platform/database/prepared.ts';
 import { hashToken, newToken } from '../../platform/secrets.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Authenticate } from '../../platform/sockets.ts';
@@ -35,13 +36,22 @@ export async function revokeAccess(work: Work, userId: string): Promise<void> {
   await work.db.delete(resetLinks).where(eq(resetLinks.userId, userId));
 }
 
-const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
-  db.select().from(sessions).where(eq(sessions.tokenHash, tokenHash)),
+const selectSessions = prepared((db, { hashes }: { hashes: readonly string[] }) =>
+  db.select().from(sessions).where(isAnyOf(sessions.tokenHash, hashes)),
 );
 
 export function authenticator({ config, db, clock }: Services): Authenticate {
+  // Requests that arrive together share a query. Nothing is remembered, so a sign-out holds at once.
+  const byHash = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const found = await selectSessions(db, { hashes });
+      return hashes.map((hash) => found.find(({ tokenHash }) => tokenHash === hash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: (send) => setImmediate(send) },
+  );
+
   return async (token) => {
-    const [session] = await selectSession(db, { tokenHash: hashToken(token) });
+    const session = await byHash.load(hashToken(token));
     if (!session) return null;
     const now = clock.now();
     const idle = now.getTime() - session.usedAt.getTime();

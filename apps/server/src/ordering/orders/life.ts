@@ -119,8 +119,8 @@ export function openOrder(
   requireBookableTime(quote, work.now);
 
   const order: OrderRow = {
-    ...termsOf(quote),
     id: randomUUID(),
+    ...termsOf(quote),
     userId: customer.id,
     quoteId: quote.id,
     reference: newCode(),

@@ -15,9 +15,9 @@ import type { ChangeRow, StopRow } from './tables.ts';
 
 function presentStops({ order, stops }: OrderFile): Stop[] {
   const shown = stops.map((stop) => ({
+    orderId: stop.orderId,
     ...stop.details,
     id: stop.id,
-    orderId: stop.orderId,
     seq: stop.seq,
     kind: stop.seq === 0 ? ('pickup' as const) : ('drop' as const),
     status: stop.status,
@@ -53,8 +53,8 @@ export function presentOrder(file: OrderFile): Order {
   const kept = keptPaymentsOf(file);
   const payments = kept.map(presentPayment);
   return {
-    ...presentTerms(order),
     id: order.id,
+    ...presentTerms(order),
     userId: order.userId,
     quoteId: order.quoteId,
     reference: order.reference,

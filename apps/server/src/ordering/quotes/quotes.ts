@@ -64,8 +64,8 @@ export function presentQuote(row: QuoteRow): Quote {
     row.driverPickupAt ?? expectedPickup(row.scheduledAt, after(expiresAt, -QUOTE_LIFE));
   const stops = withArrivals(pickupAt, row.stops, legs);
   return {
-    ...presentTerms(row),
     id,
+    ...presentTerms(row),
     stops,
     legs,
     expiresAt: expiresAt.toISOString(),
@@ -152,7 +152,7 @@ export async function draftBooking(
 }
 
 export async function saveQuote(db: Db, userId: string, draft: QuoteDraft): Promise<QuoteRow> {
-  const quote = { ...draft, id: randomUUID(), userId };
+  const quote = { id: randomUUID(), userId, ...draft };
   await insertQuote(db, quote).catch((error: unknown) => {
     throw violates(error, 'not_null') ? accountDeleted() : error;
   });

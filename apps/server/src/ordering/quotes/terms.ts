@@ -9,13 +9,13 @@ export function termsOf(row: TermsRow): TermsRow {
 export function presentTerms(row: TermsRow): Terms {
   const { price } = row;
   return {
+    currency: 'SGD',
     ...termsOf(row),
     scheduledAt: row.scheduledAt?.toISOString() ?? null,
     distanceKm: price.distanceKm,
     priceCents: price.priceCents,
     discountCents: price.discountCents,
     totalCents: price.totalCents,
-    currency: 'SGD',
   };
 }
 

@@ -4,11 +4,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MINUTE, Refusal, SECOND, SERVER_TIME_HEADER } from '@hantar/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Clock } from '../clock.ts';
 import type { Config } from '../config.ts';
 import type { Log } from '../log.ts';
@@ -16,6 +12,7 @@ import { SERVICE_RESTART } from '../sockets.ts';
 import { readBodiesAsJson } from './bodies.ts';
 import { refusalFor } from './errors.ts';
 import { limitRequests } from './rate-limit.ts';
+import { applySchemas } from './schemas.ts';
 import { setSecurityHeaders } from './security-headers.ts';
 
 /** In bytes. Up to here, compressing takes less time than handing the work to another thread. */
@@ -78,8 +75,7 @@ export async function createHttpApp({ config, clock, log }: HttpParts): Promise<
     forceCloseConnections: 'idle',
     return503OnClosing: false,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  applySchemas(app);
   readBodiesAsJson(app);
 
   app.setErrorHandler((error, request, reply) => {

@@ -7,6 +7,7 @@ import {
   type ReplyOf,
 } from '@hantar/core';
 import { request } from 'undici';
+import { compiled } from './schemas.ts';
 
 /** Makes one of the contract's calls, and throws a `Refusal` if the server refuses it. */
 export type Call = <E extends Endpoint>(
@@ -28,7 +29,7 @@ export function createClient(serverUrl: string, token?: string, timeout?: number
       signal: timeout === undefined ? null : AbortSignal.timeout(timeout),
     });
     const json: unknown = await response.body.json();
-    if (response.statusCode < 300) return endpoint.reply.parse(json) as ReplyOf<E>;
+    if (response.statusCode < 300) return compiled(endpoint.reply).parse(json) as ReplyOf<E>;
     const { code, message, field } = refusalSchema.parse(json);
     throw new Refusal(code, message, field);
   };
