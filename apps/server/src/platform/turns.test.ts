@@ -25,8 +25,9 @@ async function ask(caller: string, count: number, milliseconds: number) {
   let starts: (number | null)[] | undefined;
   void Promise.all(jobs).then((all) => (starts = all));
   while (!starts) {
-    await setImmediate();
-    vi.runOnlyPendingTimers();
+    // Each start and each refusal takes a turn of the event loop, and no time.
+    for (let turn = 0; turn <= count; turn++) await setImmediate();
+    vi.advanceTimersToNextTimer();
   }
   return starts;
 }

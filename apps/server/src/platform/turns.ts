@@ -15,6 +15,8 @@ const LONGEST_WAIT = 5 * SECOND;
 const LONGEST_LINE = 64;
 /** In milliseconds. Requests that come closer together than this are one volley. */
 const VOLLEY_GAP = 10;
+/** Answering a flood as it arrives would keep waiting the connections that are queued behind it. */
+const REFUSAL_PAUSE = SECOND / 2;
 const CALLERS_KEPT = 20_000;
 
 interface Line {
@@ -27,9 +29,6 @@ interface Line {
 }
 
 const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
-
-const tooMuch = (): Refusal =>
-  new Refusal('rate_limited', 'That is too much at once. Please try again in a few seconds.');
 
 /**
  * Shares the process among callers who ask for costly work. Each has one piece running at a time,
@@ -55,12 +54,26 @@ export class Turns {
     if (line.jobs.length >= LONGEST_LINE * this.#scale) {
       // A flood forfeits the burst.
       line.readyAt = Math.max(line.readyAt, performance.now());
-      throw tooMuch();
+      return this.#refuse();
     }
     const job = this.#run(line, work);
     line.jobs.push(job);
     line.joinedAt = performance.now();
     return job.finally(() => line.jobs.splice(line.jobs.indexOf(job), 1));
+  }
+
+  /** One start in each turn of the event loop, so that other requests are served in between. */
+  #nextStart(): Promise<void> {
+    return (this.#latestStart = this.#latestStart.then(() => setImmediate()));
+  }
+
+  async #refuse(): Promise<never> {
+    await sleep(REFUSAL_PAUSE);
+    await this.#nextStart();
+    throw new Refusal(
+      'rate_limited',
+      'That is too much at once. Please try again in a few seconds.',
+    );
   }
 
   async #run<T>(line: Line, work: () => T | Promise<T>): Promise<T> {
@@ -70,11 +83,10 @@ export class Turns {
     while (line.jobs.length > this.#atOnce + 1 && performance.now() < line.joinedAt + VOLLEY_GAP) {
       await sleep(VOLLEY_GAP);
     }
-    if (line.readyAt > deadline) throw tooMuch();
+    if (line.readyAt > deadline) return this.#refuse();
     const rest = line.readyAt - performance.now();
     if (rest > 0) await sleep(rest);
-    // One start in each turn of the event loop, so that other requests are served in between.
-    await (this.#latestStart = this.#latestStart.then(() => setImmediate()));
+    await this.#nextStart();
 
     const start = performance.now();
     try {
