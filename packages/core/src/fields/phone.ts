@@ -1,25 +1,23 @@
-import { parsePhoneNumberFromString, type MetadataJson } from 'libphonenumber-js/core';
-// Singapore's entry from the library's own metadata, which covers the world and is 150 KB.
-import metadata from './phone-metadata.json' with { type: 'json' };
 import { parsedField, plainText } from './text.ts';
 
 /** What a contacts app or a signature puts beside a number: "Tel:", "(Office)". */
 const LABEL =
   /(?<![a-z])(?:cell|h\/?p|(?:hand|tele)?phone|home|main|mob(?:ile)?|no|office|tel|wa|whatsapp|work|[hmotw])(?![a-z])/gi;
 
+const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** Eight digits, perhaps between the country's code and an extension. */
+const NUMBER = /^(?:(?:\+|00|0[0-3]\d)?65)?(\d{8})(?:(?:[,;#x=]|ext(?:n|ension)?)+\d+)?$/i;
+/** How numbers in use begin. A test holds it to libphonenumber, which is too large to load. */
+const IN_USE = /^(?:3[12]|6(?!623|94)|8(?!00)|9[0-8])/;
+
 /** A Singapore number, however it is spaced, prefixed or labelled, in E.164; or null. */
 export function parsePhone(text: string): string | null {
   const digits = plainText(text)
     .replace(LABEL, '')
-    .replace(/[-\s()[\].:'’]/g, '')
-    .replace(/^00(?=65)/, '+');
-  const phone = parsePhoneNumberFromString(
-    digits,
-    { defaultCountry: 'SG', extract: false },
-    metadata as MetadataJson,
-  );
-  const isLocal = phone?.country === 'SG' && phone.nationalNumber.length === 8;
-  return isLocal && phone.isValid() ? phone.number : null;
+    .replace(/[-\s()[\].:'’/~]/g, '')
+    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
+  const local = NUMBER.exec(digits)?.[1];
+  return local && IN_USE.test(local) ? `+65${local}` : null;
 }
 
 export function parseMobile(text: string): string | null {
