@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
 import { probeServer } from '../server/api.ts';
 import { isOnline, onOnlineChange, watchConnection } from '../server/connection.ts';
 import { startCrashReports } from '../crash/index.ts';
@@ -16,6 +17,8 @@ import { keepSocketOpen } from '../server/socket.ts';
 
 /** Starts all that runs behind the screens, and returns the function that stops it. */
 export function startServices(): () => void {
+  // Zod would generate code for each schema, which a start that reads each once never earns back.
+  z.config({ jitless: true });
   onlineManager.setEventListener((setOnline) => {
     setOnline(isOnline());
     return onOnlineChange(setOnline);
