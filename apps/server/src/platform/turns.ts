@@ -80,7 +80,7 @@ export class Turns {
     const deadline = performance.now() + LONGEST_WAIT;
     await Promise.allSettled([line.jobs.at(-this.#atOnce)]);
     // A volley is heard out before any more of it is served, since it may turn out to be a flood.
-    while (line.jobs.length > this.#atOnce + 1 && performance.now() < line.joinedAt + VOLLEY_GAP) {
+    while (line.jobs.length > 2 * this.#scale && performance.now() < line.joinedAt + VOLLEY_GAP) {
       await sleep(VOLLEY_GAP);
     }
     if (line.readyAt > deadline) return this.#refuse();

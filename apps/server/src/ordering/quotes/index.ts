@@ -1,4 +1,4 @@
-import { api, DAY, HOUR } from '@hantar/core';
+import { api, DAY, HOUR, type Estimate } from '@hantar/core';
 import { eq, lt } from 'drizzle-orm';
 import { after } from '../../platform/clock.ts';
 import type { Subject, Timer } from '../../platform/services.ts';
@@ -18,10 +18,14 @@ const sweepQuotes: Timer = {
 /** A quote may be for a change to an order, so the call that makes one is in `views/quoting`. */
 export const quotesSubject: Subject = {
   mount(router, services) {
-    router.handle(api.estimates.create, ({ body }) => estimate(services, body), {
-      perMinute: 300,
-      isCostly: true,
-    });
+    router.handle(
+      api.estimates.create,
+      ({ body, request }) => {
+        const answer = (): Promise<Estimate> => estimate(services, body);
+        return body.stops ? request.inTurn(answer) : answer();
+      },
+      { perMinute: 300 },
+    );
 
     router.handle(api.quotes.get, async ({ userId, params }) =>
       presentQuote(await getQuote(services.db, userId, params.id)),
