@@ -189,6 +189,8 @@ test('Tracking gives up on a silent socket soon enough to say so within 15 secon
   await page.goto(`/track/${(await customer.bookPaid()).id}`);
   await expect(page.getByTestId('tracking-screen')).toBeVisible();
 
+  // A jump of the clock would time out any call that was under way.
+  await page.waitForLoadState('networkidle');
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE);
   // Coming to the front opens a new socket, whose pings start from the stopped clock.
   heard = '';

@@ -135,6 +135,9 @@ test('a frozen map says so, and catches up when the network returns', async ({
       if (!dead) socket.send(message);
     });
   });
+  await page.route(/\/orders/, (route) =>
+    silent ? route.abort('internetdisconnected') : route.continue(),
+  );
   await page.clock.install();
   const id = await track(customer);
   await demo.drive(id, 'assigned');
