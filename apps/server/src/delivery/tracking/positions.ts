@@ -103,7 +103,8 @@ export class Positions {
     const publish = (report: PositionReport, holder: Holder | undefined): boolean => {
       if (holder?.driverId !== report.driverId) return false;
       const updatedAt = new Date(Math.min(epochOf(report.updatedAt ?? now), now)).toISOString();
-      bus.publish({ kind: 'position', userId: holder.userId, location: { ...report, updatedAt } });
+      const location = Object.assign({}, report, { updatedAt });
+      bus.publish({ kind: 'position', userId: holder.userId, location });
       if (holder.revision > 1) changedJobs.push({ id: report.orderId, revision: holder.revision });
       return true;
     };
