@@ -53,11 +53,7 @@ export class Climber {
     const { upward, queue } = this;
     const climb: Climb<S> = { seeds, junction: [], seconds: [], metres: [], below: [], arc: [] };
     const reached: number[] = [];
-    seeds.forEach(({ junction, seconds }, index) => {
-      if (seconds >= (this.seconds[junction] ?? 0)) return;
-      this.seconds[junction] = seconds;
-      this.enqueue(junction, -1, index);
-    });
+    seeds.forEach((seed, index) => this.offer(seed.junction, seed.seconds, -1, index));
 
     while (queue.length > 0) {
       const seconds = queue.peekValue() ?? 0;
@@ -79,11 +75,7 @@ export class Climber {
       );
       const end = upward.start[junction + 1] ?? 0;
       for (let row = upward.start[junction] ?? 0; row < end; row++) {
-        const higher = upward.higher[row] ?? 0;
-        const total = seconds + (upward.seconds[row] ?? 0);
-        if (total >= (this.seconds[higher] ?? 0)) continue;
-        this.seconds[higher] = total;
-        this.enqueue(higher, step, row);
+        this.offer(upward.higher[row] ?? 0, seconds + (upward.seconds[row] ?? 0), step, row);
       }
     }
     for (const junction of reached) this.seconds[junction] = Infinity;
@@ -118,10 +110,12 @@ export class Climber {
     return summits;
   }
 
-  private enqueue(junction: number, below: number, row: number): void {
+  private offer(junction: number, seconds: number, below: number, row: number): void {
+    if (seconds >= (this.seconds[junction] ?? 0)) return;
+    this.seconds[junction] = seconds;
     this.below[junction] = below;
     this.row[junction] = row;
-    this.queue.push(junction, this.seconds[junction] ?? 0);
+    this.queue.push(junction, seconds);
   }
 
   /** Such a junction is on no fastest route, so the climb need not go on from it. */
