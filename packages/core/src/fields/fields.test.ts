@@ -29,10 +29,14 @@ describe('a phone number', () => {
     '٨١٢٣٤٥٠١',
   ])('is the same number when typed as %j', (text) => expect(parsePhone(text)).toBe('+6581234501'));
 
-  it.each(['', '8123 450', '1234 5678', '+60 12 345 6789', 'call 81234501'])(
-    'is refused as %j',
-    (text) => expect(parsePhone(text)).toBeNull(),
-  );
+  it.each([
+    '',
+    '8123 450',
+    '1234 5678',
+    '+60 12 345 6789',
+    'call 81234501',
+    '8123 4501, 65 9123 4567',
+  ])('is refused as %j', (text) => expect(parsePhone(text)).toBeNull());
 
   it.each(['3012 3456', '3312 3456', '3912 3456', '9912 3456', '8001 2345'])(
     'is refused as %j, a prefix that is not in use',

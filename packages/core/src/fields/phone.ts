@@ -6,7 +6,7 @@ const LABEL =
 
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Eight digits, perhaps between the country's code and an extension. */
-const NUMBER = /^(?:(?:\+|00|0[0-3]\d)?65)?(\d{8})(?:(?:[,;#x=]|ext(?:n|ension)?)+\d+)?$/i;
+const NUMBER = /^(?:(?:\+|00|0[0-3]\d)?65)?(\d{8})(?:(?:[,;#x=]|ext(?:n|ension)?)+\d{1,9})?$/i;
 /** How numbers in use begin. A test holds it to libphonenumber, which is too large to load. */
 const IN_USE = /^(?:3[12]|6(?!623|94)|8(?!00)|9[0-8])/;
 
