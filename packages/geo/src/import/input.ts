@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { unzipSync } from 'fflate';
@@ -65,7 +66,7 @@ export async function readWhole(source: Source): Promise<Input> {
 }
 
 function gunzip(file: string): AsyncIterable<Uint8Array> {
-  return createReadStream(file).compose(createGunzip());
+  return pipeline(createReadStream(file), createGunzip(), () => {});
 }
 
 async function* unzip(file: string): AsyncIterable<Uint8Array> {
