@@ -127,6 +127,16 @@ describe('bestDropOrder with limits', () => {
     );
   });
 
+  it('counts the way to a return, on sizes that it searches', () => {
+    const solved = fc.sample(matrices(15, 16), 100).filter((metres) => {
+      const last = metres.length - 1;
+      const roundTrip = metres.slice(0, last).map((row) => row.slice(0, last).with(0, row[last]));
+      const order = bestDropOrder(metres, { seconds: metres, windows: [], keepLast: true });
+      return pathMetres(metres, order) === pathMetres(metres, [...exactOrder(roundTrip), last]);
+    });
+    expect(solved.length).toBeGreaterThanOrEqual(95);
+  });
+
   it('keeps a return last, repeats itself, and is never worse than the entered order', () => {
     fc.assert(
       fc.property(timedTrips(2, 25), (trip) => {

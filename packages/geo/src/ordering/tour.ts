@@ -30,7 +30,7 @@ export class Tour {
 
   private length(): number {
     let length = 0;
-    for (let place = 1; place < this.size; place++) length += this.hop(place - 1, place);
+    for (let place = 1; place <= this.size; place++) length += this.hop(place - 1, place);
     return length;
   }
 
