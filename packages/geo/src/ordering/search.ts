@@ -1,8 +1,10 @@
 import { seededDraw } from './seeded.ts';
 import { Tour } from './tour.ts';
 
-const STARTS = 6;
-const KICKS_PER_START = 35;
+/** A full booking gets the fewest. A smaller one gets more, which take about as long in all. */
+const FEWEST_STARTS = 4;
+const STOPS_IN_ALL_STARTS = 100;
+const KICKS_PER_START = 22;
 const MAX_PASSES = 100;
 
 /**
@@ -14,15 +16,14 @@ export function searchOrder(metres: number[][]): number[] {
   const draw = seededDraw();
   const randomPlace = (): number => draw(tour.size);
   const kept = new Int32Array(tour.size);
-  const deadEnds = new Set<number>();
   let best = { length: Infinity, order: [...metres.keys()] };
+  const starts = Math.max(FEWEST_STARTS, Math.ceil(STOPS_IN_ALL_STARTS / tour.size));
 
-  for (let start = 0; start < STARTS; start++) {
+  for (let start = 0; start < starts; start++) {
     let keptLength = Infinity;
     for (let kicks = 0; kicks < KICKS_PER_START; kicks++) {
       kick(tour, randomPlace);
-      const length = tour.improve(MAX_PASSES, deadEnds);
-      deadEnds.add(length);
+      const length = tour.improve(MAX_PASSES);
       if (length > keptLength) {
         tour.restore(kept);
       } else {
@@ -31,14 +32,15 @@ export function searchOrder(metres: number[][]): number[] {
       }
     }
     if (keptLength < best.length) best = { length: keptLength, order: [...kept] };
-    for (let kicks = 0; kicks < tour.size; kicks++) kick(tour, randomPlace);
+    for (let kicks = 0; kicks < tour.size / 4; kicks++) kick(tour, randomPlace);
   }
   return best.order;
 }
 
-/** Two moves at once, since `improve` would simply undo one. */
+/** Several moves at once, since `improve` would simply undo one or two. */
 function kick(tour: Tour, randomPlace: () => number): void {
-  const [a, b] = [randomPlace(), randomPlace()];
-  tour.reverse(Math.min(a, b), Math.max(a, b));
-  tour.swapRuns(randomPlace(), randomPlace(), randomPlace());
+  for (let round = 0; round < 2; round++) {
+    tour.reverse(randomPlace(), randomPlace());
+    tour.swapRuns(randomPlace(), randomPlace(), randomPlace());
+  }
 }
