@@ -50,7 +50,8 @@ export class Climber {
   }
 
   climb<S extends Seed>(seeds: readonly S[]): Climb<S> {
-    const { upward, queue } = this;
+    const { upward, queue, seconds: best } = this;
+    const { higher, seconds: arcSeconds } = upward;
     const climb: Climb<S> = { seeds, junction: [], seconds: [], metres: [], below: [], arc: [] };
     const reached: number[] = [];
     seeds.forEach((seed, index) => this.offer(seed.junction, seed.seconds, -1, index));
@@ -58,7 +59,7 @@ export class Climber {
     while (queue.length > 0) {
       const seconds = queue.peekValue() ?? 0;
       const junction = queue.pop() ?? 0;
-      if (seconds > (this.seconds[junction] ?? 0)) continue;
+      if (seconds > (best[junction] ?? 0)) continue;
       reached.push(junction);
       if (this.isFasterFromAbove(junction, seconds)) continue;
 
@@ -75,7 +76,9 @@ export class Climber {
       );
       const end = upward.start[junction + 1] ?? 0;
       for (let row = upward.start[junction] ?? 0; row < end; row++) {
-        this.offer(upward.higher[row] ?? 0, seconds + (upward.seconds[row] ?? 0), step, row);
+        const next = higher[row] ?? 0;
+        const total = seconds + (arcSeconds[row] ?? 0);
+        if (total < (best[next] ?? 0)) this.offer(next, total, step, row);
       }
     }
     for (const junction of reached) this.seconds[junction] = Infinity;
@@ -84,21 +87,23 @@ export class Climber {
 
   /** Where one of this climber's climbs meets each of the opposite climber's. */
   summits(outward: Climb<unknown>, inwards: readonly Climb<unknown>[]): Summit[] {
-    const { stepOf } = this;
-    outward.junction.forEach((junction, step) => (stepOf[junction] = step));
+    const { stepOf, seconds: upTo } = this;
+    outward.junction.forEach((junction, step) => {
+      stepOf[junction] = step;
+      upTo[junction] = outward.seconds[step] ?? 0;
+    });
     const summits = inwards.map(({ junction, seconds, metres }) => {
       let fastest = Infinity;
-      let up = -1;
       let down = -1;
-      for (let step = 0; step < junction.length && (seconds[step] ?? 0) < fastest; step++) {
-        const other = stepOf[junction[step] ?? 0] ?? -1;
-        if (other < 0) continue;
-        const total = (outward.seconds[other] ?? 0) + (seconds[step] ?? 0);
+      for (let step = 0; step < junction.length; step++) {
+        const rest = seconds[step] ?? 0;
+        if (rest >= fastest) break;
+        const total = (upTo[junction[step] ?? 0] ?? 0) + rest;
         if (total >= fastest) continue;
         fastest = total;
-        up = other;
         down = step;
       }
+      const up = stepOf[junction[down] ?? -1] ?? -1;
       return {
         seconds: fastest,
         metres: (outward.metres[up] ?? 0) + (metres[down] ?? 0),
@@ -106,7 +111,7 @@ export class Climber {
         down,
       };
     });
-    for (const junction of outward.junction) stepOf[junction] = -1;
+    for (const junction of outward.junction) upTo[junction] = Infinity;
     return summits;
   }
 
@@ -120,11 +125,11 @@ export class Climber {
 
   /** Such a junction is on no fastest route, so the climb need not go on from it. */
   private isFasterFromAbove(junction: number, seconds: number): boolean {
-    const { opposite } = this;
-    const end = opposite.start[junction + 1] ?? 0;
-    for (let row = opposite.start[junction] ?? 0; row < end; row++) {
-      const above = this.seconds[opposite.higher[row] ?? 0] ?? Infinity;
-      if (above + (opposite.seconds[row] ?? 0) < seconds) return true;
+    const { start, higher, seconds: arcSeconds } = this.opposite;
+    const best = this.seconds;
+    const end = start[junction + 1] ?? 0;
+    for (let row = start[junction] ?? 0; row < end; row++) {
+      if ((best[higher[row] ?? 0] ?? 0) + (arcSeconds[row] ?? 0) < seconds) return true;
     }
     return false;
   }

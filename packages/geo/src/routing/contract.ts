@@ -13,6 +13,8 @@ interface Arc {
 
 interface Junction {
   id: number;
+  /** How many were removed before it. */
+  rank: number;
   /** Arcs to and from the junctions that remain. Once removed, these all rank higher. */
   leaving: Arc[];
   arriving: Arc[];
@@ -25,6 +27,8 @@ interface Junction {
 
 /** A search that gives up early only costs a needless shortcut, never a wrong route. */
 const DETOUR_SEARCH_LIMIT = 120;
+/** About as many as climbs from all over the map have in common. */
+const TOP_JUNCTIONS = 1000;
 
 /** Removes junctions from the least important up, adding shortcuts that keep every travel time. */
 export function contract(network: Network): Hierarchy {
@@ -32,7 +36,6 @@ export function contract(network: Network): Hierarchy {
   const firstShortcut = 2 * network.linkCount;
   const halves: number[] = [];
   const ranked: Junction[] = [];
-  const numbering = new Int32Array(junctions.length);
   const queue = new FlatQueue<Junction>();
   for (const junction of junctions) queue.push(junction, importance(junction, bypasses(junction)));
 
@@ -45,7 +48,7 @@ export function contract(network: Network): Hierarchy {
       continue;
     }
     remove(junction);
-    numbering[junction.id] = ranked.push(junction) - 1;
+    junction.rank = ranked.push(junction) - 1;
     for (const [first, second] of needed) {
       addArc({
         id: firstShortcut + halves.length / 2,
@@ -58,10 +61,13 @@ export function contract(network: Network): Hierarchy {
     }
   }
 
+  const stored = inStoringOrder(ranked);
+  const numbering = new Int32Array(junctions.length);
+  stored.forEach(({ id }, index) => (numbering[id] = index));
   return {
     numbering,
-    leaving: tabulate(ranked, 'leaving', ({ to }) => numbering[to.id] ?? 0),
-    arriving: tabulate(ranked, 'arriving', ({ from }) => numbering[from.id] ?? 0),
+    leaving: tabulate(stored, 'leaving', ({ to }) => numbering[to.id] ?? 0),
+    arriving: tabulate(stored, 'arriving', ({ from }) => numbering[from.id] ?? 0),
     firstShortcut,
     halves: Int32Array.from(halves),
   };
@@ -70,7 +76,15 @@ export function contract(network: Network): Hierarchy {
 function connectJunctions(network: Network): Junction[] {
   const length = network.junctionCount + network.approaches.length;
   const junctions = Array.from({ length }, (_, id): Junction => {
-    return { id, leaving: [], arriving: [], depth: 0, removedNeighbours: 0, seconds: Infinity };
+    return {
+      id,
+      rank: 0,
+      leaving: [],
+      arriving: [],
+      depth: 0,
+      removedNeighbours: 0,
+      seconds: Infinity,
+    };
   });
   const turns = new Turns(network);
   for (let link = 0; link < network.linkCount; link++) {
@@ -150,6 +164,24 @@ function remove(junction: Junction): void {
     neighbour.removedNeighbours++;
     neighbour.depth = Math.max(neighbour.depth, junction.depth + 1);
   }
+}
+
+/** Keeps what one climb reads close in memory: the top, then each junction after the next above it. */
+function inStoringOrder(ranked: readonly Junction[]): Junction[] {
+  const stored = ranked.slice(-TOP_JUNCTIONS);
+  const under = ranked.map((): Junction[] => []);
+  const pending: Junction[] = [];
+  for (const junction of ranked.slice(0, -TOP_JUNCTIONS)) {
+    const arcs = [...junction.leaving, ...junction.arriving];
+    const nextAbove = Math.min(...arcs.map(({ from, to }) => Math.max(from.rank, to.rank)));
+    const isUnderTop = nextAbove >= ranked.length - TOP_JUNCTIONS;
+    (isUnderTop ? pending : under[nextAbove])?.push(junction);
+  }
+  for (let junction = pending.pop(); junction; junction = pending.pop()) {
+    stored.push(junction);
+    pending.push(...(under[junction.rank] ?? []));
+  }
+  return stored;
 }
 
 function tabulate(

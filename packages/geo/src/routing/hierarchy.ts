@@ -7,7 +7,7 @@
  * direction), or a shortcut, numbered from `firstShortcut`.
  */
 export interface Hierarchy {
-  /** Each junction's number in the tables. They go by rank, so the much-used top is close in memory. */
+  /** Each junction's number in the tables, which may be in any order. */
   numbering: Int32Array;
   /** The arcs that leave each junction for a higher one. */
   leaving: ArcTable;
@@ -27,7 +27,7 @@ export interface ArcTable {
   metres: Float64Array;
 }
 
-export interface Traversal {
+interface Traversal {
   link: number;
   backwards: boolean;
 }
@@ -36,17 +36,21 @@ export function arcOf({ link, backwards }: Traversal): number {
   return 2 * link + Number(backwards);
 }
 
-/** The links that a run of arcs stands for, in driving order. */
-export function unpack({ firstShortcut, halves }: Hierarchy, arcs: number[]): Traversal[] {
-  const traversals: Traversal[] = [];
+export function traversalOf(arc: number): Traversal {
+  return { link: arc >> 1, backwards: arc % 2 === 1 };
+}
+
+/** The arcs of single links that a run of arcs stands for, in driving order. */
+export function unpack({ firstShortcut, halves }: Hierarchy, arcs: number[]): number[] {
+  const links: number[] = [];
   const pending = arcs.toReversed();
   for (let arc = pending.pop(); arc !== undefined; arc = pending.pop()) {
     if (arc < firstShortcut) {
-      traversals.push({ link: arc >> 1, backwards: arc % 2 === 1 });
+      links.push(arc);
     } else {
       const half = 2 * (arc - firstShortcut);
       pending.push(halves[half + 1] ?? 0, halves[half] ?? 0);
     }
   }
-  return traversals;
+  return links;
 }

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEvents } from 'node:timers/promises';
-import { encodeLine, HANDOVER_SECONDS, type LatLng, type Leg } from '@hantar/core';
+import { HANDOVER_SECONDS, type LatLng, type Leg } from '@hantar/core';
 import type { PlanOptions, Trip } from '../geo.ts';
 import { bestDropOrder } from '../ordering/best-drop-order.ts';
 import type { Router, Waypoint } from './router.ts';
@@ -15,7 +15,7 @@ export async function planTrip(
   if (optimise) {
     // One request may plan several trips. Sockets and other requests run between them.
     await yieldToEvents();
-    const costs = stops.map((from) => router.costs(from, stops));
+    const costs = router.costs(stops);
     const metres = costs.map((row) => row.map((cost) => Math.round(cost.metres)));
     const seconds = costs.map((row) =>
       row.map((cost) => HANDOVER_SECONDS + Math.round(cost.seconds)),
@@ -28,7 +28,7 @@ export async function planTrip(
     return {
       metres: Math.round(route.metres),
       seconds: Math.round(route.seconds),
-      line: encodeLine([from.point, ...route.via(), to.point]),
+      line: route.line(),
     };
   });
   const entered = consecutive(stops).map((pair) => Math.round(router.route(...pair).metres));

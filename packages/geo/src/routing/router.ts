@@ -1,17 +1,17 @@
 import { isSamePoint, metresBetween, type LatLng } from '@hantar/core';
 import type { Pack } from '../pack/pack.ts';
-import { pointAt } from '../pack/roads.ts';
 import { ACCESS_RULES, type AccessRules } from './access.ts';
 import { Climber, descend, type Climb, type Cost, type Seed, type Summit } from './climb.ts';
-import { arcOf, unpack } from './hierarchy.ts';
+import { arcOf } from './hierarchy.ts';
 import { secondsToDrive } from './network.ts';
 import { createSnapper, type Snap, type Snapper } from './snap.ts';
+import { Tracer, type LinkEnd } from './tracer.ts';
 import { Turns } from './turns.ts';
 
 /** A way between a stop and a junction at one end of a link that the stop is joined to. */
 interface Gate extends Seed {
   snap: Snap;
-  end: 'from' | 'to';
+  end: LinkEnd;
 }
 
 /** A stop, which keeps its two searches. Once they are done, a route costs next to nothing. */
@@ -25,8 +25,13 @@ export interface Waypoint {
 }
 
 export interface Route extends Cost {
-  /** The points between the two stops. Worked out on demand: a matrix needs few of its lines. */
-  via(): LatLng[];
+  /** Encoded, from stop to stop. Worked out on demand: a matrix needs few of its lines. */
+  line(): string;
+}
+
+/** A route that passes no junction: along one link or, with no `along`, straight across. */
+interface ShortWay extends Cost {
+  along?: [Snap, Snap];
 }
 
 const DIRECTIONS = [
@@ -76,20 +81,19 @@ export class Router {
   }
 
   route(from: Waypoint, to: Waypoint): Route {
-    const overTheTop = this.outward
-      .summits(this.leaving(from), [this.reaching(to)])
-      .map((top): Route => ({ via: () => this.pointsOver(top, from, to), ...top }));
-    return [...overTheTop, ...this.shortWays(from, to)].reduce(faster);
+    const [top] = this.outward.summits(this.leaving(from), [this.reaching(to)]) as [Summit];
+    const way = this.fastest(top, from, to);
+    return { seconds: way.seconds, metres: way.metres, line: () => this.trace(way, from, to) };
   }
 
-  /** What `route` would give for each stop, at a fraction of the work. */
-  costs(from: Waypoint, stops: readonly Waypoint[]): Cost[] {
-    return this.outward
-      .summits(
-        this.leaving(from),
-        stops.map((to) => this.reaching(to)),
-      )
-      .map((top, i) => this.shortWays(from, stops[i] ?? from).reduce<Cost>(faster, top));
+  /** What `route` would give from each stop to each, at a fraction of the work. */
+  costs(stops: readonly Waypoint[]): Cost[][] {
+    const inwards = stops.map((to) => this.reaching(to));
+    return stops.map((from) =>
+      this.outward
+        .summits(this.leaving(from), inwards)
+        .map((top, i) => this.fastest(top, from, stops[i] ?? from)),
+    );
   }
 
   private leaving(stop: Waypoint): Climb<Gate> {
@@ -100,51 +104,40 @@ export class Router {
     return (stop.inward ??= this.inward.climb(stop.entries));
   }
 
-  /** The routes that pass no junction. */
-  private shortWays(from: Waypoint, to: Waypoint): Route[] {
-    if (isSamePoint(from.point, to.point)) return [{ seconds: 0, metres: 0, via: noPoints }];
-    const routes = this.direct(from.point, to.point);
+  private fastest(top: Summit, from: Waypoint, to: Waypoint): Summit | ShortWay {
+    if (isSamePoint(from.point, to.point)) return faster(top, { seconds: 0, metres: 0 });
+    let best: Summit | ShortWay = top;
+    const metres = metresBetween(from.point, to.point);
+    if (metres <= this.rules.directMetres) best = faster(best, this.offRoad(metres));
     for (const start of from.snaps) {
       for (const end of to.snaps) {
-        if (isOnward(start, end)) routes.push(this.alongLink(start, end));
+        if (isOnward(start, end)) best = faster(best, this.alongLink(start, end));
       }
     }
-    return routes;
+    return best;
   }
 
-  private pointsOver(top: Summit, from: Waypoint, to: Waypoint): LatLng[] {
-    const { hierarchy, network, roads } = this.pack;
-    const up = descend(this.leaving(from), top.up);
-    const down = descend(this.reaching(to), top.down);
-    const points = this.pointsToJunction(up.seed);
-    for (const { link, backwards } of unpack(hierarchy, [...up.arcs.reverse(), ...down.arcs])) {
-      const first = network.firstPoint[link] ?? 0;
-      const last = network.lastPoint[link] ?? 0;
-      for (let i = 1; i <= last - first; i++) {
-        points.push(pointAt(roads, backwards ? last - i : first + i));
-      }
-    }
-    points.pop();
-    return points.concat(this.pointsToJunction(down.seed).reverse());
-  }
-
-  private alongLink(start: Snap, end: Snap): Route {
-    const via = (): LatLng[] => [
-      start.point,
-      ...this.pointsOf(start.afterPoint + 1, end.afterPoint),
-      ...this.pointsOf(end.afterPoint + 1, start.afterPoint).reverse(),
-      end.point,
-    ];
+  private alongLink(start: Snap, end: Snap): ShortWay {
     const access = this.offRoad(start.gapMetres + end.gapMetres);
-    return { ...total(access, portion(start.link, Math.abs(end.share - start.share))), via };
+    const onLink = portion(start.link, Math.abs(end.share - start.share));
+    return { along: [start, end], ...total(access, onLink) };
   }
 
-  private direct(from: LatLng, to: LatLng): Route[] {
-    const metres = metresBetween(from, to);
-    return metres > this.rules.directMetres ? [] : [{ ...this.offRoad(metres), via: noPoints }];
+  private trace(way: Summit | ShortWay, from: Waypoint, to: Waypoint): string {
+    const tracer = new Tracer(this.pack, from.point);
+    if ('up' in way) {
+      const up = descend(this.leaving(from), way.up);
+      const down = descend(this.reaching(to), way.down);
+      tracer.leave(up.seed.snap, up.seed.end);
+      tracer.follow([...up.arcs.reverse(), ...down.arcs]);
+      tracer.enter(down.seed.snap, down.seed.end);
+    } else if (way.along) {
+      tracer.along(...way.along);
+    }
+    return tracer.finish(to.point);
   }
 
-  private gate(snap: Snap, end: Gate['end'], junction: number, turnSeconds: number): Gate {
+  private gate(snap: Snap, end: LinkEnd, junction: number, turnSeconds: number): Gate {
     const onLink = portion(snap.link, end === 'from' ? snap.share : 1 - snap.share);
     const { seconds, metres } = total(this.offRoad(snap.gapMetres), onLink);
     const numbered = this.pack.hierarchy.numbering[junction] ?? 0;
@@ -155,21 +148,6 @@ export class Router {
     const metres = straightMetres * this.rules.detour;
     return { seconds: secondsToDrive(metres, this.rules.kmh), metres };
   }
-
-  private pointsToJunction({ snap, end }: Gate): LatLng[] {
-    const onward =
-      end === 'to'
-        ? this.pointsOf(snap.afterPoint + 1, snap.link.lastPoint)
-        : this.pointsOf(snap.link.firstPoint, snap.afterPoint).reverse();
-    return [snap.point, ...onward];
-  }
-
-  /** Empty when `last` comes before `first`. */
-  private pointsOf(first: number, last: number): LatLng[] {
-    const points: LatLng[] = [];
-    for (let point = first; point <= last; point++) points.push(pointAt(this.pack.roads, point));
-    return points;
-  }
 }
 
 /** Whether one can be driven to the other without passing a junction. */
@@ -178,11 +156,7 @@ function isOnward(start: Snap, end: Snap): boolean {
   return isSameLink && (!start.link.oneWay || start.share <= end.share);
 }
 
-function noPoints(): LatLng[] {
-  return [];
-}
-
-function faster<T extends Cost>(a: T, b: T): T {
+function faster<A extends Cost, B extends Cost>(a: A, b: B): A | B {
   return b.seconds < a.seconds ? b : a;
 }
 
