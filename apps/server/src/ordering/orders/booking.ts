@@ -1,13 +1,14 @@
 import type { Billing } from '@hantar/core';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { users } from '../../customers/accounts/tables.ts';
 import { accountDeleted } from '../../customers/accounts/users.ts';
+import { wholeRow } from '../../platform/database/nested.ts';
 import { prepared } from '../../platform/database/prepared.ts';
 import { violates } from '../../platform/database/violation.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Work } from '../../platform/work.ts';
 import { noSuchQuote } from '../quotes/quotes.ts';
-import { quotes } from '../quotes/tables.ts';
+import { quotes, type QuoteRow } from '../quotes/tables.ts';
 import { editOrder, saveNewFile } from './edit.ts';
 import { CUSTOMER, type OrderFile } from './file.ts';
 import { openOrder } from './life.ts';
@@ -22,7 +23,11 @@ interface Booking {
 /** The customer's lock keeps the account from being deleted, and a voucher from being taken twice. */
 const lockCustomer = prepared((db, { userId, quoteId }: Booking) =>
   db
-    .select({ customer: CUSTOMER, quote: quotes, booked: { id: orders.id, userId: orders.userId } })
+    .select({
+      customer: CUSTOMER,
+      quote: wholeRow(quotes) as SQL<QuoteRow | null>,
+      booked: { id: orders.id, userId: orders.userId },
+    })
     .from(users)
     .leftJoin(quotes, eq(quotes.id, quoteId))
     .leftJoin(orders, eq(orders.quoteId, quoteId))

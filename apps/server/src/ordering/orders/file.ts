@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { users, type UserRow } from '../../customers/accounts/tables.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from '../../money/payments/tables.ts';
 import type { Db } from '../../platform/database/database.ts';
-import { nestedRows } from '../../platform/database/nested.ts';
+import { nestedRows, wholeRow } from '../../platform/database/nested.ts';
 import { isAnyOf, prepared } from '../../platform/database/prepared.ts';
 import { noSuchOrder, type OrderKey } from './store.ts';
 import {
@@ -88,18 +88,24 @@ function moneyOf(db: Db, ofOrder: SQL): { payments: SQL<PaymentRow[]>; refunds: 
 
 const seen = alias(orders, 'seen');
 
+/** The roads' lines are most of a file's size, and no list draws them. */
+const LISTED_STOP = sql`jsonb_set(to_jsonb(${stops}.*), '{leg,line}', '""')`;
+
 type Wanted = (FileKey & { lock?: true }) | { ids: string[] };
 
 const selectFiles = prepared((db, wanted: Wanted) => {
   const isList = 'ids' in wanted;
-  // The roads' lines are most of a file's size, and no list draws them.
-  const leg = isList ? sql`${stops.leg} || '{"line": ""}'` : stops.leg;
   const query = db
     .select({
-      order: orders,
+      order: wholeRow(orders),
       customer: CUSTOMER,
-      driver: drivers,
-      stops: nestedRows(stops, eq(stops.orderId, orders.id), stops.seq, { leg }),
+      driver: wholeRow(drivers) as SQL<DriverRow | null>,
+      stops: nestedRows(
+        stops,
+        eq(stops.orderId, orders.id),
+        stops.seq,
+        isList ? LISTED_STOP : undefined,
+      ),
       changes: nestedRows(orderChanges, eq(orderChanges.orderId, orders.id), orderChanges.position),
       ...moneyOf(db, eq(payments.orderId, orders.id)),
       seenVersion: sql<number>`${db.select({ version: seen.version }).from(seen).where(eq(seen.id, orders.id))}`,
@@ -141,7 +147,7 @@ async function lockOrphans(db: Db, key: PaymentKey): Promise<PaymentFile | undef
 
 /** Holds a file to the end of the transaction, which is what decides every race. */
 export async function lockFile(db: Db, key: FileKey): Promise<PaymentFile | undefined> {
-  const [file] = await selectFiles(db, { ...key, lock: true });
+  const [file] = await selectFiles(db, { lock: true, ...key });
   if (!file) return 'id' in key ? undefined : lockOrphans(db, key);
   // A query that waits for a lock gets the newest order, but the rest as it was when the wait began.
   return file.seenVersion === file.order.version ? file : lockFile(db, key);

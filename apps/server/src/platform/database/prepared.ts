@@ -24,27 +24,32 @@ export function prepared<Values extends object, Result>(
 ): (db: Db, values: Values) => Promise<Result> {
   const bySession = new WeakMap<object, Map<string, Statement<Result>>>();
 
-  return (db, values) => {
+  return (db, typed) => {
+    const values = typed as Record<string, unknown>;
     const statements = bySession.get(db._.session) ?? new Map<string, Statement<Result>>();
-    const given = Object.entries(values).filter(([, value]) => value !== undefined);
-    const pattern = given.map(([name, value]) => (value === null ? `!${name}` : name)).join();
+    const given = Object.keys(values).filter((name) => values[name] !== undefined);
+    const pattern = given.map((name) => (values[name] === null ? `!${name}` : name)).join();
 
     let statement = statements.get(pattern);
     if (!statement) {
-      const slots = given.map(([name, value]) => [
+      const slots = given.map((name) => [
         name,
-        value === null ? null : sql.placeholder(name),
+        values[name] === null ? null : sql.placeholder(name),
       ]);
       statement = build(db, Object.fromEntries(slots) as Values).prepare(`s${++statementCount}`);
       bySession.set(db._.session, statements.set(pattern, statement));
     }
-    return statement.execute(Object.fromEntries(given));
+    return statement.execute(values);
   };
 }
 
-/** `inArray` for a prepared query, whose text cannot depend on the length of a list. */
+/**
+ * `inArray` for a prepared query, whose text cannot depend on the length of a list. The subquery
+ * hides that length from the planner too, which would otherwise plan each short list afresh.
+ */
 export function isAnyOf(column: Column, values: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+  const list = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.param(values)}::${list})::${list})`;
 }
 
 /** Adds one row to `table`, and gives it as stored. */

@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { afterAll, expect, test } from 'vitest';
 import { openTestDatabase } from '../../testing/index.ts';
 import { timers } from '../tables.ts';
+import { instant } from './columns.ts';
 import { violates } from './violation.ts';
 import { Writes } from './writes.ts';
 
@@ -41,3 +43,30 @@ test('a refusal undoes the writes that are still on their way', async () => {
   await expect(sendEach('refused', ['a'], refuse)).rejects.toThrow('No.');
   expect(await count(database.db, 'refused')).toBe(0);
 });
+
+const notes = pgTable('notes', { key: text().primaryKey(), body: jsonb(), at: instant() });
+const AWKWARD = ['NULL', '', '{"a",b}', `it's \\ "so"`, '订单 🎂'];
+
+test.each([1, 2, 30_000])(
+  '%i rows of awkward values are stored in order, as they were given',
+  async (length) => {
+    const rows = Array.from({ length }, (_, index) => {
+      const words = AWKWARD[index % AWKWARD.length];
+      const body = [[words, null], { words }, null][index % 3];
+      return { key: words + (index || ''), body, at: index % 2 ? null : new Date(index) };
+    });
+    const stored = await database.transaction(async (tx, unawaited) => {
+      await tx.execute(
+        'create temp table notes (position serial, key text primary key, body jsonb, at timestamptz) on commit drop',
+      );
+      const writes = new Writes(tx, unawaited);
+      for (const row of rows) writes.insert(notes, row);
+      writes.send();
+      return tx
+        .select()
+        .from(notes)
+        .orderBy(sql`position`);
+    });
+    expect(stored).toEqual(rows);
+  },
+);

@@ -10,15 +10,12 @@ interface Write {
   verb: Verb;
   table: PgTable;
   /** What the row is found by. */
-  key: object;
-  values: object;
+  key: Record<string, unknown>;
+  values: Record<string, unknown>;
 }
 
 /** Writes that differ only in their values. */
-interface Group {
-  first: Write;
-  rows: object[];
-}
+type Group = [Write, ...Write[]];
 
 /** Bounds what each connection keeps planned. The common statements are among the first to be met. */
 const MAX_PREPARED = 200;
@@ -28,14 +25,39 @@ function shapeOf({ verb, table, key, values }: Write): string {
   return `${verb} ${getTableName(table)} ${Object.keys(key).join()} ${Object.keys(values).join()}`;
 }
 
-/** The SQL for a group, whose rows come as a JSON list in `parameter`. */
-function sqlOf({ first: { verb, table, key, values }, rows }: Group, parameter: string): string {
+function encode(table: PgTable, field: string, value: unknown = null): unknown {
+  return value === null ? null : getTableColumns(table)[field]?.mapToDriverValue(value);
+}
+
+/** A parameter for each field, keys first: its value or, for several rows, a list of them. */
+function paramsOf(groups: Group[]): unknown[] {
+  const params: unknown[] = [];
+  for (const group of groups) {
+    const [first] = group;
+    for (const part of ['key', 'values'] as const) {
+      for (const field in first[part]) {
+        const list = group.map((write) => encode(write.table, field, write[part][field]));
+        params.push(list.length === 1 ? list[0] : list);
+      }
+    }
+  }
+  return params;
+}
+
+function sqlOf(group: Group, nextParam: () => string): string {
+  const [{ verb, table, key, values }] = group;
   const [keys, others] = [Object.keys(key), Object.keys(values)];
   const all = [...keys, ...others];
   const column = (field: string): string => `"${toSnakeCase(field)}"`;
-  const types = all.map((field) => `"${field}" ${getTableColumns(table)[field]?.getSQLType()}`);
+  const params = all.map(
+    (field) => `${nextParam()}::${getTableColumns(table)[field]?.getSQLType()}`,
+  );
   // The limit tells the planner how few rows there are, or it might scan the table to match them.
-  const given = `(select * from jsonb_to_recordset(${parameter}::text::jsonb) as _(${types.join()}) limit ${rows.length}) given`;
+  const rows =
+    group.length === 1
+      ? params.join()
+      : `${params.map((param) => `unnest(${param}[])`).join()} limit ${group.length}`;
+  const given = `(select ${rows}) as given(${all.map((field) => `"${field}"`).join()})`;
   const target = `"${getTableName(table)}" as target`;
   const insert = `insert into ${target} (${all.map(column).join()}) select * from ${given}`;
   const match = keys.map((field) => `target.${column(field)} = given."${field}"`).join(' and ');
@@ -55,13 +77,14 @@ function sqlOf({ first: { verb, table, key, values }, rows }: Group, parameter: 
 }
 
 function textOf(groups: Group[]): string {
-  const parts = groups.map((group, index) => `w${index} as (${sqlOf(group, `$${index + 1}`)})`);
+  let count = 0;
+  const parts = groups.map((group, index) => `w${index} as (${sqlOf(group, () => `$${++count}`)})`);
   return `with ${parts.join(', ')} select`;
 }
 
 /**
  * Writes to any tables that wait to be sent together, as one statement. None of them sees another's
- * effect, so of two with the same key only the later is made. Values must survive being JSON.
+ * effect, so of two with the same key only the later is made.
  */
 export class Writes {
   readonly #db: Db;
@@ -95,18 +118,18 @@ export class Writes {
     const groups = new Map<string, Group>();
     for (const write of this.#waiting.values()) {
       const shape = shapeOf(write);
-      const group = groups.get(shape) ?? { first: write, rows: [] };
-      group.rows.push(Object.assign({}, write.key, write.values));
-      groups.set(shape, group);
+      const group = groups.get(shape);
+      if (group) group.push(write);
+      else groups.set(shape, [write]);
     }
     this.#waiting.clear();
 
-    const pattern = [...groups].map(([shape, { rows }]) => `${rows.length} ${shape}`).join(';');
+    const pattern = [...groups].map(([shape, { length }]) => `${length} ${shape}`).join(';');
     if (!statements.has(pattern) && statements.size < MAX_PREPARED) {
       statements.set(pattern, { name: `w${statements.size}`, text: textOf([...groups.values()]) });
     }
     const { name, text = textOf([...groups.values()]) } = statements.get(pattern) ?? {};
-    const params = [...groups.values()].map(({ rows }) => JSON.stringify(rows));
+    const params = paramsOf([...groups.values()]);
     const query = this.#db._.session.prepareQuery({ sql: text, params }, undefined, name, false);
     this.#unawaited(() => query.execute());
   }
