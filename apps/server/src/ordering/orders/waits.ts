@@ -28,6 +28,10 @@ export interface Wait {
   dueAt: Date;
 }
 
+export function isSameWait(a: Wait, b: Wait): boolean {
+  return a.kind === b.kind && a.key === b.key && a.dueAt.getTime() === b.dueAt.getTime();
+}
+
 /** When an order's search for a driver runs, or null if it is not searching. */
 export function searchOf({
   status,
