@@ -89,9 +89,8 @@ export function withArrivals<Stop extends Timed>(
 ): (Stop & { arrivesAt: string; isLate: boolean })[] {
   return planArrivals(pickupAt, stops, legs).flatMap(({ at, lateSeconds }, seq) => {
     const stop = stops[seq];
-    return stop
-      ? [{ ...stop, arrivesAt: new Date(at).toISOString(), isLate: lateSeconds > 0 }]
-      : [];
+    const arrival = { arrivesAt: new Date(at).toISOString(), isLate: lateSeconds > 0 };
+    return stop ? [Object.assign({}, stop, arrival)] : [];
   });
 }
 

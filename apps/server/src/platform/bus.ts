@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import type { ServerEvent } from '@hantar/core';
 
 /**
  * What server processes tell each other after a commit, by kind. Each travels as JSON. A subject
@@ -8,8 +7,8 @@ import type { ServerEvent } from '@hantar/core';
 export interface Signals {
   /** Signals may have been lost, so whatever was learnt from them has to be learnt again. */
   gap: object;
-  /** An event for a customer's sockets. */
-  event: { userId: string; event: ServerEvent };
+  /** A `ServerEvent` for a customer's sockets. As text, no process has to read it or write it again. */
+  event: { userId: string; text: string };
   /** A session ended, and its sockets must close. */
   revoked: { userId: string; sessionId: string };
 }

@@ -157,7 +157,7 @@ export class PostgresBus implements Bus {
       (piece, index, { length }) => `${this.#id} ${length - 1 - index} ${piece}`,
     );
     await client
-      .query({ ...NOTIFY, values: [payloads.join('\n')] })
+      .query(NOTIFY, [payloads.join('\n')])
       .catch((error: unknown) => this.#lose(client, error));
   }
 

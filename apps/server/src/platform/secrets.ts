@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH } from '@hantar/core';
 
 /** 256 unguessable bits that are safe in a URL. */
@@ -8,7 +8,7 @@ export function newToken(): string {
 
 /** How a token is stored. A fast hash is enough, since a token cannot be guessed. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 export function isSameSecret(given: string, expected: string): boolean {

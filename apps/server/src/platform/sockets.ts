@@ -28,9 +28,13 @@ interface Holder {
   identify(): Promise<Caller | null>;
 }
 
-export function sendEvent(socket: WebSocket, event: ServerEvent): void {
+function sendText(socket: WebSocket, text: string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(event));
+  else socket.send(text);
+}
+
+export function sendEvent(socket: WebSocket, event: ServerEvent): void {
+  sendText(socket, JSON.stringify(event));
 }
 
 export function signOut(socket: WebSocket): void {
@@ -51,7 +55,9 @@ export class Sockets {
   constructor({ bus, clock, config }: { bus: Bus; clock: Clock; config: Config }) {
     this.#clock = clock;
     this.#perAccount = Math.ceil(SOCKETS_PER_ACCOUNT * config.rateLimitScale);
-    bus.subscribe('event', ({ userId, event }) => this.send(userId, event));
+    bus.subscribe('event', ({ userId, text }) => {
+      for (const socket of this.#socketsOf(userId)) sendText(socket, text);
+    });
     bus.subscribe('revoked', (revoked) => {
       this.#justRevoked.set(revoked.sessionId, true);
       for (const [socket, { sessionId }] of this.#byUser.get(revoked.userId) ?? []) {
@@ -91,7 +97,11 @@ export class Sockets {
 
   /** Reaches this process's sockets only; `Work.tell` reaches them all. */
   send(userId: string, event: ServerEvent): void {
-    for (const socket of this.#byUser.get(userId)?.keys() ?? []) sendEvent(socket, event);
+    for (const socket of this.#socketsOf(userId)) sendEvent(socket, event);
+  }
+
+  #socketsOf(userId: string): Iterable<WebSocket> {
+    return this.#byUser.get(userId)?.keys() ?? [];
   }
 
   #sendReady(socket: WebSocket): void {

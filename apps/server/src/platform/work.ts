@@ -68,7 +68,7 @@ export class Work {
 
   /** Sends an event to a customer's sockets after the commit. */
   tell(userId: string, event: ServerEvent): void {
-    this.signals.push({ kind: 'event', userId, event });
+    this.signals.push({ kind: 'event', userId, text: JSON.stringify(event) });
   }
 
   /** Has a customer's open apps fetch these topics again after the commit. */

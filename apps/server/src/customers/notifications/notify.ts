@@ -15,8 +15,8 @@ export function queueNews(work: Work, userId: string, news: News): Notification 
   const { title, body, link, orderId = null, series = null } = news;
   const row = { id: randomUUID(), userId, orderId, link, title, body, read: false };
   if (series) work.writes.delete(notifications, { userId, series });
-  work.writes.insert(notifications, { ...row, series, createdAt: work.now });
-  const notification = { ...row, createdAt: work.now.toISOString() };
+  work.writes.insert(notifications, { series, createdAt: work.now, ...row });
+  const notification = { createdAt: work.now.toISOString(), ...row };
   work.tell(userId, { type: 'notification', notification });
   return notification;
 }

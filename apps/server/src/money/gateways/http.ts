@@ -82,7 +82,7 @@ function httpProcessor(
   const call = clientFor(link);
   return {
     ...httpGateway(call, link),
-    createIntent: (request) => call(processorApi.createIntent, { body: { ...request, returnUrl } }),
+    createIntent: (request) => call(processorApi.createIntent, { body: { returnUrl, ...request } }),
     getIntent: (id) => call(processorApi.getIntent, { params: { id } }),
     cancelIntent: (id) => call(processorApi.cancelIntent, { params: { id } }),
     sheetFor: ({ secret, pageUrl }) => ({ url: sheetUrl, secret, pageUrl }),

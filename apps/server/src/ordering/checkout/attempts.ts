@@ -84,12 +84,12 @@ function withCode(services: Services, payment: PaymentRow, { payBy }: Bill): Att
           expiresAt: payBy.toISOString(),
         })
       : null;
-  return { ...presentPayment(payment), sheet: null, qr };
+  return { sheet: null, qr, ...presentPayment(payment) };
 }
 
 function withSheet(services: Services, payment: PaymentRow, intent: Intent): Attempt {
   const sheet = isAwaited(payment) ? gatewaysOf(services).processor.sheetFor(intent) : null;
-  return { ...presentPayment(payment), sheet, qr: null };
+  return { sheet, qr: null, ...presentPayment(payment) };
 }
 
 /** Saves a new intent's id in one round trip, provided that the file is still at `version`. */

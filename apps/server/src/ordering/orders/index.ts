@@ -32,8 +32,8 @@ export const ordersSubject: Subject = {
   mount(router, services) {
     const { db } = services;
 
-    router.handle(api.orders.create, async ({ userId, body }) =>
-      presentOrder(await book(services, { ...body, userId })),
+    router.handle(api.orders.create, async ({ userId, body: { quoteId, billing } }) =>
+      presentOrder(await book(services, { userId, quoteId, billing })),
     );
 
     router.handle(api.orders.list, ({ userId, query }) => listOrders(services, userId, query));

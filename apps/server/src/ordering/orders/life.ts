@@ -68,7 +68,7 @@ export function report(
   refunds: RefundRow[] = [],
 ): void {
   const { order, stops, customer } = file;
-  const facts = { ...order, stops, refundCents: sumOf(refunds) };
+  const facts = { stops, refundCents: sumOf(refunds), ...order };
   queueNews(work, customer.id, orderNews(facts, happening, work.now));
 }
 

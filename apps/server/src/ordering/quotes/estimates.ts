@@ -39,7 +39,7 @@ export async function estimate(
     const route = await planRoute(geo, request);
     route.betterPickup = await betterPickup(geo, request, route, now);
     const trip = { type, distanceKm: route.distanceKm, drops: stops.length - 1 };
-    return { ...priceAll(config.rateCard, trip), route };
+    return { route, ...priceAll(config.rateCard, trip) };
   }
   throw new Refusal('invalid', 'Give either the stops or a distance, and not both.');
 }

@@ -88,8 +88,6 @@ export async function createHttpApp({ config, clock, log }: HttpParts): Promise<
   });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now().getTime());
-    // On the raw response, since a header set on the reply would override those of static files.
-    reply.raw.setHeader('cache-control', 'no-store');
     setSecurityHeaders(request, reply, done);
   });
 

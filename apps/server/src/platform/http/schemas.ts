@@ -13,9 +13,11 @@ export function compiled(schema: z.ZodType): z.ZodType {
 
 /** Has each route's schemas check its requests, and keep from its replies all that they do not name. */
 export function applySchemas(app: FastifyInstance): void {
-  app.setValidatorCompiler<z.ZodType>(
-    (route) => (data) => validatorCompiler({ ...route, schema: compiled(route.schema) })(data),
-  );
+  app.setValidatorCompiler<z.ZodType>((route) => {
+    let validate: ReturnType<typeof validatorCompiler> | undefined;
+    return (data) =>
+      (validate ??= validatorCompiler({ ...route, schema: compiled(route.schema) }))(data);
+  });
   app.setSerializerCompiler<z.ZodType>(
     (route) => (data) => JSON.stringify(compiled(route.schema).parse(data)),
   );

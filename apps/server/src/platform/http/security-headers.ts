@@ -16,6 +16,7 @@ const setPageHeaders = helmet({
 
 /** Data is never a document, so it may load and frame nothing, and needs no rules for doing so. */
 const DATA_HEADERS = {
+  'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'strict-transport-security': 'max-age=31536000; includeSubDomains',
   'x-content-type-options': 'nosniff',
@@ -29,6 +30,8 @@ export function setSecurityHeaders(
   // A page can share its path with a call, as /orders does.
   const wantsPage = request.headers.accept?.includes('text/html');
   if (wantsPage || request.routeOptions.config.access === undefined) {
+    // On the raw response, since a header set on the reply would override those of static files.
+    reply.raw.setHeader('cache-control', 'no-store');
     setPageHeaders(request.raw, reply.raw, done);
   } else {
     reply.headers(DATA_HEADERS);
