@@ -21,7 +21,7 @@ test('Acceptance 2: a favourite address appears in the stop picker', async ({ cu
   await page.getByLabel('Contact phone').fill('123');
   await button(page, 'Save address').click();
   await expect(page.getByText('Enter a label.')).toBeVisible();
-  await expect(page.getByText('Enter a Singapore phone number')).toBeVisible();
+  await expect(page.getByText('Enter one Singapore phone number')).toBeVisible();
   await page.getByLabel('Label').fill('Shop');
   await page.getByLabel('Contact name').fill('Wei Ling');
   await page.getByLabel('Contact phone').fill('+65 6123-4567');

@@ -5,8 +5,8 @@ const LABEL =
   /(?<![a-z])(?:cell|h\/?p|(?:hand|tele)?phone|home|main|mob(?:ile)?|no|office|tel|wa|whatsapp|work|[hmotw])(?![a-z])/gi;
 
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
-/** Eight digits, perhaps between the country's code and an extension. */
-const NUMBER = /^(?:(?:\+|00|0[0-3]\d)?65)?(\d{8})(?:(?:[,;#x=]|ext(?:n|ension)?)+\d{1,9})?$/i;
+/** Eight digits, perhaps between the country's code and an extension too short to be a second number. */
+const NUMBER = /^(?:(?:\+|00|0[0-3]\d)?65)?(\d{8})(?:(?:[,;#x=]|ext(?:n|ension)?)+\d{1,6})?$/i;
 /** How numbers in use begin. A test holds it to libphonenumber, which is too large to load. */
 const IN_USE = /^(?:3[12]|6(?!623|94)|8(?!00)|9[0-8])/;
 
@@ -32,10 +32,10 @@ export function formatPhone(phone: string): string {
 
 export const phoneField = parsedField(
   parsePhone,
-  'Enter a Singapore phone number with 8 digits, such as 8123 4567.',
+  'Enter one Singapore phone number with 8 digits, such as 8123 4567.',
 );
 
 export const mobileField = parsedField(
   parseMobile,
-  'Enter a Singapore mobile number: 8 digits that start with 8 or 9.',
+  'Enter one Singapore mobile number: 8 digits that start with 8 or 9.',
 );

@@ -162,6 +162,14 @@ describe('a doubtful row', () => {
     expect(row[row.problems[0].field]).toBeNull();
   });
 
+  it('asks which number to call when a table’s cell holds two', async () => {
+    const [row] = await rowsOf(
+      'Name\tPhone\tAddress',
+      'Ann\t9111 0001, 9111 0002\t68 Orchard Road',
+    );
+    expect(row.problems).toMatchObject([{ code: 'several_phones' }]);
+  });
+
   it('offers both places when the address and the postal code disagree', async () => {
     const [{ candidates }] = await rowsOf('Ann, 9111 0001, 68 Orchard Road 819666');
     expect(candidates.map(({ postalCode }) => postalCode)).toEqual(['238839', '819666']);
