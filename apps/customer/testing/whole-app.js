@@ -2,6 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../src/app/App.tsx';
 
+// A real server answers when it will, so React cannot expect every update to come inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Starts the app afresh, from a link if one is given. */
 export async function launch(path) {
   if (!screen.isDetached) screen.unmount();
