@@ -5,4 +5,4 @@ import { buildWeb } from './lib/web-build.ts';
 requirePostgres();
 // Packing would build it too, but silently, and within the test's time limit.
 await buildWeb();
-conclude([await runVitest('package')]);
+conclude([await runVitest(['package'])]);

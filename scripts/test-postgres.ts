@@ -7,4 +7,4 @@ exitOnSignals();
 
 const cluster = await startPostgres({ fsync: 'off', full_page_writes: 'off' });
 process.env.TEST_DATABASE_URL = cluster.url;
-conclude([await runVitest('server')]);
+conclude([await runVitest(['server'])]);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -11,10 +12,14 @@ export interface Tally {
   skipped: string[];
 }
 
-const REPORT = path.join(ROOT, '.cache', `test-report-${process.pid}.json`);
-
 /** Every worker holds a database or a browser, so memory caps their number on a large machine. */
-const WORKERS = Math.min(availableParallelism(), 8);
+export const CORES = Math.min(availableParallelism(), 8);
+
+/** A runner's share of the machine and of the terminal. */
+export interface Lane {
+  workers: number;
+  isHeld?: boolean;
+}
 
 /** Vitest writes Jest's format too. */
 const jestReport = z
@@ -63,33 +68,42 @@ const playwrightReport = z
   }));
 
 /** A runner that fails outside any test, on a file that does not load say, counts as one failure. */
-async function tally(format: z.ZodType<Tally>, runner: () => Promise<boolean>): Promise<Tally> {
-  mkdirSync(path.dirname(REPORT), { recursive: true });
-  const succeeded = await runner();
-  if (!existsSync(REPORT)) return { passed: 0, failed: 1, skipped: [] };
-  const counts = format.parse(JSON.parse(readFileSync(REPORT, 'utf8')));
-  rmSync(REPORT);
+async function tally(
+  format: z.ZodType<Tally>,
+  runner: (report: string) => Promise<boolean>,
+): Promise<Tally> {
+  const report = path.join(ROOT, '.cache', `test-report-${randomUUID()}.json`);
+  mkdirSync(path.dirname(report), { recursive: true });
+  const succeeded = await runner(report);
+  if (!existsSync(report)) return { passed: 0, failed: 1, skipped: [] };
+  const counts = format.parse(JSON.parse(readFileSync(report, 'utf8')));
+  rmSync(report);
   return succeeded ? counts : { ...counts, failed: Math.max(1, counts.failed) };
 }
 
-export function runVitest(project: 'unit' | 'server' | 'package'): Promise<Tally> {
-  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`];
-  return tally(jestReport, () =>
-    run('vitest', ['run', `--project=${project}*`, `--maxWorkers=${WORKERS}`, ...reporters]),
-  );
+export function runVitest(
+  projects: ('unit' | 'server' | 'package')[],
+  { workers, isHeld }: Lane = { workers: CORES },
+): Promise<Tally> {
+  const flags = [...projects.map((name) => `--project=${name}*`), `--maxWorkers=${workers}`];
+  return tally(jestReport, (report) => {
+    const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`];
+    return run('vitest', ['run', ...flags, ...reporters], { isHeld });
+  });
 }
 
-export function runJest(): Promise<Tally> {
-  const flags = [`--maxWorkers=${WORKERS}`, '--json', `--outputFile=${REPORT}`];
-  return tally(jestReport, () => run('npm', ['test', '-w', 'apps/customer', '--', ...flags]));
+export function runJest({ workers, isHeld }: Lane): Promise<Tally> {
+  return tally(jestReport, (report) => {
+    const flags = [`--maxWorkers=${workers}`, '--json', `--outputFile=${report}`];
+    return run('npm', ['test', '-w', 'apps/customer', '--', ...flags], { isHeld });
+  });
 }
 
-export function runPlaywright(): Promise<Tally> {
-  // A browser and its server keep more than one core busy.
-  const workers = Math.max(2, WORKERS - 1);
-  return tally(playwrightReport, () =>
+export function runPlaywright({ workers, isHeld }: Lane): Promise<Tally> {
+  return tally(playwrightReport, (report) =>
     run('playwright', ['test', `--workers=${workers}`, '--reporter=list,json'], {
-      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+      isHeld,
     }),
   );
 }
