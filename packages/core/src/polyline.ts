@@ -7,7 +7,7 @@ const CHUNK = 4096;
 
 /**
  * Route lines travel and rest as encoded polylines with five decimals. The library's encoder needs
- * an object for each point, which costs more than finding a route of thousands of them.
+ * an object for each point, and a trip has thousands.
  */
 export class LineWriter {
   private written = '';
